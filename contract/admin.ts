@@ -1,0 +1,84 @@
+import { z } from "zod";
+
+import { fleetSchema, operatorSchema, roleSchema, signInRequestSchema } from "./account";
+import { aircraftSchema } from "./aircraft";
+import { idSchema, label, typeCodeSchema } from "./common";
+import { packageFileSchema, type PackageKind } from "./package";
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+export const MAX_DOCUMENT_MB = 100;
+export const MAX_DATA_FILE_MB = 50;
+
+export const maxUploadMb = (kind: PackageKind) => (kind === "document" ? MAX_DOCUMENT_MB : MAX_DATA_FILE_MB);
+export const maxUploadBytes = (kind: PackageKind) => maxUploadMb(kind) * 1024 * 1024;
+
+export const passwordSchema = z
+	.string()
+	.min(MIN_PASSWORD_LENGTH, `must have at least ${MIN_PASSWORD_LENGTH} characters`)
+	.max(200);
+
+export const newOperatorSchema = z.object({
+	code: signInRequestSchema.shape.operatorCode
+		.toUpperCase()
+		.regex(/^[A-Z0-9_-]*$/, "may hold only letters, digits, - and _"),
+	name: label(120),
+	units: operatorSchema.shape.units,
+});
+
+export const newUserSchema = z.strictObject({
+	username: signInRequestSchema.shape.username,
+	password: passwordSchema,
+	role: roleSchema,
+	fleetIds: z.array(idSchema).max(500),
+});
+
+/** What is left out stays as it is. Disabling a user, or a new password, ends their sessions. */
+export const userChangeSchema = newUserSchema.omit({ username: true }).extend({ disabled: z.boolean() }).partial();
+
+export const fleetRequestSchema = fleetSchema.omit({ id: true });
+
+export const aircraftRequestSchema = aircraftSchema.omit({ id: true, operatorId: true });
+
+const version = label(40);
+
+/** Says which package an upload is a version of. A document's format is read from its content. */
+export const publishRequestSchema = z.discriminatedUnion("kind", [
+	z.object({
+		kind: z.literal("database"),
+		/** Tells apart the databases of one type, such as two thrust ratings. The type and version are in the file. */
+		variant: z.string().trim().max(40).optional(),
+	}),
+	z.object({ kind: z.literal("airports"), version }),
+	z.object({ kind: z.literal("mel"), typeCode: typeCodeSchema, version }),
+	z.object({ kind: z.literal("checklists"), typeCode: typeCodeSchema, version }),
+	z.object({ kind: z.literal("document"), manual: label(120), title: label(200), version }),
+]);
+
+export const publishReplySchema = z.object({
+	file: packageFileSchema,
+	/** The file is published, but the admin should read these: a MEL penalty that a database lacks, for one. */
+	warnings: z.array(z.string()),
+});
+
+const rawReports = z.array(z.string().max(20_000)).max(10_000).optional();
+
+/** One report in each string, as it was issued. */
+export const weatherFeedSchema = z.strictObject({ metars: rawReports, tafs: rawReports, notams: rawReports });
+
+export const weatherFeedReplySchema = z.object({
+	/** How many reports were read. One that is older than the report held counts, and changes nothing. */
+	accepted: z.int(),
+	/** One line for each report that could not be read. It does not stop the others. */
+	problems: z.array(z.string()),
+});
+
+export type NewOperator = z.infer<typeof newOperatorSchema>;
+export type NewUser = z.infer<typeof newUserSchema>;
+export type UserChange = z.infer<typeof userChangeSchema>;
+export type FleetRequest = z.infer<typeof fleetRequestSchema>;
+export type AircraftRequest = z.infer<typeof aircraftRequestSchema>;
+export type PublishRequest = z.infer<typeof publishRequestSchema>;
+export type PublishReply = z.infer<typeof publishReplySchema>;
+export type WeatherFeed = z.infer<typeof weatherFeedSchema>;
+export type WeatherFeedReply = z.infer<typeof weatherFeedReplySchema>;
