@@ -1,0 +1,52 @@
+import type { ReactNode, Ref } from "react";
+import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
+
+import { GAP, WIDTH } from "@/constants/metrics";
+
+/** Keeps the field being typed in above the keyboard, and lets the first tap reach a button. */
+export const KEYBOARD_AWARE = { automaticallyAdjustKeyboardInsets: true, keyboardShouldPersistTaps: "handled" } as const;
+
+type PageProps = ScrollViewProps & {
+	/** Uses the window's whole width. */
+	wide?: boolean;
+	ref?: Ref<ScrollView>;
+};
+
+/** A screen that scrolls as one column. */
+export function Page({ wide, ...props }: PageProps) {
+	return (
+		<ScrollView
+			{...KEYBOARD_AWARE}
+			tabIndex={0}
+			{...props}
+			contentContainerStyle={[styles.content, !wide && styles.narrow]}
+		/>
+	);
+}
+
+type ListPageProps<Item> = FlatListProps<Item> & { /** Stays in view above the list. */ toolbar?: ReactNode };
+
+/** A screen that is a list of any length: only the rows near the window are drawn. */
+export function ListPage<Item>({ toolbar, ...props }: ListPageProps<Item>) {
+	return (
+		<View style={styles.fill}>
+			{toolbar && <View style={[styles.toolbar, styles.narrow]}>{toolbar}</View>}
+			<FlatList
+				{...KEYBOARD_AWARE}
+				initialNumToRender={12}
+				maxToRenderPerBatch={6}
+				windowSize={3}
+				{...props}
+				contentContainerStyle={[styles.content, styles.narrow, styles.list]}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	content: { flexGrow: 1, gap: GAP.normal, paddingHorizontal: GAP.wide, paddingVertical: GAP.normal },
+	narrow: { width: "100%", maxWidth: WIDTH.page, alignSelf: "center" },
+	toolbar: { gap: GAP.tight, paddingHorizontal: GAP.wide, paddingTop: GAP.normal },
+	list: { gap: GAP.close },
+});

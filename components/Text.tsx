@@ -1,0 +1,27 @@
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+
+import { LETTERING, type Lettering } from "@/constants/lettering";
+import type { Tone } from "@/constants/palettes";
+import { paletteStyles } from "@/hooks/usePalette";
+
+type Props = TextProps & { look?: Lettering; tone?: Tone };
+
+export function Text({ look = "body", tone = look === "eyebrow" ? "muted" : "text", style, ...props }: Props) {
+	const tones = useTones();
+	return <NativeText maxFontSizeMultiplier={1.6} {...props} style={[styles.figures, looks[look], tones[tone], style]} />;
+}
+
+const looks = StyleSheet.create(LETTERING);
+
+const styles = StyleSheet.create({ figures: { fontVariant: ["tabular-nums"] } });
+
+const useTones = paletteStyles((palette) => ({
+	text: { color: palette.text },
+	muted: { color: palette.muted },
+	accent: { color: palette.accent },
+	onAccent: { color: palette.onAccent },
+	good: { color: palette.good },
+	caution: { color: palette.caution },
+	danger: { color: palette.danger },
+	landing: { color: palette.landing },
+}));

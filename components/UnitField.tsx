@@ -1,0 +1,25 @@
+import { shownAs, type Typed } from "@/formats/fields";
+import type { Unit } from "@/formats/units";
+
+import { Field, type FieldProps } from "./Field";
+
+type Props<Of extends Unit> = Omit<FieldProps, "value" | "onChange"> & {
+	value: Typed<Of>;
+	onChange: (typed: Typed<Of>) => void;
+	/** The unit on display. */
+	unit: Of;
+};
+
+/** A mass, length or pressure. It shows `unit`, and what was typed keeps its own until it is edited. */
+export function UnitField<Of extends Unit>({ value, onChange, unit, suffix, ...props }: Props<Of>) {
+	const shown = shownAs(value, unit);
+	return (
+		<Field
+			keypad={unit === "inHg" ? "decimal" : "whole"}
+			{...props}
+			suffix={shown.unit === unit ? (suffix ?? unit) : shown.unit}
+			value={shown.text}
+			onChange={(text) => onChange({ text, unit: text === "" ? unit : shown.unit })}
+		/>
+	);
+}

@@ -1,0 +1,16 @@
+export const common = {
+	appName: "Flight Crew Performance",
+	nothingPublished: "Nothing published by your operator yet",
+	requiresConnection: "Requires connection",
+	notForFlight: "Sample data: not for flight",
+	loading: "Loading",
+	cancel: "Cancel",
+	done: "Done",
+	save: "Save",
+	delete: "Delete",
+	dismiss: "Dismiss",
+	choose: "Choose",
+	clearSearch: "Clear search",
+	noMatch: "Nothing matches your search",
+	syncNow: "Sync now",
+};

@@ -1,0 +1,20 @@
+/** What a field says of text that it cannot read, by the reader's problem. */
+export const fields = {
+	empty: "Required",
+	notNumber: "Enter a number",
+	ambiguousSeparator: "Unclear separator: type digits only",
+	notWhole: "Enter a whole number",
+	negative: "Cannot be negative",
+	tooLong: "Too many digits",
+	otherUnit: "Not this field's unit: see Settings",
+	notWind: "Type it as 270/15, 270/15G25 or VRB05",
+	windDirectionDigits: "Give the direction in three digits",
+	windDirectionRange: "Direction is 000 to 360",
+	gustBelowWind: "The gust is below the wind",
+	notTemperature: "Type °C as 14, -5 or M05",
+	looksLikeInHg: "Looks like inHg: this field is in hPa",
+	looksLikeHpa: "Looks like hPa: this field is in inHg",
+	qnhRangeHpa: "QNH is 870 to 1085 hPa",
+	qnhRangeInHg: "QNH is 25.70 to 32.04 inHg",
+	notIcao: "Enter a four-letter ICAO code",
+};
