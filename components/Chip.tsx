@@ -20,7 +20,12 @@ type Props = TouchableProps & {
 export function Chip({ label, icon, on, tone = on ? "accent" : "text", style, ...props }: Props) {
 	const styles = useStyles();
 	return (
-		<Touchable role={on === undefined ? "button" : "switch"} aria-checked={on} {...props} style={[styles.target, style]}>
+		<Touchable
+			role={on === undefined ? "button" : "switch"}
+			aria-checked={on}
+			{...props}
+			style={[styles.target, style]}
+		>
 			<View style={[styles.pill, on && styles.on]}>
 				{icon && <Icon name={icon} size={16} tone={tone} />}
 				<Text look="smallStrong" tone={tone} numberOfLines={1} style={styles.label}>

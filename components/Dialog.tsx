@@ -42,7 +42,15 @@ type ConfirmProps = Omit<Props, "actions"> & {
 };
 
 /** A dialog with Cancel and one action. */
-export function ConfirmDialog({ message, confirmLabel, onConfirm, destructive, busy, children, ...dialog }: ConfirmProps) {
+export function ConfirmDialog({
+	message,
+	confirmLabel,
+	onConfirm,
+	destructive,
+	busy,
+	children,
+	...dialog
+}: ConfirmProps) {
 	return (
 		<Dialog
 			{...dialog}

@@ -4,7 +4,10 @@ import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSh
 import { GAP, WIDTH } from "@/constants/metrics";
 
 /** Keeps the field being typed in above the keyboard, and lets the first tap reach a button. */
-export const KEYBOARD_AWARE = { automaticallyAdjustKeyboardInsets: true, keyboardShouldPersistTaps: "handled" } as const;
+export const KEYBOARD_AWARE = {
+	automaticallyAdjustKeyboardInsets: true,
+	keyboardShouldPersistTaps: "handled",
+} as const;
 
 type PageProps = ScrollViewProps & {
 	/** Uses the window's whole width. */

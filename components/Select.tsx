@@ -58,7 +58,12 @@ export function Select<Value extends string>({ options, value, onChange, disable
 	return (
 		<FieldFrame {...frame} focused={focused}>
 			<View aria-hidden style={styles.face}>
-				<Text look={chosen ? "heading" : "body"} tone={chosen ? "text" : "muted"} numberOfLines={1} style={styles.shown}>
+				<Text
+					look={chosen ? "heading" : "body"}
+					tone={chosen ? "text" : "muted"}
+					numberOfLines={1}
+					style={styles.shown}
+				>
 					{shown}
 				</Text>
 				{!disabled && <Icon name="chevron-down" size={16} tone="muted" />}

@@ -8,7 +8,9 @@ type Props = TextProps & { look?: Lettering; tone?: Tone };
 
 export function Text({ look = "body", tone = look === "eyebrow" ? "muted" : "text", style, ...props }: Props) {
 	const tones = useTones();
-	return <NativeText maxFontSizeMultiplier={1.6} {...props} style={[styles.figures, looks[look], tones[tone], style]} />;
+	return (
+		<NativeText maxFontSizeMultiplier={1.6} {...props} style={[styles.figures, looks[look], tones[tone], style]} />
+	);
 }
 
 const looks = StyleSheet.create(LETTERING);

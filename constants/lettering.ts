@@ -1,5 +1,9 @@
 /** One family for each weight, since Android picks no weight within a bundled family. */
-export const FONT = { regular: "Inter_400Regular", semibold: "Inter_600SemiBold", heavy: "Inter_800ExtraBold" } as const;
+export const FONT = {
+	regular: "Inter_400Regular",
+	semibold: "Inter_600SemiBold",
+	heavy: "Inter_800ExtraBold",
+} as const;
 
 export const LETTERING = {
 	eyebrow: { fontFamily: FONT.heavy, fontSize: 11, lineHeight: 16, letterSpacing: 0.8, textTransform: "uppercase" },

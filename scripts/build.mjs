@@ -1,0 +1,69 @@
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { brotliCompressSync, constants } from "node:zlib";
+
+import { build } from "esbuild";
+
+import { run } from "./run.mjs";
+import { whenChanged } from "./stamp.mjs";
+
+const WEB = "dist/web";
+const COMMON = ["package.json", "package-lock.json", "scripts/build.mjs", "contract", "engine", "formats"];
+const BACKEND = ["cli", "sample", "server"];
+const APP = "app app.json assets components constants data hooks i18n modules public services store".split(" ");
+
+/** pdf.js fetches these by name when a document opens. */
+const PDF_FILES = ["legacy/build/pdf.worker.min.mjs", "standard_fonts"];
+
+async function buildCommandLine() {
+	rmSync("dist/cli", { recursive: true, force: true });
+	await build({
+		entryPoints: ["cli/main.ts"],
+		outdir: "dist/cli",
+		outExtension: { ".js": ".mjs" },
+		bundle: true,
+		splitting: true,
+		packages: "external",
+		platform: "node",
+		format: "esm",
+		target: "node20",
+	});
+}
+
+async function buildWebApp() {
+	run(`expo export --platform web --output-dir ${WEB}`);
+	for (const file of PDF_FILES) {
+		cpSync(`node_modules/pdfjs-dist/${file}`, `${WEB}/pdfjs/${path.basename(file)}`, { recursive: true });
+	}
+	await writeServiceWorker();
+	compress();
+}
+
+/** It holds the app's own files and answers page loads. Calls to the API pass it by. */
+async function writeServiceWorker() {
+	const { generateSW } = await import("workbox-build");
+	await generateSW({
+		swDest: `${WEB}/sw.js`,
+		globDirectory: WEB,
+		globPatterns: ["**/*"],
+		// By default it would leave out the fonts, which lie under node_modules, and the bundle, for its size.
+		globIgnores: [],
+		maximumFileSizeToCacheInBytes: 20_000_000,
+		navigateFallback: "/index.html",
+		navigateFallbackDenylist: [/^\/openapi\.json/],
+		inlineWorkboxRuntime: true,
+		clientsClaim: true,
+		skipWaiting: true,
+		sourcemap: false,
+	});
+}
+
+function compress() {
+	const options = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+	for (const file of readdirSync(WEB, { recursive: true }).filter((name) => /\.(m?js|ttf)$/.test(name))) {
+		writeFileSync(`${WEB}/${file}.br`, brotliCompressSync(readFileSync(`${WEB}/${file}`), options));
+	}
+}
+
+await whenChanged("dist/.cli-stamp", [...COMMON, ...BACKEND], buildCommandLine);
+await whenChanged("dist/.web-stamp", [...COMMON, ...APP], buildWebApp);
