@@ -1,0 +1,47 @@
+
+import { duplicatesIn, entriesOf, type Entry } from "../entries";
+import { accept, acceptUnless, andThen, looksLikeJson, quote, type Read, readJsonWith } from "../read";
+
+import { assembleAirport, type Findings, groupLines } from "./assemble";
+import { contradictions } from "./contradictions";
+import { IDENT_EXPECTED, readIdent } from "./ident";
+import { readRunwaySheet, type SheetOptions } from "./runway-sheet";
+import type { Survey } from "./survey";
+
+import { type Airport, type AirportFile, airportFileSchema } from "@/contract/airport";
+
+type ImportOptions = SheetOptions & { surveyOf?: (icao: string) => Survey | undefined };
+
+/** Builds the airport file from the operator's runway spreadsheet, with notes on what to check. */
+export function importAirports(text: string, options: ImportOptions): Read<{ file: AirportFile; notes: string[] }> {
+	return andThen(readRunwaySheet(text, options), (lines) => {
+		const findings: Findings = { problems: [], notes: [] };
+		const airports = groupLines(lines, "icao").flatMap(
+			(own) => assembleAirport(own, options.surveyOf?.(own[0].value.icao), findings) ?? [],
+		);
+		return acceptUnless(findings.problems, { file: { format: 1 as const, airports }, notes: findings.notes });
+	});
+}
+
+function jsonAirportProblems(airport: Entry<Airport>) {
+	const runways = entriesOf(`${airport.place}.runways`, airport.value.runways).map(({ place, value }) => ({
+		place,
+		value,
+		intersections: entriesOf(`${place}.intersections`, value.intersections ?? []),
+		obstacles: entriesOf(`${place}.obstacles`, value.obstacles ?? []),
+	}));
+	const misnamed = runways
+		.filter(({ value }) => readIdent(value.ident) !== value.ident)
+		.map(({ place, value }) => `${place}.ident: ${quote(value.ident)} ${IDENT_EXPECTED}`);
+	return misnamed.length ? misnamed : contradictions(airport, runways);
+}
+
+/** Reads the airport file, or a runway spreadsheet that holds every figure itself. */
+export function readAirportFile(text: string): Read<AirportFile> {
+	if (!looksLikeJson(text)) return andThen(importAirports(text, {}), ({ file }) => accept(file));
+	return andThen(readJsonWith(airportFileSchema, text), (file) => {
+		const airports = entriesOf("airports", file.airports);
+		const duplicates = duplicatesIn(airports, "airport", ({ icao }) => icao);
+		return acceptUnless([...duplicates, ...airports.flatMap(jsonAirportProblems)], file);
+	});
+}

@@ -1,0 +1,142 @@
+
+import { angleBetween, toMagnetic } from "../angles";
+import { type Entry, valuesOf } from "../entries";
+import { readWith } from "../read";
+
+import { contradictions, geometryLengthCause, ROUNDING_M, type RunwayEntry } from "./contradictions";
+import { placeIntersection } from "./intersections";
+import type { SheetLine, SheetRunway } from "./runway-sheet";
+import type { Survey, SurveyedRunway } from "./survey";
+
+import { type Airport, airportSchema, type Runway } from "@/contract/airport";
+
+/** Problems stop the import. Notes tell the operator what to check. */
+export type Findings = { problems: string[]; notes: string[] };
+
+type Lines = Entry<SheetLine>[];
+type Site = { icao: string; magVarDeg: number; survey?: Survey; findings: Findings };
+
+/** A chart's magnetic heading can be some years older than its variation. */
+const TRUE_AND_MAGNETIC_AGREE_DEG = 5;
+const MEASURED_CREDIT = "Some intersections are measured from the map.";
+
+/** A fact of the whole airport may stand on any of its rows, but they must agree. */
+function agreed<Key extends keyof SheetLine["airport"]>(lines: Lines, key: Key, what: string, findings: Findings) {
+	const [first, ...rest] = lines.filter(({ value }) => value.airport[key] !== undefined);
+	const other = rest.find(({ value }) => value.airport[key] !== first?.value.airport[key]);
+	if (first && other) findings.problems.push(`${other.place}: ${what} differs from ${first.place.toLowerCase()}`);
+	return first?.value.airport[key];
+}
+
+/** Public data that does not match the declared distances is out of date or wrong, and none of it is used. */
+function trustedSurvey(ident: string, stated: SheetRunway, { icao, survey, findings }: Site): SurveyedRunway {
+	const surveyed = survey?.runways.get(ident);
+	const cause = surveyed?.geometry ? geometryLengthCause(surveyed.geometry, stated) : !surveyed && "it is not listed";
+	if (survey && cause) findings.notes.push(`${icao} ${ident}: nothing was taken from OurAirports, where ${cause}`);
+	return surveyed && !cause ? surveyed : {};
+}
+
+function assembleRunway(place: string, ident: string, stated: SheetRunway, site: Site): Runway | undefined {
+	const { icao, magVarDeg, findings } = site;
+	const fail = (cause: string) => void findings.problems.push(`${place}: ${icao} ${ident}: ${cause}`);
+	const { toraM, todaM, asdaM, ldaM, lengthM } = stated;
+	const surveyed = trustedSurvey(ident, stated, site);
+	const trueDeg = stated.trueDeg ?? surveyed.trueDeg;
+	const headingDeg = stated.headingDeg ?? (trueDeg === undefined ? undefined : toMagnetic(trueDeg, magVarDeg));
+	const slopePct = stated.slopePct ?? surveyed.slopePct;
+
+	if (headingDeg === undefined) return fail("the heading is not given");
+	if (slopePct === undefined) return fail("the slope is not given (write 0 for a level runway)");
+	if (lengthM !== undefined && toraM > lengthM + ROUNDING_M) return fail(`TORA is over the length, ${lengthM} m`);
+	if (
+		stated.trueDeg !== undefined &&
+		angleBetween(headingDeg + magVarDeg, stated.trueDeg) > TRUE_AND_MAGNETIC_AGREE_DEG
+	)
+		return fail(`the true and magnetic headings do not differ by the variation, ${magVarDeg}°`);
+
+	const surveyedThresholdFits = (surveyed.thresholdM ?? 0) + ldaM <= Math.max(toraM, asdaM) + ROUNDING_M;
+	const thresholdM = stated.thresholdM ?? (surveyedThresholdFits ? surveyed.thresholdM : undefined);
+	const widthM = stated.widthM ?? surveyed.widthM;
+	return { ident, headingDeg, toraM, todaM, asdaM, ldaM, slopePct, thresholdM, widthM, geometry: surveyed.geometry };
+}
+
+function intersectionsOf(runway: Runway, lines: Lines, { icao, survey, findings }: Site) {
+	return lines.flatMap(({ place, value: { intersection } }) => {
+		if (!intersection) return [];
+		const placed = placeIntersection(intersection, runway, survey?.taxiways ?? []);
+		if (!placed.ok) {
+			findings.problems.push(`${place}: ${placed.problems.join()}`);
+			return [];
+		}
+		const { name } = intersection;
+		const { offsetM, isMeasured } = placed.value;
+		if (isMeasured) findings.notes.push(`${icao} ${runway.ident}: ${name} is measured from the map at ${offsetM} m`);
+		return [{ place, value: { name, offsetM }, isMeasured }];
+	});
+}
+
+/** Adds the intersections and obstacles on a runway's rows. */
+function withDetails(place: string, runway: Runway, lines: Lines, site: Site) {
+	const intersections = intersectionsOf(runway, lines, site);
+	const obstacles = lines.flatMap((line) => line.value.obstacles?.map((value) => ({ ...line, value })) ?? []);
+	const clear = lines.find((line) => line.value.obstacles?.length === 0);
+	if (clear && obstacles.length) site.findings.problems.push(`${clear.place}: marked clear, but it has obstacles`);
+	const value = {
+		...runway,
+		intersections: intersections.length ? valuesOf(intersections).sort((a, b) => a.offsetM - b.offsetM) : undefined,
+		obstacles: clear || obstacles.length ? valuesOf(obstacles) : undefined,
+	};
+	return { place, value, intersections, obstacles } satisfies RunwayEntry;
+}
+
+export function groupLines(lines: Lines, key: "icao" | "ident") {
+	const groups = new Map<string, [Entry<SheetLine>, ...Lines]>();
+	for (const line of lines) {
+		const group = groups.get(line.value[key]);
+		if (group) group.push(line);
+		else groups.set(line.value[key], [line]);
+	}
+	return [...groups.values()];
+}
+
+function assembleRunways(lines: Lines, site: Site) {
+	return groupLines(lines, "ident").flatMap((own) => {
+		const [{ place: firstPlace, value: first }] = own;
+		const [full, repeat] = own.filter(({ value }) => value.runway);
+		const subject = `${site.icao} runway ${first.ident}`;
+		if (!full) site.findings.problems.push(`${firstPlace}: ${subject} has no row for its full length`);
+		else if (repeat)
+			site.findings.problems.push(`${repeat.place}: ${subject} is already in ${full.place.toLowerCase()}`);
+		const runway = full?.value.runway && assembleRunway(full.place, first.ident, full.value.runway, site);
+		return runway ? [withDetails(full.place, runway, own, site)] : [];
+	});
+}
+
+/** Builds one airport from its rows. The sheet always wins over the survey, and nothing has a default. */
+export function assembleAirport(lines: [Entry<SheetLine>, ...Lines], survey: Survey | undefined, findings: Findings) {
+	const [{ place, value: first }] = lines;
+	const { icao } = first;
+	agreed(lines, "faaId", "the FAA ID", findings);
+	const name = agreed(lines, "name", "the airport's name", findings) ?? survey?.name;
+	const elevationFt = agreed(lines, "elevationFt", "the airport's elevation", findings) ?? survey?.elevationFt;
+	const magVarDeg = agreed(lines, "magVarDeg", "the variation", findings) ?? survey?.magVarDeg;
+	if (elevationFt === undefined) findings.problems.push(`${place}: ${icao}: the elevation is not given`);
+	if (magVarDeg === undefined) findings.problems.push(`${place}: ${icao}: the magnetic variation is not given`);
+	if (elevationFt === undefined || magVarDeg === undefined) return undefined;
+
+	const runways = assembleRunways(lines, { icao, magVarDeg, survey, findings });
+	const taxiways = survey?.taxiways.length ? survey.taxiways.map(({ line }) => line) : undefined;
+	const credits = [
+		runways.some(({ value }) => value.geometry) && "Runways: OurAirports.",
+		taxiways && "Taxiways © OpenStreetMap contributors, ODbL.",
+		runways.some(({ intersections }) => intersections.some(({ isMeasured }) => isMeasured)) && MEASURED_CREDIT,
+	];
+	const credit = credits.filter(Boolean).join(" ") || undefined;
+	const airport: Airport = { icao, name, elevationFt, magVarDeg, runways: valuesOf(runways), taxiways, credit };
+
+	const problems = contradictions({ place, value: airport }, runways);
+	const checked = readWith(airportSchema, airport);
+	if (!checked.ok && runways.length && !problems.length) problems.push(`${place}: ${checked.problems.join("; ")}`);
+	for (const problem of problems) findings.problems.push(problem);
+	return checked.ok ? checked.value : undefined;
+}

@@ -1,0 +1,13 @@
+import { acceptUnless, quote, type Read } from "../read";
+
+import { icaoSchema } from "@/contract/common";
+
+
+/** Codes typed in any case with any separator, each once and in the order typed. */
+export function readIcaoList(text: string): Read<string[]> {
+	const codes = [...new Set(text.toUpperCase().match(/[A-Z0-9À-ÖØ-ӿ]+/g))];
+	const problems = codes
+		.filter((code) => !icaoSchema.safeParse(code).success)
+		.map((code) => `${quote(code)} is not a four-character ICAO code`);
+	return acceptUnless(problems, codes);
+}
