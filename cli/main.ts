@@ -2,13 +2,14 @@
 import { Command } from "commander";
 
 import { describeFailure } from "./failure";
+import { importAirportsCommand } from "./import-airports";
 
 const program = new Command("flight-crew-performance")
 	.description("An offline Electronic Flight Bag: its server, and tools for an operator's data")
 	.showHelpAfterError("Add --help to see the usage.");
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
-const commands: Command[] = [];
+const commands: Command[] = [importAirportsCommand];
 for (const command of commands) program.addCommand(command.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: unknown) => {

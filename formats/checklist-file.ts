@@ -1,4 +1,3 @@
-
 import { duplicatesIn, entriesOf, type Entry, nameKey, valuesOf } from "./entries";
 import { accept, andThen, looksLikeJson, quote, type Read, readWith, refuse } from "./read";
 import type { Column, Layout } from "./sheet/header";

@@ -24,3 +24,14 @@ export function duplicatesIn<T>(entries: Entry<T>[], what: string, nameOf: (valu
 		return [];
 	});
 }
+
+/** Groups keep the order of the file, and none is empty. */
+export function groupBy<T>(values: T[], keyOf: (value: T) => string) {
+	const groups = new Map<string, [T, ...T[]]>();
+	for (const value of values) {
+		const group = groups.get(keyOf(value));
+		if (group) group.push(value);
+		else groups.set(keyOf(value), [value]);
+	}
+	return groups;
+}

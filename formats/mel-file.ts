@@ -1,4 +1,3 @@
-
 import { duplicatesIn, entriesOf, problemsOf, valuesOf } from "./entries";
 import { accept, andThen, looksLikeJson, type Read, readWith, refuse } from "./read";
 import type { Column, Layout } from "./sheet/header";

@@ -1,8 +1,7 @@
-
-import { duplicatesIn, entriesOf, type Entry } from "../entries";
+import { duplicatesIn, entriesOf, type Entry, groupBy } from "../entries";
 import { accept, acceptUnless, andThen, looksLikeJson, quote, type Read, readJsonWith } from "../read";
 
-import { assembleAirport, type Findings, groupLines } from "./assemble";
+import { assembleAirport, type Findings } from "./assemble";
 import { contradictions } from "./contradictions";
 import { IDENT_EXPECTED, readIdent } from "./ident";
 import { readRunwaySheet, type SheetOptions } from "./runway-sheet";
@@ -16,7 +15,7 @@ type ImportOptions = SheetOptions & { surveyOf?: (icao: string) => Survey | unde
 export function importAirports(text: string, options: ImportOptions): Read<{ file: AirportFile; notes: string[] }> {
 	return andThen(readRunwaySheet(text, options), (lines) => {
 		const findings: Findings = { problems: [], notes: [] };
-		const airports = groupLines(lines, "icao").flatMap(
+		const airports = [...groupBy(lines, ({ value }) => value.icao).values()].flatMap(
 			(own) => assembleAirport(own, options.surveyOf?.(own[0].value.icao), findings) ?? [],
 		);
 		return acceptUnless(findings.problems, { file: { format: 1 as const, airports }, notes: findings.notes });

@@ -1,6 +1,5 @@
-
 import { angleBetween, toMagnetic } from "../angles";
-import { type Entry, valuesOf } from "../entries";
+import { type Entry, groupBy, valuesOf } from "../entries";
 import { readWith } from "../read";
 
 import { contradictions, geometryLengthCause, ROUNDING_M, type RunwayEntry } from "./contradictions";
@@ -89,18 +88,8 @@ function withDetails(place: string, runway: Runway, lines: Lines, site: Site) {
 	return { place, value, intersections, obstacles } satisfies RunwayEntry;
 }
 
-export function groupLines(lines: Lines, key: "icao" | "ident") {
-	const groups = new Map<string, [Entry<SheetLine>, ...Lines]>();
-	for (const line of lines) {
-		const group = groups.get(line.value[key]);
-		if (group) group.push(line);
-		else groups.set(line.value[key], [line]);
-	}
-	return [...groups.values()];
-}
-
 function assembleRunways(lines: Lines, site: Site) {
-	return groupLines(lines, "ident").flatMap((own) => {
+	return [...groupBy(lines, ({ value }) => value.ident).values()].flatMap((own) => {
 		const [{ place: firstPlace, value: first }] = own;
 		const [full, repeat] = own.filter(({ value }) => value.runway);
 		const subject = `${site.icao} runway ${first.ident}`;

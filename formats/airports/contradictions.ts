@@ -1,4 +1,3 @@
-
 import { angleBetween } from "../angles";
 import { duplicatesIn, type Entry, problemsOf } from "../entries";
 import { quote } from "../read";

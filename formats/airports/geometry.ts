@@ -2,7 +2,6 @@ import { compass } from "../angles";
 
 import type { Point, Polyline } from "@/contract/airport";
 
-
 export type Position = { lat: number; lon: number };
 
 const RADIANS = Math.PI / 180;

@@ -1,4 +1,3 @@
-
 import { nameKey } from "../entries";
 import { accept, quote, type Read, refuse } from "../read";
 

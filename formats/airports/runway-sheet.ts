@@ -1,4 +1,3 @@
-
 import { readDecimal } from "../numbers";
 import { type Column, keyword, type Layout } from "../sheet/header";
 import type { Row } from "../sheet/row";

@@ -2,7 +2,6 @@ import { quote } from "../read";
 
 import type { LengthUnit } from "@/contract/units";
 
-
 export type Column = {
 	/** The headings that it goes by. Messages use the first, and the earlier wins where a sheet has two. */
 	names: [string, ...string[]];

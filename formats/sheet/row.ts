@@ -1,6 +1,5 @@
 import type { z } from "zod";
 
-
 import { readDecimal, readWholeNumber, tidy } from "../numbers";
 import { quote, readWith } from "../read";
 

@@ -2,7 +2,6 @@ import { acceptUnless, quote, type Read } from "../read";
 
 import { icaoSchema } from "@/contract/common";
 
-
 /** Codes typed in any case with any separator, each once and in the order typed. */
 export function readIcaoList(text: string): Read<string[]> {
 	const codes = [...new Set(text.toUpperCase().match(/[A-Z0-9À-ÖØ-ӿ]+/g))];

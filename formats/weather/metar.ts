@@ -1,4 +1,3 @@
-
 import { toMagnetic } from "../angles";
 import { accept, andThen, type Read, refuse } from "../read";
 import { fromUnit, KT_PER_MPS } from "../units";

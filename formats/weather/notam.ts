@@ -3,7 +3,6 @@ import { accept, quote, type Read, refuse } from "../read";
 import { icaoSchema, instantSchema } from "@/contract/common";
 import type { Notam } from "@/contract/weather";
 
-
 export type NotamReading = Pick<Notam, "start" | "end" | "endKind"> & {
 	airports: string[];
 	/** Some feeds leave the number out. */
