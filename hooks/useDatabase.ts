@@ -1,0 +1,62 @@
+import { useMemo } from "react";
+
+import { useAircraft } from "./useAircraft";
+import { type OpenDeferral, useOpenDeferrals } from "./useOpenDeferrals";
+import { useContent, usePackageFiles } from "./usePublished";
+
+import type { Aircraft } from "@/contract/aircraft";
+import type { MelItem } from "@/contract/mel";
+import type { PackageFileOf } from "@/contract/package";
+import type { Database } from "@/engine";
+import { CONTENT } from "@/store/package-content";
+
+
+/** All that a calculation on the current aircraft rests on. */
+export interface Basis {
+	aircraft: Aircraft;
+	database: Database;
+	/** The database's entry in the package: its version, checksum and date. */
+	entry: PackageFileOf<"database">;
+	deferrals: (OpenDeferral & { item: MelItem })[];
+	/** For the engine's input: one code for each deferral that has one. */
+	melPenalties: string[];
+}
+
+export type BasisState =
+	| { status: "noAircraft" | "loading" | "missing" | "damaged" }
+	/** The MEL or the database on this device cannot say what these deferred items do to performance. */
+	| { status: "unknownDeferral"; itemNumbers: string[] }
+	| { status: "ready"; value: Basis };
+
+/**
+ * The only way to a database. It is handed out together with the aircraft's penalties, and only once every one of
+ * them is known, so that no screen can calculate without one.
+ */
+export function useDatabase(): BasisState {
+	const aircraft = useAircraft();
+	const databases = usePackageFiles("database");
+	const perfDbId = aircraft?.perfDbId;
+	const entries = useMemo(() => databases.filter(({ id }) => id === perfDbId), [databases, perfDbId]);
+	const loaded = useContent(CONTENT.database, entries);
+	const open = useOpenDeferrals(aircraft?.id);
+
+	return useMemo(() => {
+		const [entry] = entries;
+		if (!aircraft) return { status: "noAircraft" };
+		if (!entry) return { status: "missing" };
+		if (loaded.status !== "ready") return loaded;
+		if (open.status !== "ready") return open;
+
+		const database = loaded.value;
+		const isKnown = (deferral: OpenDeferral): deferral is Basis["deferrals"][number] => {
+			const code = deferral.item?.perfPenalty;
+			return deferral.item !== null && (code === undefined || Object.hasOwn(database.file.penalties ?? {}, code));
+		};
+		const itemNumbers = open.value.filter((deferral) => !isKnown(deferral)).map((deferral) => deferral.melItemNumber);
+		if (itemNumbers.length > 0) return { status: "unknownDeferral", itemNumbers };
+
+		const deferrals = open.value.filter(isKnown);
+		const melPenalties = deferrals.flatMap(({ item }) => item.perfPenalty ?? []);
+		return { status: "ready", value: { aircraft, database, entry, deferrals, melPenalties } };
+	}, [aircraft, entries, loaded, open]);
+}

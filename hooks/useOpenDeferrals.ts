@@ -1,0 +1,63 @@
+import { useMemo, useSyncExternalStore } from "react";
+
+import { everyInterval } from "./useNow";
+import { useMelItems } from "./usePublished";
+
+import type { MelItem } from "@/contract/mel";
+import { utcDay } from "@/formats/utc";
+import type { Loadable } from "@/store/package-content";
+import { type KnownDeferral, openDeferrals, useDeferrals } from "@/store/useDeferrals";
+import { usePackage } from "@/store/usePackage";
+
+
+export type OpenDeferral = KnownDeferral & {
+	/** `null` when the MEL on this device has no such item, so that its effect is unknown. */
+	item: MelItem | null;
+	/** Its UTC day has ended. It still applies. */
+	expired: boolean;
+};
+
+const DAY_CHECK_MS = 30_000;
+
+const watchDay = (onTick: () => void) => everyInterval(DAY_CHECK_MS, onTick);
+const currentDay = () => utcDay(Date.now());
+
+/** `loading` only while there are deferrals whose MEL is being read; with none, the MEL is not read at all. */
+export function useOpenDeferrals(
+	aircraftId: string | null | undefined,
+): { status: "loading" } | Extract<Loadable<OpenDeferral[]>, { status: "ready" }> {
+	const manifest = usePackage((installed) => installed.manifest);
+	const known = useDeferrals();
+	const today = useSyncExternalStore(watchDay, currentDay);
+	const open = useMemo(
+		() => (aircraftId ? openDeferrals(aircraftId, known, manifest) : []),
+		[aircraftId, known, manifest],
+	);
+	const typeCode = manifest?.aircraft.find(({ id }) => id === aircraftId)?.typeCode;
+	const mel = useMelItems(open.length > 0 ? typeCode : null);
+
+	return useMemo(() => {
+		if (mel.status === "loading") return { status: "loading" };
+		const items = mel.status === "ready" ? mel.value : [];
+		const value = open.map((deferral) => ({
+			...deferral,
+			item: items.findLast(({ number }) => number === deferral.melItemNumber) ?? null,
+			expired: deferral.expiresAt < today,
+		}));
+		return { status: "ready", value };
+	}, [mel, open, today]);
+}
+
+/** The ids of the user's aircraft that have an expired deferral. It reads no file. */
+export function useAircraftWithExpiredDeferrals(): string[] {
+	const manifest = usePackage((installed) => installed.manifest);
+	const known = useDeferrals();
+	const today = useSyncExternalStore(watchDay, currentDay);
+	return useMemo(
+		() =>
+			(manifest?.aircraft ?? [])
+				.map(({ id }) => id)
+				.filter((id) => openDeferrals(id, known, manifest).some(({ expiresAt }) => expiresAt < today)),
+		[known, manifest, today],
+	);
+}

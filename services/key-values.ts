@@ -1,0 +1,24 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+/** Small values. Each is replaced whole or not at all; together they must stay under about 5 MB. */
+export const keyValues = {
+	write: (key: string, text: string) => AsyncStorage.setItem(key, text),
+	remove: (key: string) => AsyncStorage.removeItem(key),
+
+	/** The values whose keys start with `prefix`, by the rest of the key. */
+	async readUnder(prefix: string): Promise<Map<string, string>> {
+		const values = new Map<string, string>();
+		for (const [key, text] of await AsyncStorage.multiGet(await keysUnder(prefix))) {
+			if (text !== null) values.set(key.slice(prefix.length), text);
+		}
+		return values;
+	},
+
+	async removeUnder(prefix: string): Promise<void> {
+		await AsyncStorage.multiRemove(await keysUnder(prefix));
+	},
+};
+
+async function keysUnder(prefix: string): Promise<string[]> {
+	return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}

@@ -1,0 +1,3 @@
+import type { ServerAddress } from "./platform";
+
+export const serverAddress: ServerAddress = () => window.location.origin;

@@ -1,0 +1,10 @@
+import { files } from "./files";
+import { keyValues } from "./key-values";
+
+/** Everything that belongs to one user lies under this name, among the keys and among the files. */
+export const userRoot = (userId: string) => `users/${userId}`;
+
+export async function wipeUserData(userId: string): Promise<void> {
+	await keyValues.removeUnder(`${userRoot(userId)}/`);
+	await files.removeFolder(userRoot(userId));
+}

@@ -1,0 +1,106 @@
+import { create, type StoreApi, type UseBoundStore } from "zustand";
+
+import { createQueue } from "./queue";
+import { reportStorageFault } from "./useStorageFaults";
+
+import { pack, type StoredFormat, unpack } from "@/contract/stored";
+import { keyValues } from "@/services/key-values";
+import { userRoot } from "@/services/user-data";
+
+
+export interface PersistedOptions<State> extends StoredFormat<State> {
+	/** The last part of its key: unique, and never changed. */
+	name: string;
+	initial: State;
+}
+
+/** A zustand store of plain data. Each `setState` is written in the background. */
+export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
+	/** Resolves once the present state is on the device, and rejects if it cannot be written. */
+	flush: () => Promise<void>;
+	/** Writes first and changes the state after, so a failed write changes nothing. */
+	commit: (state: State) => Promise<void>;
+};
+
+/** The keys under one prefix, and the stores that live in them. */
+interface Shelf {
+	/** `null` while closed: its stores then hold their initial state and write nothing. */
+	prefix: string | null;
+	/** Read in one go on opening, so that a store whose module loads later still starts filled. */
+	texts: Map<string, string>;
+	stores: { load: () => void; flush: () => Promise<void> }[];
+}
+
+const deviceShelf: Shelf = { prefix: null, texts: new Map(), stores: [] };
+const userShelf: Shelf = { prefix: null, texts: new Map(), stores: [] };
+
+function createPersisted<State extends object>(shelf: Shelf, options: PersistedOptions<State>): PersistedStore<State> {
+	const { name, initial } = options;
+	const store = create<State>()(() => initial);
+	let key: string | null = null;
+	let isNewer = false;
+	let written = initial;
+	const inTurn = createQueue();
+
+	function load(): void {
+		const text = shelf.texts.get(name);
+		const found = text === undefined ? null : unpack(options, text);
+		key = shelf.prefix === null ? null : shelf.prefix + name;
+		isNewer = found?.status === "newer";
+		written = found?.status === "ready" ? found.value : initial;
+		reportStorageFault(name, found && found.status !== "ready" ? found.status : null);
+		store.setState(written, true);
+	}
+
+	async function write(state: State): Promise<void> {
+		if (key === null || state === written) return;
+		if (isNewer) throw new Error(`"${name}" belongs to a later version of the app`);
+		const text = pack(options, state);
+		try {
+			if (text !== shelf.texts.get(name)) await keyValues.write(key, text);
+		} catch (error) {
+			reportStorageFault(name, "unsaved");
+			throw error;
+		}
+		written = state;
+		shelf.texts.set(name, text);
+		reportStorageFault(name, null);
+	}
+
+	// The state is read when its turn comes, so a burst of changes costs one write.
+	const flush = () => inTurn(() => write(store.getState()));
+	const commit = (state: State) => inTurn(() => write(state).then(() => store.setState(state, true)));
+
+	load();
+	store.subscribe(() => void flush());
+	shelf.stores.push({ load, flush });
+	return Object.assign(store, { flush, commit });
+}
+
+/**
+ * A store of the signed-in user's own data. It is filled before any screen shows, swapped when the user changes
+ * and wiped with that user's data. Keep its actions beside it, as functions that call `setState`.
+ */
+export const createUserStore = <State extends object>(options: PersistedOptions<State>) =>
+	createPersisted(userShelf, options);
+
+/** A store that all users of the device share. */
+export const createDeviceStore = <State extends object>(options: PersistedOptions<State>) =>
+	createPersisted(deviceShelf, options);
+
+/** Tries again whatever could not be written. What still fails is listed in `useStorageFaults`. */
+export async function flushStores(): Promise<void> {
+	await Promise.allSettled([...deviceShelf.stores, ...userShelf.stores].map((store) => store.flush()));
+}
+
+async function open(shelf: Shelf, prefix: string | null): Promise<void> {
+	await flushStores();
+	shelf.texts = prefix === null ? new Map() : await keyValues.readUnder(prefix);
+	shelf.prefix = prefix;
+	for (const store of shelf.stores) store.load();
+}
+
+export const openDeviceStores = () => open(deviceShelf, "device/");
+
+/** With `null`, empties the stores and leaves what they wrote. */
+export const openUserStores = (userId: string | null) => open(userShelf, userId && `${userRoot(userId)}/stores/`);
