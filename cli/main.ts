@@ -1,15 +1,17 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 
+import { createOperatorCommand } from "./create-operator";
 import { describeFailure } from "./failure";
 import { importAirportsCommand } from "./import-airports";
+import { serveCommand } from "./serve";
 
 const program = new Command("flight-crew-performance")
 	.description("An offline Electronic Flight Bag: its server, and tools for an operator's data")
 	.showHelpAfterError("Add --help to see the usage.");
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
-const commands: Command[] = [importAirportsCommand];
+const commands: Command[] = [serveCommand, createOperatorCommand, importAirportsCommand];
 for (const command of commands) program.addCommand(command.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: unknown) => {

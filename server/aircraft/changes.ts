@@ -1,0 +1,58 @@
+import { randomUUID } from "node:crypto";
+
+import type { AircraftRequest } from "@/contract/admin";
+import type { Aircraft } from "@/contract/aircraft";
+
+import { listAircraft } from "./queries";
+import type { Backend } from "../backend";
+import { changeKeepingDeferrals } from "../deferrals/protection";
+import { requireFleets } from "../fleets/queries";
+import { listFiles } from "../packages/queries";
+import { notFound, Refusal } from "../refusal";
+import type { Db } from "../storage/tables";
+
+/** Adds an aircraft or, given its id, edits it. */
+export function saveAircraft(backend: Backend, operatorId: string, request: AircraftRequest, id?: string) {
+	return changeKeepingDeferrals(backend, operatorId, async (db): Promise<Aircraft> => {
+		const registered = await listAircraft(db, operatorId);
+		if (id && !registered.some((other) => other.id === id)) throw notFound("aircraft");
+
+		const aircraft = { ...request, id: id ?? randomUUID(), operatorId };
+		const twin = registered.find((other) => other.id !== id && sameRegistration(other, aircraft));
+		if (twin) throw new Refusal("CONFLICT", `${twin.registration} is already registered`);
+		await requireFleets(db, operatorId, [aircraft.fleetId]);
+		await requireDatabaseOfType(db, aircraft);
+
+		await db
+			.insertInto("aircraft")
+			.values(aircraft)
+			.onConflict((conflict) => conflict.column("id").doUpdateSet(request))
+			.execute();
+		return aircraft;
+	});
+}
+
+export function deleteAircraft(backend: Backend, operatorId: string, id: string) {
+	return changeKeepingDeferrals(backend, operatorId, async (db) => {
+		await db
+			.deleteFrom("aircraft")
+			.where((eb) => eb.and({ operatorId, id }))
+			.returning("id")
+			.executeTakeFirstOrThrow(() => notFound("aircraft"));
+	});
+}
+
+/** G-ABCD and GABCD are one aircraft, and two entries for it would split its deferrals. */
+function sameRegistration(a: Aircraft, b: Aircraft) {
+	const bare = ({ registration }: Aircraft) => registration.replace(/[\s-]/g, "");
+	return bare(a) === bare(b);
+}
+
+async function requireDatabaseOfType(db: Db, { operatorId, perfDbId, typeCode }: Aircraft) {
+	if (!perfDbId) return;
+	const [file] = await listFiles(db, operatorId, perfDbId);
+	if (file?.kind !== "database") throw notFound("performance database");
+	if (file.typeCode !== typeCode) {
+		throw new Refusal("INVALID", `${file.title} is a database for the type ${file.typeCode}, not ${typeCode}`);
+	}
+}

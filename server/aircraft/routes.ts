@@ -1,0 +1,42 @@
+import { z } from "zod";
+
+import { aircraftRequestSchema } from "@/contract/admin";
+import { aircraftSchema } from "@/contract/aircraft";
+
+import { deleteAircraft, saveAircraft } from "./changes";
+import { listAircraft } from "./queries";
+import { idParams, noContent, type Routes } from "../http/routes";
+
+export const aircraftRoutes: Routes = async (api, backend) => {
+	api.get(
+		"/admin/aircraft",
+		{ schema: { summary: "List the aircraft of every fleet", response: { 200: z.array(aircraftSchema) } } },
+		({ caller }) => listAircraft(backend.db, caller.operatorId),
+	);
+
+	api.post(
+		"/admin/aircraft",
+		{ schema: { summary: "Add an aircraft", body: aircraftRequestSchema, response: { 201: aircraftSchema } } },
+		async ({ caller, body }, reply) => reply.code(201).send(await saveAircraft(backend, caller.operatorId, body)),
+	);
+
+	api.put(
+		"/admin/aircraft/:id",
+		{
+			schema: {
+				summary: "Edit an aircraft",
+				params: idParams,
+				body: aircraftRequestSchema,
+				response: { 200: aircraftSchema },
+			},
+		},
+		({ caller, params, body }) => saveAircraft(backend, caller.operatorId, body, params.id),
+	);
+
+	api.delete(
+		"/admin/aircraft/:id",
+		{ schema: { summary: "Delete an aircraft that has no open deferral", params: idParams, response: noContent } },
+		async ({ caller, params }, reply) =>
+			reply.code(204).send(await deleteAircraft(backend, caller.operatorId, params.id)),
+	);
+};

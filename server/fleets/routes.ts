@@ -1,0 +1,30 @@
+import { z } from "zod";
+
+import { fleetSchema } from "@/contract/account";
+import { fleetRequestSchema } from "@/contract/admin";
+
+import { createFleet, listFleets, renameFleet } from "./queries";
+import { idParams, type Routes } from "../http/routes";
+
+export const fleetRoutes: Routes = async (api, backend) => {
+	api.get(
+		"/admin/fleets",
+		{ schema: { summary: "List the operator's fleets", response: { 200: z.array(fleetSchema) } } },
+		({ caller }) => listFleets(backend.db, caller.operatorId),
+	);
+
+	api.post(
+		"/admin/fleets",
+		{ schema: { summary: "Create a fleet, and join it", body: fleetRequestSchema, response: { 201: fleetSchema } } },
+		async ({ caller, body }, reply) =>
+			reply.code(201).send(await createFleet(backend, caller.operatorId, body, caller.userId)),
+	);
+
+	api.put(
+		"/admin/fleets/:id",
+		{
+			schema: { summary: "Rename a fleet", params: idParams, body: fleetRequestSchema, response: { 200: fleetSchema } },
+		},
+		({ caller, params, body }) => renameFleet(backend, caller.operatorId, { id: params.id, name: body.name }),
+	);
+};

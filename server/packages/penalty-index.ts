@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+import { currentVersions } from "./queries";
+import type { Db } from "../storage/tables";
+
+/** What the server needs of a file to look after deferrals, kept beside each version so that no file is read again. */
+const penaltyIndexSchema = z.object({
+	/** Of a database: the penalty codes that it has figures for. */
+	codes: z.array(z.string()).default([]),
+	/** Of a MEL: each item's number, and its penalty code if it has one. */
+	items: z.array(z.tuple([z.string(), z.string().nullable()])).default([]),
+});
+
+export type PenaltyIndex = z.input<typeof penaltyIndexSchema>;
+
+function readIndex(json: string) {
+	const { codes, items } = penaltyIndexSchema.parse(JSON.parse(json));
+	return { codes: new Set(codes), items: new Map(items) };
+}
+
+/** The operator's MELs and databases in use, each with its index. */
+export async function currentPenalties(db: Db, operatorId: string) {
+	const rows = await currentVersions(db, operatorId)
+		.select(["id", "kind", "typeCode", "listing", "penaltyIndex"])
+		.where("kind", "in", ["mel", "database"])
+		.execute();
+	const indexed = rows.map(({ penaltyIndex, ...row }) => ({ ...row, ...readIndex(penaltyIndex) }));
+	return {
+		mels: indexed.filter(({ kind }) => kind === "mel"),
+		databases: indexed.filter(({ kind }) => kind === "database"),
+	};
+}
+
+/** Any version counts: a crew may have deferred the item offline, from the version that their tablet held. */
+export async function melEverListed(db: Db, operatorId: string, typeCode: string, itemNumber: string) {
+	const versions = await db
+		.selectFrom("packages")
+		.innerJoin("packageVersions", "packageId", "packages.id")
+		.select("penaltyIndex")
+		.where((eb) => eb.and({ operatorId, kind: "mel", typeCode }))
+		.execute();
+	return versions.some(({ penaltyIndex }) => readIndex(penaltyIndex).items.has(itemNumber));
+}

@@ -1,0 +1,70 @@
+import { createHash } from "node:crypto";
+
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+
+import type { SignInRequest } from "@/contract/account";
+
+import { nameKey } from "../names";
+import { Refusal } from "../refusal";
+import type { Db } from "../storage/tables";
+
+const FREE_FROM_ONE_ADDRESS = 5;
+/** Higher, so that one stranger's guesses do not keep a pilot out. */
+const FREE_FROM_ALL_ADDRESSES = 50;
+const FIRST_WAIT_MS = 5_000;
+const LONGEST_WAIT_MS = 15 * millisecondsInMinute;
+
+interface Counter {
+	key: string;
+	free: number;
+}
+
+export class TooManyAttempts extends Refusal {
+	constructor(readonly waitSeconds: number) {
+		const wait = waitSeconds < 120 ? `${waitSeconds} s` : `${Math.ceil(waitSeconds / 60)} min`;
+		super("TOO_MANY_ATTEMPTS", `Too many attempts. Try again in ${wait}`);
+	}
+}
+
+/** Names that have no account are counted alike. Keys are hashed, since people type passwords into the wrong field. */
+export function attemptCounters({ operatorCode, username }: SignInRequest, address: string): Counter[] {
+	const keyOf = (...parts: string[]) =>
+		createHash("sha256")
+			.update(JSON.stringify([operatorCode, username, ...parts].map(nameKey)))
+			.digest("hex");
+	return [
+		{ key: keyOf(), free: FREE_FROM_ALL_ADDRESSES },
+		{ key: keyOf(address), free: FREE_FROM_ONE_ADDRESS },
+	];
+}
+
+/** Counts an attempt before its password is checked, so that guesses sent at once cannot all slip through. */
+export async function countAttempt(db: Db, counters: Counter[]) {
+	const forgetBefore = new Date(Date.now() - millisecondsInDay).toISOString();
+	await db.deleteFrom("signInAttempts").where("lastAt", "<", forgetBefore).execute();
+	await db.transaction().execute(async (transaction) => {
+		for (const counter of counters) await raise(transaction, counter);
+	});
+}
+
+export async function forgetAttempts(db: Db, counters: Counter[]) {
+	for (const { key } of counters) await db.deleteFrom("signInAttempts").where("key", "=", key).execute();
+}
+
+async function raise(db: Db, { key, free }: Counter) {
+	const { count, lastAt } = await db
+		.insertInto("signInAttempts")
+		.values({ key, count: 1, lastAt: new Date().toISOString() })
+		.onConflict((conflict) =>
+			conflict.column("key").doUpdateSet((eb) => ({ count: eb("signInAttempts.count", "+", 1) })),
+		)
+		.returning(["count", "lastAt"])
+		.executeTakeFirstOrThrow();
+
+	if (count > free) {
+		const waitMs = Math.min(FIRST_WAIT_MS * 2 ** (count - free - 1), LONGEST_WAIT_MS);
+		const remainingMs = Date.parse(lastAt) + waitMs - Date.now();
+		if (remainingMs > 0) throw new TooManyAttempts(Math.ceil(remainingMs / 1000));
+	}
+	await db.updateTable("signInAttempts").set({ lastAt: new Date().toISOString() }).where("key", "=", key).execute();
+}

@@ -1,0 +1,80 @@
+import { createHash, randomBytes } from "node:crypto";
+
+import { millisecondsInDay } from "date-fns/constants";
+
+import type { Role, SignInReply, SignInRequest } from "@/contract/account";
+
+import { attemptCounters, countAttempt, forgetAttempts } from "./attempts";
+import { passwordMatches } from "./passwords";
+import { nameKey } from "../names";
+import { getOperator } from "../operators/queries";
+import { Refusal } from "../refusal";
+import type { Db } from "../storage/tables";
+import { getUser } from "../users/queries";
+
+const SESSION_DAYS = 30;
+
+/** Who is asking, as the database has it at this request. */
+export interface Caller {
+	userId: string;
+	username: string;
+	role: Role;
+	operatorId: string;
+	operatorRevision: string;
+	inboxRevision: string;
+	tokenHash: string;
+}
+
+const hashToken = (token: string) => createHash("sha256").update(token).digest("hex");
+const accountDisabled = () => new Refusal("ACCOUNT_DISABLED", "Account disabled");
+const sessionEnded = () => new Refusal("SESSION_ENDED", "Your session has ended. Sign in again");
+
+export async function signIn(db: Db, credentials: SignInRequest, address: string): Promise<SignInReply> {
+	const counters = attemptCounters(credentials, address);
+	await countAttempt(db, counters);
+
+	const account = await db
+		.selectFrom("users")
+		.innerJoin("operators", "operators.id", "users.operatorId")
+		.select(["users.id", "operatorId", "passwordHash", "disabled", "sessionEpoch"])
+		.where("code", "=", credentials.operatorCode.toUpperCase())
+		.where("usernameKey", "=", nameKey(credentials.username))
+		.executeTakeFirst();
+	const matches = await passwordMatches(account?.passwordHash, credentials.password);
+	if (!account || !matches) throw new Refusal("INVALID_CREDENTIALS", "Invalid credentials");
+	await forgetAttempts(db, counters);
+	if (account.disabled) throw accountDisabled();
+
+	const token = randomBytes(32).toString("base64url");
+	const expiresAt = new Date(Date.now() + SESSION_DAYS * millisecondsInDay).toISOString();
+	await db
+		.insertInto("sessions")
+		.values({ tokenHash: hashToken(token), userId: account.id, epoch: account.sessionEpoch, expiresAt })
+		.execute();
+
+	const user = await getUser(db, account.operatorId, account.id);
+	const operator = await getOperator(db, account.operatorId);
+	return { token, role: user.role, fleetIds: user.fleetIds, expiresAt, user, operator };
+}
+
+/** One query, and all that an unchanged sync costs. */
+export async function identify(db: Db, token: string | undefined): Promise<Caller> {
+	if (!token) throw sessionEnded();
+	const session = await db
+		.selectFrom("sessions")
+		.innerJoin("users", "users.id", "sessions.userId")
+		.innerJoin("operators", "operators.id", "users.operatorId")
+		.select(["userId", "username", "role", "operatorId", "revision as operatorRevision", "inboxRevision", "tokenHash"])
+		.select(["disabled", "epoch", "sessionEpoch", "expiresAt"])
+		.where("tokenHash", "=", hashToken(token))
+		.executeTakeFirstOrThrow(sessionEnded);
+
+	// Disabled comes first: a tablet must be told to clear its data even after its session has ended.
+	if (session.disabled) throw accountDisabled();
+	if (session.epoch !== session.sessionEpoch || Date.parse(session.expiresAt) <= Date.now()) throw sessionEnded();
+	return session;
+}
+
+export async function signOut(db: Db, { tokenHash }: Caller) {
+	await db.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute();
+}

@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+import { userSchema } from "@/contract/account";
+import { newUserSchema, userChangeSchema } from "@/contract/admin";
+
+import { changeUser, createUser, listUsers } from "./queries";
+import { idParams, type Routes } from "../http/routes";
+
+export const userRoutes: Routes = async (api, backend) => {
+	api.get(
+		"/admin/users",
+		{ schema: { summary: "List the operator's users", response: { 200: z.array(userSchema) } } },
+		({ caller }) => listUsers(backend.db, caller.operatorId),
+	);
+
+	api.post(
+		"/admin/users",
+		{ schema: { summary: "Create a user", body: newUserSchema, response: { 201: userSchema } } },
+		async ({ caller, body }, reply) => reply.code(201).send(await createUser(backend, caller.operatorId, body)),
+	);
+
+	api.patch(
+		"/admin/users/:id",
+		{
+			schema: {
+				summary: "Set a user's role, fleets or password, or disable or enable them",
+				params: idParams,
+				body: userChangeSchema,
+				response: { 200: userSchema },
+			},
+		},
+		({ caller, params, body }) => changeUser(backend, caller.operatorId, params.id, body),
+	);
+};

@@ -1,0 +1,72 @@
+import { createHash } from "node:crypto";
+
+import type { WeatherFeed, WeatherFeedReply } from "@/contract/admin";
+import type { Read } from "@/formats/read";
+import { readMetar } from "@/formats/weather/metar";
+import { type NotamReading, readNotam } from "@/formats/weather/notam";
+import { readTaf } from "@/formats/weather/taf";
+
+import { endNotam, removeExpiredNotams, saveNotam, saveReport } from "./queries";
+import type { Backend } from "../backend";
+import { lockOperator } from "../operators/queries";
+import { type Db, flag, type Tables } from "../storage/tables";
+
+type Source = Pick<Tables["notams"], "operatorId" | "sample">;
+
+const CORRECTION = /\b(COR|AMD|CC[A-Z])\b/i;
+
+/** Stores each report that can be read, and names the others. `sample` marks them as made up. */
+export async function storeWeather(
+	backend: Backend,
+	operatorId: string,
+	feed: WeatherFeed,
+	{ sample = false } = {},
+): Promise<WeatherFeedReply> {
+	const now = new Date();
+	const source = { operatorId, sample: flag(sample) };
+	const metars = readEach("metars", feed, (raw) => readMetar(raw, now));
+	const tafs = readEach("tafs", feed, (raw) => readTaf(raw, now));
+	const notams = readEach("notams", feed, readNotam);
+	const reports = [
+		...metars.read.map(({ raw, station, observedAt }) => ({
+			kind: "metar" as const,
+			raw,
+			station,
+			issuedAt: observedAt,
+		})),
+		...tafs.read.map((taf) => ({ kind: "taf" as const, ...taf })),
+	];
+
+	await lockOperator(backend, operatorId, async (db) => {
+		for (const { station, ...report } of reports) {
+			await saveReport(db, { ...source, ...report, icao: station, corrected: flag(CORRECTION.test(report.raw)) });
+		}
+		for (const notam of notams.read) await applyNotam(db, source, notam);
+		await removeExpiredNotams(db, operatorId, now);
+	});
+	return {
+		accepted: reports.length + notams.read.length,
+		problems: [metars, tafs, notams].flatMap(({ problems }) => problems),
+	};
+}
+
+function readEach<T>(list: keyof WeatherFeed, feed: WeatherFeed, reader: (raw: string) => Read<T>) {
+	const read: (T & { raw: string })[] = [];
+	const problems: string[] = [];
+	feed[list]?.forEach((raw, index) => {
+		const reading = reader(raw);
+		if (reading.ok) read.push({ ...reading.value, raw: raw.trim() });
+		else problems.push(`${list}[${index}]: ${reading.problems.join("; ")}`);
+	});
+	return { read, problems };
+}
+
+async function applyNotam(db: Db, source: Source, notam: NotamReading & { raw: string }) {
+	const { raw, start, end, endKind } = notam;
+	const id = notam.id ?? `Unnumbered ${createHash("sha256").update(raw).digest("hex").slice(0, 8)}`;
+	const ended = notam.cancels ?? notam.replaces;
+	for (const icao of notam.airports) {
+		if (ended && ended !== id) await endNotam(db, { operatorId: source.operatorId, icao, id: ended });
+		if (!notam.cancels) await saveNotam(db, { ...source, icao, id, text: raw, start, end, endKind });
+	}
+}
