@@ -17,7 +17,7 @@ const COLUMNS = {
 
 type Key = keyof typeof COLUMNS;
 
-const LAYOUT: Layout<Key> = { columns: COLUMNS, mayIgnore: () => true };
+const LAYOUT: Layout<Key> = { columns: COLUMNS, mayIgnore: (heading) => !/warning|caution|condition/i.test(heading) };
 
 const KINDS = { normal: "normal", "nonnormal abnormal emergency": "nonnormal" } as const;
 const TITLE = checklistSchema.pick({ title: true });

@@ -47,7 +47,8 @@ export function readJson(text: string): Read<unknown> {
 	}
 }
 
-export const looksLikeJson = (text: string) => /^\s*(\{|\[\s*[[{\]])/.test(text);
+/** JSON under a comment or a code fence counts too, so that its refusal speaks of JSON. */
+export const looksLikeJson = (text: string) => /^\s*((\/[/*]|```).*\r?\n\s*)?(\{|\[\s*[[{\]])/.test(text);
 
 /** `items[3].category` */
 const describePath = (path: PropertyKey[]) =>

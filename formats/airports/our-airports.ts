@@ -26,7 +26,6 @@ const END_FIELDS = [
 	"latitude_deg",
 	"longitude_deg",
 	"elevation_ft",
-	"heading_degT",
 	"displaced_threshold_ft",
 ] as const;
 
@@ -58,7 +57,6 @@ const readEnd = (row: Row<keyof typeof RUNWAYS.columns>, end: "le" | "he") => ({
 	ident: readIdent(row.text(`${end}_ident`)),
 	position: position(row, `${end}_latitude_deg`, `${end}_longitude_deg`),
 	elevationFt: figure(row, `${end}_elevation_ft`),
-	trueDeg: figure(row, `${end}_heading_degT`),
 	displacedFt: figure(row, `${end}_displaced_threshold_ft`),
 });
 

@@ -18,12 +18,16 @@ export type SheetOptions = {
 };
 
 const COLUMNS = {
-	icao: { names: ["ICAO", "ICAO code", "Airport ICAO", "Airport", "Aerodrome"] },
+	icao: { names: ["ICAO", "ICAO code", "Airport ICAO"] },
+	/** The name beside an ICAO column, else the code. */
+	airport: { names: ["Airport", "Aerodrome"] },
 	faaId: { names: ["FAA ID"] },
 	name: { names: ["Name", "Airport name"] },
 	elevation: { names: ["Elevation", "Airport elevation", "Elev"], isLength: true },
 	magVar: { names: ["Variation", "Magnetic variation", "Mag var", "Mag var deg"] },
-	ident: { names: ["Runway end", "End", "Runway", "RWY", "Designator", "Ident"], required: true },
+	runway: { names: ["Runway", "RWY", "Designator", "Ident"], required: true },
+	/** Beside this, the runway column names the pair, as in 09L/27R. */
+	end: { names: ["End", "Runway end"] },
 	heading: { names: ["Magnetic heading", "Mag heading", "Heading", "Heading deg", "QFU"] },
 	trueHeading: { names: ["True heading", "True bearing", "True alignment"] },
 	tora: { names: ["TORA"], required: true, isLength: true },
@@ -46,8 +50,7 @@ type SheetRow = Row<Key>;
 
 const LAYOUT: Layout<Key> = {
 	columns: COLUMNS,
-	// Beside a column of runway ends, "Runway" names the pair.
-	mayIgnore: (heading) => /^(runway|rwy|iata|city|country|surface|remarks?)$/.test(keyword(heading)),
+	mayIgnore: (heading) => /^(iata|city|country|surface|remarks?)$/.test(keyword(heading)),
 };
 
 const DEGREES = /°|deg$/i;
@@ -69,9 +72,15 @@ function feet(row: SheetRow, key: Key) {
 }
 
 function readIcao(row: SheetRow, option?: string) {
-	const code = row.hasColumn("icao") || !option ? row.required("icao") : option;
-	const icao = icaoSchema.safeParse(code.toUpperCase()).data ?? row.fail("icao", "must be a four-character code");
-	return option && option.toUpperCase() !== icao ? row.fail("icao", `is not the airport given, ${option}`) : icao;
+	const key = row.hasColumn("airport") && !row.hasColumn("icao") ? "airport" : "icao";
+	const code = row.hasColumn(key) || !option ? row.required(key) : option;
+	const icao = icaoSchema.safeParse(code.toUpperCase()).data ?? row.fail(key, "must be a four-character ICAO code");
+	return option && option.toUpperCase() !== icao ? row.fail(key, `is not the airport given, ${option}`) : icao;
+}
+
+function readDirection(row: SheetRow) {
+	const key = row.hasColumn("end") ? "end" : "runway";
+	return readIdent(row.required(key)) ?? row.fail(key, IDENT_EXPECTED);
 }
 
 /** `14E`, `W 3.5` or a signed figure, east positive. */
@@ -131,10 +140,10 @@ function readRow(row: SheetRow, { icao, unit }: SheetOptions) {
 	const addsOnly = intersection || (obstacles && Object.values(distances).every((value) => value === undefined));
 	return {
 		icao: readIcao(row, icao),
-		ident: readIdent(row.required("ident")) ?? row.fail("ident", IDENT_EXPECTED),
+		ident: readDirection(row),
 		airport: {
 			faaId: row.optional("faaId"),
-			name: row.optional("name"),
+			name: row.optional("name") ?? (row.hasColumn("icao") ? row.optional("airport") : undefined),
 			elevationFt: feet(row, "elevation"),
 			magVarDeg: readVariation(row),
 		},

@@ -59,8 +59,8 @@ function surveyRunway(start: End, end: End, { lengthFt, widthFt }: Pavement, ori
 		[start.position, end.position].map((position) => project(position, origin));
 	return {
 		geometry,
-		// The listed "true" heading is often the magnetic one, so the positions come first.
-		trueDeg: geometry ? axisOf(geometry).trueDeg : start.trueDeg,
+		// The listed "true" heading is often the magnetic one, so only the positions are trusted.
+		trueDeg: geometry && axisOf(geometry).trueDeg,
 		slopePct: slopePct(start, end, lengthFt),
 		widthM: wholeMetres(widthFt),
 		thresholdM: wholeMetres(start.displacedFt),

@@ -3,7 +3,7 @@ import { quote } from "../read";
 import type { LengthUnit } from "@/contract/units";
 
 export type Column = {
-	/** The headings that it goes by. Messages use the first, and the earlier wins where a sheet has two. */
+	/** The headings that it goes by. Messages use the first. */
 	names: [string, ...string[]];
 	required?: boolean;
 	/** Its heading may end in a unit: "TORA (m)", "tora_ft". */
@@ -34,9 +34,9 @@ function identify<Key extends string>(heading: string, layout: Layout<Key>) {
 	if (heading.startsWith("#")) return undefined;
 	const word = keyword(heading);
 	for (const [key, { names, isLength }] of columnsOf(layout)) {
-		for (const [rank, name] of names.map(keyword).entries()) {
+		for (const name of names.map(keyword)) {
 			const unit = isLength && word.startsWith(name) ? lengthUnitNamed(word.slice(name.length)) : undefined;
-			if (word === name || unit) return { key, rank, unit };
+			if (word === name || unit) return { key, unit };
 		}
 	}
 	return undefined;
@@ -44,12 +44,9 @@ function identify<Key extends string>(heading: string, layout: Layout<Key>) {
 
 export function matchHeader<Key extends string>(headings: string[], layout: Layout<Key>) {
 	const header: Header<Key> = {};
-	const ranks = new Map<Key, number>();
 	headings.forEach((heading, index) => {
 		const match = identify(heading, layout);
-		if (!match || match.rank >= (ranks.get(match.key) ?? Infinity)) return;
-		ranks.set(match.key, match.rank);
-		header[match.key] = { index, heading, unit: match.unit };
+		if (match) header[match.key] ??= { index, heading, unit: match.unit };
 	});
 	return header;
 }
@@ -63,8 +60,8 @@ export const missingColumns = <Key extends string>(header: Header<Key>, layout: 
 export function unreadColumnCause<Key extends string>(heading: string, header: Header<Key>, layout: Layout<Key>) {
 	const match = identify(heading, layout);
 	const rival = match && header[match.key]?.heading;
-	if (rival === heading) return `column ${quote(heading)} appears twice`;
-	if (heading.startsWith("#") || ANNOTATION.test(keyword(heading)) || layout.mayIgnore(heading, header)) return;
-	const cause = rival ? `says the same as ${quote(rival)}` : "is not known";
-	return `column ${quote(heading)} ${cause}. Correct its heading, or start it with # to leave it out`;
+	const remedy = "Correct its heading, or start it with # to leave it out";
+	if (rival) return `column ${quote(heading)} means the same as ${quote(rival)} before it. ${remedy}`;
+	const isIgnored = heading.startsWith("#") || ANNOTATION.test(keyword(heading)) || layout.mayIgnore(heading, header);
+	return isIgnored ? undefined : `column ${quote(heading)} is not known. ${remedy}`;
 }

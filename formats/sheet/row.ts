@@ -14,6 +14,7 @@ export class RowProblem extends Error {}
 export type Frame<Key extends string> = { layout: Layout<Key>; header: Header<Key>; separator: string };
 
 const NOTHING = /^(|[-–—]+|n\/?a|nil|none|null)$/i;
+const SCIENTIFIC = /^-?\d([.,]\d+)?E[+-]0?\d$/i;
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#+)$/;
 
 /** One row of a sheet. An optional cell that is blank reads as `undefined`, and a wrong one throws `RowProblem`. */
@@ -61,6 +62,7 @@ export class Row<Key extends string> {
 	decimal(key: Key, sign: RegExp) {
 		const text = this.optional(key);
 		if (text === undefined) return undefined;
+		if (SCIENTIFIC.test(text)) return Number(text.replace(",", "."));
 		const reading = readDecimal(text.replace(sign, ""));
 		return reading.state === "ok" ? reading.value : this.fail(key, "is not a number");
 	}
@@ -69,6 +71,7 @@ export class Row<Key extends string> {
 	length(key: Key, sheetUnit?: LengthUnit) {
 		const text = this.optional(key);
 		if (text === undefined) return undefined;
+		if (SCIENTIFIC.test(text)) this.fail(key, "may have lost digits: format the column as plain numbers");
 		const [, figure = "", suffix = ""] = /^(.*\d)\s*([a-z]*)$/i.exec(text) ?? [];
 		const cellUnit = lengthUnitNamed(suffix);
 		if (suffix && !cellUnit) this.fail(key, "is not in m or ft");

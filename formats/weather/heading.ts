@@ -1,11 +1,12 @@
 import { accept, quote, type Read, refuse } from "../read";
 
-/** Clocks differ, so a report stamped this far ahead is taken as new, and not as last month's. */
-const CLOCK_SLACK_MS = 60 * 60_000;
+const HOUR_MS = 60 * 60_000;
+/** Clocks differ, so a report may be stamped a little ahead. */
+const CLOCK_SLACK_MS = HOUR_MS;
 
-/** A report gives only its day and time: this is the last time that they came round. */
+/** A report gives only its day and time. This is the last time that they come round, up to a day from now. */
 function lastOccurrence(day: number, hour: number, minute: number, now: Date) {
-	const latest = new Date(now.getTime() + CLOCK_SLACK_MS);
+	const latest = new Date(now.getTime() + 24 * HOUR_MS);
 	return [0, 1, 2]
 		.map((back) => new Date(Date.UTC(latest.getUTCFullYear(), latest.getUTCMonth() - back, day, hour, minute)))
 		.find((time) => time.getUTCDate() === day && time <= latest);
@@ -24,6 +25,7 @@ export function readHeading(
 	const [heading = "", station, day, hour, minute] = new RegExp(pattern).exec(report) ?? [];
 	const time = lastOccurrence(Number(day), Number(hour), Number(minute), now);
 	if (!station || !time) return refuse(`${quote(report)} does not start as a ${kind} does, such as EGLL 101250Z`);
+	if (time.getTime() > now.getTime() + CLOCK_SLACK_MS) return refuse(`${quote(heading)} is dated in the future`);
 	return accept({ station, time: time.toISOString(), groups: report.slice(heading.length).trim().split(" ") });
 }
 
