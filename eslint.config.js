@@ -39,7 +39,14 @@ module.exports = defineConfig([
 	expo,
 	{
 		rules: {
-			"import/order": ["error", { "newlines-between": "always", alphabetize: { order: "asc" } }],
+			"import/order": [
+				"error",
+				{
+					groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+					"newlines-between": "always",
+					alphabetize: { order: "asc" },
+				},
+			],
 			"max-lines": ["error", { max: 300, skipBlankLines: true }],
 			// The compiler checks these, and much faster.
 			"import/namespace": "off",
