@@ -12,5 +12,8 @@ export const common = {
 	choose: "Choose",
 	clearSearch: "Clear search",
 	noMatch: "Nothing matches your search",
-	syncNow: "Sync now",
+	tryAgain: "Try again",
+	aircraft: (aircraft: { registration: string; typeCode: string }) => `${aircraft.registration} · ${aircraft.typeCode}`,
+	flight: (flight: { number: string; departure: string; destination: string }) =>
+		`${flight.number} · ${flight.departure}–${flight.destination}`,
 };

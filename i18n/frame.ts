@@ -1,5 +1,18 @@
 export const frame = {
-	home: "Home",
+	titles: {
+		home: "Home",
+		aircraftSelect: "Aircraft Select",
+		history: "History",
+		settings: "Settings",
+		savedLoadsheet: "Saved loadsheet",
+		savedTakeoff: "Saved takeoff",
+		savedLanding: "Saved landing",
+		melItem: "MEL / CDL item",
+		document: "Document",
+		checklist: "Checklist",
+		renewSession: "Renew session",
+		admin: "Admin",
+	},
 	modules: {
 		"weight-balance": { title: "Weight & Balance", tab: "Weight" },
 		takeoff: { title: "Takeoff", tab: "Takeoff" },
@@ -11,9 +24,6 @@ export const frame = {
 	},
 	tabs: "Modules",
 	back: "Back",
-	history: "History",
-	settings: "Settings",
-	aircraftSelect: "Aircraft Select",
 	noAircraft: "No aircraft",
 	noFlight: "No flight",
 	aircraftChip: (aircraft: string) => `Aircraft: ${aircraft}`,
@@ -23,5 +33,9 @@ export const frame = {
 	goHome: "Go to Home",
 	crashed: "This screen stopped working",
 	crashedHint: "Nothing that you saved is lost.",
-	tryAgain: "Try again",
+	storage: {
+		unsaved: { title: "Changes are not being saved", detail: "Free some space on this device before closing the app." },
+		newer: { title: "Some data is from a later version of the app", detail: "Changes to it are not kept. Update the app." },
+		damaged: { title: "Some stored entries could not be read", detail: "Check your drafts, settings and deferrals." },
+	},
 };

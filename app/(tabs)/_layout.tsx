@@ -1,0 +1,1 @@
+export { ModuleTabs as default } from "@/modules/frame/ModuleTabs";

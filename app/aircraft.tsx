@@ -1,0 +1,1 @@
+export { AircraftSelectScreen as default } from "@/modules/aircraft/AircraftSelectScreen";

@@ -1,0 +1,50 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useFonts } from "expo-font";
+import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { enableScreens } from "react-native-screens";
+
+import { Toasts } from "@/components/Toasts";
+import { useAutoSync } from "@/hooks/useAutoSync";
+import { keepAppOffline } from "@/services/offline-shell";
+import { startApp } from "@/store/account";
+import { useSession } from "@/store/useSession";
+
+import { RootStack } from "./RootStack";
+import { ThemeScope } from "./ThemeScope";
+
+void preventAutoHideAsync();
+// Off by default on the web, where tabs out of view would stay within reach of the keyboard.
+enableScreens();
+
+export function AppRoot() {
+	const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font });
+	const status = useSession((session) => session.status);
+	const ready = status !== "starting" && (fontsLoaded || fontError !== null);
+
+	useEffect(() => {
+		void startApp();
+		keepAppOffline();
+	}, []);
+	useEffect(() => {
+		if (ready) void hideAsync();
+	}, [ready]);
+	useAutoSync();
+
+	if (!ready) return null;
+	return (
+		<GestureHandlerRootView style={styles.fill}>
+			<ThemeScope>
+				<RootStack signedIn={status === "signedIn"} />
+				<Toasts />
+			</ThemeScope>
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,2 @@
+/** A tablet has the app installed, so there is nothing to keep. */
+export function keepAppOffline(): void {}
