@@ -53,7 +53,7 @@ export const runwayResultSchema = provenanceSchema.extend({
 	wind: windComponentsSchema,
 	pressureAltFt: z.number(),
 	valid: z.boolean(),
-	/** `STRUCTURAL`, a key of the database's `weightLimits`, or for a takeoff `FIELD`, `VMCG`, `BRAKE` or `DATA`. */
+	/** `STRUCTURAL`, a key of the database's `weightLimits`, or for a takeoff `FIELD` or `DATA` (the tables end). */
 	limitCode: z.string(),
 });
 

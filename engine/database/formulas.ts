@@ -1,0 +1,91 @@
+import { OBSTACLE_VARIABLES, termsOf } from "../tables/terms";
+
+import type { DatabaseFile, Formula, RunwayTables, Term } from "@/contract/database";
+
+/** A formula with its place in the file. */
+export type Site = {
+	place: string;
+	/** Its key, or for a weight limit its code. */
+	name: string;
+	section: "takeoff" | "landing" | "trim" | "derived";
+	isLimit: boolean;
+	terms: Term[];
+	/** What it may read. A derived formula is held to these through each formula that reads it. */
+	variables: string[];
+	choices: string[];
+};
+
+const RUNWAY_VARIABLES = ["weightKg", "oatC", "isaDevC", "pressureAltFt", "windKt", "slopePct", "depthMm"];
+const RUNWAY_CHOICES = ["flap", "surface", "penalty"];
+
+const SECTIONS = {
+	takeoff: { variables: [...RUNWAY_VARIABLES, "tempC", "fieldM"], choices: [...RUNWAY_CHOICES, "antiIce", "packsOn"] },
+	landing: {
+		variables: [...RUNWAY_VARIABLES, "vappAddKt"],
+		choices: [...RUNWAY_CHOICES, "braking", "reversers", "phase"],
+	},
+	trim: { variables: ["macPct", "weightKg"], choices: [] },
+	derived: { variables: [], choices: [] },
+};
+
+export const VARIABLES = [
+	...Object.values(SECTIONS).flatMap((section) => section.variables),
+	"v1Ratio",
+	...OBSTACLE_VARIABLES,
+];
+
+export const TAKEOFF_DISTANCES = ["todM", "torM", "asdM"] as const;
+const WIND_LIMITS = ["maxTailwindKt", "maxCrosswindKt"] as const;
+const TAKEOFF_FIGURES = ["vrKt", "v2Kt", "v1MinKt", "v1MaxKt", "v1Kt", "assumedMinC", "assumedMaxC"] as const;
+const LANDING_FIGURES = ["vrefKt", "distanceM", "factor"] as const;
+
+export const isTakeoffDistance = (site: Site) =>
+	site.section === "takeoff" && !site.isLimit && TAKEOFF_DISTANCES.some((name) => name === site.name);
+
+const without = (names: string[], barred: string) => names.filter((name) => name !== barred);
+
+function siteOf(section: Site["section"], parent: string, name: string, formula: Formula): Site {
+	return { place: `${parent}.${name}`, name, section, isLimit: false, terms: termsOf(formula), ...SECTIONS[section] };
+}
+
+/** Narrows or widens what a formula may read, by its job. */
+function fitted(site: Site): Site {
+	const { name, section, variables, choices } = site;
+	if (site.isLimit) {
+		const obstacles = section === "takeoff" ? OBSTACLE_VARIABLES : [];
+		return { ...site, variables: [...without(variables, "weightKg"), ...obstacles] };
+	}
+	if (isTakeoffDistance(site)) return { ...site, variables: [...variables, "v1Ratio"] };
+	// The control speed is that of full thrust, which the crew can always select.
+	if (name === "v1MinKt") return { ...site, variables: without(variables, "tempC") };
+	return WIND_LIMITS.some((limit) => limit === name) ? { ...site, choices: without(choices, "flap") } : site;
+}
+
+function runwaySites<Key extends string>(
+	section: "takeoff" | "landing",
+	tables: (RunwayTables & { [key in NoInfer<Key>]?: Formula }) | undefined,
+	keys: readonly Key[],
+): Site[] {
+	if (!tables) return [];
+	const figures = [...WIND_LIMITS, ...keys].flatMap((key) => {
+		const formula: Formula | undefined = tables[key];
+		return formula === undefined ? [] : siteOf(section, `tables.${section}`, key, formula);
+	});
+	const limits = Object.entries(tables.weightLimits).map(([code, formula]) => ({
+		...siteOf(section, `tables.${section}.weightLimits`, code, formula),
+		isLimit: true,
+	}));
+	return [...figures, ...limits].map(fitted);
+}
+
+/** Every formula in the file. */
+export function listFormulas({ tables = {}, loading }: DatabaseFile): Site[] {
+	return [
+		...Object.entries(tables.derived ?? {}).map(([name, formula]) =>
+			siteOf("derived", "tables.derived", name, formula),
+		),
+		...runwaySites("takeoff", tables.takeoff, [...TAKEOFF_FIGURES, ...TAKEOFF_DISTANCES]),
+		...runwaySites("landing", tables.landing, LANDING_FIGURES),
+		...(loading?.trim === undefined ? [] : [siteOf("trim", "loading", "trim", loading.trim)]),
+	];
+}

@@ -1,0 +1,81 @@
+import { type Derived, isBase, overlap, withDerived } from "../tables/terms";
+
+import { type Site, VARIABLES } from "./formulas";
+import { type Report, reportRepeats, rises } from "./report";
+
+import type { Axis, DatabaseFile, When } from "@/contract/database";
+
+/** The side on which holding the end row would flatter the aircraft. */
+const UNSAFE_SIDE = new Map([
+	...["weightKg", "oatC", "tempC", "isaDevC", "pressureAltFt", "depthMm", "obstacleHeightFt"].map(
+		(variable) => [variable, "above"] as const,
+	),
+	["windKt", "below"] as const,
+]);
+
+function checkAxis({ of, points, open }: Axis, place: string, derived: Derived, report: Report) {
+	if (!VARIABLES.includes(of) && !derived.has(of)) report(`${place}.of`, `unknown variable "${of}"`);
+	if (!rises(points)) report(`${place}.points`, "must rise strictly");
+	const side = UNSAFE_SIDE.get(of);
+	if (side && (open === side || open === "both")) {
+		report(`${place}.open`, `${of} cannot be open ${side}: the end row would stand in for worse conditions`);
+	}
+}
+
+function checkChoiceValues(when: When, place: string, site: Site, file: DatabaseFile, report: Report) {
+	const { takeoff, landing } = file.tables ?? {};
+	const sections = site.section === "takeoff" ? [takeoff] : site.section === "landing" ? [landing] : [takeoff, landing];
+	const check = (key: "flap" | "braking" | "penalty", isKnown: (value: string) => boolean | undefined) => {
+		for (const value of when[key] ?? []) if (!isKnown(value)) report(`${place}.${key}`, `unknown ${key} "${value}"`);
+	};
+	check("flap", (flap) => sections.some((section) => section?.flaps.includes(flap)));
+	check("braking", (id) => landing?.brakings.some((braking) => braking.id === id));
+	check("penalty", (code) => Object.hasOwn(file.penalties ?? {}, code));
+}
+
+function checkBases({ place, terms }: Site, report: Report) {
+	const bases = terms.filter(isBase);
+	if (bases.length === 0) report(place, "has no base term");
+	bases.forEach((base, at) => {
+		const rival = bases.slice(0, at).find((earlier) => overlap(earlier.when, base.when));
+		if (rival) report(`${place}[${terms.indexOf(base)}]`, `overlaps the base at [${terms.indexOf(rival)}]`);
+	});
+}
+
+function checkReach(site: Site, derived: Derived, report: Report) {
+	site.terms.forEach((own, at) => {
+		for (const term of withDerived([own], derived)) {
+			const barred = [
+				...(term.axes ?? []).map(({ of }) => of).filter((of) => !site.variables.includes(of) && VARIABLES.includes(of)),
+				...Object.keys(term.when ?? {}).filter((key) => !site.choices.includes(key)),
+			];
+			const route = term === own ? "" : " through a derived formula";
+			for (const name of barred) report(`${site.place}[${at}]`, `reads ${name}${route}, which ${site.name} cannot use`);
+		}
+	});
+}
+
+function checkDerived({ name, place, terms }: Site, derived: Derived, report: Report) {
+	if (VARIABLES.includes(name)) report(place, "has the name of a variable");
+	if (withDerived(terms, derived).some((term) => term.axes?.some(({ of }) => of === name))) {
+		report(place, "is part of a cycle: it reads itself");
+	}
+}
+
+/** Checks that every name in a formula exists, and is allowed where it stands. */
+export function checkTerms(site: Site, file: DatabaseFile, derived: Derived, report: Report) {
+	site.terms.forEach(({ axes = [], when }, at) => {
+		const place = `${site.place}[${at}]`;
+		axes.forEach((axis, i) => checkAxis(axis, `${place}.axes[${i}]`, derived, report));
+		if (axes.length > 1)
+			reportRepeats(
+				`${place}.axes`,
+				axes.map(({ of }) => of),
+				report,
+			);
+		if (when) checkChoiceValues(when, `${place}.when`, site, file, report);
+	});
+	checkBases(site, report);
+	if (site.section === "derived") checkDerived(site, derived, report);
+	else checkReach(site, derived, report);
+}

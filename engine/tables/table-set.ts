@@ -1,0 +1,75 @@
+import { Axis, Variable } from "./axis";
+import { Lookup, type Prerequisite } from "./lookup";
+import { Grid, Table } from "./table";
+import { applies, type Choices, type Derived, termsOf } from "./terms";
+
+import type { Axis as AxisFile, Formula, Term } from "@/contract/database";
+
+export function remember<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
+	let value = known.get(key);
+	if (value === undefined) known.set(key, (value = make()));
+	return value;
+}
+
+/**
+ * The tables of one database and the variables that they read.
+ * A calculation sets the variables and reads look-ups, all in one synchronous call, so calls cannot disturb each other.
+ */
+export class TableSet {
+	private readonly variables = new Map<string, Variable>();
+	private readonly axes = new Map<string, Axis>();
+	private readonly grids = new Map<string, Grid>();
+	private readonly tables = new Map<Term, Table>();
+
+	readonly weightKg = this.variable("weightKg");
+	readonly oatC = this.variable("oatC");
+	readonly isaDevC = this.variable("isaDevC");
+	readonly pressureAltFt = this.variable("pressureAltFt");
+	readonly windKt = this.variable("windKt");
+	readonly slopePct = this.variable("slopePct");
+	readonly depthMm = this.variable("depthMm");
+	readonly tempC = this.variable("tempC");
+	readonly v1Ratio = this.variable("v1Ratio");
+	readonly fieldM = this.variable("fieldM");
+	readonly obstacleDistanceM = this.variable("obstacleDistanceM");
+	readonly obstacleHeightFt = this.variable("obstacleHeightFt");
+	readonly vappAddKt = this.variable("vappAddKt");
+	readonly macPct = this.variable("macPct");
+
+	constructor(
+		readonly derived: Derived,
+		private readonly cells: Map<Term, number[]>,
+	) {}
+
+	/** Slow beside a read: keep what it returns. */
+	select(name: string, formula: Formula, choices: Choices): Lookup {
+		const prerequisites: Prerequisite[] = [];
+		const prepare = (title: string, source: Formula, needs: Prerequisite[]): Lookup => {
+			const terms = termsOf(source).filter((term) => applies(term, choices));
+			for (const { of } of terms.flatMap((term) => term.axes ?? [])) {
+				const inner = this.derived.get(of);
+				if (inner === undefined || prerequisites.some(({ variable }) => variable.name === of)) continue;
+				const lookup = prepare(of, inner, []);
+				prerequisites.push({ variable: this.variable(of), lookup });
+			}
+			return new Lookup(title, terms, (term) => this.table(term), needs);
+		};
+		return prepare(name, formula, prerequisites);
+	}
+
+	private variable(name: string) {
+		return remember(this.variables, name, () => new Variable(name));
+	}
+
+	private axis(axis: AxisFile) {
+		return remember(this.axes, JSON.stringify(axis), () => new Axis(this.variable(axis.of), axis));
+	}
+
+	private grid(axes: AxisFile[]) {
+		return remember(this.grids, JSON.stringify(axes), () => new Grid(axes.map((axis) => this.axis(axis))));
+	}
+
+	private table(term: Term) {
+		return remember(this.tables, term, () => new Table(this.grid(term.axes ?? []), this.cells.get(term) ?? []));
+	}
+}

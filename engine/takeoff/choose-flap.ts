@@ -1,0 +1,43 @@
+import type { FlapSetup } from "./setup";
+import type { Solver } from "./solver";
+
+import type { OutsideDataRefusal, VmcgRefusal } from "@/contract/refusal";
+
+export type FlapChoice = { flap: FlapSetup; works: boolean; limitKg: number | null; assumedC: number | null };
+
+/** The flap with the highest assumed temperature; of equals, that with the lowest margin; then the first. */
+export function hottestFlap(solver: Solver, flaps: FlapSetup[]): FlapChoice | undefined {
+	let leaders: FlapSetup[] = [];
+	let bestC = -Infinity;
+	for (const flap of flaps) {
+		const { lowC, highC } = solver.assumable(flap);
+		// A flap that cannot match the best so far needs no exact answer.
+		const assumedC = solver.hottestC(flap, Math.max(lowC, bestC), highC);
+		if (assumedC === null || !solver.works(flap)) continue;
+		if (assumedC > bestC) leaders = [];
+		leaders.push(flap);
+		bestC = assumedC;
+	}
+	let best: FlapChoice | undefined;
+	for (const flap of leaders) {
+		const limitKg = solver.limitKg(flap, true);
+		if (!best || (limitKg ?? 0) < (best.limitKg ?? 0)) best = { flap, works: true, limitKg, assumedC: bestC };
+	}
+	return best;
+}
+
+/** The flap with the highest limit weight at full thrust; of equals, the first. Or why none can be considered. */
+export function strongestFlap(solver: Solver, flaps: FlapSetup[]): FlapChoice | VmcgRefusal | OutsideDataRefusal {
+	let best: FlapChoice | undefined;
+	const skips = [];
+	for (const flap of flaps) {
+		const works = solver.works(flap);
+		const skip = works ? undefined : solver.skipReason(flap);
+		if (skip) skips.push(skip);
+		else {
+			const limitKg = solver.limitKg(flap, works);
+			if (!best || (limitKg ?? 0) > (best.limitKg ?? 0)) best = { flap, works, limitKg, assumedC: null };
+		}
+	}
+	return best ?? skips.find(({ refused }) => refused === "VMCG") ?? skips[0]!;
+}

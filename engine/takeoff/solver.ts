@@ -1,0 +1,172 @@
+import type { Database } from "../database/database";
+import { exceeds, NOISE, roundDown, roundUp } from "../numbers";
+import type { Lookup } from "../tables/lookup";
+import type { TableSet } from "../tables/table-set";
+
+import { findEdge } from "./find-edge";
+import type { FlapSetup, SurfaceSetup } from "./setup";
+import { V1Range } from "./v1-range";
+
+import type { DatabaseFile, TakeoffTables } from "@/contract/database";
+import type { OutsideDataRefusal, VmcgRefusal } from "@/contract/refusal";
+import type { TakeoffInput, TakeoffRun } from "@/contract/takeoff";
+
+// How fast each margin usually falls. These only aim the searches.
+const USUAL_KG_PER_C = 700;
+const USUAL_M_PER_C = 30;
+const USUAL_M_PER_KG = 0.06;
+
+/** Asks the tables about one runway in one weather, at any flap, weight and temperature. */
+export class Solver {
+	readonly range: V1Range;
+	private readonly tables: TableSet;
+	private readonly limits: DatabaseFile["limits"];
+	private readonly oatC: number;
+	private readonly depthMm: number;
+	private readonly obstacles: { distanceM: number; heightFt: number }[];
+	/** From the start of the roll to where the obstacles are measured from: the end of the published TORA. */
+	private readonly obstacleOriginM: number;
+	/** What the last `ceilingKg` came from, or stopped at for want of data. Nothing for the structural maximum. */
+	private limiting: Lookup | undefined = undefined;
+
+	constructor(
+		{ file, tables }: Database,
+		{ lineUpM }: TakeoffTables,
+		input: TakeoffInput,
+		run: TakeoffRun,
+		readonly weightKg: number,
+		anyFlap: FlapSetup,
+	) {
+		this.tables = tables;
+		this.limits = file.limits;
+		this.oatC = input.oatC;
+		this.depthMm = input.depthMm ?? 0;
+		this.obstacles = input.runway.obstacles ?? [];
+		this.obstacleOriginM = input.runway.toraM - run.startM;
+		this.range = new V1Range(anyFlap.actual, tables.v1Ratio, run, lineUpM);
+		tables.fieldM.set(Math.min(run.toraM - lineUpM.tod, run.asdaM - lineUpM.asd));
+		tables.tempC.set(input.oatC);
+	}
+
+	/** Why a flap cannot be considered at the real weight and OAT, if it cannot. */
+	skipReason(flap: FlapSetup): VmcgRefusal | OutsideDataRefusal | undefined {
+		const { range } = this;
+		const spareM = this.spareM(flap, this.weightKg, this.oatC);
+		if (range.tooLight) return { refused: "VMCG", flap: flap.flap, v1MinKt: range.v1MinKt, vrKt: range.vrKt };
+		if (Number.isNaN(spareM)) return range.gap?.explain();
+		return Number.isNaN(this.ceilingKg(flap, this.oatC)) ? this.limiting?.explain() : undefined;
+	}
+
+	works(flap: FlapSetup): boolean {
+		return this.marginM(flap, this.oatC) >= -NOISE;
+	}
+
+	/** The greatest whole kg that works at the OAT, sought on the side of the real weight that `works` gives. */
+	limitKg(flap: FlapSetup, works: boolean): number | null {
+		const { weightKg, oatC, range } = this;
+		const ceilingKg = roundDown(this.ceilingKg(flap, oatC));
+		if (works) return findEdge(weightKg + 1, ceilingKg, ceilingKg, USUAL_M_PER_KG, (kg) => this.spareM(flap, kg, oatC));
+
+		const highKg = Math.min(ceilingKg, weightKg - 1);
+		const lowKg = roundUp(this.limits.minKg);
+		const limitKg = findEdge(lowKg, highKg, highKg, USUAL_M_PER_KG, (kg) => {
+			const spareM = this.spareM(flap, kg, oatC);
+			// The real weight has data, so a lighter one without any lies under the weights that work.
+			return range.tooLight || Number.isNaN(spareM) ? Infinity : spareM;
+		});
+		return limitKg >= lowKg && this.spareM(flap, limitKg, oatC) >= -NOISE ? limitKg : null;
+	}
+
+	/** What stops a weight from working at the OAT. */
+	limitCode(flap: FlapSetup, weightKg: number): string {
+		if (exceeds(weightKg, this.limits.maxTakeoffKg)) return "STRUCTURAL";
+		if (exceeds(weightKg, this.ceilingKg(flap, this.oatC)) && this.limiting) return this.limiting.name;
+		return Number.isNaN(this.spareM(flap, weightKg, this.oatC)) ? "DATA" : "FIELD";
+	}
+
+	/** The whole degrees that may be assumed. NaN where the database has none. */
+	assumable(flap: FlapSetup): { lowC: number; highC: number } {
+		const { assumedMin, assumedMax } = flap.actual;
+		this.enter(flap, flap.actual, this.oatC);
+		this.tables.weightKg.set(this.weightKg);
+		return {
+			lowC: roundUp(Math.max(this.oatC, assumedMin ? assumedMin.read() : -Infinity)),
+			highC: roundDown(assumedMax ? assumedMax.read() : NaN),
+		};
+	}
+
+	/** The highest whole degree of a range at which the real weight works. */
+	hottestC(flap: FlapSetup, lowC: number, highC: number): number | null {
+		if (!(lowC <= highC)) return null;
+		// The weight limits are cheap to read, so they narrow the range before any distance is.
+		const topC = findEdge(
+			lowC,
+			highC,
+			highC,
+			USUAL_KG_PER_C,
+			(tempC) => this.ceilingKg(flap, tempC, Infinity) - this.weightKg,
+		);
+		const hottestC = findEdge(lowC, topC, topC, USUAL_M_PER_C, (tempC) => this.marginM(flap, tempC));
+		return hottestC < lowC ? null : hottestC;
+	}
+
+	/** The V1 range on the actual surface at the real weight. */
+	open(flap: FlapSetup, tempC: number): V1Range {
+		this.enter(flap, flap.actual, tempC);
+		this.tables.weightKg.set(this.weightKg);
+		this.range.open(flap.actual);
+		return this.range;
+	}
+
+	/** Not negative exactly when the real weight works at a temperature. */
+	private marginM(flap: FlapSetup, tempC: number): number {
+		return this.weightKg <= this.ceilingKg(flap, tempC) + NOISE ? this.spareM(flap, this.weightKg, tempC) : -Infinity;
+	}
+
+	/** The least runway to spare on any of the surfaces. It stops at the first that has no data, with NaN. */
+	private spareM(flap: FlapSetup, weightKg: number, tempC: number): number {
+		const { range } = this;
+		const { surfaces } = flap;
+		let leastM = Infinity;
+		this.tables.weightKg.set(weightKg);
+		for (let i = 0; i < surfaces.length; i++) {
+			this.enter(flap, surfaces[i]!, tempC);
+			const spareM = range.open(surfaces[i]!) ? range.spareM() : NaN;
+			if (range.tooLight || Number.isNaN(spareM)) return spareM;
+			if (spareM < leastM) leastM = spareM;
+		}
+		return leastM;
+	}
+
+	/** The least of the weight limits on any of the surfaces, and of `maxKg`. NaN when one has no data. */
+	private ceilingKg(flap: FlapSetup, tempC: number, maxKg = this.limits.maxTakeoffKg): number {
+		const { obstacles, tables } = this;
+		const { surfaces } = flap;
+		let leastKg = maxKg;
+		this.limiting = undefined;
+		for (let i = 0; i < surfaces.length; i++) {
+			const { limits } = surfaces[i]!;
+			this.enter(flap, surfaces[i]!, tempC);
+			for (let j = 0; j < limits.length; j++) {
+				const { lookup, perObstacle } = limits[j]!;
+				for (let k = 0, count = perObstacle ? obstacles.length : 1; k < count; k++) {
+					if (perObstacle) {
+						tables.obstacleDistanceM.set(this.obstacleOriginM + obstacles[k]!.distanceM);
+						tables.obstacleHeightFt.set(obstacles[k]!.heightFt);
+					}
+					const kg = lookup.read();
+					if (kg >= leastKg) continue;
+					this.limiting = lookup;
+					if (Number.isNaN(kg)) return NaN;
+					leastKg = kg;
+				}
+			}
+		}
+		return leastKg;
+	}
+
+	private enter(flap: FlapSetup, surface: SurfaceSetup, tempC: number) {
+		this.tables.tempC.set(tempC);
+		this.tables.depthMm.set(surface === flap.actual ? this.depthMm : 0);
+	}
+}
