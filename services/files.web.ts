@@ -35,6 +35,8 @@ export const files: DeviceFiles = {
 			.catch(failAs("unreachable"));
 		await accept(new Blob([data]));
 		await set(path, data, database);
+		// Without this, a browser that is short of space may delete the package unasked.
+		void navigator.storage.persist();
 	},
 
 	remove: (path) => del(path, database),

@@ -1,3 +1,4 @@
+import type { PackageFile } from "@/contract/package";
 
 import { authorised } from "./api";
 import { sha256 } from "./device";
@@ -6,10 +7,12 @@ import { files } from "./files";
 import type { FileSource, StoredFile } from "./platform";
 import { userRoot } from "./user-data";
 
-import type { PackageFile } from "@/contract/package";
 
 /** A download may take any time, but not stand still for this long. */
 const STALL_MS = 30_000;
+
+/** Documents leave this much free, so that a large library cannot stop a loadsheet from being saved. */
+const RESERVE_BYTES = 50e6;
 
 const folderOf = (userId: string) => `${userRoot(userId)}/package`;
 
@@ -21,12 +24,6 @@ const pathOf = (userId: string, file: PackageFile) => `${folderOf(userId)}/${nam
 const isIntact = async (stored: StoredFile, file: PackageFile) =>
 	(await sha256(await stored.arrayBuffer())) === file.checksum;
 
-/** A test of whether a file is on the device now. */
-export async function listPackageFiles(userId: string): Promise<(file: PackageFile) => boolean> {
-	const names = new Set(await files.list(folderOf(userId)));
-	return (file) => names.has(nameOf(file));
-}
-
 interface DownloadOptions {
 	signal: AbortSignal;
 	/** Throws if the app cannot use this content. */
@@ -34,7 +31,7 @@ interface DownloadOptions {
 }
 
 /** Keeps the file only when it is whole, matches its checksum and passes `check`. */
-export async function downloadPackageFile(userId: string, file: PackageFile, { signal, check }: DownloadOptions) {
+async function download(userId: string, file: PackageFile, { signal, check }: DownloadOptions) {
 	const transfer = new AbortController();
 	const abort = () => transfer.abort();
 	let stall = setTimeout(abort, STALL_MS);
@@ -42,7 +39,7 @@ export async function downloadPackageFile(userId: string, file: PackageFile, { s
 	try {
 		await files.download(pathOf(userId, file), {
 			...(await authorised(`/package/${file.id}`)),
-			sizeBytes: file.size,
+			roomBytes: file.size + (file.kind === "document" ? RESERVE_BYTES : 0),
 			signal: transfer.signal,
 			onProgress() {
 				clearTimeout(stall);
@@ -74,10 +71,28 @@ export async function packageFileSource(userId: string, file: PackageFile): Prom
 	return source;
 }
 
-/** Deletes all but these: earlier versions, withdrawn files and what an interrupted download left. */
-export async function keepOnlyPackageFiles(userId: string, wanted: PackageFile[]): Promise<void> {
-	const keep = new Set(wanted.map(nameOf));
-	for (const name of await files.list(folderOf(userId))) {
-		if (!keep.has(name)) await files.remove(`${folderOf(userId)}/${name}`);
-	}
+export interface PackageFolder {
+	has: (file: PackageFile) => boolean;
+	download: (file: PackageFile, options: DownloadOptions) => Promise<void>;
+	/** Deletes all others: earlier versions, withdrawn files and what an interrupted download left. */
+	keepOnly: (wanted: PackageFile[]) => Promise<void>;
+}
+
+/** One user's package files, listed once for a whole sync. */
+export async function openPackageFolder(userId: string): Promise<PackageFolder> {
+	const names = new Set(await files.list(folderOf(userId)));
+	return {
+		has: (file) => names.has(nameOf(file)),
+		async download(file, options) {
+			await download(userId, file, options);
+			names.add(nameOf(file));
+		},
+		async keepOnly(wanted) {
+			const keep = new Set(wanted.map(nameOf));
+			for (const name of [...names].filter((each) => !keep.has(each))) {
+				await files.remove(`${folderOf(userId)}/${name}`);
+				names.delete(name);
+			}
+		},
+	};
 }

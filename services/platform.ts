@@ -8,7 +8,8 @@ export type FileSource = { uri: string } | { bytes: Uint8Array };
 export interface Download {
 	url: string;
 	headers: Record<string, string>;
-	sizeBytes: number;
+	/** The free space that it needs. */
+	roomBytes: number;
 	signal: AbortSignal;
 	onProgress: () => void;
 	/** The download takes its place only if this resolves. */

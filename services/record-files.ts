@@ -1,7 +1,3 @@
-import { files } from "./files";
-import { keyValues } from "./key-values";
-import { userRoot } from "./user-data";
-
 import { RECORD_FORMAT } from "@/contract/records/header";
 import {
 	type KeptRecord,
@@ -11,6 +7,10 @@ import {
 	summarise,
 } from "@/contract/records/summary";
 import { pack, unpack, type Unpacked } from "@/contract/stored";
+
+import { files } from "./files";
+import { keyValues } from "./key-values";
+import { userRoot } from "./user-data";
 
 
 // Thousands of records would overfill the key-value store, so each is a file, and only its summary has a key.
@@ -54,7 +54,10 @@ async function writeSummary(userId: string, kept: KeptRecord): Promise<RecordSum
 
 /** Rejects unless the record is on the device, in a form that can be read back. */
 export async function writeRecord(userId: string, kept: KeptRecord): Promise<RecordSummary> {
-	await files.write(pathOf(userId, kept.record.id), pack(RECORD, keptRecordSchema.parse(kept)));
+	const text = pack(RECORD, keptRecordSchema.parse(kept));
+	// If this replaces a record, its summary must not outlive it.
+	await keyValues.remove(keyOf(userId, kept.record.id));
+	await files.write(pathOf(userId, kept.record.id), text);
 	return writeSummary(userId, kept);
 }
 

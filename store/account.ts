@@ -1,15 +1,15 @@
-
-import { openDeviceStores } from "./persisted";
-import { endSession, markForWiping, removeLeftovers, switchUser } from "./session-lifecycle";
-import { syncCalculationData, withoutSync } from "./sync";
-import { discardChangesBy } from "./useDeferrals";
-import { hasExpired, signedInUser, useAccounts, useSession } from "./useSession";
-import { useSync } from "./useSync";
-
 import type { SignInReply, SignInRequest } from "@/contract/account";
 import { type ApiFailure, watchReach } from "@/services/api";
 import { crewApi } from "@/services/crew-api";
 import { tokenVault } from "@/services/token";
+
+import { openDeviceStores } from "./persisted";
+import { endSession, markForWiping, removeLeftovers, switchUser } from "./session-lifecycle";
+import { syncCalculationData, withoutSync } from "./sync";
+import { dropChanges } from "./useDeferrals";
+import { hasExpired, signedInUser, useAccounts, useSession } from "./useSession";
+import { useSync } from "./useSync";
+
 
 export type SignInOutcome =
 	| { code: "signedIn" | "invalidCredentials" | "accountDisabled" | "tooManyAttempts" | "serverFault" | "storageFault" }
@@ -112,7 +112,7 @@ export function clearLocalData(): Promise<void> {
 	const userId = signedInUser().id;
 	return withoutSync(async () => {
 		await crewApi.signOut();
-		discardChangesBy(userId);
+		dropChanges(({ madeBy }) => madeBy === userId);
 		await endSession("cleared");
 	});
 }

@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from "zustand";
 
-import { useAccounts } from "./useSession";
 
 import { type Airport, airportFileSchema, airportSchema } from "@/contract/airport";
 import { checklistFileSchema } from "@/contract/checklist";
 import { melFileSchema } from "@/contract/mel";
 import type { Manifest, PackageFile } from "@/contract/package";
-import { loadDatabase } from "@/engine";
+import { type Database, loadDatabase } from "@/engine";
 import { readVerifiedText } from "@/services/package-files";
 
+import { useAccounts } from "./useSession";
 
 export type Loadable<Value> =
 	/** `missing` means not published. A `damaged` file is fetched again at the next sync. */
@@ -75,8 +75,14 @@ function indexAirports(jsons: unknown[]): AirportIndex {
 	};
 }
 
+function readDatabase([json]: unknown[]): Database {
+	const read = loadDatabase(json);
+	if (!read.ok) throw new Error(read.problems.join("\n"));
+	return read.value;
+}
+
 export const CONTENT = {
-	database: createContent(([json]) => loadDatabase(json)),
+	database: createContent(readDatabase),
 	airports: createContent(indexAirports),
 	mel: createContent((jsons) => jsons.flatMap((json) => melFileSchema.parse(json).items)),
 	checklists: createContent((jsons) => jsons.flatMap((json) => checklistFileSchema.parse(json).checklists)),
@@ -100,17 +106,20 @@ export async function preloadContent(manifest: Manifest): Promise<void> {
 /** Oldest first, so that where two files hold the same airport the later one wins. */
 export const byPublication = (a: PackageFile, b: PackageFile) => Date.parse(a.publishedAt) - Date.parse(b.publishedAt);
 
-/** Drops what has been replaced, and what was damaged and has since been fetched again. */
-export function tidyContent(manifest: Manifest, wasFetched: (file: PackageFile) => boolean): void {
-	const installed = new Set(manifest.files.map((file) => file.checksum));
-	for (const content of CONTENTS) {
-		content.keepOnly(
-			({ files, content: { status } }) =>
-				files.every((file) => installed.has(file.checksum)) && !(status === "damaged" && files.some(wasFetched)),
-		);
-	}
+function keepContent(isWanted: (entry: Entry<unknown>) => boolean): void {
+	for (const content of CONTENTS) content.keepOnly(isWanted);
 }
 
-export function forgetContent(): void {
-	for (const content of CONTENTS) content.keepOnly(() => false);
+/** Lets a damaged file be read again, now that it has been fetched afresh. */
+export function forgetDamaged({ checksum }: PackageFile): void {
+	keepContent(
+		({ files, content }) => content.status !== "damaged" || files.every((file) => file.checksum !== checksum),
+	);
 }
+
+export function forgetReplaced(manifest: Manifest): void {
+	const installed = new Set(manifest.files.map((file) => file.checksum));
+	keepContent(({ files }) => files.every((file) => installed.has(file.checksum)));
+}
+
+export const forgetContent = () => keepContent(() => false);

@@ -1,16 +1,16 @@
+import { type FailureCause, reasonOf } from "@/services/failure";
 
 import { flushStores } from "./persisted";
 import { createQueue } from "./queue";
 import { endSession } from "./session-lifecycle";
+import { adoptPublishedDeferrals, sendDeferralChanges } from "./sync-deferrals";
 import { downloadAbsent, fetchOffer, install, type SyncRun } from "./sync-package";
 import { useCockpit } from "./useCockpit";
-import { adoptPublishedDeferrals, sendDeferralChanges } from "./useDeferrals";
 import { exchangeShared } from "./useRecords";
 import { hasExpired, useAccounts } from "./useSession";
 import { type SyncState, useLastSync, useSync } from "./useSync";
 import { fetchWeather, useWeather } from "./useWeather";
 
-import { type FailureCause, reasonOf } from "@/services/failure";
 
 /** Passes, and changes of user, run one after another. */
 const inTurn = createQueue();
@@ -28,7 +28,7 @@ export function syncNow(): Promise<void> {
 			await attempt(run, () => fetchWeather(airportsOfInterest(), run.signal));
 			const documents = offer.manifest.files.filter((file) => file.kind === "document");
 			// A library can take an hour, so it gives way to the next pass, which carries on from here.
-			await downloadAbsent(run, documents, yieldAfterOneFile()).finally(() => install(run, offer));
+			await downloadAbsent(run, offer, documents, yieldAfterOneFile()).finally(() => install(offer));
 		});
 	});
 	return waiting;
@@ -55,9 +55,9 @@ async function exchangeEssentials(run: SyncRun) {
 	await attempt(run, () => sendDeferralChanges(run.signal));
 	const offer = await fetchOffer(run);
 	const calculationFiles = offer.manifest.files.filter((file) => file.kind !== "document");
-	await downloadAbsent(run, calculationFiles).finally(async () => {
+	await downloadAbsent(run, offer, calculationFiles).finally(async () => {
 		await adoptPublishedDeferrals(offer.manifest);
-		await install(run, offer);
+		await install(offer);
 	});
 	return offer;
 }
@@ -90,7 +90,7 @@ async function runPass(steps: (run: SyncRun) => Promise<unknown>): Promise<void>
 	if (!session || signal.aborted) return;
 	if (hasExpired(session)) return endSession("expired");
 
-	const run: SyncRun = { userId: session.user.id, signal, problems: [], fetched: new Set() };
+	const run: SyncRun = { userId: session.user.id, signal, problems: [] };
 	useSync.setState({ state: { status: "syncing", progress: null } });
 	await flushStores();
 	const stoppedBy = await steps(run).then(() => null, reasonOf);

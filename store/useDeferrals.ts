@@ -1,17 +1,14 @@
 import { z } from "zod";
 
+
+import { idSchema } from "@/contract/common";
+import { type Deferral, deferralSchema } from "@/contract/mel";
+import type { Manifest } from "@/contract/package";
+import { newId } from "@/services/device";
+
 import { createDeviceStore } from "./persisted";
 import { usePackage } from "./usePackage";
 import { signedInUser } from "./useSession";
-
-import type { ApiErrorCode } from "@/contract/api-error";
-import { idSchema } from "@/contract/common";
-import { type Deferral, deferralRequestSchema, deferralSchema } from "@/contract/mel";
-import type { Manifest } from "@/contract/package";
-import { demand } from "@/services/api";
-import { crewApi } from "@/services/crew-api";
-import { newId } from "@/services/device";
-
 
 const changeSchema = z.object({
 	action: z.enum(["defer", "clear"]),
@@ -76,7 +73,7 @@ export function openDeferrals(aircraftId: string, state: DeferralsState, manifes
 	return open;
 }
 
-function setChanges(update: (changes: DeferralChange[]) => DeferralChange[]): void {
+export function setChanges(update: (changes: DeferralChange[]) => DeferralChange[]): void {
 	useDeferrals.setState(({ changes }) => ({ changes: update(changes) }));
 }
 
@@ -116,49 +113,6 @@ export async function clearDeferral(open: Deferral): Promise<void> {
 	await useDeferrals.flush();
 }
 
-/** Changes to another fleet's aircraft wait for a user who may make them. */
-function isOurs({ deferral }: DeferralChange): boolean {
-	return usePackage.getState().manifest?.aircraft.some(({ id }) => id === deferral.aircraftId) ?? false;
-}
-
-/** These say no to the change itself. Any other failure leaves it waiting. */
-const REFUSALS: ApiErrorCode[] = ["INVALID", "FORBIDDEN", "NOT_FOUND", "CONFLICT"];
-
-/** Sends in order. The server knows a change by its id, so one whose answer was lost can safely go again. */
-export async function sendDeferralChanges(signal: AbortSignal): Promise<void> {
-	for (const change of useDeferrals.getState().changes) {
-		if (change.state === "sent" || !isOurs(change)) continue;
-		const settled = await send(change, signal);
-		setChanges((changes) => changes.map((each) => (each === change ? { ...change, ...settled } : each)));
-	}
-}
-
-async function send(
-	{ action, deferral }: DeferralChange,
-	signal: AbortSignal,
-): Promise<Pick<DeferralChange, "state" | "refusal">> {
-	const outcome = await (action === "defer"
-		? crewApi.defer(deferralRequestSchema.parse(deferral), signal)
-		: crewApi.clearDeferral(deferral.id, signal));
-	if (outcome.status !== "refused" || !REFUSALS.includes(outcome.code)) demand<unknown>(outcome);
-	else if (action === "defer" || outcome.code !== "NOT_FOUND") return { state: "refused", refusal: outcome.message };
-	return { state: "sent", refusal: undefined };
-}
-
-/** Takes the deferrals of a manifest that was fetched after the sending, in place of the changes that it shows. */
-export async function adoptPublishedDeferrals({ aircraft, deferrals }: Manifest): Promise<void> {
-	const before = useDeferrals.getState();
-	const fresh = Object.fromEntries(
-		aircraft.map(({ id }) => [id, deferrals.filter((each) => each.aircraftId === id && !each.cleared)]),
-	);
-	const isShown = ({ state, deferral }: DeferralChange) => state === "sent" && deferral.aircraftId in fresh;
-	useDeferrals.setState({
-		published: { ...before.published, ...fresh },
-		changes: before.changes.filter((change) => !isShown(change)),
-	});
-	await useDeferrals.flush();
-}
-
-export function discardChangesBy(userId: string): void {
-	setChanges((changes) => changes.filter(({ madeBy }) => madeBy !== userId));
+export function dropChanges(isUnwanted: (change: DeferralChange) => boolean): void {
+	setChanges((changes) => changes.filter((change) => !isUnwanted(change)));
 }

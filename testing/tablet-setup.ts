@@ -1,1 +1,22 @@
 import "./seed-properties";
+import { resetTablet } from "./tablet/hardware";
+
+process.env.EXPO_PUBLIC_SERVER_URL = "https://efb.test";
+
+resetTablet();
+
+jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./tablet/modules").asyncStorage);
+jest.mock("expo-crypto", () => jest.requireActual("./tablet/modules").crypto);
+jest.mock("expo-file-system", () => jest.requireActual("./tablet/file-system"));
+jest.mock("expo-network", () => jest.requireActual("./tablet/modules").network);
+jest.mock("expo-print", () => jest.requireActual("./tablet/modules").print);
+jest.mock("expo-secure-store", () => jest.requireActual("./tablet/modules").secureStore);
+
+jest.mock("axios", () => {
+	const axios = jest.requireActual("axios");
+	axios.defaults.adapter = jest.requireActual("./tablet/network").createAdapter(
+		axios,
+		jest.requireActual("./tablet/hardware").stepsOfThisRun(),
+	);
+	return axios;
+});

@@ -1,0 +1,184 @@
+import { credentials, freshInstall, signedIn } from "@/testing/signed-in";
+import { refusal } from "@/testing/stand-in-server";
+import { storedFiles, tablet } from "@/testing/tablet/hardware";
+
+import { clearLocalData, signIn, signOut, startApp } from "./account";
+import { syncNow } from "./sync";
+import { useCockpit } from "./useCockpit";
+import { deferItem, useDeferrals } from "./useDeferrals";
+import { usePackage } from "./usePackage";
+import { useSession } from "./useSession";
+import { useSync } from "./useSync";
+
+const DAY_MS = 24 * 3_600_000;
+
+const dataOf = ({ id }) => [...storedFiles(id), ...[...tablet.keyValues.keys()].filter((key) => key.includes(id))];
+const moveClock = (days) => jest.spyOn(Date, "now").mockReturnValue(Date.now() + days * DAY_MS);
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("signing in", () => {
+	test("resolves with the calculation data installed, and does not wait for documents", async () => {
+		const server = await freshInstall();
+		const manual = server.files.find(({ kind }) => kind === "document");
+		server.intercept = ({ path }) => (path.endsWith(manual.id) ? new Promise(() => {}) : undefined);
+
+		expect(await signIn(credentials())).toEqual({ code: "signedIn" });
+		expect(useSession.getState()).toMatchObject({ status: "signedIn", session: { user: { username: "pilot" } } });
+		const kinds = usePackage.getState().manifest.files.map(({ kind }) => kind);
+		expect(kinds.sort()).toEqual(["airports", "checklists", "database", "mel"]);
+	});
+
+	test("keeps the token in the keychain only", async () => {
+		await signedIn();
+		const [token] = tablet.keychain.values();
+		expect(token).toHaveLength(36);
+		expect([...tablet.keyValues.values()].join()).not.toContain(token);
+	});
+
+	test.each([
+		[refusal("INVALID_CREDENTIALS"), { code: "invalidCredentials" }],
+		[refusal("ACCOUNT_DISABLED"), { code: "accountDisabled" }],
+		[refusal("TOO_MANY_ATTEMPTS"), { code: "tooManyAttempts" }],
+		[refusal("SERVER_FAULT"), { code: "serverFault" }],
+		[
+			{ status: 403, body: "<h1>Hotel Wi-Fi</h1>" },
+			{ code: "noConnection", validUntil: null },
+		],
+		[
+			{ status: 200, body: "<h1>Hotel Wi-Fi</h1>" },
+			{ code: "noConnection", validUntil: null },
+		],
+	])("reads the answer %j", async (answer, outcome) => {
+		const server = await freshInstall();
+		server.intercept = () => answer;
+		expect(await signIn(credentials())).toEqual(outcome);
+		expect(useSession.getState().status).toBe("signedOut");
+	});
+
+	test("with no connection, gives the date of the session that still holds", async () => {
+		const server = await signedIn();
+		server.isReachable = false;
+		const { expiresAt } = useSession.getState().session;
+		expect(await signIn(credentials())).toEqual({ code: "noConnection", validUntil: expiresAt });
+		expect(useSession.getState().status).toBe("signedIn");
+	});
+
+	test("says so when the session cannot be stored", async () => {
+		await freshInstall();
+		tablet.isFull = true;
+		expect(await signIn(credentials())).toEqual({ code: "storageFault" });
+		expect(tablet.keychain.size).toBe(0);
+	});
+
+	test("a token that iOS kept across a reinstall is deleted", async () => {
+		await signedIn();
+		tablet.keyValues.clear();
+		await startApp();
+		expect(useSession.getState().status).toBe("signedOut");
+		expect(tablet.keychain.size).toBe(0);
+	});
+});
+
+describe("a session", () => {
+	test("opens offline for 30 days, then ends and deletes nothing", async () => {
+		const server = await signedIn();
+		server.isReachable = false;
+		moveClock(29.9);
+		await startApp();
+		expect(useSession.getState().status).toBe("signedIn");
+		const data = dataOf(server.users.pilot);
+
+		moveClock(0.2);
+		await startApp();
+		expect(useSession.getState()).toEqual({ status: "signedOut", session: null, ended: "expired" });
+		expect(dataOf(server.users.pilot)).toEqual(data);
+	});
+
+	test("ends while the app is open, at the next sync", async () => {
+		const server = await signedIn();
+		server.isReachable = false;
+		moveClock(31);
+		await syncNow();
+		expect(useSession.getState().ended).toBe("expired");
+	});
+
+	test("that the server has revoked ends, and the data is there at the next sign-in", async () => {
+		const server = await signedIn();
+		server.tokens.clear();
+		await syncNow();
+		expect(useSession.getState().ended).toBe("revoked");
+		await signIn(credentials());
+		expect(useCockpit.getState().aircraftId).toBe(server.aircraft[0].id);
+	});
+
+	test("follows a change of role", async () => {
+		const server = await signedIn();
+		server.users.pilot.role = "dispatcher";
+		await syncNow();
+		expect(useSession.getState().session.user.role).toBe("dispatcher");
+	});
+
+	test.each([
+		["a hotel's 403 page", { status: 403, body: "<h1>Account disabled</h1>" }, "offline"],
+		["a hotel's 401 page", { status: 401, body: "Log in" }, "offline"],
+		["a hotel's 200 page", { status: 200, body: "<h1>Welcome</h1>" }, "offline"],
+		["a proxy's 403 in JSON", { status: 403, body: { message: "Account disabled" } }, "offline"],
+		["a missing role", refusal("FORBIDDEN"), "failed"],
+		["a server fault", refusal("SERVER_FAULT"), "failed"],
+	])("and its data outlast %s", async (_, answer, status) => {
+		const server = await signedIn();
+		const { manifest } = usePackage.getState();
+		server.intercept = () => answer;
+		await syncNow();
+		expect(useSync.getState()).toMatchObject({ state: { status }, online: status === "failed" });
+		expect(useSession.getState().status).toBe("signedIn");
+		expect(usePackage.getState().manifest).toBe(manifest);
+		expect(storedFiles("/package/")).toHaveLength(5);
+	});
+});
+
+describe("a disabled account", () => {
+	test("is signed out at the next sync, and only its own data is cleared", async () => {
+		const server = await signedIn({ username: "copilot" });
+		await signOut();
+		await signIn(credentials());
+		server.users.pilot.disabled = true;
+		await syncNow();
+		expect(useSession.getState()).toEqual({ status: "signedOut", session: null, ended: "disabled" });
+		expect(dataOf(server.users.pilot)).toEqual([]);
+		expect(tablet.keychain.size).toBe(0);
+		expect(dataOf(server.users.copilot)).not.toEqual([]);
+	});
+
+	test("that was signed out already is cleared when it tries to sign in", async () => {
+		const server = await signedIn();
+		await signOut();
+		server.users.pilot.disabled = true;
+		expect(await signIn(credentials("PILOT"))).toEqual({ code: "accountDisabled" });
+		expect(dataOf(server.users.pilot)).toEqual([]);
+	});
+});
+
+test("signing out revokes the token, stops a download and keeps the data", async () => {
+	const server = await signedIn();
+	const manual = server.publishDocument("Winter", "# Winter");
+	await new Promise((started) => {
+		server.intercept = ({ path }) => (path.endsWith(manual.id) ? new Promise(started) : undefined);
+		void syncNow();
+	});
+	await signOut();
+	expect(server.tokens.size).toBe(0);
+	expect(usePackage.getState().manifest).toBeNull();
+	expect(storedFiles("/package/")).toHaveLength(5);
+});
+
+test("clearing local data works offline, and takes what the user had not sent", async () => {
+	const server = await signedIn();
+	server.isReachable = false;
+	await deferItem({ aircraftId: server.aircraft[0].id, melItemNumber: "32-41-01", expiresAt: "2099-01-01" });
+	await clearLocalData();
+	expect(useSession.getState().ended).toBe("cleared");
+	expect(dataOf(server.users.pilot)).toEqual([]);
+	expect(useDeferrals.getState()).toEqual({ published: {}, changes: [] });
+});
