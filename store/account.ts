@@ -10,7 +10,6 @@ import { dropChanges } from "./useDeferrals";
 import { hasExpired, signedInUser, useAccounts, useSession } from "./useSession";
 import { useSync } from "./useSync";
 
-
 export type SignInOutcome =
 	| { code: "signedIn" | "invalidCredentials" | "accountDisabled" | "tooManyAttempts" | "serverFault" | "storageFault" }
 	/** `validUntil` is the expiry of the session that this device still holds, if any. */

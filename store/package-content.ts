@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from "zustand";
 
-
 import { type Airport, airportFileSchema, airportSchema } from "@/contract/airport";
 import { checklistFileSchema } from "@/contract/checklist";
 import { melFileSchema } from "@/contract/mel";
@@ -78,7 +77,7 @@ function indexAirports(jsons: unknown[]): AirportIndex {
 function readDatabase([json]: unknown[]): Database {
 	const read = loadDatabase(json);
 	if (!read.ok) throw new Error(read.problems.join("\n"));
-	return read.value;
+	return read.database;
 }
 
 export const CONTENT = {

@@ -7,7 +7,6 @@ import { pack, type StoredFormat, unpack } from "@/contract/stored";
 import { keyValues } from "@/services/key-values";
 import { userRoot } from "@/services/user-data";
 
-
 export interface PersistedOptions<State> extends StoredFormat<State> {
 	/** The last part of its key: unique, and never changed. */
 	name: string;

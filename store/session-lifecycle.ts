@@ -1,4 +1,3 @@
-
 import { forgetContent } from "./package-content";
 import { openUserStores } from "./persisted";
 import { useDeferrals } from "./useDeferrals";

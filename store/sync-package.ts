@@ -10,7 +10,6 @@ import { updateSession } from "./session-lifecycle";
 import { usePackage } from "./usePackage";
 import { useLastSync, useSync } from "./useSync";
 
-
 /** One pass of the sync, for one user. */
 export interface SyncRun {
 	userId: string;

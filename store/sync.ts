@@ -11,7 +11,6 @@ import { hasExpired, useAccounts } from "./useSession";
 import { type SyncState, useLastSync, useSync } from "./useSync";
 import { fetchWeather, useWeather } from "./useWeather";
 
-
 /** Passes, and changes of user, run one after another. */
 const inTurn = createQueue();
 /** The pass that has been asked for and has not begun. All who ask meanwhile share it. */

@@ -5,7 +5,6 @@ import { createUserStore } from "./persisted";
 import { idSchema } from "@/contract/common";
 import { type Flight, flightSchema } from "@/contract/flight";
 
-
 const RECENT_FLIGHTS = 8;
 
 const cockpitSchema = z.object({

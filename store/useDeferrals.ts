@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-
 import { idSchema } from "@/contract/common";
 import { type Deferral, deferralSchema } from "@/contract/mel";
 import type { Manifest } from "@/contract/package";

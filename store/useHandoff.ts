@@ -5,7 +5,6 @@ import { createUserStore } from "./persisted";
 import { icaoSchema, idSchema, instantSchema } from "@/contract/common";
 import { newId } from "@/services/device";
 
-
 const SCOPES_KEPT = 40;
 
 const sheetStateSchema = z.object({
@@ -30,13 +29,6 @@ const takeoffLimitSchema = z.object({
 	at: instantSchema,
 });
 
-const landingHandoverSchema = z.object({
-	sendId: idSchema,
-	airport: icaoSchema.nullable(),
-	weightKg: z.number().optional(),
-	immediateReturn: z.boolean(),
-});
-
 const handoffSchema = z.object({
 	/** The loadsheet as it stands now; `null` while it has no weights. */
 	sheet: sheetStateSchema.nullable(),
@@ -44,14 +36,11 @@ const handoffSchema = z.object({
 	sheetForLanding: sentSheetSchema.nullable(),
 	/** From the latest valid takeoff that was saved. */
 	takeoffLimit: takeoffLimitSchema.nullable(),
-	/** From Takeoff. */
-	landingHandover: landingHandoverSchema.nullable(),
 });
 
 export type SheetState = z.infer<typeof sheetStateSchema>;
 export type SentSheet = z.infer<typeof sentSheetSchema>;
 export type TakeoffLimit = z.infer<typeof takeoffLimitSchema>;
-export type LandingHandover = z.infer<typeof landingHandoverSchema>;
 export type Handoff = z.infer<typeof handoffSchema>;
 
 const NOTHING: Handoff = {
@@ -59,7 +48,6 @@ const NOTHING: Handoff = {
 	sheetForTakeoff: null,
 	sheetForLanding: null,
 	takeoffLimit: null,
-	landingHandover: null,
 };
 
 /** By scope key, the last changed last. */
@@ -90,10 +78,6 @@ export function sendSheet(scope: string, sheet: SheetState, to: "takeoff" | "lan
 }
 
 export const reportTakeoffLimit = (scope: string, takeoffLimit: TakeoffLimit) => change(scope, { takeoffLimit });
-
-export function handOverToLanding(scope: string, handover: Omit<LandingHandover, "sendId">): void {
-	change(scope, { landingHandover: { ...handover, sendId: newId() } });
-}
 
 export function withdrawTakeoffLimit(recordId: string): void {
 	for (const [scope, { takeoffLimit }] of Object.entries(useHandoffs.getState())) {

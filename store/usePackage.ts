@@ -4,7 +4,6 @@ import { createUserStore } from "./persisted";
 
 import { manifestSchema } from "@/contract/package";
 
-
 const installedSchema = z.object({
 	/** Lists only files that have reached the device. `null` before the first sync. */
 	manifest: manifestSchema.nullable(),

@@ -4,7 +4,6 @@ import { createDeviceStore, createUserStore } from "./persisted";
 
 import { type Units, unitsSchema } from "@/contract/units";
 
-
 const themeSchema = z.enum(["system", "light", "dark"]);
 
 export type ThemeChoice = z.infer<typeof themeSchema>;

@@ -15,7 +15,6 @@ import { crewApi } from "@/services/crew-api";
 import { Failure } from "@/services/failure";
 import { deleteRecord, listRecordIds, listRecords, type RecordListing, writeRecord } from "@/services/record-files";
 
-
 type RecordsState = RecordListing & { status: "loading" | "ready" | "failed" };
 
 const NOT_LOADED: RecordsState = { status: "loading", summaries: [], unreadable: [] };

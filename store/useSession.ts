@@ -6,7 +6,6 @@ import { createDeviceStore } from "./persisted";
 import { operatorSchema, userSchema } from "@/contract/account";
 import { idSchema, instantSchema } from "@/contract/common";
 
-
 const sessionSchema = z.object({ user: userSchema, operator: operatorSchema, expiresAt: instantSchema });
 
 export type Session = z.infer<typeof sessionSchema>;

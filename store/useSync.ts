@@ -6,7 +6,6 @@ import { createUserStore } from "./persisted";
 import { instantSchema } from "@/contract/common";
 import type { FailureCause } from "@/services/failure";
 
-
 export type SyncState =
 	| { status: "idle" | "offline" }
 	/** `progress` counts files, and is `null` while nothing is being downloaded. */

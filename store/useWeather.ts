@@ -7,7 +7,6 @@ import { icaoSchema, instantSchema } from "@/contract/common";
 import { airportWeatherSchema } from "@/contract/weather";
 import { serverWeather, type WeatherSource } from "@/services/weather-source";
 
-
 export const MAX_WATCHED_AIRPORTS = 20;
 
 /** Besides the watched airports. */

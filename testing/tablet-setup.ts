@@ -14,9 +14,8 @@ jest.mock("expo-secure-store", () => jest.requireActual("./tablet/modules").secu
 
 jest.mock("axios", () => {
 	const axios = jest.requireActual("axios");
-	axios.defaults.adapter = jest.requireActual("./tablet/network").createAdapter(
-		axios,
-		jest.requireActual("./tablet/hardware").stepsOfThisRun(),
-	);
+	axios.defaults.adapter = jest
+		.requireActual("./tablet/network")
+		.createAdapter(axios, jest.requireActual("./tablet/hardware").stepsOfThisRun());
 	return axios;
 });
