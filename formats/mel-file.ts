@@ -25,7 +25,8 @@ const LAYOUT: Layout<Key> = {
 	columns: COLUMNS,
 	// While one of these is missing, any unknown column could be that one misspelt.
 	mayIgnore: (heading, { intervalDays, opsProc, maintProc, perfPenalty, isCdl }) =>
-		[intervalDays, opsProc, maintProc, perfPenalty, isCdl].every(Boolean) && !/pena|perf|proc|exception|proviso/i.test(heading),
+		[intervalDays, opsProc, maintProc, perfPenalty, isCdl].every(Boolean) &&
+		!/pena|perf|proc|exception|proviso/i.test(heading),
 };
 
 const CATEGORIES = { a: "A", b: "B", c: "C", d: "D" } as const;

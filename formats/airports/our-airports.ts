@@ -21,13 +21,7 @@ const AIRPORTS = layoutOf(
 	["name", "type", "icao_code", "gps_code"],
 );
 
-const END_FIELDS = [
-	"ident",
-	"latitude_deg",
-	"longitude_deg",
-	"elevation_ft",
-	"displaced_threshold_ft",
-] as const;
+const END_FIELDS = ["ident", "latitude_deg", "longitude_deg", "elevation_ft", "displaced_threshold_ft"] as const;
 
 const RUNWAYS = layoutOf(
 	["airport_ref", ...END_FIELDS.flatMap((field) => [`le_${field}` as const, `he_${field}` as const])],

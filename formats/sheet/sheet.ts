@@ -15,7 +15,11 @@ const HEADER_WITHIN = { rows: 30, characters: 20_000 };
 type Line = { place: string; cells: string[] };
 
 /** Trims a cell, and unwraps the `="01"` by which exports keep a spreadsheet from changing it. */
-const tidyCell = (cell: string) => cell.trim().replace(/\u00a0/g, " ").replace(/^="(.*)"$/, "$1");
+const tidyCell = (cell: string) =>
+	cell
+		.trim()
+		.replace(/\u00a0/g, " ")
+		.replace(/^="(.*)"$/, "$1");
 
 /** The separator and the row that give the most known headings. */
 function findHeader<Key extends string>(text: string, layout: Layout<Key>) {

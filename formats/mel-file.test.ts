@@ -1,0 +1,42 @@
+import { readMelFile } from "./mel-file";
+
+import { docExample } from "@/testing/doc-examples";
+import { problemsIn, valueOf } from "@/testing/reading";
+
+const csv = docExample("file-formats.md", "csv mel");
+const json = docExample("file-formats.md", "json mel");
+const read = (text) => readMelFile(text, "B738");
+
+test("the manual's CSV and JSON give the same file", () => {
+	const file = valueOf(read(csv));
+	expect(file).toEqual(valueOf(read(json)));
+	expect(file.items.map((item) => item.perfPenalty)).toEqual(["PACK_INOP", undefined, "FAIRING"]);
+});
+
+test("reads cells as people type them", () => {
+	const [item] = valueOf(read("Item no.;Description;Cat;Interval;Penalty;MEL/CDL\n21-1;Pack;c;10 days;n/a;CDL")).items;
+	expect(item).toMatchObject({ number: "21-1", category: "C", intervalDays: 10, perfPenalty: undefined, isCdl: true });
+});
+
+test("an extra column is left out only where it cannot be a misspelt one", () => {
+	const withColumn = (heading) => csv.replace("CDL", `CDL,${heading}`).replace(",yes", ",yes,x");
+	expect(read(withColumn("Installed"))).toEqual(read(csv));
+	expect(problemsIn(read(withColumn("Landing penalty")))).toContain('column "Landing penalty" is not known');
+	expect(problemsIn(read(csv.replace("Penalty", "Pnealty")))).toContain('column "Pnealty" is not known');
+});
+
+test.each([
+	[csv.replace("33-41-01", "21-51-01"), 'Row 3: item "21-51-01" is already in row 2'],
+	[json.replace("33-41-01", "21-51-01"), 'items[1]: item "21-51-01" is already in items[0]'],
+	[csv.replace("33-41-01", "21-Jan"), 'Row 3: Number "21-Jan" has been turned into a date'],
+	[csv.replace(",D,", ",E,"), 'Row 3: Category "E" must be A, B, C or D'],
+	[csv.replace(",D,", ",B,"), "Row 3: category B allows 3 days, not 120"],
+	[csv.replace(",5,", ",5 flights,"), 'Row 4: Interval (days) "5 flights" is not a number'],
+	[csv.replace(",5,", ",0.5,"), "must be a whole number of days"],
+	["Number,Title,Category,Type code\n1,Pack,C,A320", 'Row 2: Type code "A320" is not the type chosen, B738'],
+	[json.replace("B738", "A320"), 'typeCode: "A320" is not the type chosen, B738'],
+	[json.replace("perfPenalty", "penalty"), 'items[0]: Unrecognized key: "penalty"'],
+	[`// Revision 4\n${json}`, "not valid JSON"],
+])("refusal %#", (text, cause) => {
+	expect(problemsIn(read(text))).toContain(cause);
+});
