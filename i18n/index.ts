@@ -1,5 +1,6 @@
 import { cockpit } from "./cockpit";
 import { common } from "./common";
+import { diagram } from "./diagram";
 import { fields } from "./fields";
 import { frame } from "./frame";
 import { sync } from "./sync";
@@ -8,6 +9,7 @@ import { sync } from "./sync";
 export const text = {
 	cockpit,
 	common,
+	diagram,
 	fields,
 	frame,
 	sync,

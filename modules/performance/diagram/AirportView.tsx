@@ -1,0 +1,130 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { IconButton } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Row } from "@/components/Layout";
+import { GAP } from "@/constants/metrics";
+import type { Airport } from "@/contract/airport";
+import type { Conditions } from "@/contract/conditions";
+import { text } from "@/i18n";
+
+import { Compass } from "./Compass";
+import { Ground } from "./Ground";
+import { Key } from "./Key";
+import { BAR, Overlay } from "./Overlay";
+import { fitBeside } from "./labels";
+import { type NamedRunway, planOf } from "./plan";
+import type { Scene } from "./scene";
+import { useZoom } from "./useZoom";
+import { clamp, MOST_ZOOM, rulerOf, viewportOf } from "./viewport";
+
+/** The runway, a row of two-line labels on each side, and the bars. */
+export const LEAST_HEIGHT = 152 + 2 * BAR;
+
+const ZOOM_STEP = 2;
+
+export type DiagramProps<Result> = {
+	airport?: Airport | null;
+	/** The runway to draw until there is a result, which names its own. */
+	runwayIdent?: string | null;
+	result?: Result | null;
+};
+
+type Props = {
+	airport?: Airport | null;
+	runway: NamedRunway;
+	conditions?: Conditions;
+	scene: Scene;
+	/** Stands in the top left corner. */
+	children?: ReactNode;
+};
+
+export function AirportView({ airport, runway, conditions, scene, children }: Props) {
+	const [frame, setFrame] = useState({ width: 0, height: LEAST_HEIGHT });
+	const place = [conditions?.icao ?? airport?.icao, runway.ident].filter(Boolean).join(" ");
+	const { zoom, zoomBy, reset, gesture, keys } = useZoom(place, frame);
+
+	// `Ground` is left alone only while these two keep their identity.
+	const plan = useMemo(() => planOf(runway, airport), [runway, airport]);
+	const view = useMemo(() => viewportOf(plan, frame, zoom), [plan, frame, zoom]);
+
+	const ruler = rulerOf(plan, view, Math.max(0, ...scene.marks.map(({ atM }) => atM)));
+	const measured = frame.width > 0;
+
+	function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+		// A hidden tab measures nothing in a browser.
+		if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
+	}
+
+	/** The buttons close in on the end of the thick line. */
+	function stepZoom(by: number) {
+		const focusM = scene.marks.find(({ chosen }) => chosen)?.atM ?? scene.run.fromM;
+		zoomBy(by, clamp(ruler.xAt(focusM), 0, frame.width), clamp(view.y, 0, frame.height));
+	}
+
+	return (
+		<Card style={styles.card}>
+			<View testID="diagram" style={styles.frame} onLayout={measure}>
+				<GestureDetector gesture={gesture} touchAction="pan-y">
+					<View
+						{...keys}
+						accessible
+						role="img"
+						aria-label={[text.diagram.title(place), ...scene.spoken].join(". ")}
+						collapsable={false}
+						style={StyleSheet.absoluteFill}
+					>
+						{measured && plan.surroundings && <Ground surroundings={plan.surroundings} view={view} />}
+						{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
+					</View>
+				</GestureDetector>
+				<View style={[styles.corner, styles.left]}>{children}</View>
+				<Row gap="hair" style={[styles.corner, styles.right]}>
+					{zoom.factor > 1 && (
+						<IconButton outlined icon="scan-outline" label={text.diagram.wholeRunway} onPress={reset} />
+					)}
+					<IconButton
+						outlined
+						icon="remove"
+						label={text.diagram.zoomOut}
+						disabled={zoom.factor === 1}
+						onPress={() => stepZoom(1 / ZOOM_STEP)}
+					/>
+					<IconButton
+						outlined
+						icon="add"
+						label={text.diagram.zoomIn}
+						disabled={zoom.factor === MOST_ZOOM}
+						onPress={() => stepZoom(ZOOM_STEP)}
+					/>
+				</Row>
+				{measured && (
+					<Compass
+						northDeg={plan.northDeg}
+						northIsTrue={plan.northIsTrue}
+						headingDeg={runway.headingDeg}
+						pxPerM={view.pxPerM}
+						windDir={conditions?.windDir}
+						windKt={conditions?.windKt}
+						gustKt={conditions?.gustKt}
+					/>
+				)}
+			</View>
+			<Key
+				scene={scene}
+				legend={measured && !fitBeside(scene.marks, frame.width)}
+				source={plan.surroundings ? plan.surroundings.credit : text.diagram.runwayAlone}
+			/>
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexGrow: 1, padding: 0, gap: 0, overflow: "hidden" },
+	frame: { flexGrow: 1, minHeight: LEAST_HEIGHT, overflow: "hidden" },
+	corner: { position: "absolute", top: 0, height: BAR, justifyContent: "center" },
+	left: { left: GAP.close },
+	right: { right: GAP.tight },
+});

@@ -1,0 +1,74 @@
+import { Line, Path } from "react-native-svg";
+
+import { GAP } from "@/constants/metrics";
+import { usePalette } from "@/hooks/usePalette";
+
+import type { MarkLabel } from "./labels";
+import { ABOVE, type Scene } from "./scene";
+import { clamp, type Ruler, type Viewport } from "./viewport";
+
+const ROLL_WIDTH = 10;
+const TICK_WIDTH = 3;
+/** A rim in the card's colour sets a line off from the runway under it. */
+const RIM = 2;
+const REFERENCE_REACH = 18;
+
+type Props = { scene: Scene; labels: MarkLabel[]; view: Viewport; ruler: Ruler };
+
+/** The thick line, a tick at each distance, and a leader from each tick to its label. */
+export function Marks({ scene, labels, view: { y, half }, ruler: { xAt } }: Props) {
+	const palette = usePalette();
+	const reach = half + GAP.tight;
+	const chosen = scene.marks.find((mark) => mark.chosen);
+	const roll = chosen && { x1: xAt(scene.run.fromM), x2: xAt(chosen.atM), y1: y, y2: y };
+	const references = scene.references?.ticks.map(
+		({ atM, side }) => `M${xAt(atM)} ${y}v${side * (half + REFERENCE_REACH)}`,
+	);
+
+	function leader({ mark, markX, left, top, width, height }: MarkLabel) {
+		const landing = clamp(markX, left + GAP.close, left + width - GAP.close);
+		return `M${markX} ${y + mark.side * reach}L${landing} ${mark.side === ABOVE ? top + height : top}`;
+	}
+
+	return (
+		<>
+			{roll && (
+				<>
+					<Line {...roll} stroke={palette.card} strokeWidth={ROLL_WIDTH + RIM} />
+					<Line testID="roll-line" {...roll} stroke={palette[chosen.tone]} strokeWidth={ROLL_WIDTH} />
+				</>
+			)}
+			{references && (
+				<Path
+					testID="balanced-marks"
+					d={references.join("")}
+					stroke={palette.text}
+					strokeWidth={1.5}
+					strokeDasharray="3 3"
+				/>
+			)}
+			{scene.marks.length > 0 && (
+				<Path
+					d={scene.marks.map(({ atM }) => `M${xAt(atM)} ${y - half}V${y + half}`).join("")}
+					stroke={palette.card}
+					strokeWidth={TICK_WIDTH + RIM}
+				/>
+			)}
+			{scene.marks.map(({ id, atM, tone }) => (
+				<Line
+					key={id}
+					testID={`mark-${id}`}
+					x1={xAt(atM)}
+					x2={xAt(atM)}
+					y1={y - reach}
+					y2={y + reach}
+					stroke={palette[tone]}
+					strokeWidth={TICK_WIDTH}
+				/>
+			))}
+			{labels.map((label) => (
+				<Path key={label.mark.id} d={leader(label)} stroke={palette[label.mark.tone]} strokeWidth={1.25} />
+			))}
+		</>
+	);
+}

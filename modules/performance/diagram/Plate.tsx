@@ -1,0 +1,37 @@
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { Text } from "@/components/Text";
+import { CORNER } from "@/constants/metrics";
+import type { Tone } from "@/constants/palettes";
+import { usePalette } from "@/hooks/usePalette";
+
+import type { Label } from "./labels";
+
+type Props = ViewProps & { words: string[]; tone: Tone; kind?: "bare" | "outlined" | "filled" };
+
+/** Words on a ground of their own, so that no taxiway runs through them. */
+export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
+	const palette = usePalette();
+	const colours = { backgroundColor: palette[kind === "filled" ? tone : "card"], borderColor: palette[tone] };
+	return (
+		<View {...props} style={[styles.plate, kind !== "bare" && styles.framed, colours, style]}>
+			<Text
+				look="smallStrong"
+				tone={kind === "filled" ? "onAccent" : tone}
+				allowFontScaling={false}
+				style={styles.words}
+			>
+				{words.join("\n")}
+			</Text>
+		</View>
+	);
+}
+
+export const placed = ({ left, top, width, height }: Label) =>
+	({ position: "absolute", left, top, width, height }) as const;
+
+const styles = StyleSheet.create({
+	plate: { justifyContent: "center", borderRadius: CORNER.mark },
+	framed: { borderWidth: 1, borderRadius: 2 * CORNER.mark },
+	words: { textAlign: "center" },
+});

@@ -1,0 +1,39 @@
+import type { LandingResult } from "@/contract/landing";
+import type { LengthUnit } from "@/contract/units";
+import { formatQuantity } from "@/formats/figures";
+import { text } from "@/i18n";
+
+import { ABOVE, BELOW, closedAreas, type Mark, type Scene } from "./scene";
+
+const words = text.diagram.landing;
+
+export function landingScene(result: LandingResult, unit: LengthUnit): Scene {
+	const { input, thresholdM, ldaM, distances } = result;
+	const marks = marksOf(result, unit);
+	const unavailable = distances.filter(({ meters }) => meters === null).map(({ label }) => label);
+	return {
+		run: { fromM: thresholdM, toM: thresholdM + ldaM },
+		areas: closedAreas(input, unit),
+		marks,
+		note: unavailable.length > 0 ? words.unavailable(unavailable.join(", ")) : undefined,
+		spoken: marks.map((mark) => [...mark.words, ...(mark.chosen ? [words.chosen] : [])].join(", ")),
+	};
+}
+
+/** Neighbours take opposite sides of the runway, which leaves each label the most room. */
+function marksOf({ distances, thresholdM, braking }: LandingResult, unit: LengthUnit): Mark[] {
+	return distances
+		.flatMap(({ meters, ...setting }) => (meters === null ? [] : { ...setting, meters }))
+		.sort((one, other) => one.meters - other.meters)
+		.map(({ setting, label, meters, exceedsLda }, index) => {
+			const figure = formatQuantity(meters, unit, "up");
+			return {
+				id: setting,
+				atM: thresholdM + meters,
+				side: index % 2 === 0 ? ABOVE : BELOW,
+				words: [label, exceedsLda ? `${figure} ${words.overLda}` : figure],
+				tone: exceedsLda ? "danger" : "landing",
+				chosen: setting === braking,
+			};
+		});
+}

@@ -1,0 +1,59 @@
+import type { Conditions } from "@/contract/conditions";
+import type { LengthUnit } from "@/contract/units";
+import { formatQuantity } from "@/formats/figures";
+import { text } from "@/i18n";
+
+import type { NamedRunway } from "./plan";
+
+/** Every place in a scene is in metres from the start of the published TORA. */
+export type Span = { fromM: number; toM: number };
+
+export const ABOVE = -1;
+export const BELOW = 1;
+export type Side = typeof ABOVE | typeof BELOW;
+
+export type Mark = {
+	id: string;
+	atM: number;
+	side: Side;
+	/** The lines of its label. */
+	words: string[];
+	tone: "accent" | "landing" | "danger";
+	/** The thick line ends at the chosen mark. */
+	chosen: boolean;
+};
+
+export type Area = Span & { kind: "clearway" | "stopway" | "closed"; caption: string };
+
+/** What a result adds to the airport. */
+export type Scene = {
+	/** The part of the runway in use. The thick line starts where it starts. */
+	run: Span;
+	/** The intersection at that start. */
+	entry?: string | null;
+	areas: Area[];
+	marks: Mark[];
+	/** Dashed marks to compare with. */
+	references?: { ticks: Pick<Mark, "atM" | "side">[]; caption: string };
+	note?: string;
+	/** The marks in words, for a screen reader. */
+	spoken: string[];
+};
+
+export const bareScene = ({ toraM }: NamedRunway): Scene => ({
+	run: { fromM: 0, toM: toraM },
+	areas: [],
+	marks: [],
+	spoken: [],
+});
+
+export function closedAreas({ runway, shortening }: Conditions, unit: LengthUnit): Area[] {
+	const { startM = 0, endM = 0 } = shortening ?? {};
+	const length = (metres: number) => formatQuantity(metres, unit, "up");
+	return withLength([
+		{ kind: "closed", fromM: 0, toM: startM, caption: text.diagram.closedStart(length(startM)) },
+		{ kind: "closed", fromM: runway.toraM - endM, toM: runway.toraM, caption: text.diagram.closedEnd(length(endM)) },
+	]);
+}
+
+export const withLength = (areas: Area[]) => areas.filter(({ fromM, toM }) => toM - fromM >= 1);
