@@ -1,17 +1,19 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 
+import { calcCommand } from "./calc";
 import { createOperatorCommand } from "./create-operator";
 import { describeFailure } from "./failure";
 import { importAirportsCommand } from "./import-airports";
 import { serveCommand } from "./serve";
+import { verifyCommand } from "./verify";
 
 const program = new Command("flight-crew-performance")
 	.description("An offline Electronic Flight Bag: its server, and tools for an operator's data")
 	.showHelpAfterError("Add --help to see the usage.");
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
-const commands: Command[] = [serveCommand, createOperatorCommand, importAirportsCommand];
+const commands: Command[] = [serveCommand, createOperatorCommand, importAirportsCommand, calcCommand, verifyCommand];
 for (const command of commands) program.addCommand(command.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: unknown) => {

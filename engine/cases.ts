@@ -1,14 +1,14 @@
-import type { Database } from "./database/database";
-import { calculateLanding } from "./landing/calculate";
-import { calculateLoadsheet } from "./loadsheet/calculate";
-import { exceeds } from "./numbers";
-import { calculateTakeoff } from "./takeoff/calculate";
-
 import type { Case } from "@/contract/case";
 import type { LandingInput } from "@/contract/landing";
 import type { LoadsheetInput } from "@/contract/loadsheet";
 import { isRefusal } from "@/contract/refusal";
 import type { TakeoffInput } from "@/contract/takeoff";
+
+import type { Database } from "./database/database";
+import { calculateLanding } from "./landing/calculate";
+import { calculateLoadsheet } from "./loadsheet/calculate";
+import { exceeds } from "./numbers";
+import { calculateTakeoff } from "./takeoff/calculate";
 
 /** The result or the refusal. The casts are safe: each calculation checks its input first. */
 export function answerCase(database: Database, { kind, input }: Case) {

@@ -1,12 +1,12 @@
 import { readdirSync } from "node:fs";
 
-import { answerCase, differences, loadDatabase } from ".";
-
 import { landingResultSchema } from "@/contract/landing";
 import { loadsheetResultSchema } from "@/contract/loadsheet";
 import { isRefusal } from "@/contract/refusal";
 import { takeoffResultSchema } from "@/contract/takeoff";
 import { describeShared, readSharedJson, sharedPath } from "@/testing/shared-data";
+
+import { answerCase, differences, loadDatabase } from ".";
 
 const RESULTS = { takeoff: takeoffResultSchema, landing: landingResultSchema, loadsheet: loadsheetResultSchema };
 

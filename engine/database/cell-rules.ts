@@ -1,10 +1,9 @@
-import { stridesOf } from "../tables/table";
-import { isBase } from "../tables/terms";
+import type { Axis, Term } from "@/contract/database";
 
 import { isTakeoffDistance, type Site } from "./formulas";
 import type { Report } from "./report";
-
-import type { Axis, Term } from "@/contract/database";
+import { stridesOf } from "../tables/table";
+import { isBase } from "../tables/terms";
 
 const RISES_WITH = ["weightKg", "tempC", "oatC", "isaDevC"];
 

@@ -1,6 +1,6 @@
-import { remember, type TableSet } from "../tables/table-set";
-
 import type { DatabaseFile } from "@/contract/database";
+
+import { remember, type TableSet } from "../tables/table-set";
 
 /** A database that has passed validation. Only `file` is for use outside the engine. */
 export type Database = { file: DatabaseFile; tables: TableSet };

@@ -1,6 +1,6 @@
-import { OBSTACLE_VARIABLES, termsOf } from "../tables/terms";
-
 import type { DatabaseFile, Formula, RunwayTables, Term } from "@/contract/database";
+
+import { OBSTACLE_VARIABLES, termsOf } from "../tables/terms";
 
 /** A formula with its place in the file. */
 export type Site = {

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
+import { databaseFileSchema } from "@/contract/database";
+
 import { differences } from "../cases";
 import { causesOf } from "../input";
-import { TableSet } from "../tables/table-set";
-
 import { readCells } from "./cell-rules";
 import type { Database } from "./database";
 import { listFormulas } from "./formulas";
@@ -11,8 +11,7 @@ import { checkLoading } from "./loading-rules";
 import { checkPerformance } from "./performance-rules";
 import type { Report } from "./report";
 import { checkTerms } from "./term-rules";
-
-import { databaseFileSchema } from "@/contract/database";
+import { TableSet } from "../tables/table-set";
 
 export type LoadedDatabase = { ok: true; database: Database } | { ok: false; problems: string[] };
 

@@ -1,10 +1,9 @@
-import { cornersKg, ENVELOPE_PHASES, valueAt } from "../loadsheet/curve";
-import { exceeds } from "../numbers";
-
-import { type Report, reportRepeats, rises } from "./report";
-
 import type { CgLimits, Curve, DatabaseFile, Loading } from "@/contract/database";
 import { ADULT } from "@/contract/loadsheet";
+
+import { cornersKg, ENVELOPE_PHASES, valueAt } from "../loadsheet/curve";
+import { exceeds } from "../numbers";
+import { type Report, reportRepeats, rises } from "./report";
 
 function checkCurve(place: string, curve: Curve, report: Report): boolean {
 	const isSound = rises(curve.map(([kg]) => kg));

@@ -1,16 +1,15 @@
-import type { Database } from "../database/database";
-import { badInput, noData, readInput } from "../input";
-import { clamp, exceeds, orNull, roundDown, roundUp } from "../numbers";
-import { checkConditions, checkMinWeight, checkPenalties, checkWind, setConditions } from "../runway/conditions";
-import { landingRun } from "../runway/declared";
-import type { Lookup } from "../tables/lookup";
-
-import { type BrakingSetup, landingSetup } from "./setup";
-
 import type { WindComponents } from "@/contract/conditions";
 import type { LandingTables } from "@/contract/database";
 import { type BrakingDistance, type LandingInput, landingInputSchema, type LandingResult } from "@/contract/landing";
 import { isRefusal, type OutsideDataRefusal, type Refusal } from "@/contract/refusal";
+
+import type { Database } from "../database/database";
+import { badInput, noData, readInput } from "../input";
+import { clamp, exceeds, orNull, roundDown, roundUp } from "../numbers";
+import { type BrakingSetup, landingSetup } from "./setup";
+import { checkConditions, checkMinWeight, checkPenalties, checkWind, setConditions } from "../runway/conditions";
+import { landingRun } from "../runway/declared";
+import type { Lookup } from "../tables/lookup";
 
 function vappAdditiveKt({ vapp }: LandingTables, { windKt, gustKt }: LandingInput, { headwindKt }: WindComponents) {
 	const gustAddKt = vapp.addGust ? (gustKt ?? windKt) - windKt : 0;

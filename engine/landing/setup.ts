@@ -1,10 +1,10 @@
+import type { LandingTables } from "@/contract/database";
+import type { LandingInput, LandingPhase } from "@/contract/landing";
+
 import { type Database, lookupCache } from "../database/database";
 import { selectWindLimits, surfaceOf, type WindLimits } from "../runway/conditions";
 import type { Lookup } from "../tables/lookup";
 import { termsOf } from "../tables/terms";
-
-import type { LandingTables } from "@/contract/database";
-import type { LandingInput, LandingPhase } from "@/contract/landing";
 
 export type BrakingSetup = { id: string; label: string; manual: boolean; distance: Lookup; factor: Lookup };
 

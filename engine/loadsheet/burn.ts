@@ -1,6 +1,6 @@
-import { type Balance, breachOf, type CgBreach, type Moment, withFuel } from "./balance";
-
 import type { CgLimits } from "@/contract/database";
+
+import { type Balance, breachOf, type CgBreach, type Moment, withFuel } from "./balance";
 
 /** Edges that are straight in %MAC curve in index, so corners alone do not bound the path. */
 const CURVED_STEP_KG = 50;

@@ -1,10 +1,9 @@
-import type { Database } from "../database/database";
+import type { CgLimits } from "@/contract/database";
+import type { ChartPoint, LoadsheetResult } from "@/contract/loadsheet";
 
 import { type Balance, edgeAt, macPctOf, withFuel } from "./balance";
 import { ENVELOPE_PHASES, heaviestKg, lightestKg, risingWithin } from "./curve";
-
-import type { CgLimits } from "@/contract/database";
-import type { ChartPoint, LoadsheetResult } from "@/contract/loadsheet";
+import type { Database } from "../database/database";
 
 export type EnvelopeOutline = { phase: (typeof ENVELOPE_PHASES)[number]; points: ChartPoint[] };
 

@@ -1,8 +1,3 @@
-import { badInput } from "../input";
-import { exceeds, sum } from "../numbers";
-
-import { indexChange } from "./balance";
-
 import type { Loading } from "@/contract/database";
 import {
 	ADULT,
@@ -13,6 +8,10 @@ import {
 	type ZonePassengers,
 } from "@/contract/loadsheet";
 import type { InputRefusal } from "@/contract/refusal";
+
+import { badInput } from "../input";
+import { exceeds, sum } from "../numbers";
+import { indexChange } from "./balance";
 
 type Payload = Pick<LoadsheetResult, "zones" | "holds" | "crewChangeKg" | "passengerKg" | "cargoKg"> & {
 	/** What the crew change, the passengers and the cargo add to the dry operating index. */

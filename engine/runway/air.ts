@@ -1,6 +1,6 @@
-import { NOISE } from "../numbers";
-
 import type { Conditions, WindComponents } from "@/contract/conditions";
+
+import { NOISE } from "../numbers";
 
 const STANDARD_HPA = 1013.25;
 const FT_PER_HPA = 30;

@@ -1,14 +1,13 @@
-import { badInput, outOfRange } from "../input";
-import { exceeds, roundUp } from "../numbers";
-import type { Lookup } from "../tables/lookup";
-import type { TableSet } from "../tables/table-set";
-import type { Choices } from "../tables/terms";
-
-import { isaDeviationC, pressureAltitudeFt, windComponents } from "./air";
-
 import { type Conditions, isLoose, type Surface, type WindComponents } from "@/contract/conditions";
 import type { DatabaseFile, RunwayTables } from "@/contract/database";
 import type { InputRefusal, OutsideDataRefusal, PenaltyRefusal, WindRefusal } from "@/contract/refusal";
+
+import { badInput, outOfRange } from "../input";
+import { exceeds, roundUp } from "../numbers";
+import { isaDeviationC, pressureAltitudeFt, windComponents } from "./air";
+import type { Lookup } from "../tables/lookup";
+import type { TableSet } from "../tables/table-set";
+import type { Choices } from "../tables/terms";
 
 /** Any deeper is a contaminant. */
 const MAX_WET_DEPTH_MM = 3;

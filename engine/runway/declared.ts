@@ -1,9 +1,9 @@
-import { badInput } from "../input";
-
 import type { DeclaredRunway } from "@/contract/airport";
 import type { Shortening } from "@/contract/conditions";
 import type { InputRefusal } from "@/contract/refusal";
 import type { TakeoffRun } from "@/contract/takeoff";
+
+import { badInput } from "../input";
 
 /** A clearway counts up to half the TORA. */
 const MAX_TODA_RATIO = 1.5;

@@ -1,6 +1,6 @@
-import { NOISE } from "../numbers";
-
 import type { Axis as AxisFile } from "@/contract/database";
+
+import { NOISE } from "../numbers";
 
 /** Closer than this to a point is an exact hit, which gives no weight to a blank cell beside it. */
 const EXACT = 1e-9;

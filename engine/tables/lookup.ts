@@ -1,11 +1,10 @@
-import { noData, outOfRange } from "../input";
+import type { Term } from "@/contract/database";
+import type { OutsideDataRefusal } from "@/contract/refusal";
 
+import { noData, outOfRange } from "../input";
 import type { Variable } from "./axis";
 import type { Table } from "./table";
 import { isBase } from "./terms";
-
-import type { Term } from "@/contract/database";
-import type { OutsideDataRefusal } from "@/contract/refusal";
 
 type Step = { op: Term["op"]; table: Table };
 export type Prerequisite = { variable: Variable; lookup: Lookup };

@@ -1,9 +1,9 @@
+import type { Axis as AxisFile, Formula, Term } from "@/contract/database";
+
 import { Axis, Variable } from "./axis";
 import { Lookup, type Prerequisite } from "./lookup";
 import { Grid, Table } from "./table";
 import { applies, type Choices, type Derived, termsOf } from "./terms";
-
-import type { Axis as AxisFile, Formula, Term } from "@/contract/database";
 
 export function remember<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
 	let value = known.get(key);

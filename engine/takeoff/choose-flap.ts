@@ -1,7 +1,7 @@
+import type { OutsideDataRefusal, VmcgRefusal } from "@/contract/refusal";
+
 import type { FlapSetup } from "./setup";
 import type { Solver } from "./solver";
-
-import type { OutsideDataRefusal, VmcgRefusal } from "@/contract/refusal";
 
 export type FlapChoice = { flap: FlapSetup; works: boolean; limitKg: number | null; assumedC: number | null };
 

@@ -1,11 +1,11 @@
+import type { TakeoffTables } from "@/contract/database";
+import type { TakeoffInput } from "@/contract/takeoff";
+
 import { type Database, lookupCache } from "../database/database";
 import { selectWindLimits, surfaceOf, type WindLimits } from "../runway/conditions";
 import type { Lookup } from "../tables/lookup";
 import type { TableSet } from "../tables/table-set";
 import { type Choices, OBSTACLE_VARIABLES, reads, termsOf } from "../tables/terms";
-
-import type { TakeoffTables } from "@/contract/database";
-import type { TakeoffInput } from "@/contract/takeoff";
 
 /** The takeoff tables of one flap on one surface. */
 export type SurfaceSetup = ReturnType<typeof selectSurface>;

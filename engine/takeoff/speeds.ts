@@ -1,11 +1,10 @@
-import { outOfRange } from "../input";
-import { clamp, exceeds, NOISE, orNull, roundDown, roundUp } from "../numbers";
-
-import { findEdge } from "./find-edge";
-import { USUAL_GAP_M_PER_KT, type V1Range } from "./v1-range";
-
 import type { OutsideDataRefusal } from "@/contract/refusal";
 import type { TakeoffResult } from "@/contract/takeoff";
+
+import { outOfRange } from "../input";
+import { clamp, exceeds, NOISE, orNull, roundDown, roundUp } from "../numbers";
+import { findEdge } from "./find-edge";
+import { USUAL_GAP_M_PER_KT, type V1Range } from "./v1-range";
 
 export const NO_SPEEDS = {
 	vr: null,

@@ -1,12 +1,11 @@
-import { roundDown, roundUp } from "../numbers";
-import type { Variable } from "../tables/axis";
-import type { Lookup } from "../tables/lookup";
-
-import { findEdge } from "./find-edge";
-import type { SurfaceSetup } from "./setup";
-
 import type { TakeoffTables } from "@/contract/database";
 import type { TakeoffRun } from "@/contract/takeoff";
+
+import { roundDown, roundUp } from "../numbers";
+import { findEdge } from "./find-edge";
+import type { SurfaceSetup } from "./setup";
+import type { Variable } from "../tables/axis";
+import type { Lookup } from "../tables/lookup";
 
 /** How fast TOD and ASD usually close on each other. */
 export const USUAL_GAP_M_PER_KT = 65;
