@@ -3,6 +3,7 @@ import { Command } from "commander";
 
 import { calcCommand } from "./calc";
 import { createOperatorCommand } from "./create-operator";
+import { demoCommand } from "./demo";
 import { describeFailure } from "./failure";
 import { importAirportsCommand } from "./import-airports";
 import { serveCommand } from "./serve";
@@ -14,6 +15,7 @@ const program = new Command("flight-crew-performance")
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
 const commands: Command[] = [serveCommand, createOperatorCommand, importAirportsCommand, calcCommand, verifyCommand];
+program.addCommand(demoCommand.copyInheritedSettings(program), { isDefault: true });
 for (const command of commands) program.addCommand(command.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: unknown) => {

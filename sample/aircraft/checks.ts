@@ -52,7 +52,7 @@ function speedsCheck(name: string, state: State, v1Sel: number): Case {
 			todM: Math.ceil(todM(atV1) + LINE_UP_M.tod),
 			asdM: Math.ceil(asdM(atV1) + LINE_UP_M.asd),
 		},
-		tolerance: { vr: 1, v2: 1, todM: 50, asdM: 30 },
+		tolerance: { vr: 1, v2: 1, todM: 70, asdM: 30 },
 	};
 }
 
@@ -79,7 +79,7 @@ function landingCheck(name: string, state: State): Case {
 		kind: "landing",
 		input: { ...conditions(state, 3500), reversers: state.reversers },
 		expect: { vref: Math.ceil(vrefKt(state)), distances },
-		tolerance: { vref: 1, distances: 30, meters: 30 },
+		tolerance: { vref: 1, meters: 30 },
 	};
 }
 

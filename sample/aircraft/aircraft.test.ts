@@ -1,0 +1,155 @@
+import fc from "fast-check";
+
+import { CONTAMINANTS, isLoose } from "@/contract/conditions";
+import { calculateLanding, calculateLoadsheet, calculateTakeoff, loadDatabase } from "@/engine";
+import { valueOf } from "@/testing/reading";
+import { describeShared, readSharedJson } from "@/testing/shared-data";
+
+import { buildSampleDatabase } from ".";
+import { buildSampleAirports } from "../airports";
+
+// Loading it also runs its checks, which hold the tables against the model.
+const database = valueOf(loadDatabase(JSON.parse(JSON.stringify(buildSampleDatabase()))));
+const { airports } = buildSampleAirports();
+
+function at(icao, ident) {
+	const { elevationFt, runways } = airports.find((airport) => airport.icao === icao);
+	const runway = runways.find((candidate) => candidate.ident === ident);
+	const day = { windDir: runway.headingDeg, windKt: 8, oatC: 15, qnhHpa: 1015, condition: "dry", melPenalties: [] };
+	return { elevationFt, runway, ...day };
+}
+
+const surface = (contaminant) => ({ condition: "contaminated", contaminant, depthMm: isLoose(contaminant) ? 6 : null });
+
+const takeoff = (change = {}, from = database) =>
+	calculateTakeoff(from, {
+		...at("LFPG", "09R"),
+		weightKg: 64_200,
+		flap: "auto",
+		antiIce: false,
+		packsOn: true,
+		...change,
+	});
+
+const landing = (change = {}) =>
+	calculateLanding(database, { ...at("XMID", "06"), weightKg: 61_200, flap: "30", reversers: true, ...change });
+
+const loadsheet = (change = {}) =>
+	calculateLoadsheet(database, {
+		dow: 42_300,
+		doi: 41.5,
+		crew: 6,
+		paxByZone: [45, 55, 50],
+		cargoByHoldKg: [400, 800, 1000, 300],
+		blockFuelKg: 7000,
+		taxiFuelKg: 200,
+		tripFuelKg: 3000,
+		...change,
+	});
+
+describe("loading", () => {
+	test("an ordinary load can be finalised", () => {
+		expect(loadsheet()).toMatchObject({ zfw: 57_400, tow: 64_200, lw: 61_200, blocks: [] });
+	});
+
+	test("full aft holds alone put it outside the envelope, and break no other limit", () => {
+		const { blocks } = loadsheet({ cargoByHoldKg: [0, 0, 3000, 1500] });
+		expect(blocks).toContain("ZFW_CG");
+		expect(blocks.filter((code) => !code.endsWith("_CG"))).toEqual([]);
+	});
+});
+
+describe("takeoff", () => {
+	test("an ordinary takeoff has an assumed temperature, and room to move V1", () => {
+		const result = takeoff();
+		expect(result).toMatchObject({ valid: true, obstaclesChecked: true });
+		expect(result.assumedTempC).toBeGreaterThan(40);
+		expect(takeoff({ v1Sel: result.v1Bal - 5 }).valid).toBe(true);
+	});
+
+	test.each(CONTAMINANTS)("%s at LFPG gives a valid takeoff at full thrust", (contaminant) => {
+		expect(takeoff({ ...surface(contaminant), oatC: 0 })).toMatchObject({ valid: true, assumedTempC: null });
+	});
+
+	test.each([
+		["LFPG", "09R", 15, "STRUCTURAL"],
+		["XSEA", "13", 15, "FIELD"],
+		["XALT", "17", 28, "CLIMB"],
+		["XALT", "35", 28, "OBSTACLE"],
+	])("%s %s at %i °C is limited by %s", (icao, ident, oatC, limitCode) => {
+		expect(takeoff({ ...at(icao, ident), oatC, weightKg: 55_000 })).toMatchObject({ valid: true, limitCode });
+	});
+
+	test("anti-skid bars an assumed temperature and a wet runway", () => {
+		const melPenalties = ["ANTI_SKID"];
+		expect(takeoff({ melPenalties })).toMatchObject({ valid: true, noAssumedTempReason: "penalty" });
+		expect(takeoff({ melPenalties, condition: "wet" })).toMatchObject({ refused: "PENALTY" });
+	});
+
+	test.each([
+		["BRAKE", at("XSEA", "13")],
+		["REVERSER", { ...at("XSEA", "13"), condition: "wet" }],
+		["FAIRING", at("XALT", "17")],
+	])("%s lowers the limit weight", (code, place) => {
+		expect(takeoff({ ...place, melPenalties: [code] }).limitWeightKg).toBeLessThan(takeoff(place).limitWeightKg);
+	});
+
+	// The engine's search relies on this, and validation sees only the base tables, not their corrections.
+	test("on every surface, weight lengthens both distances, and V1 trades TOD for ASD", () => {
+		const conditions = fc.record({
+			runwayState: fc.constantFrom({}, { condition: "wet" }, ...CONTAMINANTS.map(surface)),
+			weightKg: fc.integer({ min: 45_000, max: 66_000 }),
+			flap: fc.constantFrom("1", "5", "15"),
+			oatC: fc.integer({ min: -20, max: 35 }),
+			v1Sel: fc.integer({ min: 104, max: 140 }),
+		});
+		fc.assert(
+			fc.property(conditions, ({ runwayState, ...rest }) => {
+				const run = (change) => takeoff({ ...runwayState, ...rest, fullThrust: true, ...change });
+				const [result, faster, heavier] = [{}, { v1Sel: rest.v1Sel + 1 }, { weightKg: rest.weightKg + 1000 }].map(run);
+				fc.pre([result, faster, heavier].every(({ todM }) => todM));
+				expect(result.torM).toBeLessThanOrEqual(result.todM);
+				expect(faster.todM).toBeLessThanOrEqual(result.todM);
+				expect(faster.asdM).toBeGreaterThan(result.asdM);
+				expect(heavier.todM).toBeGreaterThan(result.todM);
+				expect(heavier.asdM).toBeGreaterThanOrEqual(result.asdM);
+			}),
+			{ numRuns: 500 },
+		);
+	});
+});
+
+describe("landing", () => {
+	test.each([55_000, 61_200, 66_000])("at %i kg only the lowest autobrake overruns 2,500 m", (weightKg) => {
+		const { ldaM, distances } = landing({ weightKg });
+		expect(ldaM).toBe(2500);
+		expect(distances.filter(({ exceedsLda }) => exceedsLda).map(({ setting }) => setting)).toEqual(["1"]);
+	});
+
+	test.each(CONTAMINANTS)("%s needs more runway than a wet one", (contaminant) => {
+		const manualM = (change) => landing(change).distances.at(-1).meters;
+		expect(manualM(surface(contaminant))).toBeGreaterThan(manualM({ condition: "wet" }));
+	});
+
+	test("a deactivated brake lengthens every dry distance", () => {
+		const { distances } = landing();
+		landing({ melPenalties: ["BRAKE"] }).distances.forEach(({ meters }, index) => {
+			expect(meters).toBeGreaterThan(distances[index].meters);
+		});
+	});
+
+	test("dispatch asks for more margin than a check in flight", () => {
+		expect([landing().factor, landing({ phase: "dispatch" }).factor]).toEqual([1.15, 1.67]);
+	});
+});
+
+describeShared("beside the 737-800's tables", () => {
+	const boeing = valueOf(loadDatabase(readSharedJson("cases/b737-800/database.json")));
+	const days = [15, 30].flatMap((oatC) => [2000, 2250, 2500, 2750, 3000].map((lengthM) => [oatC, lengthM]));
+
+	test.each(days)("the limit weight at %i °C on %i m is within 10 %", (oatC, lengthM) => {
+		const runway = { headingDeg: 90, toraM: lengthM, todaM: lengthM, asdaM: lengthM, ldaM: lengthM, slopePct: 0 };
+		const day = { runway, elevationFt: 0, qnhHpa: 1013.25, windKt: 0, oatC, flap: "5" };
+		expect(Math.abs(takeoff(day).limitWeightKg / takeoff(day, boeing).limitWeightKg - 1)).toBeLessThan(0.1);
+	});
+});

@@ -1,0 +1,42 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
+import { type Backend, findOperator, storeWeather } from "@/server";
+
+import { DEMO_OPERATOR, EMPTY_OPERATOR } from "./accounts";
+import { seedOperator } from "./seed-operator";
+import { buildSampleWeather } from "./weather-reports";
+
+const WEATHER_REFRESH_MS = 5 * millisecondsInMinute;
+
+/** Creates DEMO and EMPTY where they are missing. */
+export async function seedSampleOperator(backend: Backend) {
+	// Only a first start needs the generators, and the PDF library with them.
+	await seedOperator(backend, DEMO_OPERATOR, async () => (await import("./demo-plan")).buildDemoPlan());
+	await seedOperator(backend, EMPTY_OPERATOR, async () => ({ publications: [], fleets: [] }));
+}
+
+/** The sample accounts have a published password. The name tells them from a real operator that took their code. */
+export async function refuseRealOperators(backend: Backend) {
+	const samples = [DEMO_OPERATOR, EMPTY_OPERATOR];
+	const operators = await backend.db.selectFrom("operators").select(["code", "name"]).execute();
+	const real = operators.find(
+		({ code, name }) => !samples.some((sample) => sample.code === code && sample.name === name),
+	);
+	if (real) {
+		throw new Error(
+			`This data folder belongs to the operator ${real.code}, and takes no sample accounts. ` +
+				"Start it with serve, or give the sample another DATA_DIR.",
+		);
+	}
+}
+
+/** Posts DEMO's reports now, and again every few minutes for as long as the process has other work. */
+export async function keepSampleWeatherFresh(backend: Backend) {
+	await postSampleWeather(backend);
+	setInterval(() => postSampleWeather(backend).catch(console.error), WEATHER_REFRESH_MS).unref();
+}
+
+async function postSampleWeather(backend: Backend) {
+	const operator = await findOperator(backend, DEMO_OPERATOR.code);
+	if (operator) await storeWeather(backend, operator.id, buildSampleWeather(new Date()), { sample: true });
+}

@@ -1,0 +1,96 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { createOperator, openBackend } from "@/server";
+import { deleteAircraft } from "@/server/aircraft/changes";
+import { buildServer } from "@/server/app";
+import { withdraw } from "@/server/publishing/queries";
+
+import { keepSampleWeatherFresh, refuseRealOperators, seedSampleOperator } from ".";
+import { DEMO_OPERATOR, SAMPLE_PASSWORD } from "./accounts";
+import { buildDemoPlan } from "./demo-plan";
+import { seedOperator } from "./seed-operator";
+
+let dataDir, backend, app;
+
+beforeEach(async () => {
+	dataDir = mkdtempSync(path.join(tmpdir(), "efb-sample-"));
+	backend = await openBackend({ dataDir });
+	app = buildServer(backend);
+});
+
+afterEach(async () => {
+	jest.useRealTimers();
+	await app.close();
+	await backend.close();
+	rmSync(dataDir, { recursive: true });
+});
+
+async function getAs(username, url = "/package", operatorCode = "DEMO") {
+	const payload = { operatorCode, username, password: SAMPLE_PASSWORD };
+	const { token } = (await app.inject({ method: "POST", url: "/auth/sign-in", payload })).json();
+	return (await app.inject({ url, headers: { authorization: `Bearer ${token}` } })).json();
+}
+
+const registrations = async (username) => (await getAs(username)).aircraft.map(({ registration }) => registration);
+
+async function expectWholeSample() {
+	expect(await registrations("pilot")).toEqual(["F-DEMA", "F-DEMB"]);
+	expect(await registrations("dispatcher")).toEqual(["F-DEMA", "F-DEMB", "G-DEMC"]);
+	expect(await registrations("admin")).toEqual(["F-DEMA", "F-DEMB", "G-DEMC"]);
+
+	const { files, aircraft } = await getAs("pilot");
+	const kinds = ["airports", "checklists", "database", "document", "document", "document", "mel"];
+	expect(files.map(({ kind }) => kind).sort()).toEqual(kinds);
+	expect(files.find(({ id }) => id === aircraft[0].perfDbId)).toMatchObject({ kind: "database", forFlight: false });
+	for (const username of ["pilot", "dispatcher", "admin"]) {
+		expect(await getAs(username, "/package", "EMPTY")).toMatchObject({ files: [], aircraft: [] });
+	}
+}
+
+test("DEMO has two fleets and every kind of file, and EMPTY has nothing", async () => {
+	await seedSampleOperator(backend);
+	await expectWholeSample();
+});
+
+test("seeding again brings back nothing that an admin has removed", async () => {
+	await seedSampleOperator(backend);
+	const { operator, aircraft, files } = await getAs("admin");
+	await deleteAircraft(backend, operator.id, aircraft[0].id);
+	await withdraw(backend, operator.id, files.find(({ kind }) => kind === "document").id);
+	const before = await getAs("admin");
+
+	await seedSampleOperator(backend);
+	expect(await getAs("admin")).toEqual(before);
+});
+
+test.each([
+	["while publishing", (plan) => plan.publications.push({ ...plan.publications[0], content: "cut" })],
+	["while registering aircraft", (plan) => plan.fleets[1].aircraft.push(plan.fleets[0].aircraft[0])],
+])("a seed that failed %s is completed by the next", async (_, spoil) => {
+	const plan = await buildDemoPlan();
+	spoil(plan);
+	await expect(seedOperator(backend, DEMO_OPERATOR, async () => plan)).rejects.toThrow();
+
+	await seedSampleOperator(backend);
+	await expectWholeSample();
+});
+
+test.each(["ACME", "DEMO"])("a folder with the real operator %s is refused", async (code) => {
+	await createOperator(backend, { code, name: "Acme", units: "metric" }, { username: "admin", password: "not-shared" });
+	await expect(refuseRealOperators(backend)).rejects.toThrow(`belongs to the operator ${code}`);
+});
+
+test("the weather is marked as a sample, and is still fresh the next day", async () => {
+	await seedSampleOperator(backend);
+	jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "setTimeout", "clearTimeout", "queueMicrotask"] });
+	await keepSampleWeatherFresh(backend);
+	jest.setSystemTime(Date.now() + 24 * 3_600_000);
+	await jest.advanceTimersToNextTimerAsync();
+
+	const [paris] = await getAs("pilot", "/weather?icao=LFPG");
+	expect(paris).toMatchObject({ sample: true, tafRaw: expect.stringContaining("TAF LFPG") });
+	expect(Date.now() - Date.parse(paris.metarTime)).toBeLessThan(15 * 60_000);
+	expect(paris.notams).toHaveLength(2);
+});
