@@ -13,6 +13,7 @@ export const common = {
 	clearSearch: "Clear search",
 	noMatch: "Nothing matches your search",
 	tryAgain: "Try again",
+	roles: { pilot: "Pilot", dispatcher: "Dispatcher", admin: "Admin" },
 	aircraft: (aircraft: { registration: string; typeCode: string }) => `${aircraft.registration} · ${aircraft.typeCode}`,
 	flight: (flight: { number: string; departure: string; destination: string }) =>
 		`${flight.number} · ${flight.departure}–${flight.destination}`,

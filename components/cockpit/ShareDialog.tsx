@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { SavedRecord } from "@/contract/records";
 import type { CrewMember } from "@/contract/sharing";
+import { matcher, searchable } from "@/formats/search";
 import { text } from "@/i18n";
 import { crewApi } from "@/services/crew-api";
 
@@ -47,7 +48,7 @@ export function ShareDialog({ record, onClose }: { record: SavedRecord; onClose:
 		onClose();
 	}
 
-	const matches = (pilot: CrewMember) => pilot.username.toLowerCase().includes(query.trim().toLowerCase());
+	const matches = (pilot: CrewMember) => matcher(query)(searchable(pilot.username));
 	const inView = (pilots ?? []).filter(matches).slice(0, PILOTS_IN_VIEW);
 	const listed = [...picked.filter((pilot) => !inView.includes(pilot)), ...inView];
 	const toggle = (pilot: CrewMember) =>

@@ -1,0 +1,2 @@
+import "./services/zod-without-eval";
+import "expo-router/entry";

@@ -1,0 +1,21 @@
+export const signIn = {
+	invitation: "Sign in once with a connection, and work without one for 30 days.",
+	fields: { operatorCode: "Operator code", username: "Username", password: "Password" },
+	action: "Sign in",
+	working: "Signing in",
+	refusals: {
+		invalidCredentials: "Invalid credentials",
+		accountDisabled: "Account disabled",
+		noConnection: "No connection: signing in needs one",
+		tooManyAttempts: "Too many failed attempts: wait a little, then try again",
+		serverFault: "The server could not sign you in: try again",
+		storageFault: "This device has no room left for the session",
+	},
+	endings: {
+		signedOut: undefined,
+		cleared: undefined,
+		expired: { title: "Your session has expired", detail: "Sign in again. Your saved records are kept." },
+		revoked: { title: "Your session was ended", detail: "Sign in again. Your saved records are kept." },
+		disabled: { title: "Account disabled", detail: "Its data has been cleared from this device." },
+	},
+};

@@ -1,0 +1,62 @@
+import { useState } from "react";
+
+import { Badge } from "@/components/Badge";
+import { Unavailable } from "@/components/cockpit/Unavailable";
+import { EmptyState } from "@/components/EmptyState";
+import { goBack } from "@/components/go-back";
+import { ListRow } from "@/components/ListRow";
+import { ListPage } from "@/components/Page";
+import { SearchField } from "@/components/SearchField";
+import { Text } from "@/components/Text";
+import type { Aircraft } from "@/contract/aircraft";
+import { matcher, searchable } from "@/formats/search";
+import { useAircraft, useFleetAircraft } from "@/hooks/useAircraft";
+import { useOpenDeferrals } from "@/hooks/useOpenDeferrals";
+import { text } from "@/i18n";
+import { selectAircraft } from "@/store/useCockpit";
+
+const words = text.aircraftSelect;
+
+export function AircraftSelectScreen() {
+	const fleet = useFleetAircraft();
+	const currentId = useAircraft()?.id;
+	const [query, setQuery] = useState("");
+	if (fleet.length === 0) return <Unavailable status="noAircraft" />;
+
+	const matches = matcher(query);
+	return (
+		<ListPage
+			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
+			data={fleet.filter(({ registration, typeCode }) => matches(searchable(`${registration} ${typeCode}`)))}
+			renderItem={({ item }) => <AircraftRow aircraft={item} selected={item.id === currentId} />}
+			ListEmptyComponent={<EmptyState icon="search-outline" title={text.common.noMatch} />}
+		/>
+	);
+}
+
+function AircraftRow({ aircraft, selected }: { aircraft: Aircraft; selected: boolean }) {
+	const open = useOpenDeferrals(aircraft.id);
+	const deferrals = open.status === "ready" ? open.value : null;
+
+	function choose() {
+		selectAircraft(aircraft.id);
+		goBack();
+	}
+
+	return (
+		<ListRow
+			icon="airplane-outline"
+			title={text.common.aircraft(aircraft)}
+			detail={[aircraft.engine, aircraft.notes].filter(Boolean).join(" · ")}
+			badges={deferrals && <Badge label={words.active(deferrals.length)} signal={deferrals[0] && "caution"} />}
+			selected={selected}
+			onPress={choose}
+		>
+			{deferrals?.map(({ id, melItemNumber, item, expired }) => (
+				<Text key={id} look="small" tone={expired ? "danger" : "caution"}>
+					{words.item(melItemNumber, item?.title, expired)}
+				</Text>
+			))}
+		</ListRow>
+	);
+}

@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { formatUtcDateTime } from "@/formats/utc";
+import { useAircraft, useFleetAircraft } from "@/hooks/useAircraft";
+import { useNow } from "@/hooks/useNow";
+import { useAircraftWithExpiredDeferrals, useOpenDeferrals } from "@/hooks/useOpenDeferrals";
+import { text } from "@/i18n";
+import { useSession } from "@/store/useSession";
+import { useLastSync } from "@/store/useSync";
+
+const words = text.home.warnings;
+
+const MINUTE_MS = 60_000;
+const EXPIRY_NOTICE_MS = 3 * 24 * 60 * MINUTE_MS;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+
+export function HomeWarnings() {
+	return (
+		<>
+			<ExpiredDeferrals />
+			<SessionExpiry />
+			<WrongClock />
+		</>
+	);
+}
+
+function ExpiredDeferrals() {
+	const aircraft = useAircraft();
+	const fleet = useFleetAircraft();
+	const affected = useAircraftWithExpiredDeferrals();
+	const open = useOpenDeferrals(aircraft?.id);
+	const expired = open.status === "ready" ? open.value.filter((deferral) => deferral.expired) : [];
+	const others = fleet.filter(({ id }) => id !== aircraft?.id && affected.includes(id));
+	return (
+		<>
+			{aircraft && expired.length > 0 && (
+				<Banner
+					signal="danger"
+					title={words.expired([aircraft.registration])}
+					detail={words.stillApplies(expired.map(({ melItemNumber, item }) => `${melItemNumber} ${item?.title ?? ""}`))}
+					action={<Button kind="link" label={text.cockpit.openMel} onPress={() => router.navigate("/mel")} />}
+				/>
+			)}
+			{others.length > 0 && <Banner signal="caution" title={words.expired(others.map((each) => each.registration))} />}
+		</>
+	);
+}
+
+function SessionExpiry() {
+	const expiresAt = useSession(({ session }) => session?.expiresAt);
+	const now = useNow(MINUTE_MS);
+	if (!expiresAt || Date.parse(expiresAt) - now.getTime() > EXPIRY_NOTICE_MS) return null;
+	return (
+		<Banner
+			signal="caution"
+			{...words.sessionEnds(formatUtcDateTime(expiresAt))}
+			action={<Button kind="link" label={words.renew} onPress={() => router.navigate("/renew-session")} />}
+		/>
+	);
+}
+
+function WrongClock() {
+	const offsetMs = useLastSync((last) => last.clockOffsetMs);
+	if (Math.abs(offsetMs) <= CLOCK_TOLERANCE_MS) return null;
+	return <Banner signal="caution" {...words.clock(Math.round(offsetMs / MINUTE_MS))} />;
+}
