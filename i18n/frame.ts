@@ -35,7 +35,10 @@ export const frame = {
 	crashedHint: "Nothing that you saved is lost.",
 	storage: {
 		unsaved: { title: "Changes are not being saved", detail: "Free some space on this device before closing the app." },
-		newer: { title: "Some data is from a later version of the app", detail: "Changes to it are not kept. Update the app." },
+		newer: {
+			title: "Some data is from a later version of the app",
+			detail: "Changes to it are not kept. Update the app.",
+		},
 		damaged: { title: "Some stored entries could not be read", detail: "Check your drafts, settings and deferrals." },
 	},
 };

@@ -10,7 +10,9 @@ import { whenChanged } from "./stamp.mjs";
 const WEB = "dist/web";
 const COMMON = ["package.json", "package-lock.json", "scripts/build.mjs", "contract", "engine", "formats"];
 const BACKEND = ["cli", "sample", "server"];
-const APP = "app app.json assets components constants data entry.ts hooks i18n modules public services store".split(" ");
+const APP = "app app.json assets components constants data entry.ts hooks i18n modules public services store".split(
+	" ",
+);
 
 /** pdf.js fetches these by name when a document opens. */
 const PDF_FILES = ["legacy/build/pdf.worker.min.mjs", "standard_fonts"];

@@ -62,7 +62,9 @@ export function RecordPage<Kind extends RecordKind>({ kind, onDuplicate, actions
 			{superseded && <Banner signal="danger" {...words.superseded} />}
 			<OutdatedBanners record={saved} />
 			{children(record, superseded)}
-			{deleting && <DeleteRecordDialog id={saved.id} name={name} onClose={() => setDeleting(false)} onDeleted={goBack} />}
+			{deleting && (
+				<DeleteRecordDialog id={saved.id} name={name} onClose={() => setDeleting(false)} onDeleted={goBack} />
+			)}
 		</Page>
 	);
 }

@@ -58,7 +58,9 @@ export function ShareDialog({ record, onClose }: { record: SavedRecord; onClose:
 		<ConfirmDialog title={words.action} confirmLabel={words.send} busy={busy} onConfirm={share} onClose={onClose}>
 			{!pilots && !problem && <Loading />}
 			{pilots && <Text>{(pilots.length > 0 ? words.pick : words.noPilots)(record.aircraft.registration)}</Text>}
-			{pilots && pilots.length > PILOTS_IN_VIEW && <SearchField label={words.search} value={query} onChange={setQuery} />}
+			{pilots && pilots.length > PILOTS_IN_VIEW && (
+				<SearchField label={words.search} value={query} onChange={setQuery} />
+			)}
 			<Row wrap>
 				{listed.map((pilot) => (
 					<Chip key={pilot.id} label={pilot.username} on={picked.includes(pilot)} onPress={() => toggle(pilot)} />

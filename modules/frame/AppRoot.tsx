@@ -23,7 +23,12 @@ void preventAutoHideAsync();
 enableScreens();
 
 export function AppRoot() {
-	const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font });
+	const [fontsLoaded, fontError] = useFonts({
+		Inter_400Regular,
+		Inter_600SemiBold,
+		Inter_800ExtraBold,
+		...Ionicons.font,
+	});
 	const status = useSession((session) => session.status);
 	const ready = status !== "starting" && (fontsLoaded || fontError !== null);
 

@@ -36,7 +36,11 @@ export function Header({ title, canGoBack }: { title: string; canGoBack?: boolea
 				{formFactor !== "phone" && <NotForFlight />}
 				<SyncChip iconOnly={formFactor === "phone"} />
 				<IconButton label={frame.titles.history} icon="time-outline" onPress={() => router.navigate("/history")} />
-				<IconButton label={frame.titles.settings} icon="settings-outline" onPress={() => router.navigate("/settings")} />
+				<IconButton
+					label={frame.titles.settings}
+					icon="settings-outline"
+					onPress={() => router.navigate("/settings")}
+				/>
 			</Row>
 			{!oneRow && <FlightChips />}
 			<StorageWarning />

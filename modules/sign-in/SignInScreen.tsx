@@ -75,7 +75,12 @@ export function SignInScreen() {
 					</Column>
 					{farewell && <Banner signal="caution" {...farewell} />}
 					<Card style={styles.card}>
-						<Field {...field("operatorCode")} {...NEXT} keypad="code" onSubmitEditing={() => username.current?.focus()} />
+						<Field
+							{...field("operatorCode")}
+							{...NEXT}
+							keypad="code"
+							onSubmitEditing={() => username.current?.focus()}
+						/>
 						<Field
 							{...field("username")}
 							{...NEXT}
