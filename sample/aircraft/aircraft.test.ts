@@ -77,7 +77,7 @@ describe("takeoff", () => {
 		["XALT", "17", 28, "CLIMB"],
 		["XALT", "35", 28, "OBSTACLE"],
 	])("%s %s at %i °C is limited by %s", (icao, ident, oatC, limitCode) => {
-		expect(takeoff({ ...at(icao, ident), oatC, weightKg: 55_000 })).toMatchObject({ valid: true, limitCode });
+		expect(takeoff({ ...at(icao, ident), oatC, weightKg: 55_000, flap: "5" })).toMatchObject({ valid: true, limitCode });
 	});
 
 	test("anti-skid bars an assumed temperature and a wet runway", () => {
