@@ -17,8 +17,9 @@ type Props = TouchableProps & {
 	on?: boolean;
 };
 
-export function Chip({ label, icon, on, tone = on ? "accent" : "text", style, ...props }: Props) {
+export function Chip({ label, icon, on, tone: ownTone, style, ...props }: Props) {
 	const styles = useStyles();
+	const tone = ownTone ?? (on ? "accent" : "text");
 	return (
 		<Touchable
 			role={on === undefined ? "button" : "switch"}

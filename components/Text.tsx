@@ -6,11 +6,9 @@ import { paletteStyles } from "@/hooks/usePalette";
 
 type Props = TextProps & { look?: Lettering; tone?: Tone };
 
-export function Text({ look = "body", tone = look === "eyebrow" ? "muted" : "text", style, ...props }: Props) {
-	const tones = useTones();
-	return (
-		<NativeText maxFontSizeMultiplier={1.6} {...props} style={[styles.figures, looks[look], tones[tone], style]} />
-	);
+export function Text({ look = "body", tone, style, ...props }: Props) {
+	const ink = useTones()[tone ?? (look === "eyebrow" ? "muted" : "text")];
+	return <NativeText maxFontSizeMultiplier={1.6} {...props} style={[styles.figures, looks[look], ink, style]} />;
 }
 
 const looks = StyleSheet.create(LETTERING);

@@ -1,7 +1,7 @@
-import { readChecklistFile } from "./checklist-file";
-
 import { docExample } from "@/testing/doc-examples";
 import { problemsIn, valueOf } from "@/testing/reading";
+
+import { readChecklistFile } from "./checklist-file";
 
 const read = (text) => readChecklistFile(text, "B738");
 const sheet = (...rows) => read(["Checklist,Kind,Item,Response", ...rows].join("\n"));

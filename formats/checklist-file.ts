@@ -1,11 +1,11 @@
+import { type Checklist, type ChecklistFile, checklistFileSchema, checklistSchema } from "@/contract/checklist";
+
 import { duplicatesIn, entriesOf, type Entry, nameKey, valuesOf } from "./entries";
 import { accept, andThen, looksLikeJson, quote, type Read, readWith, refuse } from "./read";
 import type { Column, Layout } from "./sheet/header";
 import type { Row } from "./sheet/row";
 import { readSheet } from "./sheet/sheet";
 import { checkTypeCell, readTypedJson, TYPE_COLUMN } from "./typed-file";
-
-import { type Checklist, type ChecklistFile, checklistFileSchema, checklistSchema } from "@/contract/checklist";
 
 const COLUMNS = {
 	title: { names: ["Checklist", "Title", "Checklist title"], required: true },

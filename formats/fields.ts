@@ -1,9 +1,9 @@
+import { icaoSchema } from "@/contract/common";
+import type { LengthUnit, MassUnit, PressureUnit } from "@/contract/units";
+
 import { formatNumber } from "./figures";
 import { EMPTY, type NumberProblem, ok, readDecimal, type Reading, readWholeNumber, tidy, wrong } from "./numbers";
 import { fromUnit, KT_PER_MPS, toUnit, type Unit } from "./units";
-
-import { icaoSchema } from "@/contract/common";
-import type { LengthUnit, MassUnit, PressureUnit } from "@/contract/units";
 
 export type FieldProblem =
 	| NumberProblem

@@ -1,6 +1,6 @@
-import { toUnit } from "./units";
-
 import type { LengthUnit, MassUnit, PressureUnit } from "@/contract/units";
+
+import { toUnit } from "./units";
 
 /** To the safe side: what is needed (a weight, a distance) goes up, what is available (a limit, a margin) down. */
 export type Rounding = "up" | "down" | "nearest";

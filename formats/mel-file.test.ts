@@ -1,7 +1,7 @@
-import { readMelFile } from "./mel-file";
-
 import { docExample } from "@/testing/doc-examples";
 import { problemsIn, valueOf } from "@/testing/reading";
+
+import { readMelFile } from "./mel-file";
 
 const csv = docExample("file-formats.md", "csv mel");
 const json = docExample("file-formats.md", "json mel");

@@ -1,11 +1,11 @@
+import { type MelFile, melFileSchema, type MelItem, melItemSchema } from "@/contract/mel";
+
 import { duplicatesIn, entriesOf, problemsOf, valuesOf } from "./entries";
 import { accept, andThen, looksLikeJson, type Read, readWith, refuse } from "./read";
 import type { Column, Layout } from "./sheet/header";
 import type { Row } from "./sheet/row";
 import { readSheet } from "./sheet/sheet";
 import { checkTypeCell, readTypedJson, TYPE_COLUMN } from "./typed-file";
-
-import { type MelFile, melFileSchema, type MelItem, melItemSchema } from "@/contract/mel";
 
 const COLUMNS = {
 	number: { names: ["Number", "Item number", "Item no", "MEL number", "No", "Item"], required: true },

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { readJson, readJsonWith, readText } from "./read";
-
 import { problemsIn, valueOf } from "@/testing/reading";
+
+import { readJson, readJsonWith, readText } from "./read";
 
 test("text is UTF-8, with or without a byte-order mark", () => {
 	expect(valueOf(readText(Buffer.from("\ufeffZürich")))).toBe("Zürich");

@@ -6,7 +6,6 @@ import { matcher, searchable } from "@/formats/search";
 import { text } from "@/i18n";
 import { crewApi } from "@/services/crew-api";
 
-import { describeApiFailure } from "../api-failure";
 import { Banner } from "../Banner";
 import { Chip } from "../Chip";
 import { ConfirmDialog } from "../Dialog";
@@ -15,6 +14,7 @@ import { Row } from "../Layout";
 import { SearchField } from "../SearchField";
 import { Text } from "../Text";
 import { toast } from "../Toasts";
+import { describeApiFailure } from "../api-failure";
 
 const words = text.cockpit.share;
 

@@ -8,9 +8,9 @@ const NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-s
 const INSTALL = "npx playwright install chromium";
 
 function installed() {
-	const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
-		NAMES.map((name) => path.join(folder, name)),
-	);
+	const onPath = (process.env.PATH ?? "")
+		.split(path.delimiter)
+		.flatMap((folder) => NAMES.map((name) => path.join(folder, name)));
 	return [process.env.CHROMIUM_PATH, ...onPath, chromium.executablePath()].find((file) => file && existsSync(file));
 }
 

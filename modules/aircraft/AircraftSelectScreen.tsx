@@ -1,13 +1,13 @@
 import { useState } from "react";
 
 import { Badge } from "@/components/Badge";
-import { Unavailable } from "@/components/cockpit/Unavailable";
 import { EmptyState } from "@/components/EmptyState";
-import { goBack } from "@/components/go-back";
 import { ListRow } from "@/components/ListRow";
 import { ListPage } from "@/components/Page";
 import { SearchField } from "@/components/SearchField";
 import { Text } from "@/components/Text";
+import { Unavailable } from "@/components/cockpit/Unavailable";
+import { goBack } from "@/components/go-back";
 import type { Aircraft } from "@/contract/aircraft";
 import { matcher, searchable } from "@/formats/search";
 import { useAircraft, useFleetAircraft } from "@/hooks/useAircraft";

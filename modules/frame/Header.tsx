@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, IconButton } from "@/components/Button";
 import { Chip } from "@/components/Chip";
-import { goBack } from "@/components/go-back";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { goBack } from "@/components/go-back";
 import { GAP } from "@/constants/metrics";
 import { useAircraft, useFlight } from "@/hooks/useAircraft";
 import { useFormFactor } from "@/hooks/useFormFactor";

@@ -3,8 +3,8 @@ import { useState } from "react";
 
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/Button";
-import { DeleteRecordDialog } from "@/components/cockpit/DeleteRecordDialog";
 import { ListRow } from "@/components/ListRow";
+import { DeleteRecordDialog } from "@/components/cockpit/DeleteRecordDialog";
 import { formatQuantity } from "@/formats/figures";
 import { formatUtcDateTime } from "@/formats/utc";
 import type { RecordRow } from "@/hooks/useRecordRows";
