@@ -2,9 +2,9 @@ import { writeFile } from "node:fs/promises";
 
 import { Command, Option } from "commander";
 
-import { readFileWith } from "./read-file";
-
 import type { LengthUnit } from "@/contract/units";
+
+import { readFileWith } from "./read-file";
 
 type Options = { out?: string; icao?: string; unit?: LengthUnit; airports?: string; runways?: string; osm?: string[] };
 

@@ -32,3 +32,8 @@ test("a long list of problems is cut, and says so", () => {
 	expect(problems).toHaveLength(21);
 	expect(problems.at(-1)).toBe("Only the first 20 problems are listed.");
 });
+
+test("a large file is refused at its first problem", () => {
+	const text = JSON.stringify({ items: Array(400_000).fill({}) });
+	expect(problemsIn(readJsonWith(schema, text))).toBe("items[0].size: is required");
+});

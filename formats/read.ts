@@ -4,6 +4,7 @@ import type { z } from "zod";
 export type Read<T> = { ok: true; value: T } | { ok: false; problems: string[] };
 
 export const MOST_PROBLEMS = 20;
+const LARGE_FILE_CHARACTERS = 1_000_000;
 const LONGEST_QUOTE = 40;
 const LONGEST_PROBLEM = 300;
 
@@ -64,10 +65,15 @@ export const describeIssues = (issues: readonly Pick<z.core.$ZodIssue, "path" | 
 		return path.length ? `${describePath(path)}: ${cause}` : cause;
 	});
 
-export function readWith<Schema extends z.ZodType>(schema: Schema, value: unknown): Read<z.output<Schema>> {
-	const parsed = schema.safeParse(value);
+export function readWith<Schema extends z.ZodType>(
+	schema: Schema,
+	value: unknown,
+	context?: z.core.ParseContextInternal<z.core.$ZodIssue>,
+): Read<z.output<Schema>> {
+	const parsed = schema.safeParse(value, context);
 	return parsed.success ? accept(parsed.data) : refuse(describeIssues(parsed.error.issues));
 }
 
+/** A large file is read only up to its first problem: a list of them all could fill the memory. */
 export const readJsonWith = <Schema extends z.ZodType>(schema: Schema, text: string) =>
-	andThen(readJson(text), (value) => readWith(schema, value));
+	andThen(readJson(text), (value) => readWith(schema, value, { abortEarly: text.length > LARGE_FILE_CHARACTERS }));

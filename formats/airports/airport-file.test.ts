@@ -1,9 +1,9 @@
 import Papa from "papaparse";
 
-import { importAirports, readAirportFile } from "./airport-file";
-
 import { docExample } from "@/testing/doc-examples";
 import { problemsIn, valueOf } from "@/testing/reading";
+
+import { importAirports, readAirportFile } from "./airport-file";
 
 const RUNWAY_09 = {
 	ICAO: "ZZZZ",

@@ -1,13 +1,12 @@
+import { type Airport, type AirportFile, airportFileSchema } from "@/contract/airport";
+
 import { duplicatesIn, entriesOf, type Entry, groupBy } from "../entries";
 import { accept, acceptUnless, andThen, looksLikeJson, quote, type Read, readJsonWith } from "../read";
-
 import { assembleAirport, type Findings } from "./assemble";
 import { contradictions } from "./contradictions";
 import { IDENT_EXPECTED, readIdent } from "./ident";
 import { readRunwaySheet, type SheetOptions } from "./runway-sheet";
 import type { Survey } from "./survey";
-
-import { type Airport, type AirportFile, airportFileSchema } from "@/contract/airport";
 
 type ImportOptions = SheetOptions & { surveyOf?: (icao: string) => Survey | undefined };
 

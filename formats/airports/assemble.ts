@@ -1,13 +1,12 @@
+import { type Airport, airportSchema, type Runway } from "@/contract/airport";
+
 import { angleBetween, toMagnetic } from "../angles";
 import { type Entry, groupBy, valuesOf } from "../entries";
 import { readWith } from "../read";
-
 import { contradictions, geometryLengthCause, ROUNDING_M, type RunwayEntry } from "./contradictions";
 import { placeIntersection } from "./intersections";
 import type { SheetLine, SheetRunway } from "./runway-sheet";
 import type { Survey, SurveyedRunway } from "./survey";
-
-import { type Airport, airportSchema, type Runway } from "@/contract/airport";
 
 /** Problems stop the import. Notes tell the operator what to check. */
 export type Findings = { problems: string[]; notes: string[] };

@@ -1,11 +1,10 @@
+import type { Airport, Polyline, Runway } from "@/contract/airport";
+
 import { angleBetween } from "../angles";
 import { duplicatesIn, type Entry, problemsOf } from "../entries";
 import { quote } from "../read";
-
 import { axisOf } from "./geometry";
 import { identDeg, reciprocal } from "./ident";
-
-import type { Airport, Polyline, Runway } from "@/contract/airport";
 
 export type Intersection = NonNullable<Runway["intersections"]>[number];
 export type Obstacle = NonNullable<Runway["obstacles"]>[number];

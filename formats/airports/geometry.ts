@@ -1,6 +1,6 @@
-import { compass } from "../angles";
-
 import type { Point, Polyline } from "@/contract/airport";
+
+import { compass } from "../angles";
 
 export type Position = { lat: number; lon: number };
 

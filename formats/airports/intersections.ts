@@ -1,12 +1,11 @@
+import type { Runway } from "@/contract/airport";
+
 import { nameKey } from "../entries";
 import { accept, quote, type Read, refuse } from "../read";
-
 import { ROUNDING_M } from "./contradictions";
 import { axisOf } from "./geometry";
 import type { SheetIntersection } from "./runway-sheet";
 import type { Taxiway } from "./survey";
-
-import type { Runway } from "@/contract/airport";
 
 /** A taxiway this close to the centre line is on the runway. */
 const ON_RUNWAY_M = 30;

@@ -1,14 +1,13 @@
+import { declaredRunwaySchema } from "@/contract/airport";
+import { icaoSchema } from "@/contract/common";
+import type { LengthUnit } from "@/contract/units";
+
 import { readDecimal } from "../numbers";
 import { type Column, keyword, type Layout } from "../sheet/header";
 import type { Row } from "../sheet/row";
 import { readSheet } from "../sheet/sheet";
 import { fromUnit, toUnit } from "../units";
-
 import { IDENT_EXPECTED, readIdent } from "./ident";
-
-import { declaredRunwaySchema } from "@/contract/airport";
-import { icaoSchema } from "@/contract/common";
-import type { LengthUnit } from "@/contract/units";
 
 export type SheetOptions = {
 	/** For a sheet of one airport that has no ICAO column. */

@@ -1,10 +1,10 @@
-import { importAirports, readAirportFile } from "./airport-file";
-import { project } from "./geometry";
-import { surveyAirport } from "./survey";
-
 import { problemsIn, valueOf } from "@/testing/reading";
 import { airportText, realLfpg, realPublicData } from "@/testing/real-airports";
 import { describeShared } from "@/testing/shared-data";
+
+import { importAirports, readAirportFile } from "./airport-file";
+import { project } from "./geometry";
+import { surveyAirport } from "./survey";
 
 test("positions are projected across the date line", () => {
 	expect(project({ lat: 0.01, lon: -179.995 }, { lat: 0, lon: 179.995 })).toEqual([1113, 1106]);

@@ -1,12 +1,11 @@
 import { model } from "geomagnetism";
 
-import { fromUnit } from "../units";
+import type { Polyline } from "@/contract/airport";
 
+import { fromUnit } from "../units";
 import { axisOf, distanceM, type Position, project } from "./geometry";
 import type { ListedAirport, Pavement } from "./our-airports";
 import type { MappedTaxiway } from "./overpass";
-
-import type { Polyline } from "@/contract/airport";
 
 export type SurveyedRunway = {
 	geometry?: Polyline;

@@ -1,6 +1,6 @@
-import { quote } from "../read";
-
 import type { LengthUnit } from "@/contract/units";
+
+import { quote } from "../read";
 
 export type Column = {
 	/** The headings that it goes by. Messages use the first. */

@@ -1,11 +1,10 @@
 import type { z } from "zod";
 
+import type { LengthUnit } from "@/contract/units";
+
 import { readDecimal, readWholeNumber, tidy } from "../numbers";
 import { quote, readWith } from "../read";
-
 import { type Header, keyword, type Layout, lengthUnitNamed } from "./header";
-
-import type { LengthUnit } from "@/contract/units";
 
 /** Thrown while reading a row, and listed under the row's number. */
 export class RowProblem extends Error {}

@@ -1,6 +1,6 @@
-import { readSheet } from "./sheet";
-
 import { problemsIn, valueOf } from "@/testing/reading";
+
+import { readSheet } from "./sheet";
 
 const layout = {
 	columns: { name: { names: ["Name", "Title"], required: true }, run: { names: ["Run"], isLength: true } },
@@ -60,4 +60,15 @@ test.each([
 
 test("refuses a sheet past the row limit", () => {
 	expect(problemsIn(read(`Name\n${"A\n".repeat(200_001)}`))).toBe("The file has more than 200000 rows.");
+});
+
+test("a large sheet keeps its quoted cells and row numbers", () => {
+	const name = `${"word, ".repeat(150)}\n"end"`;
+	const text = `Name\n${`"${name.replaceAll('"', '""')}"\n`.repeat(3000)}`;
+	expect(valueOf(read(text)).filter(({ value }) => value.name === name)).toHaveLength(3000);
+	expect(problemsIn(read(`${text}"open`))).toContain("Row 3002: a quotation mark is not closed");
+});
+
+test("refuses an endless row", () => {
+	expect(problemsIn(read(`Name\nA${",".repeat(3_000_000)}`))).toContain("Row 2: it is over a million characters");
 });

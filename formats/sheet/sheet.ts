@@ -2,12 +2,14 @@ import Papa from "papaparse";
 
 import type { Entry } from "../entries";
 import { accept, acceptUnless, andThen, MOST_PROBLEMS, quote, type Read, refuse } from "../read";
-
 import { type Layout, matchHeader, missingColumns, unreadColumnCause } from "./header";
 import { type Frame, Row, RowProblem } from "./row";
 
 const MOST_ROWS = 200_000;
 const MOST_COLUMNS = 200;
+/** Reading in chunks stops a wrong file early, before it fills the memory. */
+const CHUNK_CHARACTERS = 1_000_000;
+const BAD_QUOTE = "a quotation mark is not closed, or text follows it";
 const SEPARATORS = [",", ";", "\t", "|"];
 /** Titles and notes may stand above the header, up to here. */
 const HEADER_WITHIN = { rows: 30, characters: 20_000 };
@@ -38,19 +40,22 @@ function readLines(text: string, separator: string, headerRow: number): Read<Lin
 	const lines: Line[] = [];
 	let rowNumber = 0;
 	let problem: string | undefined;
-	Papa.parse<string[]>(text, {
-		delimiter: separator,
-		newline: "\n",
-		fastMode: false,
-		step({ data, errors }, parser) {
+	const takeChunk = ({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+		// An error in the chunk's unfinished last row comes again with the next chunk.
+		const badQuote = errors.find(({ row = 0 }) => row < data.length);
+		if (badQuote) problem = `Row ${rowNumber + (badQuote.row ?? 0) + 1}: ${BAD_QUOTE}`;
+		else if (data.length === 0) problem = `Row ${rowNumber + 1}: it is over a million characters long, or ${BAD_QUOTE}`;
+		for (const cells of data) {
 			rowNumber += 1;
-			if (errors.length) problem = `Row ${rowNumber}: a quotation mark is not closed, or text follows it`;
-			else if (lines.length > MOST_ROWS) problem = `The file has more than ${MOST_ROWS} rows.`;
-			if (problem) parser.abort();
-			else if (rowNumber > headerRow && data.some((cell) => cell.trim()))
-				lines.push({ place: `Row ${rowNumber}`, cells: data.map(tidyCell) });
-		},
-	});
+			if (rowNumber > headerRow && cells.some((cell) => cell.trim()))
+				lines.push({ place: `Row ${rowNumber}`, cells: cells.map(tidyCell) });
+		}
+		if (lines.length > MOST_ROWS) problem = `The file has more than ${MOST_ROWS} rows.`;
+		if (problem) parser.abort();
+	};
+	// Papa's types offer chunks for files only, though it reads a string in chunks too.
+	const config = { delimiter: separator, newline: "\n" as const, chunkSize: CHUNK_CHARACTERS, chunk: takeChunk };
+	Papa.parse(text.trimEnd(), config);
 	return problem ? refuse(problem) : accept(lines);
 }
 

@@ -1,6 +1,6 @@
-import { readIcaoList } from "./icao-list";
-
 import { problemsIn, valueOf } from "@/testing/reading";
+
+import { readIcaoList } from "./icao-list";
 
 test("takes any case and separator, and each code once", () => {
 	expect(valueOf(readIcaoList(" lfpg,EGLL; kjfk/Lfpg\nk1g4 – ellx"))).toEqual(["LFPG", "EGLL", "KJFK", "K1G4", "ELLX"]);

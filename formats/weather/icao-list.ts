@@ -1,6 +1,6 @@
-import { acceptUnless, quote, type Read } from "../read";
-
 import { icaoSchema } from "@/contract/common";
+
+import { acceptUnless, quote, type Read } from "../read";
 
 /** Codes typed in any case with any separator, each once and in the order typed. */
 export function readIcaoList(text: string): Read<string[]> {

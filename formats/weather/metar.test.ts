@@ -2,12 +2,11 @@ import { readFileSync } from "node:fs";
 
 import Papa from "papaparse";
 
-import { toUnit } from "../units";
-
-import { magneticWind, readMetar } from "./metar";
-
 import { problemsIn, valueOf } from "@/testing/reading";
 import { describeShared, sharedPath } from "@/testing/shared-data";
+
+import { toUnit } from "../units";
+import { magneticWind, readMetar } from "./metar";
 
 const NOW = new Date("2025-01-10T13:01:00Z");
 const read = (groups) => valueOf(readMetar(`EGLL 101250Z ${groups}`, NOW));

@@ -1,10 +1,9 @@
+import type { PressureUnit } from "@/contract/units";
+
 import { toMagnetic } from "../angles";
 import { accept, andThen, type Read, refuse } from "../read";
 import { fromUnit, KT_PER_MPS } from "../units";
-
 import { isForecast, readHeading } from "./heading";
-
-import type { PressureUnit } from "@/contract/units";
 
 /** A variable wind has no direction. */
 export type Wind = { directionDeg: number | null; speedKt: number; gustKt?: number };

@@ -1,7 +1,7 @@
-import { readNotam } from "./notam";
-
 import { problemsIn, valueOf } from "@/testing/reading";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
+
+import { readNotam } from "./notam";
 
 const read = (title, end) => valueOf(readNotam(`${title}\nA) EGLL EGKK B) 2306281216 ${end}\nE) CLOSED: C) PERM`));
 

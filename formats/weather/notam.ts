@@ -1,7 +1,7 @@
-import { accept, quote, type Read, refuse } from "../read";
-
 import { icaoSchema, instantSchema } from "@/contract/common";
 import type { Notam } from "@/contract/weather";
+
+import { accept, quote, type Read, refuse } from "../read";
 
 export type NotamReading = Pick<Notam, "start" | "end" | "endKind"> & {
 	airports: string[];

@@ -1,7 +1,7 @@
-import { readTaf } from "./taf";
-
 import { problemsIn, valueOf } from "@/testing/reading";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
+
+import { readTaf } from "./taf";
 
 const NOW = new Date("2025-04-01T00:10Z");
 
