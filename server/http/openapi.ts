@@ -1,8 +1,13 @@
-import swagger from "@fastify/swagger";
+import swagger, { type SwaggerTransform } from "@fastify/swagger";
 import type { FastifyInstance } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 
 import { apiErrorSchema } from "@/contract/api-error";
+
+export const describeRoute: SwaggerTransform = (route) => {
+	const response = Object.assign({ default: apiErrorSchema.describe("A refusal") }, route.schema.response);
+	return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+};
 
 /** Describes each route that is registered after it, from the route's own schemas. */
 export async function describeApi(app: FastifyInstance) {
@@ -13,10 +18,7 @@ export async function describeApi(app: FastifyInstance) {
 			components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
 			security: [{ session: [] }],
 		},
-		transform(route) {
-			const response = Object.assign({ default: apiErrorSchema.describe("A refusal") }, route.schema.response);
-			return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
-		},
+		transform: describeRoute,
 	});
 	app.get("/openapi.json", { schema: { hide: true } }, async () => app.swagger());
 }

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { maxUploadBytes, publishReplySchema, publishRequestSchema } from "@/contract/admin";
 import { packageFileSchema, type PackageKind } from "@/contract/package";
 
+import { describeUpload } from "./openapi";
 import { publish } from "./publish";
 import { withdraw } from "./queries";
 import { tooLarge, unfit, type Upload } from "./upload";
@@ -27,9 +28,9 @@ export const publishingRoutes: Routes = async (api, backend) => {
 	api.post(
 		"/admin/publish",
 		{
+			config: { swaggerTransform: describeUpload },
 			schema: {
 				summary: "Publish a file",
-				description: "The body is multipart/form-data with one part, `file`. Which parameters apply depends on `kind`.",
 				querystring: publishRequestSchema,
 				response: { 201: publishReplySchema },
 			},

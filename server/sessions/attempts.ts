@@ -52,9 +52,11 @@ export async function forgetAttempts(db: Db, counters: Counter[]) {
 }
 
 async function raise(db: Db, { key, free }: Counter) {
+	const now = Date.now();
+	const nowText = new Date(now).toISOString();
 	const { count, lastAt } = await db
 		.insertInto("signInAttempts")
-		.values({ key, count: 1, lastAt: new Date().toISOString() })
+		.values({ key, count: 1, lastAt: nowText })
 		.onConflict((conflict) =>
 			conflict.column("key").doUpdateSet((eb) => ({ count: eb("signInAttempts.count", "+", 1) })),
 		)
@@ -63,8 +65,8 @@ async function raise(db: Db, { key, free }: Counter) {
 
 	if (count > free) {
 		const waitMs = Math.min(FIRST_WAIT_MS * 2 ** (count - free - 1), LONGEST_WAIT_MS);
-		const remainingMs = Date.parse(lastAt) + waitMs - Date.now();
+		const remainingMs = Date.parse(lastAt) + waitMs - now;
 		if (remainingMs > 0) throw new TooManyAttempts(Math.ceil(remainingMs / 1000));
 	}
-	await db.updateTable("signInAttempts").set({ lastAt: new Date().toISOString() }).where("key", "=", key).execute();
+	await db.updateTable("signInAttempts").set({ lastAt: nowText }).where("key", "=", key).execute();
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import type { SavedRecord } from "@/contract/records";
+import { savedRecordSchema } from "@/contract/records";
 import type { CrewMember, SharedRecord, ShareRequest } from "@/contract/sharing";
+import { readJsonWith } from "@/formats/read";
 
 import { getFleetAircraft } from "../aircraft/queries";
 import { fleetIdsOf } from "../fleets/queries";
@@ -72,8 +73,11 @@ export async function listShared(db: Db, { operatorId, userId }: Caller): Promis
 		.where("fleetId", "in", fleetIdsOf(db, userId))
 		.orderBy("sharedAt", "desc")
 		.execute();
-	// The route's reply schema checks each record on its way out.
-	return rows.map((row) => ({ ...row, record: JSON.parse(row.record) as SavedRecord }));
+	// One damaged record must not hide the others.
+	return rows.flatMap((row) => {
+		const record = readJsonWith(savedRecordSchema, row.record);
+		return record.ok ? [{ ...row, record: record.value }] : [];
+	});
 }
 
 export function deleteShared(database: Db, { userId }: Caller, recordId: string) {
