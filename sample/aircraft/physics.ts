@@ -40,7 +40,7 @@ const SPEED_STEPS = 4;
 
 /** Braking friction, and the density of whatever lies loose on the runway. */
 const RUNWAY: Record<Surface, { friction: number; densityKgM3: number }> = {
-	dry: { friction: 0.37, densityKgM3: 0 },
+	dry: { friction: 0.36, densityKgM3: 0 },
 	wet: { friction: 0.24, densityKgM3: 0 },
 	compactSnow: { friction: 0.19, densityKgM3: 0 },
 	drySnow: { friction: 0.16, densityKgM3: 200 },

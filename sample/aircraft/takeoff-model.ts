@@ -20,7 +20,8 @@ const LEAST_V2_KT = 118;
 const SEA_LEVEL_VMCG_KT = 101;
 const LIFT_OFF_ABOVE_VR_KT = 4;
 const ALL_ENGINES_FACTOR = 1.15;
-const SECONDS_AT_V1 = 2;
+/** The two seconds of the regulations, and the time to brake and raise the spoilers. */
+const SECONDS_AT_V1 = 4;
 const SECOND_SEGMENT_GRADIENT = 0.024;
 const NET_PATH_MARGIN = 0.008;
 
