@@ -8,7 +8,7 @@ const common = {
 };
 
 // These are published as untranspiled modules.
-const UNTRANSPILED = ["gifted-charts-core", "metar-taf-parser"];
+const UNTRANSPILED = ["gifted-charts-core"];
 
 const tablet = (platform) => ({
 	...common,
@@ -31,7 +31,6 @@ module.exports = {
 			testMatch: under(["cli", "constants", "contract", "engine", "formats", "sample", "server"]),
 			setupFilesAfterEnv: ["<rootDir>/testing/seed-properties.ts"],
 			transform: { "\\.[jt]s$": "<rootDir>/testing/esbuild-transform.js" },
-			transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join("|")})/)`],
 		},
 		tablet("ios"),
 		tablet("android"),

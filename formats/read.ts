@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 /** What a reader makes of its input: the whole value, or "place: cause" lines for whoever must mend it. */
 export type Read<T> = { ok: true; value: T } | { ok: false; problems: string[] };
@@ -51,18 +51,11 @@ export function readJson(text: string): Read<unknown> {
 /** JSON under a comment or a code fence counts too, so that its refusal speaks of JSON. */
 export const looksLikeJson = (text: string) => /^\s*((\/[/*]|```).*\r?\n\s*)?(\{|\[\s*[[{\]])/.test(text);
 
-/** `items[3].category` */
-const describePath = (path: PropertyKey[]) =>
-	path
-		.map((key) => (typeof key === "number" ? `[${key}]` : `.${String(key)}`))
-		.join("")
-		.replace(/^\./, "");
-
 /** One "place: cause" line for each issue. */
 export const describeIssues = (issues: readonly Pick<z.core.$ZodIssue, "path" | "message">[]) =>
 	issues.map(({ path, message }) => {
 		const cause = message.endsWith("received undefined") ? "is required" : message.replace(/^Invalid \w+: /, "");
-		return path.length ? `${describePath(path)}: ${cause}` : cause;
+		return path.length ? `${z.core.toDotPath(path)}: ${cause}` : cause;
 	});
 
 export function readWith<Schema extends z.ZodType>(
