@@ -4,7 +4,6 @@ import { savedRecordSchema } from "@/contract/records";
 import { calculateLoadsheet, loadDatabase } from "@/engine";
 
 import { databaseFile } from "./api-files";
-import { valueOf } from "./reading";
 
 const LOAD = { crew: 3, paxByZone: [40], cargoByHoldKg: [500], blockFuelKg: 3000, taxiFuelKg: 100, tripFuelKg: 2000 };
 
@@ -26,7 +25,7 @@ export const recordFor = (aircraft, changes = {}) =>
 		sheetId: randomUUID(),
 		edition: 1,
 		status: "final",
-		result: calculateLoadsheet(valueOf(loadDatabase(databaseFile())), {
+		result: calculateLoadsheet(loadDatabase(databaseFile()).database, {
 			...LOAD,
 			dow: aircraft.dow,
 			doi: aircraft.doi,

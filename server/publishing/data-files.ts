@@ -3,7 +3,7 @@ import { loadDatabase } from "@/engine";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
 import { readMelFile } from "@/formats/mel-file";
-import { type Read, readJson, readText } from "@/formats/read";
+import { accept, type Read, readJson, readText, refuse } from "@/formats/read";
 
 import type { Edition } from "./queries";
 import { unfit } from "./upload";
@@ -21,7 +21,8 @@ export function readDataFile(request: DataRequest, bytes: Uint8Array): Edition &
 
 	switch (request.kind) {
 		case "database": {
-			const { file } = orRefuse(loadDatabase(orRefuse(readJson(text))));
+			const loaded = loadDatabase(orRefuse(readJson(text)));
+			const { file } = orRefuse(loaded.ok ? accept(loaded.database) : refuse(loaded.problems));
 			const { typeCode, version, forFlight } = file;
 			const title = request.variant ? `${file.title} (${request.variant})` : file.title;
 			return {
