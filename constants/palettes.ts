@@ -23,6 +23,7 @@ export const lightPalette = {
 	dangerSoft: "#fdecec",
 
 	landing: "#b34d00",
+	landingLine: "#e06c00",
 	taxiway: "#e9dc9c",
 	runway: "#8796a3",
 	otherRunway: "#c3ced7",
@@ -54,6 +55,7 @@ export const darkPalette: Palette = {
 	dangerSoft: "#33181b",
 
 	landing: "#ffa14d",
+	landingLine: "#ffa14d",
 	taxiway: "#77734d",
 	runway: "#4b5c6b",
 	otherRunway: "#2e3d4a",
