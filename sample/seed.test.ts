@@ -1,36 +1,35 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
-import { createOperator, openBackend } from "@/server";
+import { createOperator, startServer } from "@/server";
 import { deleteAircraft } from "@/server/aircraft/changes";
-import { buildServer } from "@/server/app";
 import { withdraw } from "@/server/publishing/queries";
+import { clientOf } from "@/testing/api";
+import { emptyStorage } from "@/testing/api-storage";
 
 import { keepSampleWeatherFresh, refuseRealOperators, seedSampleOperator } from ".";
 import { DEMO_OPERATOR, SAMPLE_PASSWORD } from "./accounts";
 import { buildDemoPlan } from "./demo-plan";
 import { seedOperator } from "./seed-operator";
 
-let dataDir, backend, app;
+let storage, server, backend;
 
 beforeEach(async () => {
-	dataDir = mkdtempSync(path.join(tmpdir(), "efb-sample-"));
-	backend = await openBackend({ dataDir });
-	app = buildServer(backend);
+	storage = await emptyStorage();
+	server = await startServer({ ...storage, host: "127.0.0.1", port: 0 });
+	backend = server.backend;
 });
 
 afterEach(async () => {
 	jest.useRealTimers();
-	await app.close();
-	await backend.close();
-	rmSync(dataDir, { recursive: true });
+	await server.close();
+	await storage.remove();
 });
 
-async function getAs(username, url = "/package", operatorCode = "DEMO") {
-	const payload = { operatorCode, username, password: SAMPLE_PASSWORD };
-	const { token } = (await app.inject({ method: "POST", url: "/auth/sign-in", payload })).json();
-	return (await app.inject({ url, headers: { authorization: `Bearer ${token}` } })).json();
+async function getAs(username, route = "/package", operatorCode = "DEMO") {
+	const { body } = await clientOf(server.url).post("/auth/sign-in", {
+		operatorCode,
+		username,
+		password: SAMPLE_PASSWORD,
+	});
+	return (await clientOf(server.url, body.token).get(route)).body;
 }
 
 const registrations = async (username) => (await getAs(username)).aircraft.map(({ registration }) => registration);

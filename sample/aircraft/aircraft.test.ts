@@ -2,14 +2,12 @@ import fc from "fast-check";
 
 import { CONTAMINANTS, isLoose } from "@/contract/conditions";
 import { calculateLanding, calculateLoadsheet, calculateTakeoff, loadDatabase } from "@/engine";
-import { valueOf } from "@/testing/reading";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
 
 import { buildSampleDatabase } from ".";
 import { buildSampleAirports } from "../airports";
 
-// Loading it also runs its checks, which hold the tables against the model.
-const database = valueOf(loadDatabase(JSON.parse(JSON.stringify(buildSampleDatabase()))));
+const { database, problems } = loadDatabase(buildSampleDatabase());
 const { airports } = buildSampleAirports();
 
 function at(icao, ident) {
@@ -47,6 +45,11 @@ const loadsheet = (change = {}) =>
 		...change,
 	});
 
+test("the database is valid, and its tables give the model's own answers", () => {
+	expect(problems).toBeUndefined();
+	expect(database.file.checks).not.toHaveLength(0);
+});
+
 describe("loading", () => {
 	test("an ordinary load can be finalised", () => {
 		expect(loadsheet()).toMatchObject({ zfw: 57_400, tow: 64_200, lw: 61_200, blocks: [] });
@@ -77,7 +80,10 @@ describe("takeoff", () => {
 		["XALT", "17", 28, "CLIMB"],
 		["XALT", "35", 28, "OBSTACLE"],
 	])("%s %s at %i °C is limited by %s", (icao, ident, oatC, limitCode) => {
-		expect(takeoff({ ...at(icao, ident), oatC, weightKg: 55_000, flap: "5" })).toMatchObject({ valid: true, limitCode });
+		expect(takeoff({ ...at(icao, ident), oatC, weightKg: 55_000, flap: "5" })).toMatchObject({
+			valid: true,
+			limitCode,
+		});
 	});
 
 	test("anti-skid bars an assumed temperature and a wet runway", () => {
@@ -144,7 +150,7 @@ describe("landing", () => {
 });
 
 describeShared("beside the 737-800's tables", () => {
-	const boeing = valueOf(loadDatabase(readSharedJson("cases/b737-800/database.json")));
+	const boeing = loadDatabase(readSharedJson("cases/b737-800/database.json")).database;
 	const days = [15, 30].flatMap((oatC) => [2000, 2250, 2500, 2750, 3000].map((lengthM) => [oatC, lengthM]));
 
 	test.each(days)("the limit weight at %i °C on %i m is within 10 %", (oatC, lengthM) => {
