@@ -9,7 +9,6 @@ export const diagram = {
 	variable: "VRB",
 	wind: (direction: string, speed: string) => `${direction}/${speed} kt`,
 	runwayAlone: "Drawn from declared distances",
-	notToScale: "Overrun not to scale",
 	clearway: (length: string) => `Clearway ${length}`,
 	stopway: (length: string) => `Stopway ${length}`,
 	closedStart: (length: string) => `First ${length} closed`,
@@ -27,14 +26,14 @@ export const diagram = {
 
 	landing: {
 		lda: (length: string) => `LDA ${length}`,
-		overLda: "over LDA",
+		exceedsLda: (length: string) => `${length} (exceeds LDA)`,
 		chosen: "chosen",
 		unavailable: (settings: string) => `Unavailable: ${settings}`,
 	},
 
 	slider: {
 		name: "V1",
-		speed: (v1: number) => `${v1} kt`,
+		speed: (v1: number) => `V1 ${v1} kt`,
 		down: "V1 down 1 kt",
 		up: "V1 up 1 kt",
 		balanced: (v1: number) => `Balanced ${v1}`,

@@ -2,9 +2,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Row } from "@/components/Layout";
 import { GAP } from "@/constants/metrics";
 import type { Airport } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
@@ -18,12 +16,11 @@ import { fitBeside } from "./labels";
 import { type NamedRunway, planOf } from "./plan";
 import type { Scene } from "./scene";
 import { useZoom } from "./useZoom";
-import { clamp, MOST_ZOOM, rulerOf, viewportOf } from "./viewport";
+import { clamp, rulerOf, viewportOf } from "./viewport";
+import { ZoomButtons } from "./ZoomButtons";
 
 /** The runway, a row of two-line labels on each side, and the bars. */
 export const LEAST_HEIGHT = 152 + 2 * BAR;
-
-const ZOOM_STEP = 2;
 
 export type DiagramProps<Result> = {
 	airport?: Airport | null;
@@ -80,26 +77,8 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 						{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
 					</View>
 				</GestureDetector>
-				<View style={[styles.corner, styles.left]}>{children}</View>
-				<Row gap="hair" style={[styles.corner, styles.right]}>
-					{zoom.factor > 1 && (
-						<IconButton outlined icon="scan-outline" label={text.diagram.wholeRunway} onPress={reset} />
-					)}
-					<IconButton
-						outlined
-						icon="remove"
-						label={text.diagram.zoomOut}
-						disabled={zoom.factor === 1}
-						onPress={() => stepZoom(1 / ZOOM_STEP)}
-					/>
-					<IconButton
-						outlined
-						icon="add"
-						label={text.diagram.zoomIn}
-						disabled={zoom.factor === MOST_ZOOM}
-						onPress={() => stepZoom(ZOOM_STEP)}
-					/>
-				</Row>
+				<View style={styles.corner}>{children}</View>
+				<ZoomButtons factor={zoom.factor} onStep={stepZoom} onReset={reset} />
 				{measured && (
 					<Compass
 						northDeg={plan.northDeg}
@@ -124,7 +103,5 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, padding: 0, gap: 0, overflow: "hidden" },
 	frame: { flexGrow: 1, minHeight: LEAST_HEIGHT, overflow: "hidden" },
-	corner: { position: "absolute", top: 0, height: BAR, justifyContent: "center" },
-	left: { left: GAP.close },
-	right: { right: GAP.tight },
+	corner: { position: "absolute", top: 0, left: GAP.close, height: BAR, justifyContent: "center" },
 });

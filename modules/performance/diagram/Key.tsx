@@ -3,6 +3,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { LETTERING } from "@/constants/lettering";
 import { GAP } from "@/constants/metrics";
 import { paletteStyles, usePalette } from "@/hooks/usePalette";
 
@@ -12,6 +13,7 @@ import { tagOf } from "./labels";
 import type { Mark, Scene } from "./scene";
 
 const SWATCH = 18;
+const FINE = LETTERING.eyebrow;
 
 type Props = { scene: Scene; legend: boolean; source?: string };
 
@@ -38,7 +40,7 @@ export function Key({ scene: { marks, references, areas, note }, legend, source 
 						{note}
 					</Text>
 				)}
-				<Text look="small" tone="muted" style={[styles.words, styles.source]}>
+				<Text look="small" tone="muted" style={styles.source}>
 					{source}
 				</Text>
 			</Row>
@@ -78,9 +80,9 @@ function Entry({ caption, children }: { caption: string; children: ReactNode }) 
 
 const useStyles = paletteStyles((palette) => ({
 	key: { paddingHorizontal: GAP.normal, paddingVertical: GAP.tight, borderTopWidth: 1, borderColor: palette.line },
-	entries: { rowGap: GAP.hair },
+	entries: { rowGap: 0 },
 	words: { flexShrink: 1 },
-	source: { marginLeft: "auto" },
+	source: { flexGrow: 1, flexShrink: 1, textAlign: "right", fontSize: FINE.fontSize, lineHeight: FINE.lineHeight },
 	tag: { width: GAP.section },
 	name: { flex: 1 },
 }));

@@ -16,7 +16,7 @@ const REFERENCE_REACH = 18;
 type Props = { scene: Scene; labels: MarkLabel[]; view: Viewport; ruler: Ruler };
 
 /** The thick line, a tick at each distance, and a leader from each tick to its label. */
-export function Marks({ scene, labels, view: { y, half }, ruler: { xAt } }: Props) {
+export function Marks({ scene, labels, view: { y, half }, ruler: { xAt, breakX } }: Props) {
 	const palette = usePalette();
 	const reach = half + GAP.tight;
 	const chosen = scene.marks.find((mark) => mark.chosen);
@@ -38,6 +38,7 @@ export function Marks({ scene, labels, view: { y, half }, ruler: { xAt } }: Prop
 					<Line testID="roll-line" {...roll} stroke={palette[chosen.tone]} strokeWidth={ROLL_WIDTH} />
 				</>
 			)}
+			{breakX !== undefined && <BreakSign x={breakX} y={y} />}
 			{references && (
 				<Path
 					testID="balanced-marks"
@@ -69,6 +70,18 @@ export function Marks({ scene, labels, view: { y, half }, ruler: { xAt } }: Prop
 			{labels.map((label) => (
 				<Path key={label.mark.id} d={leader(label)} stroke={palette[label.mark.tone]} strokeWidth={1.25} />
 			))}
+		</>
+	);
+}
+
+/** Two slashes: past them, the drawing is not to scale. */
+function BreakSign({ x, y }: { x: number; y: number }) {
+	const palette = usePalette();
+	const slash = (shift: number) => `M${x + shift + 3} ${y - 9}l-6 18`;
+	return (
+		<>
+			<Path d={slash(0)} stroke={palette.card} strokeWidth={4} />
+			<Path testID="scale-break" d={slash(-2.5) + slash(2.5)} stroke={palette.muted} strokeWidth={1.25} />
 		</>
 	);
 }

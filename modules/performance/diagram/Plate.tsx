@@ -12,7 +12,8 @@ type Props = ViewProps & { words: string[]; tone: Tone; kind?: "bare" | "outline
 /** Words on a ground of their own, so that no taxiway runs through them. */
 export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
 	const palette = usePalette();
-	const colours = { backgroundColor: palette[kind === "filled" ? tone : "card"], borderColor: palette[tone] };
+	const ground = tone === "danger" ? "dangerSoft" : "card";
+	const colours = { backgroundColor: palette[kind === "filled" ? tone : ground], borderColor: palette[tone] };
 	return (
 		<View {...props} style={[styles.plate, kind !== "bare" && styles.framed, colours, style]}>
 			<Text

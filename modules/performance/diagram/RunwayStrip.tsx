@@ -1,5 +1,6 @@
 import { Path, Rect } from "react-native-svg";
 
+import { GAP } from "@/constants/metrics";
 import { usePalette } from "@/hooks/usePalette";
 
 import { AreaShape } from "./AreaShape";
@@ -16,7 +17,7 @@ export function RunwayStrip({ plan, scene, view, ruler: { xAt } }: Props) {
 	const widthOf = ({ fromM, toM }: Span) => xAt(toM) - xAt(fromM);
 	const strip = (span: Span) => ({ x: xAt(span.fromM), y: y - half, width: widthOf(span), height: 2 * half });
 	const [start, end] = [xAt(scene.run.fromM), xAt(scene.run.toM)];
-	const bar = (x: number) => `M${x} ${y - half}V${y + half}`;
+	const bar = (x: number) => `M${x} ${y - half - GAP.hair}V${y + half + GAP.hair}`;
 	return (
 		<>
 			<Path

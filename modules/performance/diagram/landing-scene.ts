@@ -31,7 +31,7 @@ function marksOf({ distances, thresholdM, braking }: LandingResult, unit: Length
 				id: setting,
 				atM: thresholdM + meters,
 				side: index % 2 === 0 ? ABOVE : BELOW,
-				words: [label, exceedsLda ? `${figure} ${words.overLda}` : figure],
+				words: [label, exceedsLda ? words.exceedsLda(figure) : figure],
 				tone: exceedsLda ? "danger" : "landing",
 				chosen: setting === braking,
 			};

@@ -46,15 +46,16 @@ export function viewportOf(plan: Plan, frame: Frame, zoom: Zoom = AT_REST): View
 	};
 }
 
-/** Places distances along the runway. An overrun too long for its room is squeezed, so that it stays in view. */
+/**
+ * Places distances along the runway. An overrun too long for its room is squeezed, so that it stays in view,
+ * and `breakX` is then where a break sign says so.
+ */
 export function rulerOf(plan: Plan, view: Viewport, farthestM: number) {
 	const overrun = (farthestM - plan.endM) * view.pxPerM;
 	const squeeze = overrun > view.overrunRoom ? view.overrunRoom / overrun : 1;
-	return {
-		squeezed: squeeze < 1,
-		xAt: (alongM: number) =>
-			view.x + view.pxPerM * (Math.min(alongM, plan.endM) + squeeze * Math.max(alongM - plan.endM, 0)),
-	};
+	const xAt = (alongM: number) =>
+		view.x + view.pxPerM * (Math.min(alongM, plan.endM) + squeeze * Math.max(alongM - plan.endM, 0));
+	return { xAt, breakX: squeeze < 1 ? xAt(plan.endM) + view.overrunRoom / 4 : undefined };
 }
 
 export type Ruler = ReturnType<typeof rulerOf>;

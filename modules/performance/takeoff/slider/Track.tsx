@@ -1,66 +1,83 @@
 import { View } from "react-native";
 
 import { Text } from "@/components/Text";
-import { CORNER, GAP, TOUCH_TARGET } from "@/constants/metrics";
+import { LETTERING } from "@/constants/lettering";
+import { CORNER } from "@/constants/metrics";
 import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
-import { shareOf, type V1Range } from "./v1-range";
 import { clamp } from "../../diagram/viewport";
 
-export const THUMB = { width: TOUCH_TARGET + GAP.tight, height: 30 };
-export const TRACK_HEIGHT = 50;
+import { shareOf, type V1Range } from "./v1-range";
 
-const RAIL_Y = TRACK_HEIGHT - THUMB.height / 2 - GAP.hair;
-const BALANCED_WIDTH = 96;
+const words = text.diagram.slider;
+
+const THUMB = 26;
+const LINE = LETTERING.small.lineHeight;
+const END_WIDTH = 26;
+const CAPTION_WIDTH = 96;
+
+export const TRACK_HEIGHT = THUMB + 2 * LINE;
+/** The rail leaves room at each end for its limit. */
+export const RAIL_INSET = END_WIDTH + THUMB / 2;
 
 type Props = { range: V1Range; width: number; valid: boolean };
 
-/** The rail, thick and green where V1 is valid, with the balanced V1 above it and the thumb on it. */
+/** The rail is thick and green where V1 is valid. The speed stands above the thumb, clear of the finger. */
 export function Track({ range, width, valid }: Props) {
 	const styles = useStyles();
-	const xAt = (speed: number) => THUMB.width / 2 + shareOf(speed, range) * (width - THUMB.width);
+	const xAt = (speed: number) => RAIL_INSET + shareOf(speed, range) * (width - 2 * RAIL_INSET);
+	const captionAt = (speed: number) => ({ left: clamp(xAt(speed) - CAPTION_WIDTH / 2, 0, width - CAPTION_WIDTH) });
 	// Each knot owns half a step to either side, so that a band of one knot can be seen.
 	const [bandLeft, bandRight] = [xAt(range.validMin - 0.5), xAt(range.validMax + 0.5)];
-	const balancedX = xAt(range.balanced);
+	const small = { look: "small", tone: "muted", allowFontScaling: false } as const;
 	return (
 		<>
-			<View style={styles.rail} />
-			<View testID="v1-band" style={[styles.band, { left: bandLeft, width: bandRight - bandLeft }]} />
-			<View testID="v1-balanced" style={[styles.tick, { left: balancedX - 1 }]} />
-			<Text
-				look="small"
-				tone="muted"
-				allowFontScaling={false}
-				style={[styles.balanced, { left: clamp(balancedX - BALANCED_WIDTH / 2, 0, width - BALANCED_WIDTH) }]}
-			>
-				{text.diagram.slider.balanced(range.balanced)}
+			<Text {...small} style={styles.min}>
+				{range.min}
 			</Text>
-			<View
-				testID="v1-thumb"
-				style={[styles.thumb, !valid && styles.invalid, { left: xAt(range.v1) - THUMB.width / 2 }]}
+			<Text {...small} style={styles.max}>
+				{range.max}
+			</Text>
+			<View style={[styles.rail, range.min === range.max && styles.fixed]} />
+			<View testID="v1-band" style={[styles.band, { left: bandLeft, width: bandRight - bandLeft }]} />
+			{range.balanced !== null && (
+				<>
+					<View testID="v1-balanced" style={[styles.tick, { left: xAt(range.balanced) - 1 }]} />
+					<Text {...small} style={[styles.below, captionAt(range.balanced)]}>
+						{words.balanced(range.balanced)}
+					</Text>
+				</>
+			)}
+			<View testID="v1-thumb" style={[styles.thumb, !valid && styles.invalid, { left: xAt(range.v1) - THUMB / 2 }]} />
+			<Text
+				look="strong"
+				tone={valid ? "text" : "danger"}
+				allowFontScaling={false}
+				style={[styles.above, captionAt(range.v1)]}
 			>
-				<Text look="strong" tone="onAccent" allowFontScaling={false}>
-					{range.v1}
-				</Text>
-			</View>
+				{words.speed(range.v1)}
+			</Text>
 		</>
 	);
 }
 
-const onRail = (height: number) =>
-	({ position: "absolute", top: RAIL_Y - height / 2, height, borderRadius: CORNER.pill }) as const;
+const onRail = (height: number) => ({ position: "absolute", top: (TRACK_HEIGHT - height) / 2, height }) as const;
+const caption = { position: "absolute", width: CAPTION_WIDTH, lineHeight: LINE, textAlign: "center" } as const;
 
 const useStyles = paletteStyles((palette) => ({
-	rail: { ...onRail(3), left: THUMB.width / 2, right: THUMB.width / 2, backgroundColor: palette.danger },
-	band: { ...onRail(10), backgroundColor: palette.good },
-	tick: { ...onRail(THUMB.height - GAP.tight), width: 2, backgroundColor: palette.text },
-	balanced: { position: "absolute", width: BALANCED_WIDTH, textAlign: "center" },
+	min: { ...onRail(LINE), left: 0 },
+	max: { ...onRail(LINE), right: 0 },
+	rail: { ...onRail(3), left: RAIL_INSET, right: RAIL_INSET, backgroundColor: palette.danger },
+	fixed: { backgroundColor: palette.track },
+	band: { ...onRail(10), borderRadius: CORNER.mark, backgroundColor: palette.good },
+	tick: { ...onRail(THUMB), width: 2, backgroundColor: palette.text },
+	above: { ...caption, top: 0 },
+	below: { ...caption, bottom: 0 },
 	thumb: {
-		...onRail(THUMB.height),
-		width: THUMB.width,
-		alignItems: "center",
-		justifyContent: "center",
+		...onRail(THUMB),
+		width: THUMB,
+		borderRadius: CORNER.pill,
 		borderWidth: 2,
 		borderColor: palette.card,
 		backgroundColor: palette.accent,

@@ -12,7 +12,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 
-import { THUMB, Track, TRACK_HEIGHT } from "./Track";
+import { RAIL_INSET, Track, TRACK_HEIGHT } from "./Track";
 import { speedAt, type V1Range, v1RangeOf, verdictOf } from "./v1-range";
 import { keyPresses } from "../../diagram/key-presses";
 import { clamp } from "../../diagram/viewport";
@@ -61,7 +61,7 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 		haptics.step();
 		onChange(next);
 	};
-	const follow = ({ x }: { x: number }) => choose(speedAt((x - THUMB.width / 2) / (width - THUMB.width), range));
+	const follow = ({ x }: { x: number }) => choose(speedAt((x - RAIL_INSET) / (width - 2 * RAIL_INSET), range));
 
 	// Each step is a new calculation, so these run on the JavaScript thread. A drag up or down scrolls the page.
 	const drag = Gesture.Pan()
@@ -91,7 +91,7 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 	});
 
 	return (
-		<Row align="bottom">
+		<Row gap="tight">
 			<IconButton
 				outlined
 				icon="remove"
@@ -126,7 +126,7 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 }
 
 const styles = StyleSheet.create({
-	card: { gap: GAP.hair, paddingVertical: GAP.close },
+	card: { gap: 0, paddingVertical: GAP.tight + GAP.hair },
 	track: { flex: 1, height: TRACK_HEIGHT },
 	verdict: { textAlign: "center" },
 });

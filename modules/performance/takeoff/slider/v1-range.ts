@@ -9,7 +9,14 @@ import { clamp } from "../../diagram/viewport";
 const words = text.diagram.slider;
 
 /** In whole knots. */
-export type V1Range = { min: number; max: number; v1: number; balanced: number; validMin: number; validMax: number };
+export type V1Range = {
+	min: number;
+	max: number;
+	v1: number;
+	balanced: number | null;
+	validMin: number;
+	validMax: number;
+};
 
 /** There is none when the aircraft is overweight. */
 export function v1RangeOf(result: TakeoffResult): V1Range | undefined {
@@ -20,7 +27,8 @@ export function v1RangeOf(result: TakeoffResult): V1Range | undefined {
 		min,
 		max,
 		v1,
-		balanced: v1Bal ?? v1,
+		// Without distances there is nothing to balance.
+		balanced: result.hasDistances ? v1Bal : null,
 		validMin: (hasObstacles ? v1Default : v1FitMin) ?? v1,
 		validMax: v1FitMax ?? v1,
 	};
