@@ -57,8 +57,12 @@ test.each([
 ])("a damaged %j is read or refused clearly", (raw, read) => {
 	const property = fc.property(damaged(raw), (text) => {
 		const result = read(text, NOW);
-		if (result.ok) expect(JSON.stringify(result.value)).toBeTruthy();
-		else expectClearProblems(result);
+		if (!result.ok) return expectClearProblems(result);
+		const { station, airports = [], observedAt, issuedAt, start, end } = result.value;
+		const codes = Array.isArray(result.value) ? result.value : [station ?? airports].flat();
+		for (const code of codes) expect(text.toUpperCase()).toContain(code);
+		for (const time of [observedAt, issuedAt, start, end].filter(Boolean))
+			expect(new Date(time).toISOString()).toBe(time);
 	});
 	fc.assert(property, { numRuns: 500 });
 });

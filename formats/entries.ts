@@ -12,7 +12,7 @@ export const problemsOf = <T>(entries: Entry<T>[], causesOf: (value: T) => strin
 	entries.flatMap(({ place, value }) => causesOf(value).map((cause) => `${place}: ${cause}`));
 
 /** Names that differ only in case or spacing are one name to a reader. */
-export const nameKey = (name: string) => name.replace(/\s+/g, " ").toUpperCase();
+export const nameKey = (name: string) => name.normalize().replace(/\s+/g, " ").toUpperCase();
 
 export function duplicatesIn<T>(entries: Entry<T>[], what: string, nameOf: (value: T) => string) {
 	const firstPlaces = new Map<string, string>();

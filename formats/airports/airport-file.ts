@@ -14,9 +14,11 @@ type ImportOptions = SheetOptions & { surveyOf?: (icao: string) => Survey | unde
 export function importAirports(text: string, options: ImportOptions): Read<{ file: AirportFile; notes: string[] }> {
 	return andThen(readRunwaySheet(text, options), (lines) => {
 		const findings: Findings = { problems: [], notes: [] };
-		const airports = [...groupBy(lines, ({ value }) => value.icao).values()].flatMap(
-			(own) => assembleAirport(own, options.surveyOf?.(own[0].value.icao), findings) ?? [],
-		);
+		const airports = [...groupBy(lines, ({ value }) => value.icao)].flatMap(([icao, own]) => {
+			const survey = options.surveyOf?.(icao);
+			if (options.surveyOf && !survey) findings.notes.push(`${icao} is not in the OurAirports file`);
+			return assembleAirport(own, survey, findings) ?? [];
+		});
 		return acceptUnless(findings.problems, { file: { format: 1 as const, airports }, notes: findings.notes });
 	});
 }

@@ -1,7 +1,7 @@
 import { type Airport, airportSchema, type Runway } from "@/contract/airport";
 
 import { angleBetween, toMagnetic } from "../angles";
-import { type Entry, groupBy, valuesOf } from "../entries";
+import { type Entry, groupBy, nameKey, valuesOf } from "../entries";
 import { readWith } from "../read";
 import { contradictions, geometryLengthCause, ROUNDING_M, type RunwayEntry } from "./contradictions";
 import { placeIntersection } from "./intersections";
@@ -21,7 +21,8 @@ const MEASURED_CREDIT = "Some intersections are measured from the map.";
 /** A fact of the whole airport may stand on any of its rows, but they must agree. */
 function agreed<Key extends keyof SheetLine["airport"]>(lines: Lines, key: Key, what: string, findings: Findings) {
 	const [first, ...rest] = lines.filter(({ value }) => value.airport[key] !== undefined);
-	const other = rest.find(({ value }) => value.airport[key] !== first?.value.airport[key]);
+	const spelling = (line?: Entry<SheetLine>) => nameKey(String(line?.value.airport[key]));
+	const other = rest.find((line) => spelling(line) !== spelling(first));
 	if (first && other) findings.problems.push(`${other.place}: ${what} differs from ${first.place.toLowerCase()}`);
 	return first?.value.airport[key];
 }

@@ -15,13 +15,11 @@ const taxiwayKey = (name: string) => nameKey(name).replace(/^(TAXIWAY|TWY|TW) /,
 
 /** The offsets that the sheet states, or implies by the distances that remain. */
 function statedOffsetsM(intersection: SheetIntersection, runway: Runway) {
-	const implied = (["toraM", "todaM", "asdaM"] as const).flatMap((key) => {
-		const remainingM = intersection[key];
-		return remainingM === undefined ? [] : [runway[key] - remainingM];
-	});
-	// Beside an offset, the full-length figures may simply have been filled down.
-	const { offsetM } = intersection;
-	return offsetM === undefined ? implied : [offsetM, ...implied.filter((impliedM) => impliedM !== 0)];
+	const implied = (["toraM", "todaM", "asdaM"] as const)
+		.map((key) => runway[key] - (intersection[key] ?? runway[key]))
+		// The full-length figures may simply have been filled down, so they never place an intersection.
+		.filter((impliedM) => impliedM !== 0);
+	return intersection.offsetM === undefined ? implied : [intersection.offsetM, ...implied];
 }
 
 /** Where a taxiway meets the runway, with each doubt settled towards less runway remaining. */
@@ -48,7 +46,7 @@ export function placeIntersection(
 	const stated = statedOffsetsM(intersection, runway);
 	if (stated.length === 0) {
 		const offsetM = measuredOffsetM(intersection.name, runway, taxiways);
-		if (offsetM === undefined) return refuse(`${subject} needs its offset or its remaining TORA`);
+		if (offsetM === undefined) return refuse(`${subject} needs its offset (0 at the start) or its remaining TORA`);
 		return accept({ offsetM, isMeasured: true });
 	}
 	const [least, most] = [Math.min(...stated), Math.max(...stated)];
