@@ -3,6 +3,8 @@ import { useState } from "react";
 import { LETTERING } from "@/constants/lettering";
 import { GAP, TOUCH_TARGET } from "@/constants/metrics";
 import { darkPalette } from "@/constants/palettes";
+import { daySchema } from "@/contract/common";
+import { formatUtcDate } from "@/formats/utc";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { DateFieldProps } from "./DateField";
@@ -11,8 +13,11 @@ import { FieldFrame } from "./FieldFrame";
 export function DateField({ value, onChange, ...frame }: DateFieldProps) {
 	const palette = usePalette();
 	const [focused, setFocused] = useState(false);
+	// The browser orders day and month by its own locale, so the date is spelt out as well.
+	const spelt = daySchema.safeParse(value).success && formatUtcDate(value);
+	const note = [spelt, frame.note].filter(Boolean).join(" · ") || undefined;
 	return (
-		<FieldFrame {...frame} focused={focused}>
+		<FieldFrame {...frame} note={note} focused={focused}>
 			<input
 				type="date"
 				max="9999-12-31"

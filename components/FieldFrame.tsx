@@ -69,7 +69,6 @@ export const useFieldStyles = paletteStyles((palette) => ({
 		color: palette.text,
 		fontFamily: LETTERING.heading.fontFamily,
 		fontSize: LETTERING.heading.fontSize,
-		fontVariant: ["tabular-nums"],
 		// The box shows the focus.
 		outlineStyle: "solid",
 		outlineWidth: 0,

@@ -8,7 +8,15 @@ type Props = TextProps & { look?: Lettering; tone?: Tone };
 
 export function Text({ look = "body", tone, style, ...props }: Props) {
 	const ink = useTones()[tone ?? (look === "eyebrow" ? "muted" : "text")];
-	return <NativeText maxFontSizeMultiplier={1.6} {...props} style={[styles.figures, looks[look], ink, style]} />;
+	// Inter's tabular figures widen the hyphen too, which pulls a registration apart.
+	const hyphenated = typeof props.children === "string" && props.children.includes("-");
+	return (
+		<NativeText
+			maxFontSizeMultiplier={1.6}
+			{...props}
+			style={[!hyphenated && styles.figures, looks[look], ink, style]}
+		/>
+	);
 }
 
 const looks = StyleSheet.create(LETTERING);

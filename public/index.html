@@ -13,6 +13,7 @@
 			}
 			body {
 				overflow: hidden;
+				text-rendering: geometricPrecision;
 			}
 			#root {
 				display: flex;
