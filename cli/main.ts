@@ -15,7 +15,9 @@ const program = new Command("flight-crew-performance")
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
 const commands: Command[] = [serveCommand, createOperatorCommand, importAirportsCommand, calcCommand, verifyCommand];
-program.addCommand(demoCommand.copyInheritedSettings(program), { isDefault: true });
+// A mistyped command is reported as one, not handed to the default as an argument.
+const namesCommand = /^\w/.test(process.argv[2] ?? "");
+program.addCommand(demoCommand.copyInheritedSettings(program), { isDefault: !namesCommand });
 for (const command of commands) program.addCommand(command.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: unknown) => {

@@ -1,3 +1,5 @@
+import { setTimeout as wait } from "node:timers/promises";
+
 import { millisecondsInMinute } from "date-fns/constants";
 
 import { type Backend, findOperator, storeWeather } from "@/server";
@@ -33,7 +35,11 @@ export async function refuseRealOperators(backend: Backend) {
 /** Posts DEMO's reports now, and again every few minutes for as long as the process has other work. */
 export async function keepSampleWeatherFresh(backend: Backend) {
 	await postSampleWeather(backend);
-	setInterval(() => postSampleWeather(backend).catch(console.error), WEATHER_REFRESH_MS).unref();
+	void refreshSampleWeather(backend);
+}
+
+async function refreshSampleWeather(backend: Backend) {
+	while (await wait(WEATHER_REFRESH_MS, true, { ref: false })) await postSampleWeather(backend).catch(console.error);
 }
 
 async function postSampleWeather(backend: Backend) {

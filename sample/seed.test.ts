@@ -1,3 +1,5 @@
+import timers from "node:timers/promises";
+
 import { createOperator, startServer } from "@/server";
 import { deleteAircraft } from "@/server/aircraft/changes";
 import { withdraw } from "@/server/publishing/queries";
@@ -19,6 +21,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
 	jest.useRealTimers();
+	jest.restoreAllMocks();
 	await server.close();
 	await storage.remove();
 });
@@ -83,10 +86,12 @@ test.each(["ACME", "DEMO"])("a folder with the real operator %s is refused", asy
 
 test("the weather is marked as a sample, and is still fresh the next day", async () => {
 	await seedSampleOperator(backend);
-	jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "setTimeout", "clearTimeout", "queueMicrotask"] });
+	// The first wait lasts a day, and the second ends the loop.
+	const aDayLater = async () => jest.useFakeTimers({ now: Date.now() + 24 * 3_600_000, advanceTimers: true });
+	const wait = jest.spyOn(timers, "setTimeout").mockImplementationOnce(aDayLater);
+	const refreshed = new Promise((resolve) => wait.mockImplementationOnce(async () => resolve()));
 	await keepSampleWeatherFresh(backend);
-	jest.setSystemTime(Date.now() + 24 * 3_600_000);
-	await jest.advanceTimersToNextTimerAsync();
+	await refreshed;
 
 	const [paris] = await getAs("pilot", "/weather?icao=LFPG");
 	expect(paris).toMatchObject({ sample: true, tafRaw: expect.stringContaining("TAF LFPG") });
