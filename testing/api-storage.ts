@@ -7,7 +7,7 @@ import { Client } from "pg";
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
 
-export async function onPostgres(statement) {
+async function onPostgres(statement) {
 	const client = new Client(POSTGRES);
 	await client.connect();
 	await client.query(statement).finally(() => client.end());
@@ -24,7 +24,7 @@ export async function emptyStorage(kind = "SQLite") {
 	const url = new URL(POSTGRES);
 	url.pathname = name;
 	const remove = () => onPostgres(`drop database ${name} with (force)`).finally(removeFolder);
-	return { dataDir, databaseUrl: url.href, databaseName: name, remove };
+	return { dataDir, databaseUrl: url.href, remove };
 }
 
 /** Jest's `describe`, once for each database. The body is told which. */

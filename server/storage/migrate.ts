@@ -8,9 +8,14 @@ const MIGRATIONS: Record<string, Migration> = {
 	"0001-first-tables": { up: createFirstTables },
 };
 
-/** Brings the tables up to date. A database that a later release has migrated is refused, and left as it is. */
+/** Brings the tables up to date. Servers that start at once take turns. */
 export async function migrate(db: Db) {
 	const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
 	const { error } = await migrator.migrateToLatest();
-	if (error) throw error;
+	if (!error) return;
+	// Kysely's words for a migration that the database has had and this release does not know.
+	if (/previously executed migration .* is missing/.test(String(error))) {
+		throw new Error("A later release has upgraded this database. Run that release, or restore a back-up");
+	}
+	throw error;
 }

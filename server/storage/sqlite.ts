@@ -4,6 +4,7 @@ import {
 	type DatabaseConnection,
 	type Dialect,
 	SqliteAdapter,
+	type SqliteDatabase,
 	SqliteDialect,
 	SqliteDriver,
 } from "kysely";
@@ -22,13 +23,27 @@ class WaitingDriver extends SqliteDriver {
 	}
 }
 
-export function sqliteDialect(file: string): Dialect {
-	const database = new Sqlite(file);
-	database.pragma("journal_mode = WAL");
-	// In WAL mode the default syncs only at checkpoints, and a power cut would lose acknowledged writes.
-	database.pragma("synchronous = FULL");
-	database.pragma("foreign_keys = ON");
+/** Preparing a query costs more than running it, and the server has only a few hundred different ones. */
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+	const statements = new Map<string, Sqlite.Statement>();
+	return {
+		close: () => connection.close(),
+		prepare(sql) {
+			const statement = statements.get(sql) ?? connection.prepare(sql);
+			statements.set(sql, statement);
+			return statement;
+		},
+	};
+}
 
+export function sqliteDialect(file: string): Dialect {
+	const connection = new Sqlite(file);
+	connection.pragma("journal_mode = WAL");
+	// In WAL mode the default syncs only at checkpoints, and a power cut would lose acknowledged writes.
+	connection.pragma("synchronous = FULL");
+	connection.pragma("foreign_keys = ON");
+
+	const database = withStatementCache(connection);
 	return Object.assign(new SqliteDialect({ database }), {
 		createAdapter: () => new TransactionalAdapter(),
 		createDriver: () => new WaitingDriver({ database }),
