@@ -12,7 +12,7 @@ export interface Publication {
 	content: string | Uint8Array;
 }
 
-export interface FleetPlan {
+interface FleetPlan {
 	name: string;
 	/** The dispatcher and the admin are in every fleet. */
 	withPilot: boolean;

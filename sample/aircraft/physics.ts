@@ -26,7 +26,7 @@ export interface State {
 	extraDrag: number;
 }
 
-export const GRAVITY = 9.80665;
+const GRAVITY = 9.80665;
 export const MPS_PER_KT = 1852 / 3600;
 export const M_PER_FT = 0.3048;
 
