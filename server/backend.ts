@@ -26,7 +26,9 @@ export interface Backend {
 export async function openBackend({ dataDir, databaseUrl }: StorageSettings): Promise<Backend> {
 	await mkdir(dataDir, { recursive: true, mode: 0o700 });
 	const files = await FileStore.open(path.resolve(dataDir, "files"));
-	const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(path.join(dataDir, "database.sqlite"));
+	const dialect = databaseUrl
+		? postgresDialect(databaseUrl)
+		: await sqliteDialect(path.join(dataDir, "database.sqlite"));
 	const db = new Kysely<Tables>({ dialect });
 	try {
 		await migrate(db);

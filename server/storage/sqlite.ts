@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import Sqlite from "better-sqlite3";
 import {
 	CompiledQuery,
@@ -36,9 +38,20 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
 	};
 }
 
-export function sqliteDialect(file: string): Dialect {
+/** When two processes switch a new file at once, SQLite turns one away instead of making it wait. */
+async function switchToWal(connection: Sqlite.Database, triesLeft = 20): Promise<void> {
+	try {
+		connection.pragma("journal_mode = WAL");
+	} catch (error) {
+		if (triesLeft === 0 || !(error instanceof Sqlite.SqliteError && error.code === "SQLITE_BUSY")) throw error;
+		await setTimeout(50);
+		await switchToWal(connection, triesLeft - 1);
+	}
+}
+
+export async function sqliteDialect(file: string): Promise<Dialect> {
 	const connection = new Sqlite(file);
-	connection.pragma("journal_mode = WAL");
+	await switchToWal(connection);
 	// In WAL mode the default syncs only at checkpoints, and a power cut would lose acknowledged writes.
 	connection.pragma("synchronous = FULL");
 	connection.pragma("foreign_keys = ON");
