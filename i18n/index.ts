@@ -6,9 +6,12 @@ import { fields } from "./fields";
 import { frame } from "./frame";
 import { history } from "./history";
 import { home } from "./home";
+import { landing } from "./landing";
+import { performance } from "./performance";
 import { settings } from "./settings";
 import { signIn } from "./sign-in";
 import { sync } from "./sync";
+import { takeoff } from "./takeoff";
 
 /** Every word on screen, in English: the language of the flight deck. */
 export const text = {
@@ -20,7 +23,10 @@ export const text = {
 	frame,
 	history,
 	home,
+	landing,
+	performance,
 	settings,
 	signIn,
 	sync,
+	takeoff,
 };

@@ -7,7 +7,7 @@ import { newId } from "@/services/device";
 
 const SCOPES_KEPT = 40;
 
-const sheetStateSchema = z.object({
+export const sheetStateSchema = z.object({
 	sheetId: idSchema,
 	edition: z.int(),
 	standing: z.enum(["preliminary", "blocked", "final"]),

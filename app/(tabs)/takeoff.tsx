@@ -1,0 +1,1 @@
+export { TakeoffScreen as default } from "@/modules/performance/takeoff/TakeoffScreen";

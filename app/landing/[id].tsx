@@ -1,0 +1,1 @@
+export { SavedLanding as default } from "@/modules/performance/landing/SavedLanding";

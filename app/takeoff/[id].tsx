@@ -1,0 +1,1 @@
+export { SavedTakeoff as default } from "@/modules/performance/takeoff/SavedTakeoff";

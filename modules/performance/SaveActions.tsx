@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/Button";
+import { ConfirmDialog } from "@/components/Dialog";
+import { toast } from "@/components/Toasts";
+import { ShareButton } from "@/components/cockpit/ShareButton";
+import type { LandingRecord } from "@/contract/records/landing";
+import type { TakeoffRecord } from "@/contract/records/takeoff";
+import { newRecordHeader } from "@/hooks/record-header";
+import { useScopeKey } from "@/hooks/useAircraft";
+import { text } from "@/i18n";
+import { haptics } from "@/services/haptics";
+import { saveRecord, useRecords } from "@/store/useRecords";
+
+import { fingerprint } from "./fingerprint";
+import type { Situation } from "./useSituation";
+
+const words = text.performance.actions;
+
+export type PerformanceRecord = TakeoffRecord | LandingRecord;
+
+type Props = {
+	situation: Situation;
+	/** `null` while there is no result. */
+	content: Pick<TakeoffRecord, "kind" | "result"> | Pick<LandingRecord, "kind" | "result"> | null;
+	onCalculate: () => void;
+	onSaved?: (record: PerformanceRecord) => void;
+	/** Buttons of the screen's own. */
+	children?: ReactNode;
+};
+
+/** Calculate, Share and Save. Save stays tappable when it cannot save, and shows why. */
+export function SaveActions({ situation, content, onCalculate, onSaved, children }: Props) {
+	const { basis, airport, reading, remarks, cautions } = situation;
+	const [last, setLast] = useState<{ key: string; record: PerformanceRecord }>();
+	const [step, setStep] = useState<"idle" | "confirming" | "saving">("idle");
+	const deferralIds = basis.deferrals.map(({ id }) => id);
+	const key = fingerprint([useScopeKey(), basis.entry.checksum, deferralIds, content, remarks, cautions]);
+	const stillKept = useRecords(({ summaries }) => !!last && summaries.some(({ id }) => id === last.record.id));
+	const saved = stillKept && last?.key === key ? last.record : null;
+
+	function refuse(reason: string) {
+		setStep("idle");
+		haptics.refused();
+		toast("caution", reason);
+		onCalculate();
+	}
+
+	async function save(confirmed: boolean) {
+		if (!content || !airport || !reading.runway) return refuse(words.nothingToSave);
+		if (cautions.length > 0) return refuse(text.performance.cautions.first);
+		if (!content.result.valid && !confirmed) return setStep("confirming");
+
+		setStep("saving");
+		const header = newRecordHeader(basis, content.result.valid);
+		const record = { ...header, ...content, airport: airport.icao, runway: reading.runway.ident, remarks };
+		await saveRecord(record).then(
+			() => {
+				setLast({ key, record });
+				onSaved?.(record);
+				haptics.done();
+				toast("good", words.savedToHistory);
+			},
+			() => toast("danger", words.notSaved, words.notSavedHint),
+		);
+		setStep("idle");
+	}
+
+	return (
+		<>
+			<Button label={words.calculate} onPress={onCalculate} style={styles.calculate} />
+			<ShareButton record={saved} />
+			{children}
+			<Button
+				kind="primary"
+				icon={saved ? "checkmark" : undefined}
+				label={saved ? words.saved : text.common.save}
+				disabled={!!saved}
+				busy={step === "saving"}
+				onPress={() => save(false)}
+			/>
+			{step === "confirming" && (
+				<ConfirmDialog
+					destructive
+					title={words.invalidTitle}
+					message={words.invalidHint}
+					confirmLabel={words.saveInvalid}
+					onConfirm={() => save(true)}
+					onClose={() => setStep("idle")}
+				/>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({ calculate: { marginRight: "auto" } });

@@ -1,0 +1,57 @@
+import type { Caution, Remarks } from "@/contract/records/remarks";
+import type { SheetState } from "@/store/useHandoff";
+
+import type { SheetWeight } from "./form/changes";
+import { type ConditionsForm, sourceSheet } from "./form/conditions-form";
+import type { ConditionsReading } from "./form/read-conditions";
+import type { LatestMetar } from "./latest-metar";
+
+/** From these differences on, a figure is more likely mistyped than newer than its source. */
+const GROSS = { weightShare: 0.01, oatC: 5, qnhHpa: 5 };
+
+/** The field holds the sheet's weight rounded up. */
+const SAME_WEIGHT_KG = 1;
+
+type WeightCheck = Pick<Remarks, "sheet" | "trim"> & { cautions: Caution[] };
+
+/** How the weight on screen stands to the flight's loadsheet as it is now. */
+export function checkWeight(
+	form: ConditionsForm,
+	entered: number | undefined,
+	sheet: SheetState | null,
+	which: SheetWeight,
+): WeightCheck {
+	if (entered === undefined || form.weightFrom === "takeoff") return { cautions: [] };
+	const source = sourceSheet(form);
+	const expected = sheet?.[which] ?? null;
+	const difference = Math.abs(entered - (expected ?? Infinity));
+	const matching = difference < SAME_WEIGHT_KG ? sheet : null;
+	const origin = matching ?? source;
+	const usesTrim = which === "towKg";
+
+	const kinds: Caution["kind"][] = [];
+	if (source && (!matching || (usesTrim && matching.trim !== source.trim))) kinds.push("sheetChanged");
+	else if (expected !== null && difference >= expected * GROSS.weightShare) kinds.push("weight");
+	if (origin?.standing === "blocked") kinds.push("sheetBlocked");
+
+	return {
+		sheet: origin ? { edition: origin.edition, standing: origin.standing } : undefined,
+		trim: (usesTrim ? matching?.trim : null) ?? undefined,
+		cautions: kinds.map((kind) => ({ kind, entered: origin?.[which] ?? entered, expected })),
+	};
+}
+
+export function checkWeather({ oatC, qnhHpa }: ConditionsReading, metar: LatestMetar | undefined): Caution[] {
+	const compare = (kind: Caution["kind"], gross: number, entered?: number, expected?: number): Caution[] =>
+		entered !== undefined && expected !== undefined && Math.abs(entered - expected) >= gross
+			? [{ kind, entered, expected }]
+			: [];
+	return [...compare("oat", GROSS.oatC, oatC, metar?.oatC), ...compare("qnh", GROSS.qnhHpa, qnhHpa, metar?.qnhHpa)];
+}
+
+/** An acknowledgement holds for its two figures only. */
+export const isAcknowledged = (caution: Caution, acknowledged: Caution[]) =>
+	acknowledged.some(
+		({ kind, entered, expected }) =>
+			kind === caution.kind && entered === caution.entered && expected === caution.expected,
+	);

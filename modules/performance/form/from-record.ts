@@ -1,0 +1,35 @@
+import type { Conditions } from "@/contract/conditions";
+import type { RecordOf } from "@/contract/records";
+import type { Units } from "@/contract/units";
+import { writeTyped, writeWind } from "@/formats/fields";
+import { toUnit } from "@/formats/units";
+
+import { closeRunway, writeWeight } from "./changes";
+import { blankConditions, type ConditionsForm } from "./conditions-form";
+
+export const windText = ({ windDir, windKt, gustKt }: Conditions) =>
+	writeWind({ windDir, windKt, gustKt: gustKt ?? undefined });
+
+/** A saved record's inputs, as if typed again. Its deferrals are left behind, since today's apply. */
+export function conditionsFormOf(record: RecordOf<"takeoff" | "landing">, units: Units): ConditionsForm {
+	const { input } = record.result;
+	const deferred = record.deferrals.map(({ perfPenalty }) => perfPenalty);
+	const form: ConditionsForm = {
+		...blankConditions(record.airport),
+		runway: record.runway,
+		condition: input.condition,
+		contaminant: input.contaminant ?? null,
+		depth: String(input.depthMm ?? ""),
+		wind: windText(input),
+		oat: String(input.oatC),
+		qnh: { text: String(Number(toUnit(input.qnhHpa, units.pressure).toFixed(2))), unit: units.pressure },
+		weight: writeWeight(input.weightKg, units.mass),
+		flap: input.flap,
+		addedPenalties: input.melPenalties.filter((code) => !deferred.includes(code)),
+	};
+	const closure = input.shortening && {
+		start: writeTyped(input.shortening.startM, units.length),
+		end: writeTyped(input.shortening.endM, units.length),
+	};
+	return { ...form, ...closeRunway(record.runway, closure ?? null)(form) };
+}

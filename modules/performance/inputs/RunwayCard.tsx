@@ -1,0 +1,123 @@
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Row } from "@/components/Layout";
+import { Select } from "@/components/Select";
+import { Text } from "@/components/Text";
+import { UnitField } from "@/components/UnitField";
+import type { Runway } from "@/contract/airport";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+
+import { chooseRunway, closeRunway } from "../form/changes";
+import type { Closure, Edit } from "../form/conditions-form";
+import type { Situation } from "../useSituation";
+import { AirportField, AirportSuggestions } from "./AirportField";
+import { SurfaceFields } from "./SurfaceFields";
+import type { Problems } from "../words/gaps";
+
+const words = text.performance;
+
+const NOTHING_CLOSED: Closure = { start: { text: "", unit: "m" }, end: { text: "", unit: "m" } };
+
+/** No intersection has an empty name. */
+const FULL_LENGTH = "";
+
+type Props = { situation: Situation; problems: Problems; withIntersection?: boolean };
+
+export function RunwayCard({ situation, problems, withIntersection }: Props) {
+	const { form, edit, airport } = situation;
+	const { runway } = situation.reading;
+	const closure = runway && form.closures[runway.ident];
+	return (
+		<Card
+			title={airport?.name ?? words.cards.runway}
+			action={
+				runway && (
+					<Button
+						kind="link"
+						label={closure ? words.shortening.remove : words.shortening.open}
+						onPress={() => edit(closeRunway(runway.ident, closure ? null : NOTHING_CLOSED))}
+					/>
+				)
+			}
+		>
+			<Row align="top">
+				<AirportField typed={form.airport} problem={problems.airport} edit={edit} />
+				<RunwaySelect runways={airport?.runways} ident={form.runway} problem={problems.runway} edit={edit} />
+				{withIntersection && <IntersectionSelect runway={runway} name={form.intersection} edit={edit} />}
+			</Row>
+			{!airport && <AirportSuggestions typed={form.airport} edit={edit} />}
+			{runway && closure && (
+				<ClosureFields
+					ident={runway.ident}
+					closure={closure}
+					startProblem={problems.closedStart}
+					endProblem={problems.closedEnd}
+					edit={edit}
+				/>
+			)}
+			<SurfaceFields form={form} problems={problems} edit={edit} />
+		</Card>
+	);
+}
+
+type RunwayProps = { runways: Runway[] | undefined; ident: string | null; problem?: string; edit: Edit };
+
+function RunwaySelect({ runways, ident, problem, edit }: RunwayProps) {
+	return (
+		<Select
+			grow
+			label={words.fields.runway}
+			options={(runways ?? []).map((runway) => ({ value: runway.ident, label: runway.ident }))}
+			value={ident}
+			disabled={!runways}
+			problem={problem}
+			onChange={(chosen) => edit(chooseRunway(chosen))}
+		/>
+	);
+}
+
+function IntersectionSelect({ runway, name, edit }: { runway: Runway | undefined; name: string | null; edit: Edit }) {
+	const entries = (runway?.intersections ?? []).map((entry) => ({ value: entry.name, label: entry.name }));
+	return (
+		<Select
+			grow
+			label={words.fields.intersection}
+			options={[{ value: FULL_LENGTH, label: text.takeoff.fullLength }, ...entries]}
+			value={runway ? (name ?? FULL_LENGTH) : null}
+			disabled={!runway}
+			onChange={(chosen) => edit(() => ({ intersection: chosen === FULL_LENGTH ? null : chosen }))}
+		/>
+	);
+}
+
+type ClosureProps = { ident: string; closure: Closure; startProblem?: string; endProblem?: string; edit: Edit };
+
+function ClosureFields({ ident, closure, startProblem, endProblem, edit }: ClosureProps) {
+	const { length } = useUnits();
+	return (
+		<>
+			<Row align="top">
+				<UnitField
+					grow
+					label={words.fields.closedStart}
+					unit={length}
+					value={closure.start}
+					problem={startProblem}
+					onChange={(start) => edit(closeRunway(ident, { ...closure, start }))}
+				/>
+				<UnitField
+					grow
+					label={words.fields.closedEnd}
+					unit={length}
+					value={closure.end}
+					problem={endProblem}
+					onChange={(end) => edit(closeRunway(ident, { ...closure, end }))}
+				/>
+			</Row>
+			<Text look="small" tone="muted">
+				{words.shortening.bothWays}
+			</Text>
+		</>
+	);
+}

@@ -1,0 +1,94 @@
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Field } from "@/components/Field";
+import { Column, Row } from "@/components/Layout";
+import { Text } from "@/components/Text";
+import { UnitField } from "@/components/UnitField";
+import type { WindComponents } from "@/contract/conditions";
+import { pressureAltitudeFt, windComponents } from "@/engine";
+import { formatNumber } from "@/formats/figures";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+
+import { typeWeather } from "../form/changes";
+import type { WeatherField } from "../form/conditions-form";
+import type { Situation } from "../useSituation";
+import { MetarButton, MetarNotes } from "./MetarFill";
+import { joined } from "../words/figures";
+import type { Problems } from "../words/gaps";
+
+const words = text.performance;
+
+function describeWind({ headwindKt, tailwindKt, crosswindKt, crosswindFrom }: WindComponents) {
+	const knots = (value: number) => `${formatNumber(value, 1)} kt`;
+	return joined([
+		tailwindKt > 0 ? words.air.tailwind(knots(tailwindKt)) : words.air.headwind(knots(headwindKt)),
+		words.air.crosswind(knots(crosswindKt), crosswindFrom),
+	]);
+}
+
+export function WeatherCard({ situation, problems }: { situation: Situation; problems: Problems }) {
+	const { form, edit, airport, metar } = situation;
+	const { runway, wind, qnhHpa } = situation.reading;
+	const { pressure } = useUnits();
+	const components = runway && wind && windComponents(wind, runway.headingDeg);
+	const altitudeFt = airport && qnhHpa !== undefined ? pressureAltitudeFt(airport.elevationFt, qnhHpa) : null;
+
+	function source(field: WeatherField, typed: string) {
+		if (!form.filledFrom?.fields.includes(field)) return undefined;
+		return typed === "" ? words.metar.lacking : words.metar.source;
+	}
+
+	return (
+		<Card title={words.cards.weather} action={<MetarButton airport={airport} metar={metar} edit={edit} />}>
+			<Row align="top">
+				<Field
+					label={words.fields.wind}
+					keypad="wind"
+					suffix="kt"
+					value={form.wind}
+					note={source("wind", form.wind)}
+					problem={problems.wind}
+					onChange={(typed) => edit(typeWeather("wind", typed))}
+					style={styles.wind}
+				/>
+				<Field
+					label={words.fields.oat}
+					keypad="signed"
+					suffix="°C"
+					value={form.oat}
+					note={source("oat", form.oat)}
+					problem={problems.oat}
+					onChange={(typed) => edit(typeWeather("oat", typed))}
+					style={styles.oat}
+				/>
+				<UnitField
+					label={words.fields.qnh}
+					unit={pressure}
+					value={form.qnh}
+					note={source("qnh", form.qnh.text)}
+					problem={problems.qnh}
+					onChange={(typed) => edit(typeWeather("qnh", typed))}
+					style={styles.qnh}
+				/>
+			</Row>
+			<Column gap="hair">
+				{components && (
+					<Text look="small" tone={components.tailwindKt > 0 ? "caution" : "muted"}>
+						{describeWind(components)}
+					</Text>
+				)}
+				{altitudeFt !== null && (
+					<Text look="small" tone="muted">
+						{words.air.pressureAltitude(`${formatNumber(altitudeFt)} ft`)}
+					</Text>
+				)}
+				{form.filledFrom && <MetarNotes filledFrom={form.filledFrom} metar={metar} />}
+			</Column>
+		</Card>
+	);
+}
+
+// Each as wide as its longest entry needs.
+const styles = StyleSheet.create({ wind: { flex: 14 }, oat: { flex: 9 }, qnh: { flex: 11 } });

@@ -1,0 +1,90 @@
+import { Worksheet } from "@/components/Worksheet";
+import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
+import { isRefusal } from "@/contract/refusal";
+import { calculateLanding } from "@/engine";
+import type { Basis } from "@/hooks/useDatabase";
+import { useUnits } from "@/hooks/useUnits";
+
+import { SaveActions } from "../SaveActions";
+import { LandingFigures } from "./LandingFigures";
+import { LandingDiagram } from "../diagram/LandingDiagram";
+import { fingerprint } from "../fingerprint";
+import { LandingInputs } from "./LandingInputs";
+import { useDraftForm } from "../form/draft";
+import { PenaltiesCard } from "../inputs/PenaltiesCard";
+import { NoResult } from "../results/NoResult";
+import { Notices } from "../results/Notices";
+import { useCalculate } from "../useCalculate";
+import { useSettled } from "../useSettled";
+import { useSituation } from "../useSituation";
+import { EverySetting, WhatIf } from "./BrakingTables";
+import { landingDraft, readLanding } from "./landing-form";
+import { landingPenaltyCost } from "./penalty-cost";
+
+const chooseBraking = (braking: string) => landingDraft.edit(() => ({ braking }));
+
+export function LandingScreen() {
+	return <DatabaseGate needs="landing">{(basis) => <Landing basis={basis} />}</DatabaseGate>;
+}
+
+function Landing({ basis }: { basis: Basis }) {
+	const { database } = basis;
+	const units = useUnits();
+	const form = useDraftForm(landingDraft);
+	const situation = useSituation(basis, form, landingDraft, "lwKg");
+	const { airport, edit, remarks } = situation;
+	const { gaps, conditions, runway } = situation.reading;
+	const { worksheet, problems, calculate } = useCalculate(gaps);
+
+	const input = conditions && readLanding(form, conditions);
+	const answer = input && calculateLanding(database, input);
+	const result = answer && !isRefusal(answer) ? answer : null;
+	const settledInput = useSettled(fingerprint(input)) ? input : null;
+
+	return (
+		<Worksheet
+			ref={worksheet}
+			inputs={
+				<>
+					<LandingInputs form={form} situation={situation} problems={problems} />
+					<PenaltiesCard
+						basis={basis}
+						addedPenalties={form.addedPenalties}
+						edit={edit}
+						costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
+					/>
+				</>
+			}
+			results={
+				<>
+					<Notices screen="landing" situation={situation} />
+					{result ? (
+						<LandingFigures result={result} remarks={remarks} deferrals={basis.deferrals.map(({ item }) => item)} />
+					) : (
+						<NoResult
+							gaps={gaps}
+							refusal={answer && isRefusal(answer) ? answer : null}
+							database={database}
+							edit={edit}
+						/>
+					)}
+					<LandingDiagram airport={airport} runwayIdent={runway?.ident} result={result} />
+					{result && <EverySetting result={result} onChoose={chooseBraking} />}
+					{runway && (
+						<WhatIf
+							database={database}
+							input={settledInput}
+							braking={form.braking}
+							condition={form.condition}
+							contaminant={form.contaminant}
+							depth={form.depth}
+						/>
+					)}
+				</>
+			}
+			actions={
+				<SaveActions situation={situation} content={result && { kind: "landing", result }} onCalculate={calculate} />
+			}
+		/>
+	);
+}

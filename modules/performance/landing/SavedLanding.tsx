@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+
+import { RecordPage } from "@/components/cockpit/RecordPage";
+import type { LandingRecord } from "@/contract/records/landing";
+import { useUnits } from "@/hooks/useUnits";
+
+import { LandingDiagram } from "../diagram/LandingDiagram";
+import { SavedDeferrals } from "../results/SavedDeferrals";
+import { useAirport } from "../useSituation";
+import { EverySetting } from "./BrakingTables";
+import { LandingFigures } from "./LandingFigures";
+import { landingDraft, landingFormOf } from "./landing-form";
+
+export function SavedLanding() {
+	const units = useUnits();
+
+	function duplicate(record: LandingRecord) {
+		landingDraft.edit(() => landingFormOf(record, units));
+		router.dismissTo("/landing");
+	}
+
+	return (
+		<RecordPage kind="landing" onDuplicate={duplicate}>
+			{(record) => <AsSaved record={record} />}
+		</RecordPage>
+	);
+}
+
+function AsSaved({ record }: { record: LandingRecord }) {
+	const { result, remarks = {}, deferrals } = record;
+	return (
+		<>
+			<LandingFigures result={result} remarks={remarks} deferrals={deferrals} />
+			<LandingDiagram airport={useAirport(record.airport)} runwayIdent={record.runway} result={result} />
+			<EverySetting result={result} />
+			<SavedDeferrals deferrals={deferrals} />
+		</>
+	);
+}

@@ -1,0 +1,139 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Badge } from "@/components/Badge";
+import { SIGNAL_ICONS } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { Figure } from "@/components/Figure";
+import { Icon } from "@/components/Icon";
+import { Column, Row } from "@/components/Layout";
+import { Text } from "@/components/Text";
+import { GAP } from "@/constants/metrics";
+import type { Shortening } from "@/contract/conditions";
+import type { LandingResult } from "@/contract/landing";
+import type { RecordHeader } from "@/contract/records/header";
+import type { Remarks } from "@/contract/records/remarks";
+import type { TakeoffResult } from "@/contract/takeoff";
+import type { LengthUnit, MassUnit } from "@/contract/units";
+import { figureIn, formatQuantity } from "@/formats/figures";
+import { formatUtcTime } from "@/formats/utc";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+
+import { STANDING_SIGNALS } from "../inputs/AircraftCard";
+import { describeCaution } from "../words/caution";
+import { describeConditions, describeWeather, joined, NO_FIGURE } from "../words/figures";
+
+const words = text.performance;
+
+type Result = TakeoffResult | LandingResult;
+
+/** What a result is shown with, on its own screen and as a saved record alike. */
+export type ResultContext = { remarks: Remarks; deferrals: RecordHeader["deferrals"] };
+
+type Props = ResultContext & {
+	result: Result;
+	place: string;
+	length: string;
+	configuration: string;
+	overweight: boolean;
+	/** Amber, beside the figures. */
+	warning?: string;
+	children: ReactNode;
+};
+
+/** Every word here comes from the one result, so that figures can never stand under another runway's name. */
+export function ResultCard({ result, place, length, configuration, overweight, children, ...context }: Props) {
+	const units = useUnits();
+	const { input, valid } = result;
+	const signal = valid ? "good" : "danger";
+	const verdict = overweight ? words.result.overweight : words.result.invalid;
+	return (
+		<Card role="region" aria-label={words.result.title} signal={valid ? undefined : signal}>
+			<Row align="top">
+				<Column grow gap="hair">
+					<Text look="heading" role="heading" aria-level={2}>
+						{describeConditions(input, place, length, units)}
+					</Text>
+					<Text look="small" tone="muted">
+						{joined([describeWeather(input, units), configuration, words.result.database(result.perfDbVersion)])}
+					</Text>
+				</Column>
+				<Row gap="tight">
+					<Icon name={SIGNAL_ICONS[signal]} tone={signal} size={18} />
+					<Text look="strong" tone={signal}>
+						{valid ? words.result.valid : verdict}
+					</Text>
+				</Row>
+			</Row>
+			{children}
+			<Reminders {...context} shortening={input.shortening} forFlight={result.forFlight} />
+		</Card>
+	);
+}
+
+function describeShortening({ startM, endM }: Shortening, unit: LengthUnit) {
+	const { badge, start, end } = words.shortening;
+	return badge([
+		...(startM > 0 ? [start(formatQuantity(startM, unit, "up"))] : []),
+		...(endM > 0 ? [end(formatQuantity(endM, unit, "up"))] : []),
+	]);
+}
+
+type RemindersProps = ResultContext & { warning?: string; shortening?: Shortening | null; forFlight: boolean };
+
+function Reminders({ remarks, deferrals, warning, shortening, forFlight }: RemindersProps) {
+	const units = useUnits();
+	const { sheet, metar, addedPenalties = [], acknowledged = [] } = remarks;
+	const penalties = [...deferrals.filter((item) => item.perfPenalty).map((item) => item.number), ...addedPenalties];
+	return (
+		<>
+			<Row wrap gap="tight">
+				{sheet && (
+					<Badge signal={STANDING_SIGNALS[sheet.standing]} label={words.weight.badge[sheet.standing](sheet.edition)} />
+				)}
+				{penalties.length > 0 && <Badge signal="caution" label={words.penalties.badge(penalties)} />}
+				{shortening && <Badge signal="caution" label={describeShortening(shortening, units.length)} />}
+				{warning && <Badge signal="caution" label={warning} />}
+				{metar && <Badge label={words.metar.badge(formatUtcTime(metar.observedAt), metar.sample)} />}
+				{!forFlight && <Badge label={text.common.notForFlight} />}
+			</Row>
+			{acknowledged.map((caution) => (
+				<Text key={caution.kind} look="small" tone="caution">
+					{words.cautions.acknowledged(describeCaution(caution, units))}
+				</Text>
+			))}
+		</>
+	);
+}
+
+/** A row of figures, which wraps on a phone. */
+export function Figures({ children }: { children: ReactNode }) {
+	return (
+		<Row wrap spread align="top" style={styles.figures}>
+			{children}
+		</Row>
+	);
+}
+
+export function LimitWeight({ result }: { result: Result }) {
+	const { mass } = useUnits();
+	const { limitWeightKg, limitCode } = result;
+	return (
+		<Figure
+			look="title"
+			label={words.result.limit}
+			value={limitWeightKg === null ? NO_FIGURE : figureIn(limitWeightKg, mass, "down")}
+			unit={limitWeightKg === null ? undefined : mass}
+			note={limitCode}
+		/>
+	);
+}
+
+/** What is left, in red once it is overdrawn. */
+export function Margin({ label, value, unit }: { label: string; value: number; unit: MassUnit | LengthUnit }) {
+	const tone = value < 0 ? "danger" : undefined;
+	return <Figure look="heading" label={label} value={figureIn(value, unit, "down")} unit={unit} tone={tone} />;
+}
+
+const styles = StyleSheet.create({ figures: { columnGap: GAP.section } });

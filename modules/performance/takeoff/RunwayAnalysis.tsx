@@ -1,0 +1,98 @@
+import { memo } from "react";
+
+import { Card } from "@/components/Card";
+import type { Airport, Runway } from "@/contract/airport";
+import { isRefusal, type Refusal } from "@/contract/refusal";
+import type { TakeoffInput, TakeoffResult } from "@/contract/takeoff";
+import type { Units } from "@/contract/units";
+import { calculateTakeoff, type Database } from "@/engine";
+import { formatQuantity } from "@/formats/figures";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+
+import { takeoffDraft } from "./takeoff-form";
+import type { Closure, ConditionsForm } from "../form/conditions-form";
+import { readShortening } from "../form/read-conditions";
+import { Tile, type TileFigures, Tiles } from "../results/Tile";
+import { celsius, joined, NO_FIGURE } from "../words/figures";
+import { refusalTitle } from "../words/refusal";
+
+const words = text.takeoff;
+const { edit } = takeoffDraft;
+
+/** `input` is `null` while the tables are blank. */
+type Question = { database: Database; input: TakeoffInput | null };
+
+function figuresOf(answer: TakeoffResult | Refusal, { mass }: Units): TileFigures {
+	if (isRefusal(answer)) return { figure: NO_FIGURE, tone: "muted", note: refusalTitle(answer), noteTone: "danger" };
+	const { limitWeightKg, limitCode, assumedTempC, valid } = answer;
+	const thrust = assumedTempC === null ? words.fullThrust : celsius(assumedTempC);
+	return {
+		figure: valid ? thrust : text.performance.result.overweight,
+		tone: valid ? undefined : "danger",
+		note: joined([limitWeightKg !== null && formatQuantity(limitWeightKg, mass, "down"), limitCode]),
+	};
+}
+
+/** `flap` is the one in use, also when Auto chose it. */
+export function EveryFlap({ database, input, flap }: Question & { flap: string | null }) {
+	const units = useUnits();
+	return (
+		<Card title={words.everyFlap}>
+			<Tiles label={words.everyFlap}>
+				{database.file.tables?.takeoff?.flaps.map((each) => (
+					<Tile
+						key={each}
+						title={text.performance.result.flaps(each)}
+						chosen={each === flap}
+						figures={input && figuresOf(calculateTakeoff(database, { ...input, flap: each }), units)}
+						onPress={() => edit(() => ({ flap: each }))}
+					/>
+				))}
+			</Tiles>
+		</Card>
+	);
+}
+
+type RunwaysProps = Question & Pick<ConditionsForm, "runway" | "intersection" | "closures"> & { airport: Airport };
+
+export function EveryRunway({ database, input, airport, runway, intersection, closures }: RunwaysProps) {
+	return (
+		<Card title={words.everyRunway}>
+			{airport.runways.map((each) => (
+				<Tiles key={each.ident} label={text.performance.runwayFact(airport.icao, each.ident)}>
+					{[null, ...(each.intersections ?? []).map(({ name }) => name)].map((name) => (
+						<EntryTile
+							key={name ?? ""}
+							database={database}
+							input={input}
+							runway={each}
+							intersection={name}
+							closure={closures[each.ident]}
+							chosen={each.ident === runway && name === intersection}
+						/>
+					))}
+				</Tiles>
+			))}
+		</Card>
+	);
+}
+
+type EntryProps = Question & { runway: Runway; intersection: string | null; closure?: Closure; chosen: boolean };
+
+const EntryTile = memo(function EntryTile({ database, input, runway, intersection, closure, chosen }: EntryProps) {
+	const units = useUnits();
+	const shortening = readShortening(closure);
+	const figures =
+		shortening === undefined
+			? { figure: NO_FIGURE, note: text.performance.shortening.unreadable }
+			: input && figuresOf(calculateTakeoff(database, { ...input, runway, intersection, shortening }), units);
+	return (
+		<Tile
+			title={words.place(runway.ident, intersection)}
+			chosen={chosen}
+			figures={figures}
+			onPress={() => edit(() => ({ runway: runway.ident, intersection }))}
+		/>
+	);
+});

@@ -1,0 +1,69 @@
+import { StyleSheet } from "react-native";
+
+import { Chip } from "@/components/Chip";
+import { Field } from "@/components/Field";
+import { Row } from "@/components/Layout";
+import { AUTO_FLAP } from "@/contract/takeoff";
+import { text } from "@/i18n";
+
+import { mayAssume, takeoffDraft, type TakeoffForm } from "./takeoff-form";
+import { AircraftCard } from "../inputs/AircraftCard";
+import { RunwayCard } from "../inputs/RunwayCard";
+import { WeatherCard } from "../inputs/WeatherCard";
+import type { Situation } from "../useSituation";
+import type { Problems } from "../words/gaps";
+
+const words = text.takeoff;
+const { edit } = takeoffDraft;
+
+type Props = { form: TakeoffForm; situation: Situation; problems: Problems };
+
+export function TakeoffInputs({ form, situation, problems }: Props) {
+	const settings = situation.basis.database.file.tables?.takeoff?.flaps;
+	const flaps = [
+		{ value: AUTO_FLAP, label: words.autoFlap },
+		...(settings ?? []).map((value) => ({ value, label: value })),
+	];
+	const assuming = mayAssume(form);
+	return (
+		<>
+			<RunwayCard withIntersection situation={situation} problems={problems} />
+			<WeatherCard situation={situation} problems={problems} />
+			<AircraftCard
+				situation={situation}
+				problems={problems}
+				flaps={flaps}
+				field={
+					assuming && (
+						<Field
+							grow
+							label={text.performance.fields.maxAssumed}
+							keypad="signed"
+							suffix="°C"
+							value={form.maxAssumed}
+							problem={problems.maxAssumed}
+							onChange={(maxAssumed) => edit(() => ({ maxAssumed }))}
+						/>
+					)
+				}
+			>
+				<Row wrap gap="tight" style={styles.switches}>
+					<Switch name={words.antiIce} setting="antiIce" on={form.antiIce} />
+					<Switch name={words.packs} setting="packsOn" on={form.packsOn} />
+					<Chip
+						label={words.fullThrust}
+						on={!assuming}
+						disabled={form.condition === "contaminated"}
+						onPress={() => edit(({ fullThrust }) => ({ fullThrust: !fullThrust }))}
+					/>
+				</Row>
+			</AircraftCard>
+		</>
+	);
+}
+
+function Switch({ name, setting, on }: { name: string; setting: "antiIce" | "packsOn"; on: boolean }) {
+	return <Chip label={words.switched(name, on)} on={on} onPress={() => edit(() => ({ [setting]: !on }))} />;
+}
+
+const styles = StyleSheet.create({ switches: { rowGap: 0 } });

@@ -1,0 +1,125 @@
+import { Worksheet } from "@/components/Worksheet";
+import { useMemo } from "react";
+
+import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
+import { isRefusal } from "@/contract/refusal";
+import { calculateTakeoff } from "@/engine";
+import { useScopeKey } from "@/hooks/useAircraft";
+import type { Basis } from "@/hooks/useDatabase";
+import { useUnits } from "@/hooks/useUnits";
+import { reportTakeoffLimit } from "@/store/useHandoff";
+
+import { type PerformanceRecord, SaveActions } from "../SaveActions";
+import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
+import { fingerprint } from "../fingerprint";
+import { EveryFlap, EveryRunway } from "./RunwayAnalysis";
+import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
+import { TakeoffInputs } from "./TakeoffInputs";
+import { ToLanding } from "./ToLanding";
+import { useDraftForm } from "../form/draft";
+import { PenaltiesCard } from "../inputs/PenaltiesCard";
+import { NoResult } from "../results/NoResult";
+import { Notices } from "../results/Notices";
+import { useCalculate } from "../useCalculate";
+import { useSettled } from "../useSettled";
+import { useSituation } from "../useSituation";
+import { takeoffPenaltyCost } from "./penalty-cost";
+import { V1Slider } from "./slider/V1Slider";
+import { readTakeoff, takeoffDraft } from "./takeoff-form";
+import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
+
+export function TakeoffScreen() {
+	return <DatabaseGate needs="takeoff">{(basis) => <Takeoff basis={basis} />}</DatabaseGate>;
+}
+
+function Takeoff({ basis }: { basis: Basis }) {
+	const { database } = basis;
+	const scope = useScopeKey();
+	const { mass } = useUnits();
+	const form = useDraftForm(takeoffDraft);
+	const situation = useSituation(basis, form, takeoffDraft, "towKg");
+	const { airport, edit, remarks } = situation;
+	// A step of the slider must leave `input` as it is, or the side tables would be worked out again.
+	const { gaps, input } = useMemo(() => readTakeoff(form, situation.reading), [form, situation.reading]);
+	const { worksheet, problems, calculate } = useCalculate(gaps);
+
+	const inputsKey = fingerprint([basis.entry.checksum, input]);
+	const v1 = useChosenV1(inputsKey);
+	const answer = input && calculateTakeoff(database, { ...input, v1Sel: v1.knots });
+	const result = answer && !isRefusal(answer) ? answer : null;
+	const settledInput = useSettled(inputsKey) ? input : null;
+
+	function onSaved(record: PerformanceRecord) {
+		acceptV1Reset();
+		offerLimit(scope, record);
+	}
+
+	return (
+		<Worksheet
+			ref={worksheet}
+			inputs={
+				<>
+					<TakeoffInputs form={form} situation={situation} problems={problems} />
+					<PenaltiesCard
+						basis={basis}
+						addedPenalties={form.addedPenalties}
+						edit={edit}
+						costOf={settledInput && ((code) => takeoffPenaltyCost(database, settledInput, code, mass))}
+					/>
+				</>
+			}
+			results={
+				<>
+					<Notices screen="takeoff" situation={situation} />
+					{result ? (
+						<TakeoffFigures result={result} remarks={remarks} deferrals={basis.deferrals.map(({ item }) => item)} />
+					) : (
+						<NoResult gaps={gaps} refusal={answer && isRefusal(answer) ? answer : null} database={database} edit={edit}>
+							{form.condition === "contaminated" && <NotPermitted reason="contaminated" />}
+						</NoResult>
+					)}
+					<TakeoffDiagram airport={airport} runwayIdent={situation.reading.runway?.ident} result={result} />
+					{result && <V1Slider result={result} onChange={v1.choose} wasReset={v1.wasReset} />}
+					{airport && (
+						<>
+							<EveryFlap database={database} input={settledInput} flap={result?.flap ?? form.flap} />
+							<EveryRunway
+								database={database}
+								input={settledInput}
+								airport={airport}
+								runway={form.runway}
+								intersection={form.intersection}
+								closures={form.closures}
+							/>
+						</>
+					)}
+				</>
+			}
+			actions={
+				<SaveActions
+					situation={situation}
+					content={result && { kind: "takeoff", result }}
+					onCalculate={calculate}
+					onSaved={onSaved}
+				>
+					<ToLanding situation={situation} />
+				</SaveActions>
+			}
+		/>
+	);
+}
+
+/** The loadsheet can take a saved, valid takeoff's limit as its maximum. */
+function offerLimit(scope: string, record: PerformanceRecord) {
+	if (record.kind !== "takeoff" || !record.valid || record.result.limitWeightKg === null) return;
+	const { id, airport, runway, createdAt, result } = record;
+	reportTakeoffLimit(scope, {
+		recordId: id,
+		limitWeightKg: record.result.limitWeightKg,
+		limitCode: result.limitCode,
+		airport,
+		runway,
+		intersection: result.input.intersection ?? null,
+		at: createdAt,
+	});
+}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from "react";
+
+const PAUSE_MS = 40;
+
+/** Whether `key` has stood still for a moment. Side figures wait for that, so that they cost a keystroke nothing. */
+export function useSettled(key: string): boolean {
+	const [settledKey, setSettledKey] = useState(key);
+	useEffect(() => {
+		const timer = setTimeout(() => setSettledKey(key), PAUSE_MS);
+		return () => clearTimeout(timer);
+	}, [key]);
+	return settledKey === key;
+}

@@ -1,0 +1,3 @@
+import type { Database } from "@/engine";
+
+export const penaltyLabel = (database: Database, code: string) => database.file.penalties?.[code]?.label ?? code;
