@@ -48,17 +48,12 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 	const view = useMemo(() => viewportOf(plan, frame, zoom), [plan, frame, zoom]);
 
 	const ruler = rulerOf(plan, view, Math.max(0, ...scene.marks.map(({ atM }) => atM)));
+	const focusX = clamp(ruler.xAt(scene.focusM), 0, frame.width);
 	const measured = frame.width > 0;
 
 	function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
 		// A hidden tab measures nothing in a browser.
 		if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
-	}
-
-	/** The buttons close in on the end of the thick line. */
-	function stepZoom(by: number) {
-		const focusM = scene.marks.find(({ chosen }) => chosen)?.atM ?? scene.run.fromM;
-		zoomBy(by, clamp(ruler.xAt(focusM), 0, frame.width), clamp(view.y, 0, frame.height));
 	}
 
 	return (
@@ -78,7 +73,7 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 					</View>
 				</GestureDetector>
 				<View style={styles.corner}>{children}</View>
-				<ZoomButtons factor={zoom.factor} onStep={stepZoom} onReset={reset} />
+				<ZoomButtons factor={zoom.factor} focusX={focusX} onZoom={zoomBy} onReset={reset} />
 				{measured && (
 					<Compass
 						northDeg={plan.northDeg}

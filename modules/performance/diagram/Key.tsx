@@ -10,7 +10,7 @@ import { paletteStyles, usePalette } from "@/hooks/usePalette";
 import { AreaShape } from "./AreaShape";
 import { Plate } from "./Plate";
 import { tagOf } from "./labels";
-import type { Mark, Scene } from "./scene";
+import type { Area, Mark, Scene } from "./scene";
 
 const SWATCH = 18;
 const FINE = LETTERING.eyebrow;
@@ -31,9 +31,7 @@ export function Key({ scene: { marks, references, areas, note }, legend, source 
 					</Entry>
 				)}
 				{areas.map(({ kind, caption }) => (
-					<Entry key={caption} caption={caption}>
-						<AreaShape kind={kind} left={2} width={SWATCH - 4} y={SWATCH / 2} half={SWATCH / 3.5} />
-					</Entry>
+					<AreaEntry key={caption} kind={kind} caption={caption} />
 				))}
 				{note && (
 					<Text look="small" style={styles.words}>
@@ -53,7 +51,7 @@ function LegendRow({ mark: { id, words, tone, chosen }, tag }: { mark: Mark; tag
 	const [name, figure] = words;
 	return (
 		<Row testID={`legend-${id}`}>
-			<Plate words={[tag]} tone={tone} kind={chosen ? "filled" : "outlined"} style={styles.tag} />
+			<Plate words={tag} tone={tone} kind={chosen ? "filled" : "outlined"} style={styles.tag} />
 			<Text look={chosen ? "smallStrong" : "small"} style={styles.name}>
 				{name}
 			</Text>
@@ -61,6 +59,14 @@ function LegendRow({ mark: { id, words, tone, chosen }, tag }: { mark: Mark; tag
 				{figure}
 			</Text>
 		</Row>
+	);
+}
+
+function AreaEntry({ kind, caption }: Pick<Area, "kind" | "caption">) {
+	return (
+		<Entry caption={caption}>
+			<AreaShape kind={kind} left={2} width={SWATCH - 4} y={SWATCH / 2} half={SWATCH / 3.5} />
+		</Entry>
 	);
 }
 

@@ -4,7 +4,7 @@ import { GAP } from "@/constants/metrics";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { MarkLabel } from "./labels";
-import { ABOVE, type Scene } from "./scene";
+import { ABOVE, type Mark, type Scene } from "./scene";
 import { clamp, type Ruler, type Viewport } from "./viewport";
 
 const ROLL_WIDTH = 10;
@@ -18,6 +18,7 @@ type Props = { scene: Scene; labels: MarkLabel[]; view: Viewport; ruler: Ruler }
 /** The thick line, a tick at each distance, and a leader from each tick to its label. */
 export function Marks({ scene, labels, view: { y, half }, ruler: { xAt, breakX } }: Props) {
 	const palette = usePalette();
+	const inkOf = (tone: Mark["tone"]) => palette[tone === "landing" ? "landingLine" : tone];
 	const reach = half + GAP.tight;
 	const chosen = scene.marks.find((mark) => mark.chosen);
 	const roll = chosen && { x1: xAt(scene.run.fromM), x2: xAt(chosen.atM), y1: y, y2: y };
@@ -26,8 +27,8 @@ export function Marks({ scene, labels, view: { y, half }, ruler: { xAt, breakX }
 	);
 
 	function leader({ mark, markX, left, top, width, height }: MarkLabel) {
-		const landing = clamp(markX, left + GAP.close, left + width - GAP.close);
-		return `M${markX} ${y + mark.side * reach}L${landing} ${mark.side === ABOVE ? top + height : top}`;
+		const labelX = clamp(markX, left + GAP.close, left + width - GAP.close);
+		return `M${markX} ${y + mark.side * reach}L${labelX} ${mark.side === ABOVE ? top + height : top}`;
 	}
 
 	return (
@@ -35,7 +36,7 @@ export function Marks({ scene, labels, view: { y, half }, ruler: { xAt, breakX }
 			{roll && (
 				<>
 					<Line {...roll} stroke={palette.card} strokeWidth={ROLL_WIDTH + RIM} />
-					<Line testID="roll-line" {...roll} stroke={palette[chosen.tone]} strokeWidth={ROLL_WIDTH} />
+					<Line testID="roll-line" {...roll} stroke={inkOf(chosen.tone)} strokeWidth={ROLL_WIDTH} />
 				</>
 			)}
 			{breakX !== undefined && <BreakSign x={breakX} y={y} />}
@@ -63,12 +64,12 @@ export function Marks({ scene, labels, view: { y, half }, ruler: { xAt, breakX }
 					x2={xAt(atM)}
 					y1={y - reach}
 					y2={y + reach}
-					stroke={palette[tone]}
+					stroke={inkOf(tone)}
 					strokeWidth={TICK_WIDTH}
 				/>
 			))}
 			{labels.map((label) => (
-				<Path key={label.mark.id} d={leader(label)} stroke={palette[label.mark.tone]} strokeWidth={1.25} />
+				<Path key={label.mark.id} d={leader(label)} stroke={inkOf(label.mark.tone)} strokeWidth={1.25} />
 			))}
 		</>
 	);

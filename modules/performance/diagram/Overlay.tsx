@@ -4,7 +4,7 @@ import Svg from "react-native-svg";
 import { TOUCH_TARGET } from "@/constants/metrics";
 
 import { Marks } from "./Marks";
-import { placed, Plate } from "./Plate";
+import { PlacedPlate } from "./Plate";
 import { RunwayStrip } from "./RunwayStrip";
 import { labelMarks, labelOtherRunways, labelRunway } from "./labels";
 import type { Plan } from "./plan";
@@ -28,19 +28,18 @@ export function Overlay({ plan, scene, view, ruler }: Props) {
 				<Marks scene={scene} labels={labels} view={view} ruler={ruler} />
 			</Svg>
 			{labelOtherRunways(plan, view, [...bars, ...labels]).map((label) => (
-				<Plate key={label.words[0]} words={label.words} tone="muted" style={placed(label)} />
+				<PlacedPlate key={label.words} {...label} tone="muted" />
 			))}
 			{labelRunway(plan, scene, view, ruler).map((label, index) => (
-				<Plate key={index} testID={`name-${label.words[0]}`} words={label.words} tone="text" style={placed(label)} />
+				<PlacedPlate key={index} {...label} tone="text" />
 			))}
-			{labels.map((label) => (
-				<Plate
-					key={label.mark.id}
-					testID={`label-${label.mark.id}`}
-					words={label.words}
-					tone={label.mark.tone}
-					kind={label.mark.chosen ? "filled" : "outlined"}
-					style={placed(label)}
+			{labels.map(({ mark, markX: _, ...label }) => (
+				<PlacedPlate
+					key={mark.id}
+					testID={`label-${mark.id}`}
+					{...label}
+					tone={mark.tone}
+					kind={mark.chosen ? "filled" : "outlined"}
 				/>
 			))}
 		</>

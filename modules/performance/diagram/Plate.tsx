@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { Text } from "@/components/Text";
@@ -5,9 +6,9 @@ import { CORNER } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { usePalette } from "@/hooks/usePalette";
 
-import type { Label } from "./labels";
+import type { Box } from "./labels";
 
-type Props = ViewProps & { words: string[]; tone: Tone; kind?: "bare" | "outlined" | "filled" };
+type Props = ViewProps & { words: string; tone: Tone; kind?: "bare" | "outlined" | "filled" };
 
 /** Words on a ground of their own, so that no taxiway runs through them. */
 export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
@@ -22,14 +23,16 @@ export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
 				allowFontScaling={false}
 				style={styles.words}
 			>
-				{words.join("\n")}
+				{words}
 			</Text>
 		</View>
 	);
 }
 
-export const placed = ({ left, top, width, height }: Label) =>
-	({ position: "absolute", left, top, width, height }) as const;
+/** A plate in its place on the drawing. It takes plain figures, so that one that has not moved is not drawn again. */
+export const PlacedPlate = memo(function PlacedPlate({ left, top, width, height, ...props }: Props & Box) {
+	return <Plate {...props} style={{ position: "absolute", left, top, width, height }} />;
+});
 
 const styles = StyleSheet.create({
 	plate: { justifyContent: "center", borderRadius: CORNER.mark },

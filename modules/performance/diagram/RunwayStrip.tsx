@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Path, Rect } from "react-native-svg";
 
 import { GAP } from "@/constants/metrics";
@@ -5,33 +6,36 @@ import { usePalette } from "@/hooks/usePalette";
 
 import { AreaShape } from "./AreaShape";
 import type { Plan } from "./plan";
-import type { Scene, Span } from "./scene";
+import type { Scene } from "./scene";
 import type { Ruler, Viewport } from "./viewport";
 
 type Props = { plan: Plan; scene: Scene; view: Viewport; ruler: Ruler };
 
-/** The chosen runway: the part in use is darker, between two bars. */
-export function RunwayStrip({ plan, scene, view, ruler: { xAt } }: Props) {
+/** The chosen runway, with its centre line dotted on towards the far number. */
+export function RunwayStrip({ plan, scene: { areas, run }, view, ruler: { xAt } }: Props) {
 	const palette = usePalette();
-	const { y, half } = view;
-	const widthOf = ({ fromM, toM }: Span) => xAt(toM) - xAt(fromM);
-	const strip = (span: Span) => ({ x: xAt(span.fromM), y: y - half, width: widthOf(span), height: 2 * half });
-	const [start, end] = [xAt(scene.run.fromM), xAt(scene.run.toM)];
+	const { x, y, half, pxPerM, overrunRoom } = view;
+	return (
+		<>
+			<Path d={`M${x} ${y}h${plan.endM * pxPerM + overrunRoom}`} stroke={palette.runway} strokeDasharray="2 4" />
+			<Rect x={x} y={y - half} width={plan.pavementM * pxPerM} height={2 * half} fill={palette.otherRunway} />
+			{areas.map(({ kind, caption, fromM, toM }) => (
+				<AreaShape key={caption} kind={kind} left={xAt(fromM)} width={(toM - fromM) * pxPerM} y={y} half={half} />
+			))}
+			<Run start={xAt(run.fromM)} end={xAt(run.toM)} y={y} half={half} />
+		</>
+	);
+}
+
+/** The part in use is darker, between two bars. */
+const Run = memo(function Run({ start, end, y, half }: Record<"start" | "end" | "y" | "half", number>) {
+	const palette = usePalette();
 	const bar = (x: number) => `M${x} ${y - half - GAP.hair}V${y + half + GAP.hair}`;
 	return (
 		<>
-			<Path
-				d={`M${xAt(plan.pavementM)} ${y}H${xAt(plan.endM) + view.overrunRoom}`}
-				stroke={palette.runway}
-				strokeDasharray="2 4"
-			/>
-			<Rect {...strip({ fromM: 0, toM: plan.pavementM })} fill={palette.otherRunway} />
-			{scene.areas.map((area) => (
-				<AreaShape key={area.caption} kind={area.kind} left={xAt(area.fromM)} width={widthOf(area)} y={y} half={half} />
-			))}
-			<Rect testID="runway-strip" {...strip(scene.run)} fill={palette.runway} />
+			<Rect testID="runway-strip" x={start} y={y - half} width={end - start} height={2 * half} fill={palette.runway} />
 			<Path d={`M${start} ${y}H${end}`} stroke={palette.card} strokeDasharray="10 8" />
 			<Path d={bar(start) + bar(end)} stroke={palette.text} strokeWidth={2} />
 		</>
 	);
-}
+});

@@ -22,7 +22,7 @@ const WIDTHS: [RegExp, number][] = [
 const WIDEST = 1.3;
 
 export type Box = { left: number; top: number; width: number; height: number };
-export type Label = Box & { words: string[] };
+export type Label = Box & { words: string };
 export type MarkLabel = Label & { mark: Mark; markX: number };
 
 function textWidth(line: string) {
@@ -62,7 +62,7 @@ export function labelMarks(marks: Mark[], view: Viewport, ruler: Ruler): MarkLab
 			const markX = ruler.xAt(mark.atM);
 			const edge = view.y + mark.side * (view.half + LANE);
 			const top = mark.side === ABOVE ? edge - size.height : edge;
-			return { ...size, top, left: markX - size.width / 2, words: mark.words, mark, markX };
+			return { ...size, top, left: markX - size.width / 2, words: mark.words.join("\n"), mark, markX };
 		})
 		.filter(({ markX }) => markX >= 0 && markX <= view.width)
 		.sort((one, other) => one.markX - other.markX);
@@ -99,7 +99,7 @@ function sideBySide(group: MarkLabel[], frameWidth: number): MarkLabel[] {
 }
 
 function nameAt(name: string, x: number, y: number, width = textWidth(name) + GAP.close): Label {
-	return { words: [name], left: x - width / 2, top: y - lineHeight / 2, width, height: lineHeight };
+	return { words: name, left: x - width / 2, top: y - lineHeight / 2, width, height: lineHeight };
 }
 
 /** The runway's numbers stand off its ends, the far one past the room for an overrun, so nothing can cover them. */

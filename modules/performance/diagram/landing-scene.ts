@@ -13,6 +13,7 @@ export function landingScene(result: LandingResult, unit: LengthUnit): Scene {
 	const unavailable = distances.filter(({ meters }) => meters === null).map(({ label }) => label);
 	return {
 		run: { fromM: thresholdM, toM: thresholdM + ldaM },
+		focusM: marks.find(({ chosen }) => chosen)?.atM ?? thresholdM,
 		areas: closedAreas(input, unit),
 		marks,
 		note: unavailable.length > 0 ? words.unavailable(unavailable.join(", ")) : undefined,

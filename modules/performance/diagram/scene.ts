@@ -31,6 +31,8 @@ export type Scene = {
 	run: Span;
 	/** The intersection at that start. */
 	entry?: string | null;
+	/** What the zoom buttons close in on. */
+	focusM: number;
 	areas: Area[];
 	marks: Mark[];
 	/** Dashed marks to compare with. */
@@ -42,6 +44,7 @@ export type Scene = {
 
 export const bareScene = ({ toraM }: NamedRunway): Scene => ({
 	run: { fromM: 0, toM: toraM },
+	focusM: 0,
 	areas: [],
 	marks: [],
 	spoken: [],

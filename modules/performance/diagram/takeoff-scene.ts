@@ -19,6 +19,7 @@ export function takeoffScene(result: TakeoffResult, lineEnd: LineEnd, unit: Leng
 	const whyNoMarks = result.hasDistances ? words.overweight : words.noDistances;
 	return {
 		run: { fromM: declared.startM, toM: declared.startM + declared.toraM },
+		focusM: declared.startM + (result.balancedTodM ?? 0),
 		entry: input.intersection,
 		areas: [...areasPastTora(declared, unit), ...closedAreas(input, unit)],
 		marks,

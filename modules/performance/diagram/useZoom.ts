@@ -16,7 +16,8 @@ export function useZoom(place: string, frame: Frame) {
 		setZoom(AT_REST);
 	}
 
-	const zoomBy = (by: number, x: number, y: number) => setZoom((last) => magnify(last, frame, by, x, y));
+	const zoomBy = (by: number, x: number, y?: number) =>
+		setZoom((last) => magnify(last, frame, by, x, y ?? frame.height / 2));
 	const moveBy = (x: number, y: number) => setZoom((last) => shift(last, frame, x, y));
 	const zoomed = zoom.factor > 1;
 
