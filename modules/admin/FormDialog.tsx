@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { ConfirmDialog } from "@/components/Dialog";
+import { text } from "@/i18n";
+import type { ApiFailure, ApiOutcome } from "@/services/api";
+
+import { FailureBanner } from "./FailureBanner";
+
+export type FormProps = { onClose: () => void; onChanged: () => void };
+
+type Props<Request> = FormProps & {
+	title: string;
+	form: {
+		busy: boolean;
+		failure: ApiFailure | undefined;
+		submit: (send: (request: Request) => Promise<ApiOutcome<unknown>>, onDone: () => void) => void;
+	};
+	send: (request: Request) => Promise<ApiOutcome<unknown>>;
+	children: ReactNode;
+};
+
+/** Closes only once the server has taken the change. */
+export function FormDialog<Request>({ title, form, send, onClose, onChanged, children }: Props<Request>) {
+	function finish() {
+		onChanged();
+		onClose();
+	}
+	return (
+		<ConfirmDialog
+			title={title}
+			confirmLabel={text.common.save}
+			busy={form.busy}
+			onConfirm={() => form.submit(send, finish)}
+			onClose={onClose}
+		>
+			<FailureBanner failure={form.failure} />
+			{children}
+		</ConfirmDialog>
+	);
+}

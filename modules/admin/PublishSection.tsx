@@ -1,0 +1,51 @@
+import { Badge } from "@/components/Badge";
+import { ListRow } from "@/components/ListRow";
+import type { PackageFile } from "@/contract/package";
+import { formatUtcDate } from "@/formats/utc";
+import { text } from "@/i18n";
+import { adminApi } from "@/services/admin-api";
+
+import { PublishForm } from "./PublishForm";
+import { RemoveButton } from "./RemoveButton";
+import { SectionList } from "./SectionList";
+import type { SectionProps } from "./useOperatorData";
+
+const words = text.admin.publish;
+
+const ICONS = {
+	database: "speedometer-outline",
+	airports: "map-outline",
+	mel: "construct-outline",
+	checklists: "checkbox-outline",
+	document: "document-text-outline",
+} as const;
+
+const kindOf = (file: PackageFile) => (file.kind === "document" ? file.manual : words.kinds[file.kind]);
+
+export function PublishSection({ data, toolbar, onChanged }: SectionProps) {
+	return (
+		<SectionList
+			{...{ words, toolbar }}
+			items={data.files}
+			// The library is long, so it sorts last.
+			nameOf={(file) => `${file.kind === "document" ? "~" : ""} ${kindOf(file)} ${file.title}`}
+			row={(file, revise) => (
+				<ListRow
+					icon={ICONS[file.kind]}
+					title={file.title}
+					detail={`${kindOf(file)} · ${text.home.packages.version(file.version, formatUtcDate(file.publishedAt))}`}
+					badges={file.kind === "database" && !file.forFlight && <Badge signal="caution" label={words.notForFlight} />}
+					actions={
+						<RemoveButton
+							words={words.withdraw(file.title)}
+							remove={() => adminApi.withdraw(file.id)}
+							onChanged={onChanged}
+						/>
+					}
+					onPress={revise}
+				/>
+			)}
+			form={(current, onClose) => <PublishForm {...{ current, onClose, onChanged }} />}
+		/>
+	);
+}

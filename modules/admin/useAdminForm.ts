@@ -1,0 +1,57 @@
+import { useState } from "react";
+import type { z } from "zod";
+
+import { text } from "@/i18n";
+import type { ApiFailure, ApiOutcome } from "@/services/api";
+
+/** One call to the server at a time, with its failure if it had one. */
+export function useAdminCall() {
+	const [busy, setBusy] = useState(false);
+	const [failure, setFailure] = useState<ApiFailure>();
+
+	async function run<Value>(call: () => Promise<ApiOutcome<Value>>, onDone: (value: Value) => void) {
+		if (busy) return;
+		setBusy(true);
+		setFailure(undefined);
+		const outcome = await call();
+		setBusy(false);
+		if (outcome.status === "ok") onDone(outcome.value);
+		else setFailure(outcome);
+	}
+
+	return { busy, failure, run };
+}
+
+function describe(issue: z.core.$ZodIssue): string {
+	if (issue.code === "invalid_type" || issue.message === "is required") return text.fields.empty;
+	if (issue.code === "too_big") return text.admin.tooLong(Number(issue.maximum));
+	return issue.message.charAt(0).toUpperCase() + issue.message.slice(1);
+}
+
+/** A form's entries, checked by the schema that the server checks its request with. */
+export function useAdminForm<Entry extends object, Request>(
+	schema: z.ZodType<Request>,
+	initial: Entry,
+	toRequest: (entry: Entry) => unknown = (entry) => entry,
+) {
+	const [entry, setEntry] = useState(initial);
+	const [tried, setTried] = useState(false);
+	const call = useAdminCall();
+	const read = schema.safeParse(toRequest(entry));
+
+	const change = (changes: Partial<Entry>) => setEntry((before) => ({ ...before, ...changes }));
+
+	/** The props of the control for one entry. */
+	function field<Name extends keyof Entry>(name: Name) {
+		const issue = tried ? read.error?.issues.find(({ path }) => path[0] === name) : undefined;
+		const onChange = (value: Entry[Name]) => setEntry((before) => ({ ...before, [name]: value }));
+		return { value: entry[name], onChange, problem: issue && describe(issue) };
+	}
+
+	function submit<Value>(send: (request: Request) => Promise<ApiOutcome<Value>>, onDone: (value: Value) => void) {
+		setTried(true);
+		if (read.success) void call.run(() => send(read.data), onDone);
+	}
+
+	return { entry, change, field, submit, tried, busy: call.busy, failure: call.failure };
+}
