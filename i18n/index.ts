@@ -1,3 +1,4 @@
+import { admin } from "./admin";
 import { aircraftSelect } from "./aircraft-select";
 import { cockpit } from "./cockpit";
 import { common } from "./common";
@@ -15,6 +16,7 @@ import { takeoff } from "./takeoff";
 
 /** Every word on screen, in English: the language of the flight deck. */
 export const text = {
+	admin,
 	aircraftSelect,
 	cockpit,
 	common,

@@ -28,7 +28,8 @@ type Entry = Pick<Aircraft, "registration" | "typeCode" | "engine" | "notes"> & 
 };
 
 const valueOf = (reading: FieldReading<number>) => (reading.state === "ok" ? reading.value : undefined);
-const problemOf = (reading: FieldReading<number>) => reading.state === "wrong" && { problem: text.fields[reading.problem] };
+const problemOf = (reading: FieldReading<number>) =>
+	reading.state === "wrong" && { problem: text.fields[reading.problem] };
 
 type Props = FormProps & { aircraft: Aircraft | undefined; data: OperatorData };
 
