@@ -18,7 +18,7 @@ const published = z.object({
 const publishedForType = published.extend({ typeCode: z.string() });
 
 export const packageFileSchema = z.discriminatedUnion("kind", [
-	publishedForType.extend({ kind: z.literal("database"), forFlight: z.boolean() }),
+	publishedForType.extend({ kind: z.literal("database"), variant: z.string().optional(), forFlight: z.boolean() }),
 	published.extend({ kind: z.literal("airports") }),
 	publishedForType.extend({ kind: z.literal("mel") }),
 	publishedForType.extend({ kind: z.literal("checklists") }),

@@ -28,7 +28,7 @@ export function readDataFile(request: DataRequest, bytes: Uint8Array): Edition &
 			return {
 				data: file,
 				identity: [typeCode, request.variant ?? ""],
-				details: { kind: "database", title, typeCode, version, forFlight },
+				details: { ...request, title, typeCode, version, forFlight },
 				penaltyIndex: { codes: Object.keys(file.penalties ?? {}) },
 			};
 		}
