@@ -1,8 +1,5 @@
 import { useMemo } from "react";
 
-import { useAircraft } from "./useAircraft";
-import { type OpenDeferral, useOpenDeferrals } from "./useOpenDeferrals";
-import { useContent, usePackageFiles } from "./usePublished";
 
 import type { Aircraft } from "@/contract/aircraft";
 import type { MelItem } from "@/contract/mel";
@@ -10,6 +7,10 @@ import type { PackageFileOf } from "@/contract/package";
 import type { Database } from "@/engine";
 import { CONTENT } from "@/store/package-content";
 
+import { useAircraft } from "./useAircraft";
+import { type OpenDeferral, useOpenDeferrals } from "./useOpenDeferrals";
+import { useContent, usePackageFiles } from "./usePublished";
+import { useStable } from "./useStable";
 
 /** All that a calculation on the current aircraft rests on. */
 export interface Basis {
@@ -34,9 +35,7 @@ export type BasisState =
  */
 export function useDatabase(): BasisState {
 	const aircraft = useAircraft();
-	const databases = usePackageFiles("database");
-	const perfDbId = aircraft?.perfDbId;
-	const entries = useMemo(() => databases.filter(({ id }) => id === perfDbId), [databases, perfDbId]);
+	const entries = useStable(usePackageFiles("database").filter(({ id }) => id === aircraft?.perfDbId));
 	const loaded = useContent(CONTENT.database, entries);
 	const open = useOpenDeferrals(aircraft?.id);
 

@@ -1,14 +1,16 @@
 import { useEffect, useState } from "react";
 
-import { usePackageFiles } from "./usePublished";
 
 import type { PackageFileOf } from "@/contract/package";
+import { Failure } from "@/services/failure";
 import { packageFileSource, readVerifiedText } from "@/services/package-files";
 import type { FileSource } from "@/services/platform";
 import type { Loadable } from "@/store/package-content";
 import { syncNow } from "@/store/sync";
 import { useSession } from "@/store/useSession";
+import { useLastSync } from "@/store/useSync";
 
+import { usePackageFiles } from "./usePublished";
 
 export type DocumentFile = PackageFileOf<"document">;
 
@@ -25,8 +27,9 @@ async function open(userId: string, file: DocumentFile): Promise<Loadable<Docume
 				? { format: "md", text: await readVerifiedText(userId, file) }
 				: { format: "pdf", source: await packageFileSource(userId, file) };
 		return { status: "ready", value };
-	} catch {
-		void syncNow();
+	} catch (error) {
+		// The file is gone by now, so a sync fetches it again.
+		if (error instanceof Failure) void syncNow();
 		return { status: "damaged" };
 	}
 }
@@ -39,6 +42,12 @@ export function useDocumentContent(file: DocumentFile | undefined): Loadable<Doc
 	const userId = useSession(({ session }) => session?.user.id);
 	const [opened, setOpened] = useState<{ checksum: string; content: Loadable<DocumentContent> }>();
 	const content = file && opened?.checksum === file.checksum ? opened.content : null;
+	const isDamaged = content?.status === "damaged";
+
+	useEffect(() => {
+		if (!isDamaged) return;
+		return useLastSync.subscribe((sync, before) => sync.succeededAt !== before.succeededAt && setOpened(undefined));
+	}, [isDamaged]);
 
 	useEffect(() => {
 		if (!userId || !file || content) return;

@@ -1,7 +1,5 @@
 import { useMemo, useSyncExternalStore } from "react";
 
-import { everyInterval } from "./useNow";
-import { useMelItems } from "./usePublished";
 
 import type { MelItem } from "@/contract/mel";
 import { utcDay } from "@/formats/utc";
@@ -9,6 +7,9 @@ import type { Loadable } from "@/store/package-content";
 import { type KnownDeferral, openDeferrals, useDeferrals } from "@/store/useDeferrals";
 import { usePackage } from "@/store/usePackage";
 
+import { everyInterval } from "./useNow";
+import { useMelItems } from "./usePublished";
+import { useStable } from "./useStable";
 
 export type OpenDeferral = KnownDeferral & {
 	/** `null` when the MEL on this device has no such item, so that its effect is unknown. */
@@ -29,10 +30,7 @@ export function useOpenDeferrals(
 	const manifest = usePackage((installed) => installed.manifest);
 	const known = useDeferrals();
 	const today = useSyncExternalStore(watchDay, currentDay);
-	const open = useMemo(
-		() => (aircraftId ? openDeferrals(aircraftId, known, manifest) : []),
-		[aircraftId, known, manifest],
-	);
+	const open = useStable(aircraftId ? openDeferrals(aircraftId, known, manifest) : []);
 	const typeCode = manifest?.aircraft.find(({ id }) => id === aircraftId)?.typeCode;
 	const mel = useMelItems(open.length > 0 ? typeCode : null);
 

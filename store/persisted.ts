@@ -1,11 +1,12 @@
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
-import { createQueue } from "./queue";
-import { reportStorageFault } from "./useStorageFaults";
 
 import { pack, type StoredFormat, unpack } from "@/contract/stored";
 import { keyValues } from "@/services/key-values";
 import { userRoot } from "@/services/user-data";
+
+import { createQueue } from "./queue";
+import { reportStorageFault } from "./useStorageFaults";
 
 export interface PersistedOptions<State> extends StoredFormat<State> {
 	/** The last part of its key: unique, and never changed. */
@@ -27,7 +28,7 @@ interface Shelf {
 	prefix: string | null;
 	/** Read in one go on opening, so that a store whose module loads later still starts filled. */
 	texts: Map<string, string>;
-	stores: { load: () => void; flush: () => Promise<void> }[];
+	stores: { load: () => void; flush: () => Promise<void>; close: () => Promise<void> }[];
 }
 
 const deviceShelf: Shelf = { prefix: null, texts: new Map(), stores: [] };
@@ -69,10 +70,11 @@ function createPersisted<State extends object>(shelf: Shelf, options: PersistedO
 	// The state is read when its turn comes, so a burst of changes costs one write.
 	const flush = () => inTurn(() => write(store.getState()));
 	const commit = (state: State) => inTurn(() => write(state).then(() => store.setState(state, true)));
+	const close = () => inTurn(() => write(store.getState()).finally(() => (key = null)));
 
 	load();
 	store.subscribe(() => void flush());
-	shelf.stores.push({ load, flush });
+	shelf.stores.push({ load, flush, close });
 	return Object.assign(store, { flush, commit });
 }
 
@@ -93,7 +95,8 @@ export async function flushStores(): Promise<void> {
 }
 
 async function open(shelf: Shelf, prefix: string | null): Promise<void> {
-	await flushStores();
+	// Closed first, so that no late write can cross from one user to the next.
+	await Promise.allSettled(shelf.stores.map((store) => store.close()));
 	shelf.texts = prefix === null ? new Map() : await keyValues.readUnder(prefix);
 	shelf.prefix = prefix;
 	for (const store of shelf.stores) store.load();

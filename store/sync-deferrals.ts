@@ -63,9 +63,10 @@ export async function adoptPublishedDeferrals({ aircraft, deferrals }: Manifest)
 			state === "sent" || (state === "refused" && action === "clear" && !open.some(({ id }) => id === deferral.id))
 		);
 	};
-	useDeferrals.setState({
+	const after = {
 		published: { ...before.published, ...fresh },
 		changes: before.changes.filter((change) => !isSettled(change)),
-	});
+	};
+	if (JSON.stringify(after) !== JSON.stringify(before)) useDeferrals.setState(after);
 	await useDeferrals.flush();
 }

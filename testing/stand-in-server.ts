@@ -87,9 +87,9 @@ export class StandInServer {
 		return this.publish({ kind: "document", manual: "Operations", title, version, format }, text);
 	}
 
-	publishSample() {
+	publishSample(databaseChange = {}) {
 		const { typeCode } = sample().database;
-		const perfDbId = this.publishDatabase().id;
+		const perfDbId = this.publishDatabase(databaseChange).id;
 		this.publishMel();
 		this.publish({ kind: "airports", title: "Airports" }, sample().airports);
 		this.publish({ kind: "checklists", title: "Checklists", typeCode }, sample().checklists);

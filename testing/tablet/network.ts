@@ -9,10 +9,13 @@ export async function carry(step, { method, url, headers = {}, body, signal }) {
 	};
 	step(`send ${method} ${pathname}`);
 	checkLine();
-	const response = await Promise.race([
-		tablet.server.answer(request),
-		new Promise((resolve) => signal?.addEventListener("abort", resolve)),
-	]);
+	let giveUp;
+	const response = await new Promise((resolve, reject) => {
+		giveUp = resolve;
+		signal?.addEventListener("abort", giveUp);
+		tablet.server.answer(request).then(resolve, reject);
+	});
+	signal?.removeEventListener("abort", giveUp);
 	// The server has acted by now, whether or not its answer arrives.
 	step(`receive ${method} ${pathname}`);
 	checkLine();

@@ -1,0 +1,143 @@
+import { credentials, signedIn } from "@/testing/signed-in";
+import { refusal } from "@/testing/stand-in-server";
+import { tablet } from "@/testing/tablet/hardware";
+
+import { signIn, signOut, startApp } from "./account";
+import { syncNow } from "./sync";
+import { clearDeferral, deferItem, openDeferrals, useDeferrals } from "./useDeferrals";
+import { usePackage } from "./usePackage";
+
+const BRAKE = "32-41-01";
+
+let server;
+
+const open = () => openDeferrals(server.aircraft[0].id, useDeferrals.getState(), usePackage.getState().manifest);
+const deferBrake = (expiresAt = "2099-01-01") =>
+	deferItem({ aircraftId: server.aircraft[0].id, melItemNumber: BRAKE, expiresAt });
+const refuse = (path, code) => (request) => (request.path.endsWith(path) ? refusal(code, "Not so") : undefined);
+
+beforeEach(async () => {
+	server = await signedIn();
+});
+
+test("one made offline applies at once, outlasts a restart and is sent once", async () => {
+	server.isReachable = false;
+	await deferBrake();
+	await syncNow();
+	await startApp();
+	expect(open()).toMatchObject([{ melItemNumber: BRAKE, delivery: "waiting" }]);
+
+	server.isReachable = true;
+	await syncNow();
+	await syncNow();
+	expect(server.requests.filter((request) => request === "POST /deferrals")).toHaveLength(1);
+	expect(open()).toMatchObject([{ id: server.deferrals[0].id, delivery: "sent" }]);
+	expect(useDeferrals.getState().changes).toEqual([]);
+});
+
+test("it applies at every moment of being sent", async () => {
+	await deferBrake();
+	const counts = new Set();
+	tablet.beforeStep = () => counts.add(open().length);
+	await syncNow();
+	expect([...counts]).toEqual([1]);
+});
+
+test("one whose answer was lost is not reopened after another crew has cleared it", async () => {
+	await deferBrake();
+	tablet.beforeStep = (step) => (server.isReachable &&= step !== "receive POST /deferrals");
+	await syncNow();
+	server.deferrals[0].cleared = true;
+	tablet.beforeStep = () => {};
+	server.isReachable = true;
+	await syncNow();
+	expect(server.deferrals).toHaveLength(1);
+	expect(open()).toEqual([]);
+});
+
+test("the same item deferred on two tablets is one deferral, with the earlier expiry", async () => {
+	await deferBrake("2098-01-01");
+	server.defer({ melItemNumber: BRAKE });
+	await syncNow();
+	expect(open()).toMatchObject([{ expiresAt: "2098-01-01" }]);
+});
+
+test("taking back an unsent deferral does not clear another crew's", async () => {
+	await deferBrake();
+	await clearDeferral(open()[0]);
+	expect(open()).toEqual([]);
+	const theirs = server.defer({ melItemNumber: BRAKE });
+	await syncNow();
+	expect(open()).toMatchObject([{ id: theirs.id }]);
+});
+
+test("clearing and deferring again, all offline, leaves the new deferral open", async () => {
+	server.defer({ melItemNumber: BRAKE, expiresAt: "2090-01-01" });
+	await syncNow();
+	await clearDeferral(open()[0]);
+	await deferBrake();
+	expect(open()).toMatchObject([{ expiresAt: "2099-01-01" }]);
+	await syncNow();
+	expect(server.openDeferrals()).toMatchObject([{ expiresAt: "2099-01-01" }]);
+});
+
+test("a refused deferral still applies, with the reason, until it is cleared", async () => {
+	server.intercept = refuse("/deferrals", "INVALID");
+	await deferBrake();
+	await syncNow();
+	expect(open()).toMatchObject([{ delivery: "refused", refusal: "Not so" }]);
+	await clearDeferral(open()[0]);
+	expect(useDeferrals.getState().changes).toEqual([]);
+});
+
+test("a refused clear brings the deferral back, with the reason, and can be tried again", async () => {
+	server.defer({ melItemNumber: BRAKE });
+	await syncNow();
+	server.intercept = refuse("/clear", "FORBIDDEN");
+	await clearDeferral(open()[0]);
+	await syncNow();
+	expect(open()).toMatchObject([{ delivery: "refused", refusal: "Not so" }]);
+
+	server.intercept = () => undefined;
+	await clearDeferral(open()[0]);
+	await syncNow();
+	expect([open(), server.openDeferrals()]).toEqual([[], []]);
+});
+
+test("a fault of the server leaves it waiting, and the package still arrives", async () => {
+	server.intercept = refuse("/deferrals", "SERVER_FAULT");
+	server.aircraft[0].dow = 43_000;
+	await deferBrake();
+	await syncNow();
+	expect(open()).toMatchObject([{ delivery: "waiting" }]);
+	expect(usePackage.getState().manifest.aircraft[0].dow).toBe(43_000);
+});
+
+test("one that cannot be stored says so, and applies meanwhile", async () => {
+	tablet.isFull = true;
+	await expect(deferBrake()).rejects.toThrow("full");
+	expect(open()).toHaveLength(1);
+});
+
+describe("on a tablet with two users", () => {
+	test("an unsent one applies to the other, who sends it", async () => {
+		await deferBrake();
+		await signOut();
+		await signIn(credentials("copilot"));
+		expect(open()).toHaveLength(1);
+		await syncNow();
+		expect(server.deferrals).toHaveLength(1);
+	});
+
+	test("a sent one applies to the other, even if their own package could not be renewed", async () => {
+		await signOut();
+		await signIn(credentials("copilot"));
+		await deferBrake();
+		await syncNow();
+		await signOut();
+		server.intercept = refuse("/package", "SERVER_FAULT");
+		await signIn(credentials("pilot"));
+		expect(usePackage.getState().manifest.deferrals).toEqual([]);
+		expect(open()).toHaveLength(1);
+	});
+});
