@@ -1,3 +1,5 @@
+import "react-native-gesture-handler/jestSetup";
+
 import "./seed-properties";
 import { resetTablet } from "./tablet/hardware";
 

@@ -6,18 +6,19 @@ import { Card } from "@/components/Card";
 import { GAP } from "@/constants/metrics";
 import type { Airport } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
+import { clamp } from "@/engine/numbers";
 import { text } from "@/i18n";
 
 import { Compass } from "./Compass";
 import { Ground } from "./Ground";
 import { Key } from "./Key";
 import { BAR, Overlay } from "./Overlay";
+import { ZoomButtons } from "./ZoomButtons";
 import { fitBeside } from "./labels";
 import { type NamedRunway, planOf } from "./plan";
 import type { Scene } from "./scene";
 import { useZoom } from "./useZoom";
-import { clamp, rulerOf, viewportOf } from "./viewport";
-import { ZoomButtons } from "./ZoomButtons";
+import { rulerOf, viewportOf } from "./viewport";
 
 /** The runway, a row of two-line labels on each side, and the bars. */
 export const LEAST_HEIGHT = 152 + 2 * BAR;

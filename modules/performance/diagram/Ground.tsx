@@ -3,10 +3,11 @@ import { Platform, StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
 import type { Polyline } from "@/contract/airport";
+import { clamp } from "@/engine/numbers";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { Surroundings } from "./plan";
-import { clamp, type Viewport } from "./viewport";
+import { type Viewport } from "./viewport";
 
 const TAXIWAY_M = 15;
 const LEAST_RUNWAY_PX = 6;

@@ -1,11 +1,12 @@
 import { Line, Path } from "react-native-svg";
 
 import { GAP } from "@/constants/metrics";
+import { clamp } from "@/engine/numbers";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { MarkLabel } from "./labels";
 import { ABOVE, type Mark, type Scene } from "./scene";
-import { clamp, type Ruler, type Viewport } from "./viewport";
+import { type Ruler, type Viewport } from "./viewport";
 
 const ROLL_WIDTH = 10;
 const TICK_WIDTH = 3;

@@ -1,9 +1,10 @@
 import { LETTERING } from "@/constants/lettering";
 import { GAP } from "@/constants/metrics";
+import { clamp } from "@/engine/numbers";
 
 import type { Plan } from "./plan";
 import { ABOVE, BELOW, type Mark, type Scene } from "./scene";
-import { clamp, IDENT_ROOM, type Ruler, type Viewport } from "./viewport";
+import { IDENT_ROOM, type Ruler, type Viewport } from "./viewport";
 
 const { fontSize, lineHeight } = LETTERING.smallStrong;
 

@@ -1,4 +1,5 @@
 import type { LengthUnit } from "@/contract/units";
+import { clamp } from "@/engine/numbers";
 import { formatNumber } from "@/formats/figures";
 import { fromUnit, toUnit } from "@/formats/units";
 
@@ -8,7 +9,7 @@ import type { Plan } from "./plan";
 export const IDENT_ROOM = 44;
 export const MOST_ZOOM = 8;
 
-const LEAST_HALF_WIDTH = 10;
+const RESTING_HALF_WIDTH = 10;
 const SCALE_BAR_MOST = 64;
 
 export type Frame = { width: number; height: number };
@@ -23,13 +24,11 @@ export type Viewport = Frame & {
 	/** Where the TORA starts, on the centre line. */
 	x: number;
 	y: number;
-	/** Half the runway's width, which is drawn wider than life until the zoom makes up for it. */
+	/** Half the runway's width, which is the same for all at rest, and comes to scale with the zoom. */
 	half: number;
 	/** Left free past the runway's end for an overrun. */
 	overrunRoom: number;
 };
-
-export const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
 
 /** The scale follows from the runway and the frame alone, so that no result ever moves the airport. */
 export function viewportOf(plan: Plan, frame: Frame, zoom: Zoom = AT_REST): Viewport {
@@ -41,7 +40,7 @@ export function viewportOf(plan: Plan, frame: Frame, zoom: Zoom = AT_REST): View
 		pxPerM,
 		x: x + factor * IDENT_ROOM,
 		y: y + (factor * frame.height) / 2,
-		half: Math.max(LEAST_HALF_WIDTH, (plan.widthM * pxPerM) / 2),
+		half: clamp((plan.widthM * pxPerM) / 2, RESTING_HALF_WIDTH, factor * RESTING_HALF_WIDTH),
 		overrunRoom: factor * overrunRoom,
 	};
 }

@@ -3,10 +3,9 @@ import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { LETTERING } from "@/constants/lettering";
 import { CORNER } from "@/constants/metrics";
+import { clamp } from "@/engine/numbers";
 import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
-
-import { clamp } from "../../diagram/viewport";
 
 import { shareOf, type V1Range } from "./v1-range";
 

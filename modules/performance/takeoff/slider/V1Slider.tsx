@@ -8,6 +8,7 @@ import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
 import type { TakeoffResult } from "@/contract/takeoff";
+import { clamp } from "@/engine/numbers";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
@@ -15,7 +16,6 @@ import { haptics } from "@/services/haptics";
 import { RAIL_INSET, Track, TRACK_HEIGHT } from "./Track";
 import { speedAt, type V1Range, v1RangeOf, verdictOf } from "./v1-range";
 import { keyPresses } from "../../diagram/key-presses";
-import { clamp } from "../../diagram/viewport";
 
 const words = text.diagram.slider;
 

@@ -1,10 +1,9 @@
 import type { Tone } from "@/constants/palettes";
 import type { TakeoffResult } from "@/contract/takeoff";
 import type { LengthUnit } from "@/contract/units";
+import { clamp } from "@/engine/numbers";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
-
-import { clamp } from "../../diagram/viewport";
 
 const words = text.diagram.slider;
 
