@@ -57,3 +57,18 @@ export async function expectAccessible(page) {
 	const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
 	expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
+
+export async function signOut(page) {
+	await button(page, "Settings").click();
+	await button(page, "Sign out").click();
+	await button(page.getByRole("dialog"), "Sign out").click();
+	await expect(button(page, "Sign in")).toBeVisible();
+}
+
+/** With no departure, the last flight's destination stays. */
+export async function setFlight(page, number, departure, destination) {
+	await openTab(page, "Home");
+	await page.getByRole("button", { name: /^(Enter|Next) flight$/ }).click();
+	await fillIn(page, { "Flight number": number, ...(departure && { Departure: departure }), Destination: destination });
+	await button(page, "Set flight").click();
+}

@@ -5,6 +5,17 @@ import { TestServer } from "./server";
 /** Chromium itself logs each request that fails, as they do with no network or a wrong password. */
 const FAILED_REQUEST = /^Failed to load resource|^\[Layout children\]/;
 
+async function withCleanConsole(page, provide) {
+	const complaints = [];
+	page.on("pageerror", (error) => complaints.push(String(error)));
+	page.on("console", (message) => {
+		const serious = ["error", "warning"].includes(message.type());
+		if (serious && !FAILED_REQUEST.test(message.text())) complaints.push(message.text());
+	});
+	await provide(page);
+	expect(complaints).toEqual([]);
+}
+
 /** Every test gets a server of its own, and fails if the browser's console is not clean. */
 export const test = base.extend({
 	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -15,15 +26,12 @@ export const test = base.extend({
 		await server.remove();
 	},
 	baseURL: ({ server }, provide) => provide(server.url),
-	page: async ({ page }, provide) => {
-		const complaints = [];
-		page.on("pageerror", (error) => complaints.push(String(error)));
-		page.on("console", (message) => {
-			const serious = ["error", "warning"].includes(message.type());
-			if (serious && !FAILED_REQUEST.test(message.text())) complaints.push(message.text());
-		});
-		await provide(page);
-		expect(complaints).toEqual([]);
+	page: ({ page }, provide) => withCleanConsole(page, provide),
+	/** A browser that shares no storage with `page`. */
+	secondTablet: async ({ browser, baseURL }, provide) => {
+		const context = await browser.newContext({ baseURL });
+		await withCleanConsole(await context.newPage(), provide);
+		await context.close();
 	},
 });
 
