@@ -36,6 +36,7 @@ export async function startServer(
 		return { url: await app.listen({ host: settings.host, port: settings.port }), backend, close };
 	} catch (error) {
 		await close();
-		throw error;
+		const isPortTaken = error instanceof Error && "code" in error && error.code === "EADDRINUSE";
+		throw isPortTaken ? new Error(`Port ${settings.port} is in use. Set PORT to another`) : error;
 	}
 }

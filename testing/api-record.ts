@@ -1,17 +1,29 @@
 import { randomUUID } from "node:crypto";
 
 import { savedRecordSchema } from "@/contract/records";
-import { calculateLoadsheet, loadDatabase } from "@/engine";
+import { calculateLanding, loadDatabase } from "@/engine";
 
-import { databaseFile } from "./api-files";
+import { databaseFile, RUNWAY } from "./api-files";
 
-const LOAD = { crew: 3, paxByZone: [40], cargoByHoldKg: [500], blockFuelKg: 3000, taxiFuelKg: 100, tripFuelKg: 2000 };
+const LANDING = {
+	runway: RUNWAY,
+	elevationFt: 0,
+	condition: "dry",
+	windDir: 90,
+	windKt: 10,
+	oatC: 15,
+	qnhHpa: 1013,
+	weightKg: 20_000,
+	flap: "30",
+	reversers: true,
+	melPenalties: [],
+};
 
-/** A final loadsheet, as a dispatcher's tablet would share it. */
+/** A valid landing, as a dispatcher's tablet would share it. */
 export const recordFor = (aircraft, changes = {}) =>
 	savedRecordSchema.parse({
 		format: 1,
-		kind: "loadsheet",
+		kind: "landing",
 		id: randomUUID(),
 		userId: randomUUID(),
 		username: "someone",
@@ -22,13 +34,8 @@ export const recordFor = (aircraft, changes = {}) =>
 		database: { id: randomUUID(), version: "1", checksum: "0".repeat(64), forFlight: false },
 		deferrals: [],
 		valid: true,
-		sheetId: randomUUID(),
-		edition: 1,
-		status: "final",
-		result: calculateLoadsheet(loadDatabase(databaseFile()).database, {
-			...LOAD,
-			dow: aircraft.dow,
-			doi: aircraft.doi,
-		}),
+		airport: "XAAA",
+		runway: RUNWAY.ident,
+		result: calculateLanding(loadDatabase(databaseFile()).database, LANDING),
 		...changes,
 	});

@@ -7,8 +7,8 @@ import { Client } from "pg";
 
 const POSTGRES = process.env.TEST_DATABASE_URL;
 
-async function onPostgres(statement) {
-	const client = new Client(POSTGRES);
+export async function onPostgres(statement, url = POSTGRES) {
+	const client = new Client(url);
 	await client.connect();
 	await client.query(statement).finally(() => client.end());
 }

@@ -36,7 +36,9 @@ export const aircraftRoutes: Routes = async (api, backend) => {
 	api.delete(
 		"/admin/aircraft/:id",
 		{ schema: { summary: "Delete an aircraft that has no open deferral", params: idParams, response: noContent } },
-		async ({ caller, params }, reply) =>
-			reply.code(204).send(await deleteAircraft(backend, caller.operatorId, params.id)),
+		async ({ caller, params }, reply) => {
+			await deleteAircraft(backend, caller.operatorId, params.id);
+			return reply.code(204).send();
+		},
 	);
 };

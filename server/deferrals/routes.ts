@@ -21,6 +21,9 @@ export const deferralRoutes: Routes = async (api, backend) => {
 	api.post(
 		"/deferrals/:id/clear",
 		{ schema: { summary: "Clear a deferral, by any id that it was sent with", params: idParams, response: noContent } },
-		async ({ caller, params }, reply) => reply.code(204).send(await clearDeferral(backend, caller, params.id)),
+		async ({ caller, params }, reply) => {
+			await clearDeferral(backend, caller, params.id);
+			return reply.code(204).send();
+		},
 	);
 };

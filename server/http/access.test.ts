@@ -68,6 +68,7 @@ describeApi("access", (air) => {
 		const { parameters, requestBody } = paths["/admin/publish"].post;
 		expect(parameters.filter(({ required }) => required).map(({ name }) => name)).toEqual(["kind"]);
 		expect(requestBody.content).toHaveProperty(["multipart/form-data"]);
+		expect(paths["/auth/sign-out"].post.responses[204]).toEqual({ description: "Done" });
 		expect(paths["/auth/sign-in"].post).toMatchObject({ security: [], responses: { 200: {}, default: {} } });
 	});
 

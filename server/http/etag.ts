@@ -1,7 +1,7 @@
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 
-export const notModified = { 304: z.void().describe("Unchanged since the ETag in If-None-Match") };
+export const notModified = { 304: z.undefined().describe("Unchanged since the ETag in If-None-Match") };
 
 /** Tags the reply with what its content depends on, and tells whether the client already has that content. */
 export function isUnchanged(reply: Pick<FastifyReply, "request" | "raw">, dependsOn: (string | number)[]): boolean {

@@ -10,4 +10,4 @@ export type Routes = FastifyPluginAsyncZod<Backend>;
 
 export const idParams = z.object({ id: idSchema });
 
-export const noContent = { 204: z.void().describe("Done") };
+export const noContent = { 204: z.undefined().describe("Done") };

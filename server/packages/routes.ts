@@ -18,7 +18,8 @@ export const packageRoutes: Routes = async (api, { db, files }) => {
 			},
 		},
 		async ({ caller }, reply) => {
-			if (isUnchanged(reply, [MANIFEST_FORMAT, caller.userId, caller.operatorRevision])) return reply.code(304).send();
+			if (isUnchanged(reply, [MANIFEST_FORMAT, caller.userId, caller.operatorRevision]))
+				return reply.code(304).send(undefined);
 			return readManifest(db, caller);
 		},
 	);
@@ -29,8 +30,12 @@ export const packageRoutes: Routes = async (api, { db, files }) => {
 			schema: {
 				summary: "Download the current version of a file in the manifest",
 				params: idParams,
-				produces: ["application/octet-stream"],
-				response: { 200: z.unknown().describe("The bytes whose SHA-256 is the manifest's checksum") },
+				response: {
+					200: {
+						description: "The bytes whose SHA-256 is the manifest's checksum",
+						content: { "application/octet-stream": { schema: z.unknown() } },
+					},
+				},
 			},
 		},
 		async ({ caller, params }, reply) => {

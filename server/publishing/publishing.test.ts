@@ -63,12 +63,12 @@ describeApi("publishing", (air) => {
 	});
 
 	test("a database that fails its own checks is refused", async () => {
-		const { input, zfw } = recordFor(air.aircraft).result;
+		const { input, vref } = recordFor(air.aircraft).result;
 		const checked = (expect) =>
-			databaseFile({ version: "2", checks: [{ name: "Example", kind: "loadsheet", input, expect }] });
-		const { problems } = await refusedWithoutChange(() => air.admin.publish(DATABASE, checked({ zfw: zfw + 1 })));
-		expect(problems.join()).toMatch(/Example.*zfw/);
-		expect((await air.admin.publish(DATABASE, checked({ zfw }))).status).toBe(201);
+			databaseFile({ version: "2", checks: [{ name: "Example", kind: "landing", input, expect }] });
+		const { problems } = await refusedWithoutChange(() => air.admin.publish(DATABASE, checked({ vref: vref + 1 })));
+		expect(problems.join()).toMatch(/Example.*vref/);
+		expect((await air.admin.publish(DATABASE, checked({ vref }))).status).toBe(201);
 	});
 
 	test.each([

@@ -49,7 +49,10 @@ export const publishingRoutes: Routes = async (api, backend) => {
 	api.delete(
 		"/admin/publish/:id",
 		{ schema: { summary: "Withdraw a file", params: idParams, response: noContent } },
-		async ({ caller, params }, reply) => reply.code(204).send(await withdraw(backend, caller.operatorId, params.id)),
+		async ({ caller, params }, reply) => {
+			await withdraw(backend, caller.operatorId, params.id);
+			return reply.code(204).send();
+		},
 	);
 };
 

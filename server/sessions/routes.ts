@@ -33,6 +33,9 @@ export const signOutRoutes: Routes = async (api, { db }) => {
 	api.post(
 		"/auth/sign-out",
 		{ schema: { summary: "End this session", response: noContent } },
-		async ({ caller }, reply) => reply.code(204).send(await signOut(db, caller)),
+		async ({ caller }, reply) => {
+			await signOut(db, caller);
+			return reply.code(204).send();
+		},
 	);
 };

@@ -34,7 +34,8 @@ export const sendingRoutes: Routes = async (api, { db }) => {
 		},
 		async ({ caller, params, body }, reply) => {
 			if (body.record.id !== params.id) throw new Refusal("INVALID", "The record's id is not the one in the address");
-			return reply.code(204).send(await share(db, caller, body));
+			await share(db, caller, body);
+			return reply.code(204).send();
 		},
 	);
 };
@@ -49,7 +50,7 @@ export const inboxRoutes: Routes = async (api, { db }) => {
 			},
 		},
 		async ({ caller }, reply) =>
-			isUnchanged(reply, [caller.inboxRevision]) ? reply.code(304).send() : listShared(db, caller),
+			isUnchanged(reply, [caller.inboxRevision]) ? reply.code(304).send(undefined) : listShared(db, caller),
 	);
 
 	api.delete(
@@ -61,6 +62,9 @@ export const inboxRoutes: Routes = async (api, { db }) => {
 				response: noContent,
 			},
 		},
-		async ({ caller, params }, reply) => reply.code(204).send(await deleteShared(db, caller, params.id)),
+		async ({ caller, params }, reply) => {
+			await deleteShared(db, caller, params.id);
+			return reply.code(204).send();
+		},
 	);
 };

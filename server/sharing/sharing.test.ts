@@ -47,7 +47,7 @@ describeApi("sharing", (air) => {
 		const relabelled = recordFor({ ...air.aircraft, registration: "G-ELSE" });
 		expect(await share(relabelled)).toMatchObject(refusal("CONFLICT", /G-TEST/));
 		await share(record);
-		expect(await share({ ...record, edition: 2 })).toMatchObject(refusal("CONFLICT"));
+		expect(await share({ ...record, runway: "27" })).toMatchObject(refusal("CONFLICT"));
 	});
 
 	test("the inbox is a 304 until a share, a deletion or a change of fleet", async () => {
