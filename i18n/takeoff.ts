@@ -2,6 +2,8 @@ export const takeoff = {
 	fullLength: "Full",
 	place: (runway: string, intersection: string | null | undefined) =>
 		`${runway} ${intersection ? `from ${intersection}` : "full length"}`,
+	entry: (runway: string, intersection: string | null) => `${runway} ${intersection ?? "full"}`,
+	shortCode: (limitCode: string) => (limitCode === "STRUCTURAL" ? "STRUCT" : limitCode),
 	autoFlap: "Auto",
 	antiIce: "Anti-ice",
 	packs: "Packs",

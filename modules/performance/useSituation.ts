@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useLayoutEffect } from "react";
 
 import type { Airport } from "@/contract/airport";
+import type { MelItem } from "@/contract/mel";
 import type { Caution, Remarks } from "@/contract/records/remarks";
 import { readIcao } from "@/formats/fields";
 import { useScopeKey } from "@/hooks/useAircraft";
@@ -31,6 +32,7 @@ export type Situation = {
 	/** Those not yet acknowledged. */
 	cautions: Caution[];
 	remarks: Remarks;
+	deferrals: MelItem[];
 };
 
 /** A scope in which nothing is ever handed over. */
@@ -64,7 +66,8 @@ export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, 
 		acknowledged: raised.filter((caution) => isAcknowledged(caution, form.acknowledged)),
 	};
 	const cautions = raised.filter((caution) => !isAcknowledged(caution, form.acknowledged));
-	return { basis, form, edit, airport, reading, metar, sheet, sheetWeight, cautions, remarks };
+	const deferrals = basis.deferrals.map(({ item }) => item);
+	return { basis, form, edit, airport, reading, metar, sheet, sheetWeight, cautions, remarks, deferrals };
 }
 
 export function useAirport(icao: string | undefined): Airport | undefined {

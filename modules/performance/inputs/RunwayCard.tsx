@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
@@ -12,7 +14,7 @@ import { chooseRunway, closeRunway } from "../form/changes";
 import type { Closure, Edit } from "../form/conditions-form";
 import type { Situation } from "../useSituation";
 import { AirportField, AirportSuggestions } from "./AirportField";
-import { SurfaceFields } from "./SurfaceFields";
+import { ConditionSelect, ContaminantFields } from "./SurfaceFields";
 import type { Problems } from "../words/gaps";
 
 const words = text.performance;
@@ -28,6 +30,7 @@ export function RunwayCard({ situation, problems, withIntersection }: Props) {
 	const { form, edit, airport } = situation;
 	const { runway } = situation.reading;
 	const closure = runway && form.closures[runway.ident];
+	const condition = { condition: form.condition, problem: problems.condition, edit };
 	return (
 		<Card
 			title={airport?.name ?? words.cards.runway}
@@ -44,9 +47,24 @@ export function RunwayCard({ situation, problems, withIntersection }: Props) {
 			<Row align="top">
 				<AirportField typed={form.airport} problem={problems.airport} edit={edit} />
 				<RunwaySelect runways={airport?.runways} ident={form.runway} problem={problems.runway} edit={edit} />
-				{withIntersection && <IntersectionSelect runway={runway} name={form.intersection} edit={edit} />}
+				{withIntersection ? (
+					<IntersectionSelect runway={runway} name={form.intersection} edit={edit} />
+				) : (
+					<ConditionSelect {...condition} style={styles.wide} />
+				)}
 			</Row>
 			{!airport && <AirportSuggestions typed={form.airport} edit={edit} />}
+			{withIntersection && <ConditionSelect {...condition} />}
+			{form.condition === "contaminated" && (
+				<ContaminantFields
+					labels={words.fields}
+					contaminant={form.contaminant}
+					depth={form.depth}
+					contaminantProblem={problems.contaminant}
+					depthProblem={problems.depth}
+					edit={edit}
+				/>
+			)}
 			{runway && closure && (
 				<ClosureFields
 					ident={runway.ident}
@@ -56,7 +74,6 @@ export function RunwayCard({ situation, problems, withIntersection }: Props) {
 					edit={edit}
 				/>
 			)}
-			<SurfaceFields form={form} problems={problems} edit={edit} />
 		</Card>
 	);
 }
@@ -121,3 +138,5 @@ function ClosureFields({ ident, closure, startProblem, endProblem, edit }: Closu
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ wide: { flex: 1.7 } });

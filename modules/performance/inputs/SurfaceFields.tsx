@@ -1,38 +1,34 @@
 import { Field } from "@/components/Field";
+import type { FieldFrameProps } from "@/components/FieldFrame";
 import { Row } from "@/components/Layout";
 import { Select } from "@/components/Select";
-import { type Contaminant, CONTAMINANTS, isLoose, RUNWAY_CONDITIONS } from "@/contract/conditions";
+import {
+	type Contaminant,
+	CONTAMINANTS,
+	isLoose,
+	RUNWAY_CONDITIONS,
+	type RunwayCondition,
+} from "@/contract/conditions";
 import { text } from "@/i18n";
 
-import type { ConditionsForm, Edit } from "../form/conditions-form";
-import type { Problems } from "../words/gaps";
+import type { Edit } from "../form/conditions-form";
 
 const words = text.performance;
 
 const CONDITION_OPTIONS = RUNWAY_CONDITIONS.map((value) => ({ value, label: words.conditions[value] }));
 const CONTAMINANT_OPTIONS = CONTAMINANTS.map((value) => ({ value, label: words.contaminants[value] }));
 
-export function SurfaceFields({ form, problems, edit }: { form: ConditionsForm; problems: Problems; edit: Edit }) {
+type ConditionProps = Pick<FieldFrameProps, "problem" | "style"> & { condition: RunwayCondition | null; edit: Edit };
+
+export function ConditionSelect({ condition, edit, ...frame }: ConditionProps) {
 	return (
-		<>
-			<Select
-				label={words.fields.condition}
-				options={CONDITION_OPTIONS}
-				value={form.condition}
-				problem={problems.condition}
-				onChange={(condition) => edit(() => ({ condition }))}
-			/>
-			{form.condition === "contaminated" && (
-				<ContaminantFields
-					labels={words.fields}
-					contaminant={form.contaminant}
-					depth={form.depth}
-					contaminantProblem={problems.contaminant}
-					depthProblem={problems.depth}
-					edit={edit}
-				/>
-			)}
-		</>
+		<Select
+			{...frame}
+			label={words.fields.condition}
+			options={CONDITION_OPTIONS}
+			value={condition}
+			onChange={(chosen) => edit(() => ({ condition: chosen }))}
+		/>
 	);
 }
 

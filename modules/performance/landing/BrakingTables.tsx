@@ -13,8 +13,8 @@ import { chosenBraking, lowestThatFits } from "./braking";
 import { landingDraft, type LandingForm } from "./landing-form";
 import { gapsIn, readDepth } from "../form/read-conditions";
 import { ContaminantFields } from "../inputs/SurfaceFields";
-import { Tile, type TileFigures, Tiles } from "../results/Tile";
-import { describeSurface, NO_FIGURE } from "../words/figures";
+import { noFigure, Tile, type TileFigures, Tiles } from "../results/Tile";
+import { describeSurface } from "../words/figures";
 import { problemsOf } from "../words/gaps";
 import { refusalTitle } from "../words/refusal";
 
@@ -78,7 +78,7 @@ export function WhatIf({ database, input, braking, condition, contaminant, depth
 	function figuresOn(surface: Surface): TileFigures | null {
 		if (!input) return null;
 		const answer = calculateLanding(database, { ...input, ...surface });
-		if (isRefusal(answer)) return { figure: NO_FIGURE, tone: "muted", note: refusalTitle(answer), noteTone: "danger" };
+		if (isRefusal(answer)) return noFigure(refusalTitle(answer), "danger");
 		return figuresOf(chosenBraking(answer), length);
 	}
 
@@ -90,7 +90,7 @@ export function WhatIf({ database, input, braking, condition, contaminant, depth
 				<Tile
 					title={worst ? describeSurface(worst) : text.performance.conditions.contaminated}
 					chosen={condition === "contaminated"}
-					figures={worst ? figuresOn(worst) : { figure: NO_FIGURE, tone: "muted", note: words.chooseContaminant }}
+					figures={worst ? figuresOn(worst) : noFigure(words.chooseContaminant)}
 				/>
 			</Tiles>
 			{condition !== "contaminated" && (

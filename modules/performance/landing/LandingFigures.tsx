@@ -6,16 +6,23 @@ import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import { chosenBraking } from "./braking";
-import { Figures, LimitWeight, Margin, ResultCard, type ResultContext } from "../results/ResultCard";
-import { joined } from "../words/figures";
+import { Figures, LimitWeight, Margin } from "../results/Figures";
+import { ResultCard, type ResultContext } from "../results/ResultCard";
 
 const words = text.landing;
 const { figures } = words;
 const common = text.performance.result;
 
+const COLUMNS = [19, 21, 32, 23, 21];
+
+function describePhase({ phase, factor }: LandingResult) {
+	const name = words.phases[phase];
+	return factor === null ? name : words.factored(name, formatNumber(factor, 3).replace(/0$/, ""));
+}
+
 export function LandingFigures({ result, remarks, deferrals }: { result: LandingResult } & ResultContext) {
 	const { length, mass } = useUnits();
-	const { input, factor, overweight } = result;
+	const { input, overweight } = result;
 	const { label = "", meters = null, marginM = null, exceedsLda = false } = chosenBraking(result) ?? {};
 	return (
 		<ResultCard
@@ -25,7 +32,8 @@ export function LandingFigures({ result, remarks, deferrals }: { result: Landing
 			overweight={overweight}
 			place={input.runway.ident ?? ""}
 			length={`LDA ${formatQuantity(result.ldaM, length, "down")}`}
-			configuration={joined([common.flaps(input.flap), words.reversers(input.reversers)]).toLowerCase()}
+			configuration={words.reversers(input.reversers).toLowerCase()}
+			note={{ label: describePhase(result), signal: "accent" }}
 		>
 			{overweight && (
 				<Banner
@@ -38,29 +46,28 @@ export function LandingFigures({ result, remarks, deferrals }: { result: Landing
 				<Banner signal="danger" title={words.doesNotFit(label, formatQuantity(-marginM, length, "up"))} />
 			)}
 			{meters === null && <Banner signal="danger" title={words.settingUnavailable(label)} />}
-			<Figures>
+			<Figures columns={COLUMNS}>
 				<Figure look="hero" label={figures.vref} value={String(result.vref)} unit="kt" />
 				<Figure look="hero" label={figures.vapp} value={String(result.vapp)} unit="kt" />
-				{meters !== null && (
+				{meters === null ? (
+					<Figure look="title" label={figures.required} value={words.unavailable} tone="danger" />
+				) : (
 					<Figure
 						look="hero"
-						label={joined([figures.required, label])}
+						label={figures.required}
 						value={figureIn(meters, length, "up")}
 						unit={length}
-						tone={exceedsLda ? "danger" : "landing"}
+						tone={exceedsLda ? "danger" : undefined}
 					/>
 				)}
-				<LimitWeight result={result} />
+				<Figure look="title" label={figures.lda} value={figureIn(result.ldaM, length, "down")} unit={length} />
+				<LimitWeight limitKg={result.limitWeightKg} code={result.limitCode} />
 			</Figures>
-			<Figures>
+			<Figures columns={COLUMNS}>
+				<Figure look="heading" label={figures.flaps} value={input.flap} />
 				<Figure look="heading" label={figures.additive} value={`+${result.vappAddKt}`} unit="kt" />
-				<Figure look="heading" label={figures.lda} value={figureIn(result.ldaM, length, "down")} unit={length} />
+				<Figure look="heading" label={figures.braking} value={label} />
 				{marginM !== null && <Margin label={figures.margin} value={marginM} unit={length} />}
-				<Figure
-					look="heading"
-					label={words.factor(words.phases[result.phase])}
-					value={factor === null ? words.unavailable : `× ${formatNumber(factor, 3).replace(/0$/, "")}`}
-				/>
 				<Margin label={common.weightMargin} value={result.weightMarginKg} unit={mass} />
 			</Figures>
 		</ResultCard>

@@ -32,7 +32,7 @@ function Landing({ basis }: { basis: Basis }) {
 	const units = useUnits();
 	const form = useDraftForm(landingDraft);
 	const situation = useSituation(basis, form, landingDraft, "lwKg");
-	const { airport, edit, remarks } = situation;
+	const { airport, edit, remarks, deferrals } = situation;
 	const { gaps, conditions, runway } = situation.reading;
 	const { worksheet, problems, calculate } = useCalculate(gaps);
 
@@ -59,14 +59,9 @@ function Landing({ basis }: { basis: Basis }) {
 				<>
 					<Notices screen="landing" situation={situation} />
 					{result ? (
-						<LandingFigures result={result} remarks={remarks} deferrals={basis.deferrals.map(({ item }) => item)} />
+						<LandingFigures result={result} remarks={remarks} deferrals={deferrals} />
 					) : (
-						<NoResult
-							gaps={gaps}
-							refusal={answer && isRefusal(answer) ? answer : null}
-							database={database}
-							edit={edit}
-						/>
+						<NoResult situation={situation} gaps={gaps} answer={answer} />
 					)}
 					<LandingDiagram airport={airport} runwayIdent={runway?.ident} result={result} />
 					{result && <EverySetting result={result} onChoose={chooseBraking} />}

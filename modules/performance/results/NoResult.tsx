@@ -7,13 +7,14 @@ import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
-import type { Refusal } from "@/contract/refusal";
-import type { Database } from "@/engine";
+import { isRefusal, type Refusal } from "@/contract/refusal";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import type { Edit } from "../form/conditions-form";
 import type { Gap } from "../form/read-conditions";
+import type { Situation } from "../useSituation";
+import { PenaltiesBadge } from "./ResultCard";
 import { describeGaps } from "../words/gaps";
 import { refusalDetail, refusalTitle } from "../words/refusal";
 
@@ -22,12 +23,14 @@ const words = text.performance;
 /** A deeper layer is no longer a wet runway. */
 const WET_MAX_DEPTH_MM = 3;
 
-type Props = { gaps: Gap[]; refusal: Refusal | null; database: Database; edit: Edit; children?: ReactNode };
+type Props = { situation: Situation; gaps: Gap[]; answer: object | null; children?: ReactNode };
 
 /** Stands in the result's place, and says what is missing or why there is no answer. */
-export function NoResult({ gaps, refusal, database, edit, children }: Props) {
+export function NoResult({ situation, gaps, answer, children }: Props) {
+	const { basis, edit, remarks, deferrals } = situation;
+	const refusal = answer && isRefusal(answer) ? answer : null;
 	const units = useUnits();
-	const lines = refusal ? [refusalDetail(refusal, database, units)] : describeGaps(gaps);
+	const lines = refusal ? [refusalDetail(refusal, basis.database, units)] : describeGaps(gaps);
 	return (
 		<Card role="region" aria-label={words.result.title} signal={refusal ? "danger" : undefined} style={styles.card}>
 			<Row wrap gap="wide">
@@ -41,6 +44,9 @@ export function NoResult({ gaps, refusal, database, edit, children }: Props) {
 							<Text key={line}>{line}</Text>
 						))}
 						{refusal && <ThinLayerAdvice refusal={refusal} edit={edit} />}
+						<Row>
+							<PenaltiesBadge remarks={remarks} deferrals={deferrals} />
+						</Row>
 					</Column>
 				</Row>
 				{children}
@@ -70,7 +76,7 @@ function ThinLayerAdvice({ refusal, edit }: { refusal: Refusal; edit: Edit }) {
 
 const styles = StyleSheet.create({
 	// About as high as a result, so that the diagram holds still while a field is being typed.
-	card: { minHeight: 208, justifyContent: "center", paddingHorizontal: GAP.section },
+	card: { flexGrow: 1, minHeight: 220, justifyContent: "center", paddingHorizontal: GAP.section },
 	cause: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 	advice: { flexShrink: 1 },
 });

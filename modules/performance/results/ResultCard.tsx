@@ -1,28 +1,25 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ComponentProps, ReactNode } from "react";
 
 import { Badge } from "@/components/Badge";
 import { SIGNAL_ICONS } from "@/components/Banner";
 import { Card } from "@/components/Card";
-import { Figure } from "@/components/Figure";
 import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { GAP } from "@/constants/metrics";
 import type { Shortening } from "@/contract/conditions";
 import type { LandingResult } from "@/contract/landing";
 import type { RecordHeader } from "@/contract/records/header";
 import type { Remarks } from "@/contract/records/remarks";
 import type { TakeoffResult } from "@/contract/takeoff";
-import type { LengthUnit, MassUnit } from "@/contract/units";
-import { figureIn, formatQuantity } from "@/formats/figures";
+import type { LengthUnit } from "@/contract/units";
+import { formatQuantity } from "@/formats/figures";
 import { formatUtcTime } from "@/formats/utc";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import { STANDING_SIGNALS } from "../inputs/AircraftCard";
 import { describeCaution } from "../words/caution";
-import { describeConditions, describeWeather, joined, NO_FIGURE } from "../words/figures";
+import { describeConditions, describeWeather, joined } from "../words/figures";
 
 const words = text.performance;
 
@@ -37,8 +34,8 @@ type Props = ResultContext & {
 	length: string;
 	configuration: string;
 	overweight: boolean;
-	/** Amber, beside the figures. */
-	warning?: string;
+	/** The screen's own reminder, which comes first. */
+	note?: ComponentProps<typeof Badge>;
 	children: ReactNode;
 };
 
@@ -80,21 +77,20 @@ function describeShortening({ startM, endM }: Shortening, unit: LengthUnit) {
 	]);
 }
 
-type RemindersProps = ResultContext & { warning?: string; shortening?: Shortening | null; forFlight: boolean };
+type RemindersProps = ResultContext & Pick<Props, "note"> & { shortening?: Shortening | null; forFlight: boolean };
 
-function Reminders({ remarks, deferrals, warning, shortening, forFlight }: RemindersProps) {
+function Reminders({ remarks, deferrals, note, shortening, forFlight }: RemindersProps) {
 	const units = useUnits();
-	const { sheet, metar, addedPenalties = [], acknowledged = [] } = remarks;
-	const penalties = [...deferrals.filter((item) => item.perfPenalty).map((item) => item.number), ...addedPenalties];
+	const { sheet, metar, acknowledged = [] } = remarks;
 	return (
 		<>
 			<Row wrap gap="tight">
+				{note && <Badge {...note} />}
 				{sheet && (
 					<Badge signal={STANDING_SIGNALS[sheet.standing]} label={words.weight.badge[sheet.standing](sheet.edition)} />
 				)}
-				{penalties.length > 0 && <Badge signal="caution" label={words.penalties.badge(penalties)} />}
+				<PenaltiesBadge remarks={remarks} deferrals={deferrals} />
 				{shortening && <Badge signal="caution" label={describeShortening(shortening, units.length)} />}
-				{warning && <Badge signal="caution" label={warning} />}
 				{metar && <Badge label={words.metar.badge(formatUtcTime(metar.observedAt), metar.sample)} />}
 				{!forFlight && <Badge label={text.common.notForFlight} />}
 			</Row>
@@ -107,33 +103,8 @@ function Reminders({ remarks, deferrals, warning, shortening, forFlight }: Remin
 	);
 }
 
-/** A row of figures, which wraps on a phone. */
-export function Figures({ children }: { children: ReactNode }) {
-	return (
-		<Row wrap spread align="top" style={styles.figures}>
-			{children}
-		</Row>
-	);
+export function PenaltiesBadge({ remarks, deferrals }: ResultContext) {
+	const deferred = deferrals.filter(({ perfPenalty }) => perfPenalty).map(({ number }) => number);
+	const penalties = [...deferred, ...(remarks.addedPenalties ?? [])];
+	return penalties.length > 0 && <Badge signal="caution" label={words.penalties.badge(penalties)} />;
 }
-
-export function LimitWeight({ result }: { result: Result }) {
-	const { mass } = useUnits();
-	const { limitWeightKg, limitCode } = result;
-	return (
-		<Figure
-			look="title"
-			label={words.result.limit}
-			value={limitWeightKg === null ? NO_FIGURE : figureIn(limitWeightKg, mass, "down")}
-			unit={limitWeightKg === null ? undefined : mass}
-			note={limitCode}
-		/>
-	);
-}
-
-/** What is left, in red once it is overdrawn. */
-export function Margin({ label, value, unit }: { label: string; value: number; unit: MassUnit | LengthUnit }) {
-	const tone = value < 0 ? "danger" : undefined;
-	return <Figure look="heading" label={label} value={figureIn(value, unit, "down")} unit={unit} tone={tone} />;
-}
-
-const styles = StyleSheet.create({ figures: { columnGap: GAP.section } });

@@ -8,6 +8,8 @@ import { CORNER, GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
 
+import { NO_FIGURE } from "../words/figures";
+
 export type TileFigures = {
 	figure: string;
 	tone?: Tone;
@@ -17,17 +19,40 @@ export type TileFigures = {
 	advice?: string;
 };
 
-type Props = { title: string; figures: TileFigures | null; chosen: boolean; onPress?: () => void };
+export const noFigure = (note: string, noteTone?: Tone): TileFigures => ({
+	figure: NO_FIGURE,
+	tone: "muted",
+	note,
+	noteTone,
+});
+
+type Props = {
+	title: string;
+	/** At the title's right. */
+	detail?: string;
+	figures: TileFigures | null;
+	chosen: boolean;
+	/** Its part of a row, in a grid. Otherwise the row's tiles fill it. */
+	share?: "half" | "quarter";
+	onPress?: () => void;
+};
 
 /** One option of a side table. Without `figures` it is blank, and keeps its size. */
-export function Tile({ title, figures, chosen, onPress }: Props) {
+export function Tile({ title, detail, figures, chosen, share, onPress }: Props) {
 	const styles = useStyles();
-	const style = [styles.tile, chosen && styles.chosen];
+	const style = [styles.tile, styles[share ?? "filling"], chosen && styles.chosen];
 	const content = (
 		<>
-			<Text look="smallStrong" tone={chosen ? "accent" : "muted"}>
-				{title}
-			</Text>
+			<Row wrap spread gap="hair">
+				<Text look="smallStrong" tone={chosen ? "accent" : "text"}>
+					{title}
+				</Text>
+				{detail && (
+					<Text look="small" tone="muted">
+						{detail}
+					</Text>
+				)}
+			</Row>
 			{figures && <Figures {...figures} />}
 		</>
 	);
@@ -73,8 +98,6 @@ export function Tiles({ label, children }: { label?: string; children: ReactNode
 
 const useStyles = paletteStyles((palette) => ({
 	tile: {
-		flexGrow: 1,
-		flexBasis: 132,
 		minHeight: 73,
 		paddingHorizontal: GAP.close + GAP.hair,
 		paddingVertical: GAP.tight + GAP.hair,
@@ -83,5 +106,8 @@ const useStyles = paletteStyles((palette) => ({
 		borderColor: palette.line,
 		backgroundColor: palette.field,
 	},
+	filling: { flexGrow: 1, flexBasis: 132 },
+	half: { width: "48.7%" },
+	quarter: { width: "24.1%" },
 	chosen: { borderColor: palette.accent, backgroundColor: palette.accentSoft },
 }));

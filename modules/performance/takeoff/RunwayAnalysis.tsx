@@ -5,16 +5,17 @@ import type { Airport, Runway } from "@/contract/airport";
 import { isRefusal, type Refusal } from "@/contract/refusal";
 import type { TakeoffInput, TakeoffResult } from "@/contract/takeoff";
 import type { Units } from "@/contract/units";
-import { calculateTakeoff, type Database } from "@/engine";
+import { calculateTakeoff, type Database, takeoffRun } from "@/engine";
 import { formatQuantity } from "@/formats/figures";
+import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import { takeoffDraft } from "./takeoff-form";
 import type { Closure, ConditionsForm } from "../form/conditions-form";
 import { readShortening } from "../form/read-conditions";
-import { Tile, type TileFigures, Tiles } from "../results/Tile";
-import { celsius, joined, NO_FIGURE } from "../words/figures";
+import { noFigure, Tile, type TileFigures, Tiles } from "../results/Tile";
+import { celsius, joined } from "../words/figures";
 import { refusalTitle } from "../words/refusal";
 
 const words = text.takeoff;
@@ -24,13 +25,13 @@ const { edit } = takeoffDraft;
 type Question = { database: Database; input: TakeoffInput | null };
 
 function figuresOf(answer: TakeoffResult | Refusal, { mass }: Units): TileFigures {
-	if (isRefusal(answer)) return { figure: NO_FIGURE, tone: "muted", note: refusalTitle(answer), noteTone: "danger" };
+	if (isRefusal(answer)) return noFigure(refusalTitle(answer), "danger");
 	const { limitWeightKg, limitCode, assumedTempC, valid } = answer;
 	const thrust = assumedTempC === null ? words.fullThrust : celsius(assumedTempC);
 	return {
 		figure: valid ? thrust : text.performance.result.overweight,
 		tone: valid ? undefined : "danger",
-		note: joined([limitWeightKg !== null && formatQuantity(limitWeightKg, mass, "down"), limitCode]),
+		note: joined([limitWeightKg !== null && formatQuantity(limitWeightKg, mass, "down"), words.shortCode(limitCode)]),
 	};
 }
 
@@ -82,16 +83,17 @@ type EntryProps = Question & { runway: Runway; intersection: string | null; clos
 
 const EntryTile = memo(function EntryTile({ database, input, runway, intersection, closure, chosen }: EntryProps) {
 	const units = useUnits();
+	const phone = useFormFactor() === "phone";
 	const shortening = readShortening(closure);
-	const figures =
-		shortening === undefined
-			? { figure: NO_FIGURE, note: text.performance.shortening.unreadable }
-			: input && figuresOf(calculateTakeoff(database, { ...input, runway, intersection, shortening }), units);
+	const run = shortening !== undefined && takeoffRun(runway, shortening, intersection);
+	const answer = run && input && calculateTakeoff(database, { ...input, runway, intersection, shortening });
 	return (
 		<Tile
-			title={words.place(runway.ident, intersection)}
+			title={words.entry(runway.ident, intersection)}
+			detail={run && !isRefusal(run) ? formatQuantity(run.toraM, units.length, "down") : undefined}
 			chosen={chosen}
-			figures={figures}
+			share={phone ? "half" : "quarter"}
+			figures={answer === false ? noFigure(text.performance.shortening.unreadable) : answer && figuresOf(answer, units)}
 			onPress={() => edit(() => ({ runway: runway.ident, intersection }))}
 		/>
 	);

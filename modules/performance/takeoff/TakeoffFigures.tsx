@@ -1,21 +1,26 @@
 import { Banner } from "@/components/Banner";
 import { Figure } from "@/components/Figure";
+import { Row } from "@/components/Layout";
 import type { TakeoffResult } from "@/contract/takeoff";
 import { figureIn, formatNumber, formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { Figures, LimitWeight, Margin, ResultCard, type ResultContext } from "../results/ResultCard";
+import { Figures, LimitWeight, Margin } from "../results/Figures";
+import { ResultCard, type ResultContext } from "../results/ResultCard";
 import { celsius, joined } from "../words/figures";
 
 const words = text.takeoff;
 const { figures } = words;
+const common = text.performance.result;
+
+const COLUMNS = [20, 20, 20, 14, 27, 21];
 
 type Props = { result: TakeoffResult };
 
 export function TakeoffFigures({ result, remarks, deferrals }: Props & ResultContext) {
 	const units = useUnits();
-	const { input, weightMarginKg, stopMarginM } = result;
+	const { input } = result;
 	const overweight = result.invalidReason === "overweight";
 	return (
 		<ResultCard
@@ -29,62 +34,77 @@ export function TakeoffFigures({ result, remarks, deferrals }: Props & ResultCon
 				words.switched(words.antiIce, input.antiIce),
 				words.switched(words.packs, input.packsOn),
 			]).toLowerCase()}
-			warning={result.obstaclesChecked ? undefined : words.obstaclesUnchecked}
+			note={result.obstaclesChecked ? undefined : { label: words.obstaclesUnchecked, signal: "caution" }}
 		>
-			{overweight && (
-				<Banner
-					signal="danger"
-					title={
-						weightMarginKg === null
-							? words.noWeightWorks
-							: text.performance.result.overweightBy(formatQuantity(-weightMarginKg, units.mass, "up"))
-					}
-					detail={words.overweightHint}
-				/>
-			)}
-			<Figures>
-				<Speed label={figures.v1} knots={result.v1Sel} refused={!result.valid} />
-				<Speed label={figures.vr} knots={result.vr} />
-				<Speed label={figures.v2} knots={result.v2} />
-				<Figure look="hero" label={figures.flaps} value={result.flap} />
-				<Assumed result={result} />
-				<LimitWeight result={result} />
-			</Figures>
-			{!overweight && (
-				<Figures>
-					{result.hasDistances && (
-						<Figure look="heading" label={figures.balanced} value={`${result.v1Bal}`} unit="kt" />
-					)}
-					<Distance label={figures.tod} metres={result.todM} availableM={result.declared.todaM} />
-					<Distance label={figures.asd} metres={result.asdM} availableM={result.declared.asdaM} />
-					{stopMarginM !== null && <Margin label={figures.stopMargin} value={stopMarginM} unit={units.length} />}
-					{weightMarginKg !== null && (
-						<Margin label={text.performance.result.weightMargin} value={weightMarginKg} unit={units.mass} />
-					)}
-					{remarks.trim !== undefined && (
-						<Figure look="heading" label={figures.trim} value={formatNumber(remarks.trim, 1)} unit={words.trimUnit} />
-					)}
-				</Figures>
-			)}
+			{overweight ? <Overweight result={result} /> : <Speeds result={result} trim={remarks.trim} />}
 		</ResultCard>
 	);
 }
 
-function Speed({ label, knots, refused }: { label: string; knots: number | null; refused?: boolean }) {
-	if (knots === null) return null;
-	return <Figure look="hero" label={label} value={String(knots)} unit="kt" tone={refused ? "danger" : undefined} />;
+function Speeds({ result, trim }: Props & { trim: number | undefined }) {
+	const { length, mass } = useUnits();
+	const { todM, asdM, stopMarginM, weightMarginKg, declared } = result;
+	return (
+		<>
+			<Figures columns={COLUMNS}>
+				<Figure
+					look="hero"
+					label={figures.v1}
+					value={`${result.v1Sel}`}
+					unit="kt"
+					tone={result.valid ? undefined : "danger"}
+				/>
+				<Figure look="hero" label={figures.vr} value={`${result.vr}`} unit="kt" />
+				<Figure look="hero" label={figures.v2} value={`${result.v2}`} unit="kt" />
+				<Figure look="hero" label={figures.flaps} value={result.flap} />
+				<Assumed result={result} />
+				<LimitWeight limitKg={result.limitWeightKg} code={result.limitCode} />
+			</Figures>
+			<Figures columns={COLUMNS}>
+				{result.hasDistances && <Figure look="heading" label={figures.balanced} value={`${result.v1Bal}`} unit="kt" />}
+				{todM !== null && <Distance label={figures.tod} metres={todM} availableM={declared.todaM} />}
+				{asdM !== null && <Distance label={figures.asd} metres={asdM} availableM={declared.asdaM} />}
+				{trim !== undefined && (
+					<Figure look="heading" label={figures.trim} value={formatNumber(trim, 1)} unit={words.trimUnit} />
+				)}
+				{stopMarginM !== null && <Margin label={figures.stopMargin} value={stopMarginM} unit={length} />}
+				{weightMarginKg !== null && <Margin label={common.weightMargin} value={weightMarginKg} unit={mass} />}
+			</Figures>
+		</>
+	);
 }
 
-function Distance({ label, metres, availableM }: { label: string; metres: number | null; availableM: number }) {
+function Overweight({ result }: Props) {
+	const { mass } = useUnits();
+	const { weightMarginKg, noAssumedTempReason: reason } = result;
+	const excess = weightMarginKg !== null && formatQuantity(-weightMarginKg, mass, "up");
+	return (
+		<>
+			<Banner
+				signal="danger"
+				title={excess ? common.overweightBy(excess) : words.noWeightWorks}
+				detail={words.overweightHint}
+			/>
+			<Row wrap gap="section" align="top">
+				<LimitWeight limitKg={result.limitWeightKg} code={result.limitCode} />
+				<Figure look="title" label={figures.flaps} value={result.flap} />
+				{isBarred(reason) && <NotPermitted reason={reason} />}
+			</Row>
+		</>
+	);
+}
+
+function Distance({ label, metres, availableM }: { label: string; metres: number; availableM: number }) {
 	const { length } = useUnits();
-	if (metres === null) return null;
 	const tone = metres > Math.ceil(availableM) ? "danger" : undefined;
 	return <Figure look="heading" label={label} value={figureIn(metres, length, "up")} unit={length} tone={tone} />;
 }
 
+const isBarred = (reason: TakeoffResult["noAssumedTempReason"]) => reason === "contaminated" || reason === "penalty";
+
 function Assumed({ result }: Props) {
 	const { assumedTempC, highestAssumedTempC, noAssumedTempReason: reason } = result;
-	if (reason === "contaminated" || reason === "penalty") return <NotPermitted reason={reason} />;
+	if (isBarred(reason)) return <NotPermitted reason={reason} />;
 	if (assumedTempC === null) {
 		const note = reason ? words.whyFullThrust[reason] : undefined;
 		return <Figure look="title" label={figures.assumed} value={words.fullThrust} note={note} />;

@@ -1,6 +1,6 @@
-import { Worksheet } from "@/components/Worksheet";
 import { useMemo } from "react";
 
+import { Worksheet } from "@/components/Worksheet";
 import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
 import { isRefusal } from "@/contract/refusal";
 import { calculateTakeoff } from "@/engine";
@@ -38,7 +38,7 @@ function Takeoff({ basis }: { basis: Basis }) {
 	const { mass } = useUnits();
 	const form = useDraftForm(takeoffDraft);
 	const situation = useSituation(basis, form, takeoffDraft, "towKg");
-	const { airport, edit, remarks } = situation;
+	const { airport, edit, remarks, deferrals } = situation;
 	// A step of the slider must leave `input` as it is, or the side tables would be worked out again.
 	const { gaps, input } = useMemo(() => readTakeoff(form, situation.reading), [form, situation.reading]);
 	const { worksheet, problems, calculate } = useCalculate(gaps);
@@ -72,9 +72,9 @@ function Takeoff({ basis }: { basis: Basis }) {
 				<>
 					<Notices screen="takeoff" situation={situation} />
 					{result ? (
-						<TakeoffFigures result={result} remarks={remarks} deferrals={basis.deferrals.map(({ item }) => item)} />
+						<TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />
 					) : (
-						<NoResult gaps={gaps} refusal={answer && isRefusal(answer) ? answer : null} database={database} edit={edit}>
+						<NoResult situation={situation} gaps={gaps} answer={answer}>
 							{form.condition === "contaminated" && <NotPermitted reason="contaminated" />}
 						</NoResult>
 					)}
