@@ -6,7 +6,7 @@ import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Conditions } from "@/contract/conditions";
-import { compass } from "@/formats/angles";
+import { writeWind } from "@/formats/fields";
 import { paletteStyles, usePalette } from "@/hooks/usePalette";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -47,7 +47,7 @@ export const Compass = memo(function Compass(props: Props) {
 						/>
 					)}
 					<Text look="smallStrong" allowFontScaling={false}>
-						{windWords({ windDir, windKt, gustKt })}
+						{text.diagram.wind(writeWind({ windDir, windKt, gustKt: gustKt ?? undefined }))}
 					</Text>
 				</Row>
 			)}
@@ -60,12 +60,6 @@ export const Compass = memo(function Compass(props: Props) {
 		</Row>
 	);
 });
-
-function windWords({ windDir, windKt, gustKt }: Wind) {
-	if (windKt === 0 && !gustKt) return text.diagram.calm;
-	const direction = windDir === null ? text.diagram.variable : `${compass(Math.round(windDir))}°`.padStart(4, "0");
-	return text.diagram.wind(direction, `${Math.round(windKt)}${gustKt ? `G${Math.round(gustKt)}` : ""}`);
-}
 
 function Arrow({ shape, turnDeg, colour, testID }: { shape: string; turnDeg: number; colour: string; testID: string }) {
 	return (

@@ -16,7 +16,7 @@ const PADDING = { across: 2 * GAP.close, down: GAP.tight };
 const WIDTHS: [RegExp, number][] = [
 	[/[ ,.:il]/, 0.33],
 	[/[fjrtI]/, 0.42],
-	[/[mwMW%@]/, 1.04],
+	[/[mwMW%@]/, 1.05],
 	[/[a-z\d]/, 0.66],
 	[/[ -~]/, 0.78],
 ];
@@ -103,6 +103,12 @@ function nameAt(name: string, x: number, y: number, width = textWidth(name) + GA
 	return { words: name, left: x - width / 2, top: y - lineHeight / 2, width, height: lineHeight };
 }
 
+/** A long name near the runway's start is moved right, into the frame. */
+function entryAt(name: string, x: number, view: Viewport): Label {
+	const label = nameAt(name, x, view.y - view.half - LANE / 2);
+	return { ...label, left: Math.max(label.left, view.x - IDENT_ROOM) };
+}
+
 /** The runway's numbers stand off its ends, the far one past the room for an overrun, so nothing can cover them. */
 export function labelRunway(plan: Plan, scene: Scene, view: Viewport, ruler: Ruler): Label[] {
 	const farX = ruler.xAt(plan.endM) + view.overrunRoom;
@@ -110,7 +116,7 @@ export function labelRunway(plan: Plan, scene: Scene, view: Viewport, ruler: Rul
 	return [
 		plan.ident ? [number(plan.ident, view.x - IDENT_ROOM / 2)] : [],
 		plan.farIdent ? [number(plan.farIdent, farX + IDENT_ROOM / 2)] : [],
-		scene.entry ? [nameAt(scene.entry, ruler.xAt(scene.run.fromM), view.y - view.half - LANE / 2)] : [],
+		scene.entry ? [entryAt(scene.entry, ruler.xAt(scene.run.fromM), view)] : [],
 	].flat();
 }
 

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { Text } from "@/components/Text";
 import { LETTERING } from "@/constants/lettering";
-import { CORNER } from "@/constants/metrics";
+import { CORNER, GAP } from "@/constants/metrics";
 import { clamp } from "@/engine/numbers";
 import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
@@ -13,7 +13,7 @@ const words = text.diagram.slider;
 
 const THUMB = 26;
 const LINE = LETTERING.small.lineHeight;
-const END_WIDTH = 26;
+const END_WIDTH = 30;
 const CAPTION_WIDTH = 96;
 
 export const TRACK_HEIGHT = THUMB + 2 * LINE;
@@ -65,8 +65,8 @@ const onRail = (height: number) => ({ position: "absolute", top: (TRACK_HEIGHT -
 const caption = { position: "absolute", width: CAPTION_WIDTH, lineHeight: LINE, textAlign: "center" } as const;
 
 const useStyles = paletteStyles((palette) => ({
-	min: { ...onRail(LINE), left: 0 },
-	max: { ...onRail(LINE), right: 0 },
+	min: { ...onRail(LINE), left: GAP.tight },
+	max: { ...onRail(LINE), right: GAP.tight },
 	rail: { ...onRail(3), left: RAIL_INSET, right: RAIL_INSET, backgroundColor: palette.danger },
 	fixed: { backgroundColor: palette.track },
 	band: { ...onRail(10), borderRadius: CORNER.mark, backgroundColor: palette.good },

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { GAP } from "@/constants/metrics";
+import { CORNER, GAP } from "@/constants/metrics";
 import type { TakeoffResult } from "@/contract/takeoff";
 import { clamp } from "@/engine/numbers";
 import { useUnits } from "@/hooks/useUnits";
@@ -91,7 +91,7 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 	});
 
 	return (
-		<Row gap="tight">
+		<Row gap="hair">
 			<IconButton
 				outlined
 				icon="remove"
@@ -127,6 +127,6 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 
 const styles = StyleSheet.create({
 	card: { gap: 0, paddingVertical: GAP.tight + GAP.hair },
-	track: { flex: 1, height: TRACK_HEIGHT },
+	track: { flex: 1, height: TRACK_HEIGHT, borderRadius: CORNER.control },
 	verdict: { textAlign: "center" },
 });
