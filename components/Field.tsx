@@ -6,16 +6,19 @@ import { usePalette } from "@/hooks/usePalette";
 import { FieldFrame, type FieldFrameProps, useFieldStyles } from "./FieldFrame";
 import { Text } from "./Text";
 
+// On the web the selection comes a moment late, and could swallow the first digit of a fast typist.
+const selectTextOnFocus = Platform.OS !== "web";
+
 const PUNCTUATED = "numbers-and-punctuation";
 
 /** iOS's number pads have no minus sign, and a browser's may have none either. */
 const KEYPADS = {
 	text: { autoCapitalize: "none" },
 	code: { autoCapitalize: "characters" },
-	whole: { inputMode: "numeric", selectTextOnFocus: true },
-	decimal: { inputMode: "decimal", selectTextOnFocus: true },
-	signed: { keyboardType: Platform.select({ ios: PUNCTUATED, android: "numeric" }), selectTextOnFocus: true },
-	wind: { keyboardType: Platform.select({ ios: PUNCTUATED }), autoCapitalize: "characters", selectTextOnFocus: true },
+	whole: { inputMode: "numeric", selectTextOnFocus },
+	decimal: { inputMode: "decimal", selectTextOnFocus },
+	signed: { keyboardType: Platform.select({ ios: PUNCTUATED, android: "numeric" }), selectTextOnFocus },
+	wind: { keyboardType: Platform.select({ ios: PUNCTUATED }), autoCapitalize: "characters", selectTextOnFocus },
 } satisfies Record<string, TextInputProps>;
 
 /** Half-typed text is often wrong for a moment, so a message waits for a pause. */

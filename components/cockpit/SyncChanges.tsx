@@ -27,7 +27,7 @@ type Props = {
 	scope: string;
 	/** What the figures rest on. A fact under a new name is the user's own choice, and no change. */
 	facts: Fact[];
-	/** Whether the user has had figures from this screen, which a change could alter. */
+	/** Whether the screen has figures, which a change could alter. */
 	inUse: boolean;
 };
 
@@ -41,8 +41,9 @@ export function SyncChanges({ scope, facts, inUse }: Props) {
 
 	const unchanged = changes.length === 0;
 	useEffect(() => {
-		if (unchanged) noteFacts(scope, facts);
-	}, [facts, scope, unchanged]);
+		// A screen is also without figures while it loads, and while a field is being retyped.
+		if (inUse && unchanged) noteFacts(scope, facts);
+	}, [facts, inUse, scope, unchanged]);
 
 	if (unchanged) return null;
 	return (
