@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
 
+import { DEMO_OPERATOR } from "@/sample/accounts";
 import { clientOf, PASSWORD } from "@/testing/api";
 import { pdfOfSize } from "@/testing/api-files";
 import { describeOnBothDatabases, emptyStorage } from "@/testing/api-storage";
@@ -25,8 +26,10 @@ describeOnBothDatabases("serve and create-operator", (kind) => {
 		return server;
 	}
 
-	async function createOperator(code, input = `${PASSWORD}\n`) {
-		const child = spawnCli(["create-operator", code], storage);
+	const createOperator = (code, password = PASSWORD) => run(["create-operator", code], `${password}\n`);
+
+	async function run(args, input = "") {
+		const child = spawnCli(args, storage);
 		child.stdin.end(input);
 		const [out, errors, [status]] = await Promise.all([text(child.stdout), text(child.stderr), once(child, "exit")]);
 		return { status, output: out + errors };
@@ -37,11 +40,19 @@ describeOnBothDatabases("serve and create-operator", (kind) => {
 		expect(url).toMatch(/^http:\/\/127\.0\.0\.1:/);
 		expect((await signIn(url, "DEMO", "demo-flight")).status).toBe(401);
 
-		expect(await createOperator("acme", "short\n")).toEqual({ status: 1, output: expect.stringMatching(/at least 8/) });
+		expect(await createOperator("acme", "short")).toEqual({ status: 1, output: expect.stringMatching(/at least 8/) });
 		expect(await createOperator("acme")).toEqual({ status: 0, output: expect.stringMatching(/code ACME/) });
 		expect(await createOperator("ACME")).toEqual({ status: 1, output: "The operator ACME already exists\n" });
 		expect((await signIn(url)).body).toMatchObject({ role: "admin", operator: { name: "acme", units: "metric" } });
 		expect(await stop()).toBe(0);
+	});
+
+	test("serve keeps the sample accounts to this machine", async () => {
+		await run(["create-operator", DEMO_OPERATOR.code, "--name", DEMO_OPERATOR.name], PASSWORD);
+		for (const reach of ["--host=0.0.0.0", "--trust-proxy=127.0.0.1"]) {
+			expect(await run(["serve", reach])).toEqual({ status: 1, output: expect.stringMatching(/password is public/) });
+		}
+		expect((await signIn((await serve()).url, DEMO_OPERATOR.code)).status).toBe(200);
 	});
 
 	test("two processes that start at once share sessions, files and the count of failed sign-ins", async () => {

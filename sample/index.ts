@@ -2,6 +2,7 @@ import { setTimeout as wait } from "node:timers/promises";
 
 import { millisecondsInMinute } from "date-fns/constants";
 
+import type { Operator } from "@/contract/account";
 import { type Backend, findOperator, storeWeather } from "@/server";
 
 import { DEMO_OPERATOR, EMPTY_OPERATOR } from "./accounts";
@@ -17,13 +18,25 @@ export async function seedSampleOperator(backend: Backend) {
 	await seedOperator(backend, EMPTY_OPERATOR, async () => ({ publications: [], fleets: [] }));
 }
 
-/** The sample accounts have a published password. The name tells them from a real operator that took their code. */
+const listOperators = (backend: Backend) => backend.db.selectFrom("operators").select(["code", "name"]).execute();
+
+/** The name tells a sample operator from a real one that took its code. */
+const isSample = ({ code, name }: Pick<Operator, "code" | "name">) =>
+	[DEMO_OPERATOR, EMPTY_OPERATOR].some((sample) => sample.code === code && sample.name === name);
+
+/** For a server that other machines can reach. */
+export async function refuseSampleOperators(backend: Backend) {
+	if ((await listOperators(backend)).some(isSample)) {
+		throw new Error(
+			"This data holds the sample accounts, whose password is public, so it is served to this machine only. " +
+				"Give serve another DATA_DIR, or leave out HOST and TRUST_PROXY.",
+		);
+	}
+}
+
+/** The sample accounts have a published password, so they never join a real operator's data. */
 export async function refuseRealOperators(backend: Backend) {
-	const samples = [DEMO_OPERATOR, EMPTY_OPERATOR];
-	const operators = await backend.db.selectFrom("operators").select(["code", "name"]).execute();
-	const real = operators.find(
-		({ code, name }) => !samples.some((sample) => sample.code === code && sample.name === name),
-	);
+	const real = (await listOperators(backend)).find((operator) => !isSample(operator));
 	if (real) {
 		throw new Error(
 			`This data folder belongs to the operator ${real.code}, and takes no sample accounts. ` +
