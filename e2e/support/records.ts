@@ -3,8 +3,8 @@ import { expect } from "@playwright/test";
 import { button, chooseAircraft, shown } from "./crew";
 import { fillTakeoff } from "./performance";
 
-export async function saveTakeoff(page) {
-	await chooseAircraft(page, "F-DEMA");
+export async function saveTakeoff(page, registration = "F-DEMA") {
+	await chooseAircraft(page, registration);
 	await fillTakeoff(page, { Weight: "64200" });
 	await button(page, "Save").click();
 	await expect(shown(page, /saved/i)).toBeVisible();
