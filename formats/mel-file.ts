@@ -2,6 +2,7 @@ import { type MelFile, melFileSchema, type MelItem, melItemSchema } from "@/cont
 
 import { duplicatesIn, entriesOf, problemsOf, valuesOf } from "./entries";
 import { accept, andThen, looksLikeJson, type Read, readWith, refuse } from "./read";
+import { CATEGORY_DAYS } from "./repair-interval";
 import type { Column, Layout } from "./sheet/header";
 import type { Row } from "./sheet/row";
 import { readSheet } from "./sheet/sheet";
@@ -30,7 +31,6 @@ const LAYOUT: Layout<Key> = {
 };
 
 const CATEGORIES = { a: "A", b: "B", c: "C", d: "D" } as const;
-const LONGEST_INTERVAL_DAYS = { A: Infinity, B: 3, C: 10, D: 120 };
 const IS_CDL = { "yes y true 1 x cdl": true, "no n false 0 mel": false };
 
 /** What a spreadsheet makes of a number such as 21-01 in a cell that is not formatted as text. */
@@ -56,7 +56,7 @@ function readItem(row: Row<Key>, typeCode: string) {
 }
 
 function intervalCauses({ category, intervalDays = 0 }: MelItem) {
-	const longest = LONGEST_INTERVAL_DAYS[category];
+	const longest = CATEGORY_DAYS[category] ?? Infinity;
 	return intervalDays > longest ? [`category ${category} allows ${longest} days, not ${intervalDays}`] : [];
 }
 

@@ -8,11 +8,13 @@ import { frame } from "./frame";
 import { history } from "./history";
 import { home } from "./home";
 import { landing } from "./landing";
+import { mel } from "./mel";
 import { performance } from "./performance";
 import { settings } from "./settings";
 import { signIn } from "./sign-in";
 import { sync } from "./sync";
 import { takeoff } from "./takeoff";
+import { tools } from "./tools";
 
 /** Every word on screen, in English: the language of the flight deck. */
 export const text = {
@@ -26,9 +28,11 @@ export const text = {
 	history,
 	home,
 	landing,
+	mel,
 	performance,
 	settings,
 	signIn,
 	sync,
 	takeoff,
+	tools,
 };

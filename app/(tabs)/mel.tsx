@@ -1,0 +1,1 @@
+export { MelScreen as default } from "@/modules/mel/MelScreen";

@@ -1,0 +1,1 @@
+export { MelItemScreen as default } from "@/modules/mel/MelItemScreen";
