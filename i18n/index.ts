@@ -1,8 +1,10 @@
 import { admin } from "./admin";
 import { aircraftSelect } from "./aircraft-select";
+import { checklists } from "./checklists";
 import { cockpit } from "./cockpit";
 import { common } from "./common";
 import { diagram } from "./diagram";
+import { documents } from "./documents";
 import { fields } from "./fields";
 import { frame } from "./frame";
 import { history } from "./history";
@@ -20,9 +22,11 @@ import { tools } from "./tools";
 export const text = {
 	admin,
 	aircraftSelect,
+	checklists,
 	cockpit,
 	common,
 	diagram,
+	documents,
 	fields,
 	frame,
 	history,

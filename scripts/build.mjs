@@ -14,8 +14,17 @@ const APP = "app app.json assets components constants data entry.ts hooks i18n m
 	" ",
 );
 
-/** pdf.js fetches these by name when a document opens. */
-const PDF_FILES = ["legacy/build/pdf.worker.min.mjs", "standard_fonts"];
+/** pdf.js, and what it fetches by name: fonts, character maps, colour profiles and the decoders for scans. */
+const PDF_FILES = [
+	"legacy/build/pdf.min.mjs",
+	"legacy/build/pdf.worker.min.mjs",
+	"standard_fonts",
+	"cmaps",
+	"iccs",
+	"wasm",
+];
+/** Its script engine, and decoders for browsers without WebAssembly. */
+const UNWANTED_PDF_FILES = /(quickjs|nowasm)[\w.-]*$/i;
 
 async function buildCommandLine() {
 	rmSync("dist/cli", { recursive: true, force: true });
@@ -35,7 +44,10 @@ async function buildCommandLine() {
 async function buildWebApp() {
 	run(`expo export --platform web --output-dir ${WEB}`);
 	for (const file of PDF_FILES) {
-		cpSync(`node_modules/pdfjs-dist/${file}`, `${WEB}/pdfjs/${path.basename(file)}`, { recursive: true });
+		cpSync(`node_modules/pdfjs-dist/${file}`, `${WEB}/pdfjs/${path.basename(file)}`, {
+			recursive: true,
+			filter: (name) => !UNWANTED_PDF_FILES.test(name),
+		});
 	}
 	await writeServiceWorker();
 	compress();

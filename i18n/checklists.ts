@@ -1,0 +1,20 @@
+export const checklists = {
+	kind: "Kind of checklist",
+	kinds: { normal: "Normal", nonnormal: "Non-normal" },
+	none: "Checklists for the aircraft's type appear here.",
+	noneOfKind: { normal: "This type has no normal checklists", nonnormal: "This type has no non-normal checklists" },
+	items: (count: number) => (count === 1 ? "1 item" : `${count} items`),
+	progress: (ticked: number, count: number) => `${ticked} of ${count} ticked`,
+	complete: "Complete",
+	completedAt: (time: string) => `Completed ${time}`,
+	reset: "Reset",
+	resetAll: "Reset all",
+	revised: "Revised",
+	revisedSince: { title: "This checklist has been revised", detail: "Your ticks were cleared. Start from the top." },
+	noFlight: {
+		title: "No flight is set",
+		detail: "Ticks may be from an earlier flight. Set each flight on Home, and it starts with none.",
+	},
+	gone: { title: "This aircraft has no such checklist", hint: "Your operator may have renamed or withdrawn it." },
+	openList: "Open Checklists",
+};

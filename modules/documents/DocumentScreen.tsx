@@ -1,0 +1,63 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { lazy, Suspense, useState } from "react";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { EmptyState, Loading } from "@/components/EmptyState";
+import { Unavailable } from "@/components/cockpit/Unavailable";
+import { GAP } from "@/constants/metrics";
+import { type DocumentFile, useDocumentContent, useDocuments } from "@/hooks/useDocuments";
+import { text } from "@/i18n";
+
+import { DocumentBar } from "./DocumentBar";
+import { ViewerFailure } from "./ViewerFailure";
+import { markOpened } from "./useOpened";
+
+const words = text.documents;
+
+const notLoaded = () => ({ default: () => <ViewerFailure reason="viewer" /> });
+
+// The viewers' libraries are large, so they load with the first document and not with the app.
+const MarkdownViewer = lazy(() =>
+	import("./markdown/MarkdownViewer").then((module) => ({ default: module.MarkdownViewer }), notLoaded),
+);
+const PdfViewer = lazy(() => import("./pdf/PdfViewer").then((module) => ({ default: module.PdfViewer }), notLoaded));
+
+export function DocumentScreen() {
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const file = useDocuments().find((each) => each.id === id);
+	const [firstVersion] = useState(file?.version);
+
+	if (!file) {
+		return (
+			<EmptyState icon="document-outline" {...words.gone}>
+				<Button label={words.openLibrary} onPress={() => router.dismissTo("/documents")} />
+			</EmptyState>
+		);
+	}
+	return (
+		<>
+			{firstVersion && firstVersion !== file.version && (
+				<Banner signal="caution" title={words.revisedWhileOpen(file.version)} style={{ margin: GAP.close }} />
+			)}
+			<Suspense fallback={<Loading />}>
+				<Viewer key={file.version} file={file} />
+			</Suspense>
+		</>
+	);
+}
+
+function Viewer({ file }: { file: DocumentFile }) {
+	const content = useDocumentContent(file);
+	if (content.status !== "ready") return <Unavailable status={content.status} />;
+
+	const { value } = content;
+	const onShown = () => markOpened(file);
+	if (value.format === "pdf") return <PdfViewer file={file} source={value.source} onShown={onShown} />;
+	return (
+		<>
+			<DocumentBar file={file} />
+			<MarkdownViewer markdown={value.text} onShown={onShown} />
+		</>
+	);
+}

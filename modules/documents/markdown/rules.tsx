@@ -1,0 +1,66 @@
+import { Image, ScrollView, StyleSheet, View } from "react-native";
+import type { RenderFunction, RenderRules } from "react-native-markdown-display";
+
+import { Banner } from "@/components/Banner";
+import { ListPage } from "@/components/Page";
+import { Text } from "@/components/Text";
+import { text } from "@/i18n";
+
+const EMBEDDED_IMAGE = /^data:image\/(png|jpeg|gif|webp);base64,/i;
+
+const heading =
+	(level: number): RenderFunction =>
+	// eslint-disable-next-line react/display-name -- A rule is not a component.
+	(node, children, _parents, sheet) => (
+		<View key={node.key} role="heading" aria-level={level} style={sheet[`_VIEW_SAFE_${node.type}`]}>
+			{children}
+		</View>
+	);
+
+/** Where a document is drawn otherwise than the library would draw it. */
+export const RULES: RenderRules = {
+	// A long manual is drawn only near the window.
+	body: (_node, children) => <ListPage tabIndex={0} data={children} renderItem={({ item }) => <>{item}</>} />,
+
+	// The screen's title and the document's stand above these.
+	heading1: heading(3),
+	heading2: heading(4),
+	heading3: heading(5),
+
+	// Lines that were wrapped in the file flow together again.
+	softbreak: () => " ",
+
+	// The library puts bullets on numbered steps that lie within a bulleted list.
+	list_item: (node, children, [list], sheet) => (
+		<View key={node.key} style={sheet._VIEW_SAFE_list_item}>
+			<Text style={styles.marker}>
+				{list?.type === "ordered_list" ? `${Number(list.attributes.start ?? 1) + node.index}${node.markup}` : "•"}
+			</Text>
+			<View style={styles.fill}>{children}</View>
+		</View>
+	),
+
+	table: (node, children, _parents, sheet) => (
+		<ScrollView key={node.key} horizontal tabIndex={0} contentContainerStyle={styles.table}>
+			<View style={sheet._VIEW_SAFE_table}>{children}</View>
+		</ScrollView>
+	),
+
+	// A document fetches nothing: a link is only its words, and a picture shows only if it is part of the file.
+	link: (_node, children) => children,
+	blocklink: (_node, children) => children,
+	image: ({ key, attributes: { src, alt } }) =>
+		EMBEDDED_IMAGE.test(src) ? (
+			<Image key={key} source={{ uri: src }} aria-label={alt} resizeMode="contain" style={styles.picture} />
+		) : (
+			<Banner key={key} signal="accent" title={text.documents.imageLeftOut(alt)} style={styles.wide} />
+		),
+};
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	marker: { minWidth: 20, textAlign: "right" },
+	table: { width: "100%" },
+	picture: { width: "100%", aspectRatio: 3 / 2 },
+	wide: { width: "100%" },
+});
