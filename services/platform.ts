@@ -38,5 +38,8 @@ export interface TokenVault {
 /** Opens the system's print dialogue. Resolves too when the user cancels it. */
 export type PrintHtml = (html: string) => Promise<void>;
 
+/** Tells of each key that another running copy of the app writes. */
+export type OnOtherTabWrite = (listener: (key: string, text: string) => void) => void;
+
 /** The API's address, with no trailing slash; `null` in a build that was given none. */
 export type ServerAddress = () => string | null;

@@ -68,6 +68,7 @@ test("a commit that fails changes nothing", async () => {
 	await openUserStores("ann");
 	tablet.isFull = true;
 	await expect(useNotes.commit({ text: "new" })).rejects.toThrow("full");
+	expect(useStorageFaults.getState()).toEqual({});
 	expect(useNotes.getState().text).toBe("");
 });
 

@@ -1,8 +1,8 @@
 import { create, type StoreApi, type UseBoundStore } from "zustand";
 
-
 import { pack, type StoredFormat, unpack } from "@/contract/stored";
 import { keyValues } from "@/services/key-values";
+import { onOtherTabWrite } from "@/services/other-tabs";
 import { userRoot } from "@/services/user-data";
 
 import { createQueue } from "./queue";
@@ -12,6 +12,8 @@ export interface PersistedOptions<State> extends StoredFormat<State> {
 	/** The last part of its key: unique, and never changed. */
 	name: string;
 	initial: State;
+	/** In a browser, takes over what the app writes in another tab, which it would otherwise overwrite. */
+	followsOtherTabs?: boolean;
 }
 
 /** A zustand store of plain data. Each `setState` is written in the background. */
@@ -56,24 +58,35 @@ function createPersisted<State extends object>(shelf: Shelf, options: PersistedO
 		if (key === null || state === written) return;
 		if (isNewer) throw new Error(`"${name}" belongs to a later version of the app`);
 		const text = pack(options, state);
-		try {
-			if (text !== shelf.texts.get(name)) await keyValues.write(key, text);
-		} catch (error) {
-			reportStorageFault(name, "unsaved");
-			throw error;
-		}
+		if (text !== shelf.texts.get(name)) await keyValues.write(key, text);
 		written = state;
 		shelf.texts.set(name, text);
 		reportStorageFault(name, null);
 	}
 
+	async function writeCurrent(): Promise<void> {
+		try {
+			await write(store.getState());
+		} catch (error) {
+			if (!isNewer) reportStorageFault(name, "unsaved");
+			throw error;
+		}
+	}
+
+	function follow(writtenKey: string, text: string): void {
+		if (writtenKey !== key) return;
+		shelf.texts.set(name, text);
+		load();
+	}
+
 	// The state is read when its turn comes, so a burst of changes costs one write.
-	const flush = () => inTurn(() => write(store.getState()));
+	const flush = () => inTurn(writeCurrent);
 	const commit = (state: State) => inTurn(() => write(state).then(() => store.setState(state, true)));
-	const close = () => inTurn(() => write(store.getState()).finally(() => (key = null)));
+	const close = () => inTurn(() => writeCurrent().finally(() => (key = null)));
 
 	load();
 	store.subscribe(() => void flush());
+	if (options.followsOtherTabs) onOtherTabWrite(follow);
 	shelf.stores.push({ load, flush, close });
 	return Object.assign(store, { flush, commit });
 }

@@ -38,16 +38,17 @@ export async function fetchOffer({ userId, signal }: SyncRun): Promise<Offer> {
 	return { manifest, etag: reply.value ? reply.etag : installed.etag, folder: await openPackageFolder(userId) };
 }
 
-/** Fetches those of the files that the device lacks, for as long as `goOn` holds. */
-export async function downloadAbsent(run: SyncRun, offer: Offer, wanted: PackageFile[], goOn = () => true) {
+/** Fetches those of the files that the device lacks, and asks after each arrival whether to give way. */
+export async function downloadAbsent(run: SyncRun, offer: Offer, wanted: PackageFile[], givesWay = () => false) {
 	const { signal } = run;
 	const absent = wanted.filter((file) => !offer.folder.has(file));
 	for (const [done, file] of absent.entries()) {
-		if (signal.aborted || !goOn()) return;
+		if (signal.aborted) return;
 		useSync.setState({ state: { status: "syncing", progress: { done, total: absent.length } } });
 		try {
 			await offer.folder.download(file, { signal, check: contentCheckFor(file) });
 			forgetDamaged(file);
+			if (givesWay()) return;
 		} catch (error) {
 			const cause = reasonOf(error);
 			run.problems.push({ cause, fileTitle: file.title });

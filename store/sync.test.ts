@@ -142,6 +142,20 @@ test("a failed document holds back neither calculation data nor other documents"
 	expect(isStored(installed("Loading manual"))).toBe(true);
 });
 
+test("a library gives way to a sync that is asked for meanwhile, which then finishes it", async () => {
+	const server = await signedIn();
+	const [first, second] = ["A", "B"].map((title) => server.publishDocument(title, `# ${title}`));
+	let later;
+	server.intercept = answerFor(first, () => void (later = syncNow()));
+	server.requests = [];
+	await syncNow();
+	await later;
+	expect(server.requests.filter((request) => request.startsWith("GET /package"))).toEqual(
+		["", `/${first.id}`, "", `/${second.id}`].map((rest) => `GET /package${rest}`),
+	);
+	expect(syncState()).toEqual({ status: "idle" });
+});
+
 test("documents leave room for calculation data and records", async () => {
 	const server = await signedIn();
 	tablet.freeBytes = 10e6;

@@ -27,7 +27,7 @@ export function syncNow(): Promise<void> {
 			await attempt(run, () => fetchWeather(airportsOfInterest(), run.signal));
 			const documents = offer.manifest.files.filter((file) => file.kind === "document");
 			// A library can take an hour, so it gives way to the next pass, which carries on from here.
-			await downloadAbsent(run, offer, documents, yieldAfterOneFile()).finally(() => install(offer));
+			await downloadAbsent(run, offer, documents, () => waiting !== null).finally(() => install(offer));
 		});
 	});
 	return waiting;
@@ -59,11 +59,6 @@ async function exchangeEssentials(run: SyncRun) {
 		await install(offer);
 	});
 	return offer;
-}
-
-function yieldAfterOneFile(): () => boolean {
-	let files = 0;
-	return () => files++ === 0 || waiting === null;
 }
 
 function airportsOfInterest(): string[] {

@@ -36,6 +36,7 @@ export const useDeferrals = createDeviceStore<DeferralsState>({
 	format: 1,
 	schema: deferralsSchema,
 	initial: { published: {}, changes: [] },
+	followsOtherTabs: true,
 });
 
 /** The user's own manifest stands in if the shared copy has been lost. */

@@ -22,13 +22,16 @@ function fill(uri, bytes) {
 	tablet.files.set(uri, bytes);
 }
 
-export class Directory {
+class Entry {
 	constructor(...parts) {
 		this.uri = join(parts);
 	}
 	get name() {
 		return path.basename(this.uri);
 	}
+}
+
+export class Directory extends Entry {
 	get exists() {
 		return tablet.folders.has(this.uri);
 	}
@@ -56,13 +59,7 @@ export class Directory {
 	}
 }
 
-export class File {
-	constructor(...parts) {
-		this.uri = join(parts);
-	}
-	get name() {
-		return path.basename(this.uri);
-	}
+export class File extends Entry {
 	get exists() {
 		return tablet.files.has(this.uri);
 	}
