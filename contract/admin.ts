@@ -5,10 +5,10 @@ import { aircraftSchema } from "./aircraft";
 import { idSchema, label, typeCodeSchema } from "./common";
 import { packageFileSchema, type PackageKind } from "./package";
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 
 export const MAX_DOCUMENT_MB = 100;
-export const MAX_DATA_FILE_MB = 50;
+const MAX_DATA_FILE_MB = 50;
 
 export const maxUploadMb = (kind: PackageKind) => (kind === "document" ? MAX_DOCUMENT_MB : MAX_DATA_FILE_MB);
 export const maxUploadBytes = (kind: PackageKind) => maxUploadMb(kind) * 1024 * 1024;
