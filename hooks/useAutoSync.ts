@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 
-import { everyInterval } from "./useNow";
 
 import { onNetworkChange } from "@/services/device";
 import { syncNow } from "@/store/sync";
@@ -8,6 +7,8 @@ import { useCockpit } from "@/store/useCockpit";
 import { useDeferrals } from "@/store/useDeferrals";
 import { useRecordLedger } from "@/store/useRecords";
 import { useSession } from "@/store/useSession";
+
+import { everyInterval } from "./useNow";
 
 
 const SYNC_EVERY_MS = 3 * 60_000;

@@ -1,7 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
 
-import { useOpenDeferrals } from "./useOpenDeferrals";
-import { useRecordRows } from "./useRecordRows";
 
 import { idSchema } from "@/contract/common";
 import type { RecordKind, RecordOf, SavedRecord } from "@/contract/records";
@@ -9,6 +7,9 @@ import type { RecordHeader } from "@/contract/records/header";
 import { readRecord, type ReadRecord } from "@/services/record-files";
 import { usePackage } from "@/store/usePackage";
 import { useSession } from "@/store/useSession";
+
+import { useOpenDeferrals } from "./useOpenDeferrals";
+import { useRecordRows } from "./useRecordRows";
 
 
 export type RecordState<Kind extends RecordKind> =

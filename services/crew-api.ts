@@ -1,12 +1,13 @@
 import { z } from "zod";
 
-import { request } from "./api";
 
 import { signInReplySchema, type SignInRequest } from "@/contract/account";
 import { type DeferralRequest, deferralSchema } from "@/contract/mel";
 import { manifestSchema } from "@/contract/package";
 import type { SavedRecord } from "@/contract/records";
 import { crewMemberSchema } from "@/contract/sharing";
+
+import { request } from "./api";
 
 
 const SIGN_OUT_TIMEOUT_MS = 2_000;

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
+import { type AirportWeather, airportWeatherSchema } from "@/contract/weather";
+
 import { demand, request } from "./api";
 
-import { type AirportWeather, airportWeatherSchema } from "@/contract/weather";
 
 
 export interface WeatherSource {

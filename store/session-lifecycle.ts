@@ -1,3 +1,6 @@
+import { tokenVault } from "@/services/token";
+import { wipeUserData } from "@/services/user-data";
+
 import { forgetContent } from "./package-content";
 import { openUserStores } from "./persisted";
 import { useDeferrals } from "./useDeferrals";
@@ -5,8 +8,6 @@ import { forgetRecords } from "./useRecords";
 import { type Session, type SessionEnd, useAccounts, useSession } from "./useSession";
 import { useSync } from "./useSync";
 
-import { tokenVault } from "@/services/token";
-import { wipeUserData } from "@/services/user-data";
 
 /** Puts one user's data in the stores, or no one's. No sync may be running. */
 export async function switchUser(userId: string | null): Promise<void> {

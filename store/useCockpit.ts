@@ -1,9 +1,10 @@
 import { z } from "zod";
 
-import { createUserStore } from "./persisted";
 
 import { idSchema } from "@/contract/common";
 import { type Flight, flightSchema } from "@/contract/flight";
+
+import { createUserStore } from "./persisted";
 
 const RECENT_FLIGHTS = 8;
 

@@ -1,9 +1,10 @@
 import { z } from "zod";
 
-import { createUserStore } from "./persisted";
 
 import { icaoSchema, idSchema, instantSchema } from "@/contract/common";
 import { newId } from "@/services/device";
+
+import { createUserStore } from "./persisted";
 
 const SCOPES_KEPT = 40;
 

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
+import { manifestSchema } from "@/contract/package";
+
 import { createUserStore } from "./persisted";
 
-import { manifestSchema } from "@/contract/package";
 
 const installedSchema = z.object({
 	/** Lists only files that have reached the device. `null` before the first sync. */

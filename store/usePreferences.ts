@@ -1,8 +1,9 @@
 import { z } from "zod";
 
+import { type Units, unitsSchema } from "@/contract/units";
+
 import { createDeviceStore, createUserStore } from "./persisted";
 
-import { type Units, unitsSchema } from "@/contract/units";
 
 const themeSchema = z.enum(["system", "light", "dark"]);
 

@@ -1,10 +1,6 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-import { createUserStore } from "./persisted";
-import { createQueue } from "./queue";
-import { withdrawTakeoffLimit } from "./useHandoff";
-import { signedInUser } from "./useSession";
 
 import { idSchema } from "@/contract/common";
 import type { SavedRecord } from "@/contract/records";
@@ -14,6 +10,11 @@ import { demand } from "@/services/api";
 import { crewApi } from "@/services/crew-api";
 import { Failure } from "@/services/failure";
 import { deleteRecord, listRecordIds, listRecords, type RecordListing, writeRecord } from "@/services/record-files";
+
+import { createUserStore } from "./persisted";
+import { createQueue } from "./queue";
+import { withdrawTakeoffLimit } from "./useHandoff";
+import { signedInUser } from "./useSession";
 
 type RecordsState = RecordListing & { status: "loading" | "ready" | "failed" };
 

@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-import { createDeviceStore } from "./persisted";
 
 import { operatorSchema, userSchema } from "@/contract/account";
 import { idSchema, instantSchema } from "@/contract/common";
+
+import { createDeviceStore } from "./persisted";
 
 const sessionSchema = z.object({ user: userSchema, operator: operatorSchema, expiresAt: instantSchema });
 

@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-import { createUserStore } from "./persisted";
 
 import { instantSchema } from "@/contract/common";
 import type { FailureCause } from "@/services/failure";
+
+import { createUserStore } from "./persisted";
 
 export type SyncState =
 	| { status: "idle" | "offline" }

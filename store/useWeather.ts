@@ -1,11 +1,12 @@
 import { z } from "zod";
 
-import { createUserStore } from "./persisted";
-import { useAccounts } from "./useSession";
 
 import { icaoSchema, instantSchema } from "@/contract/common";
 import { airportWeatherSchema } from "@/contract/weather";
 import { serverWeather, type WeatherSource } from "@/services/weather-source";
+
+import { createUserStore } from "./persisted";
+import { useAccounts } from "./useSession";
 
 export const MAX_WATCHED_AIRPORTS = 20;
 

@@ -2,7 +2,6 @@ import { z } from "zod";
 
 import { icaoSchema } from "../common";
 import { landingResultSchema } from "../landing";
-
 import { recordHeaderSchema } from "./header";
 import { remarksSchema } from "./remarks";
 

@@ -2,7 +2,6 @@ import { z } from "zod";
 
 import { idSchema } from "../common";
 import { loadsheetResultSchema } from "../loadsheet";
-
 import { recordHeaderSchema } from "./header";
 
 export const loadsheetRecordSchema = recordHeaderSchema.extend({

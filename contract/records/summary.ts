@@ -2,7 +2,6 @@ import { z } from "zod";
 
 import { idSchema, instantSchema } from "../common";
 import { flightSchema } from "../flight";
-
 import { savedRecordSchema } from "./index";
 
 /** A record as the device keeps it: the user's own, or one that a dispatcher sent. */
