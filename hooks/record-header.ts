@@ -1,11 +1,9 @@
-
 import { RECORD_FORMAT, type RecordHeader } from "@/contract/records/header";
 import { APP_VERSION, newId } from "@/services/device";
 import { useCockpit } from "@/store/useCockpit";
 import { signedInUser } from "@/store/useSession";
 
 import type { Basis } from "./useDatabase";
-
 
 /** The header of a record saved now, from the basis that its result was calculated on. Call it in a handler. */
 export function newRecordHeader({ aircraft, entry, deferrals }: Basis, valid: boolean): RecordHeader {

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 
-
 import { onNetworkChange } from "@/services/device";
 import { syncNow } from "@/store/sync";
 import { useCockpit } from "@/store/useCockpit";
@@ -9,7 +8,6 @@ import { useRecordLedger } from "@/store/useRecords";
 import { useSession } from "@/store/useSession";
 
 import { everyInterval } from "./useNow";
-
 
 const SYNC_EVERY_MS = 3 * 60_000;
 

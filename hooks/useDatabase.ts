@@ -1,6 +1,5 @@
 import { useMemo } from "react";
 
-
 import type { Aircraft } from "@/contract/aircraft";
 import type { MelItem } from "@/contract/mel";
 import type { PackageFileOf } from "@/contract/package";

@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 
-
 import type { PackageFileOf } from "@/contract/package";
 import { Failure } from "@/services/failure";
 import { packageFileSource, readVerifiedText } from "@/services/package-files";

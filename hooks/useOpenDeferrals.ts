@@ -1,6 +1,5 @@
 import { useMemo, useSyncExternalStore } from "react";
 
-
 import type { MelItem } from "@/contract/mel";
 import { utcDay } from "@/formats/utc";
 import type { Loadable } from "@/store/package-content";

@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
 
-
 import { idSchema } from "@/contract/common";
 import type { RecordKind, RecordOf, SavedRecord } from "@/contract/records";
 import type { RecordHeader } from "@/contract/records/header";
@@ -10,7 +9,6 @@ import { useSession } from "@/store/useSession";
 
 import { useOpenDeferrals } from "./useOpenDeferrals";
 import { useRecordRows } from "./useRecordRows";
-
 
 export type RecordState<Kind extends RecordKind> =
 	/** `newer` was saved by a later version of the app. */

@@ -1,13 +1,11 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { z } from "zod";
 
-
 import { type ApiErrorBody, apiErrorSchema } from "@/contract/api-error";
 
 import { Failure, type FailureCause } from "./failure";
 import { serverAddress } from "./server-address";
 import { tokenVault } from "./token";
-
 
 const TIMEOUT_MS = 15_000;
 

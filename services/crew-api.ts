@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-
 import { signInReplySchema, type SignInRequest } from "@/contract/account";
 import { type DeferralRequest, deferralSchema } from "@/contract/mel";
 import { manifestSchema } from "@/contract/package";
@@ -8,7 +7,6 @@ import type { SavedRecord } from "@/contract/records";
 import { crewMemberSchema } from "@/contract/sharing";
 
 import { request } from "./api";
-
 
 const SIGN_OUT_TIMEOUT_MS = 2_000;
 

@@ -7,7 +7,6 @@ import { files } from "./files";
 import type { FileSource, StoredFile } from "./platform";
 import { userRoot } from "./user-data";
 
-
 /** A download may take any time, but not stand still for this long. */
 const STALL_MS = 30_000;
 

@@ -12,7 +12,6 @@ import { files } from "./files";
 import { keyValues } from "./key-values";
 import { userRoot } from "./user-data";
 
-
 // Thousands of records would overfill the key-value store, so each is a file, and only its summary has a key.
 // The file is the truth: a summary that is lost, or was never written, is made again from it.
 

@@ -4,8 +4,6 @@ import { type AirportWeather, airportWeatherSchema } from "@/contract/weather";
 
 import { demand, request } from "./api";
 
-
-
 export interface WeatherSource {
 	/** The latest reports for these airports. Rejects when they cannot be had. */
 	fetch: (icaos: string[], signal?: AbortSignal) => Promise<AirportWeather[]>;

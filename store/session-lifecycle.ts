@@ -8,7 +8,6 @@ import { forgetRecords } from "./useRecords";
 import { type Session, type SessionEnd, useAccounts, useSession } from "./useSession";
 import { useSync } from "./useSync";
 
-
 /** Puts one user's data in the stores, or no one's. No sync may be running. */
 export async function switchUser(userId: string | null): Promise<void> {
 	await forgetRecords();

@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-
 import { idSchema } from "@/contract/common";
 import { type Flight, flightSchema } from "@/contract/flight";
 

@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-
 import { icaoSchema, idSchema, instantSchema } from "@/contract/common";
 import { newId } from "@/services/device";
 

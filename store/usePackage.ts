@@ -4,7 +4,6 @@ import { manifestSchema } from "@/contract/package";
 
 import { createUserStore } from "./persisted";
 
-
 const installedSchema = z.object({
 	/** Lists only files that have reached the device. `null` before the first sync. */
 	manifest: manifestSchema.nullable(),

@@ -4,7 +4,6 @@ import { type Units, unitsSchema } from "@/contract/units";
 
 import { createDeviceStore, createUserStore } from "./persisted";
 
-
 const themeSchema = z.enum(["system", "light", "dark"]);
 
 export type ThemeChoice = z.infer<typeof themeSchema>;

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-
 import { idSchema } from "@/contract/common";
 import type { SavedRecord } from "@/contract/records";
 import type { KeptRecord, RecordSummary } from "@/contract/records/summary";

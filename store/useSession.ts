@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-
 import { operatorSchema, userSchema } from "@/contract/account";
 import { idSchema, instantSchema } from "@/contract/common";
 

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { create } from "zustand";
 
-
 import { instantSchema } from "@/contract/common";
 import type { FailureCause } from "@/services/failure";
 

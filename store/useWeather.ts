@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-
 import { icaoSchema, instantSchema } from "@/contract/common";
 import { airportWeatherSchema } from "@/contract/weather";
 import { serverWeather, type WeatherSource } from "@/services/weather-source";
