@@ -77,7 +77,7 @@ export function Field(props: FieldProps) {
 				}}
 				style={styles.control}
 			/>
-			{suffix && (
+			{!!suffix && (
 				<Text look="small" tone="muted" style={styles.suffix}>
 					{suffix}
 				</Text>

@@ -21,6 +21,10 @@ export function formatNumber(value: number, decimals = 0, rounding: Rounding = "
 	return `${scaled < 0 ? "−" : ""}${grouped}${fraction ? `.${fraction}` : ""}`;
 }
 
+/** A value in kg or m, as a whole number of `unit`, for sums that must agree with the figures shown. */
+export const wholeIn = (value: number, unit: MassUnit | LengthUnit, rounding: Rounding) =>
+	ROUND[rounding](toUnit(value, unit)) + 0;
+
 /** A value in kg or m, as a whole figure in `unit`, for where the unit is set apart. */
 export const figureIn = (value: number, unit: MassUnit | LengthUnit, rounding: Rounding) =>
 	formatNumber(toUnit(value, unit), 0, rounding);

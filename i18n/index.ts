@@ -17,6 +17,7 @@ import { signIn } from "./sign-in";
 import { sync } from "./sync";
 import { takeoff } from "./takeoff";
 import { tools } from "./tools";
+import { weightBalance } from "./weight-balance";
 
 /** Every word on screen, in English: the language of the flight deck. */
 export const text = {
@@ -39,4 +40,5 @@ export const text = {
 	sync,
 	takeoff,
 	tools,
+	weightBalance,
 };

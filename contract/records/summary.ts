@@ -25,6 +25,8 @@ export const recordSummarySchema = z.discriminatedUnion("kind", [
 		kind: z.literal("loadsheet"),
 		sheetId: idSchema,
 		edition: z.int(),
+		/** How many last-minute changes it has. */
+		changes: z.int(),
 		status: z.enum(["draft", "final"]),
 	}),
 ]);
@@ -37,7 +39,8 @@ export function summarise({ record, senderName }: KeptRecord): RecordSummary {
 	const row = { id, createdAt, registration: record.aircraft.registration, flight, valid, senderName };
 	if (record.kind === "loadsheet") {
 		const { kind, sheetId, edition, status } = record;
-		return { ...row, kind, sheetId, edition, status, weightKg: record.result.tow };
+		const changes = record.lastMinute?.changes.length ?? 0;
+		return { ...row, kind, sheetId, edition, changes, status, weightKg: record.result.tow };
 	}
 	const { kind, airport, runway } = record;
 	return { ...row, kind, airport, runway, weightKg: record.result.input.weightKg };

@@ -1,11 +1,13 @@
-import type { CgLimits } from "@/contract/database";
+import type { CgLimits, DatabaseFile } from "@/contract/database";
 import type { ChartPoint, LoadsheetResult } from "@/contract/loadsheet";
 
 import { type Balance, edgeAt, macPctOf, withFuel } from "./balance";
 import { ENVELOPE_PHASES, heaviestKg, lightestKg, risingWithin } from "./curve";
-import type { Database } from "../database/database";
 
 export type EnvelopeOutline = { phase: (typeof ENVELOPE_PHASES)[number]; points: ChartPoint[] };
+
+/** A database, or the part of one that a saved sheet keeps. */
+type Charted = { file: Pick<DatabaseFile, "loading" | "envelope"> };
 
 /** A small fraction of a pixel on any chart. */
 const MAX_SAG_MAC_PCT = 0.002;
@@ -39,7 +41,7 @@ function outline(balance: Balance, limits: CgLimits, throughKg: number[]): Chart
  * The edges are exact at the weights in `throughKg`, so a point at one is drawn inside exactly when it is inside.
  */
 export function envelopeOutlines(
-	{ file: { loading, envelope } }: Database,
+	{ file: { loading, envelope } }: Charted,
 	throughKg: number[] = [],
 ): EnvelopeOutline[] {
 	if (!loading || !envelope) return [];
@@ -50,7 +52,7 @@ export function envelopeOutlines(
 }
 
 /** The CG from takeoff, through the landing, to empty tanks. Empty when the fuel figures are impossible. */
-export function burnPath({ file: { loading } }: Database, sheet: LoadsheetResult): ChartPoint[] {
+export function burnPath({ file: { loading } }: Charted, sheet: LoadsheetResult): ChartPoint[] {
 	if (!loading || sheet.cgTow === null) return [];
 	const dry = { weightKg: sheet.phases.zeroFuel.weightKg, index: sheet.indexZfw, fuelKg: 0 };
 	const bendsKg = [sheet.takeoffFuelKg, sheet.landingFuelKg, ...loading.fuelIndex.map(([kg]) => kg)];

@@ -1,0 +1,1 @@
+export { WeightBalanceScreen as default } from "@/modules/weight-balance/WeightBalanceScreen";

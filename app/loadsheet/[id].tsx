@@ -1,0 +1,1 @@
+export { SavedSheetScreen as default } from "@/modules/weight-balance/SavedSheetScreen";

@@ -1,0 +1,37 @@
+import { expect } from "@playwright/test";
+
+import { button, field, fillIn, openTab, shown } from "./crew";
+
+/** On the sample type: ZFW 57,400, TOW 64,200 and LW 61,200 kg, within every limit. */
+const ORDINARY_LOAD = {
+	"Zone A": 45,
+	"Zone B": 55,
+	"Zone C": 50,
+	"Hold 1": 400,
+	"Hold 2": 800,
+	"Hold 3": 1000,
+	"Hold 4": 300,
+	"Block fuel": 7000,
+	"Taxi fuel": 200,
+	"Trip fuel": 3000,
+};
+
+export const CARGO_AFT = { "Hold 1": 0, "Hold 2": 0, "Hold 3": 3000, "Hold 4": 1500 };
+
+export async function fillLoadsheet(page, overrides = {}) {
+	await openTab(page, "Weight");
+	await fillIn(page, { ...ORDINARY_LOAD, ...overrides });
+}
+
+export async function finalise(page, commander = "A. Moreau") {
+	await button(page, "Finalise").click();
+	await field(page, "Commander").fill(commander);
+	await button(page, "Confirm and finalise").click();
+	await expect(shown(page, /^Final · edition/)).toBeVisible();
+}
+
+/** Taps Print, and gives the page that was sent to the printer. */
+export async function printedPage(page) {
+	await button(page, "Print").click();
+	return page.locator("#print-frame").getAttribute("srcdoc");
+}

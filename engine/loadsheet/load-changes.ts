@@ -1,0 +1,24 @@
+import type { Loading } from "@/contract/database";
+import type { LoadsheetInput } from "@/contract/loadsheet";
+import type { LoadChange } from "@/contract/records/loadsheet";
+
+import { NOISE } from "../numbers";
+import { byCategory } from "./payload";
+
+/** The input with load put on and taken off. Taking off more than is there leaves a figure that is refused. */
+export function changeLoad({ zones, holds }: Loading, input: LoadsheetInput, changes: LoadChange[]): LoadsheetInput {
+	const paxByZone = [...input.paxByZone];
+	const cargoByHoldKg = [...input.cargoByHoldKg];
+	for (const change of changes) {
+		if ("hold" in change) {
+			const at = holds.findIndex(({ id }) => id === change.hold);
+			const massKg = (cargoByHoldKg[at] ?? 0) + change.massKg;
+			cargoByHoldKg[at] = Math.abs(massKg) < NOISE ? 0 : massKg;
+		} else {
+			const at = zones.findIndex(({ id }) => id === change.zone);
+			const counts = byCategory(paxByZone[at] ?? 0);
+			paxByZone[at] = { ...counts, [change.category]: (counts[change.category] ?? 0) + change.count };
+		}
+	}
+	return { ...input, paxByZone, cargoByHoldKg };
+}

@@ -1,0 +1,148 @@
+import { useMemo, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { Button } from "@/components/Button";
+import { toast } from "@/components/Toasts";
+import { Worksheet, type WorksheetHandle } from "@/components/Worksheet";
+import { databaseFact, SyncChanges } from "@/components/cockpit/SyncChanges";
+import type { LoadsheetRecord } from "@/contract/records/loadsheet";
+import { formatQuantity } from "@/formats/figures";
+import type { Basis } from "@/hooks/useDatabase";
+import { useFormFactor } from "@/hooks/useFormFactor";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+import { haptics } from "@/services/haptics";
+import { sendSheet, useHandoff } from "@/store/useHandoff";
+
+import { AircraftOutline } from "./chart/AircraftOutline";
+import { AircraftCard } from "./entry/AircraftCard";
+import { CargoCard } from "./entry/CargoCard";
+import { CarriedNotice, ClearButton, EarlierNotice, StrayNotice, UnfinishedNotice } from "./entry/DraftNotices";
+import { FuelCard } from "./entry/FuelCard";
+import { PassengersCard } from "./entry/PassengersCard";
+import { markings } from "./entry/fields";
+import { FinaliseDialog } from "./final/FinaliseDialog";
+import { PrintButton } from "./print/PrintButton";
+import { FixCard } from "./results/FixCard";
+import { RunwayLimitCard } from "./results/RunwayLimitCard";
+import { type Destination, SendButtons } from "./results/SendButtons";
+import { SheetResults } from "./results/SheetResults";
+import { Verdict } from "./results/Verdict";
+import { balanceOf, calculateDraft } from "./sheet/calculate-draft";
+import { BLANK, type Edit, hasLoad } from "./sheet/entries";
+import { fieldToEase, fixFor } from "./sheet/fix";
+import type { FieldFault } from "./sheet/read-entries";
+import { describeReason, fieldsAtFault } from "./sheet/reasons";
+import { draftRecord, isCurrent } from "./sheet/records";
+import { type Draft, editDraft, type Leg } from "./sheet/useDraft";
+import { sheetState, useSheetReport } from "./sheet/useSheetReport";
+
+const words = text.weightBalance;
+
+/** `draft` is absent until the first keystroke. */
+export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draft?: Draft }) {
+	const unit = useUnits().mass;
+	const isPhone = useFormFactor() === "phone";
+	const { takeoffLimit } = useHandoff(leg.scope);
+	const worksheet = useRef<WorksheetHandle>(null);
+	const [pointer, setPointer] = useState<FieldFault>();
+	const [signing, setSigning] = useState<LoadsheetRecord>();
+
+	const { aircraft, database } = basis;
+	const entries = draft?.entries ?? BLANK;
+	const balance = useMemo(() => balanceOf(database), [database]);
+	const calculation = useMemo(() => calculateDraft(entries, basis), [entries, basis]);
+	const { input, result, faults, strays } = calculation;
+	const fix = useMemo(() => (result ? fixFor(database, result, unit) : undefined), [database, result, unit]);
+	const sheet = useMemo(() => (draft && result ? sheetState(draft, result, false) : null), [draft, result]);
+	useSheetReport(leg.scope, sheet);
+
+	const edit = useMemo((): Edit => (change) => editDraft(leg, change), [leg]);
+	const { loading } = balance;
+	const blamed = [...(result?.reasons.flatMap(fieldsAtFault) ?? []), ...(fix ? [fieldToEase(fix)] : [])];
+	const cards = { entries, input, loading, unit, edit, markingOf: markings(faults, blamed, pointer) };
+
+	/** The sheet as it stands. Without one, it takes the user to what is missing. */
+	function demandRecord() {
+		if (draft && result) return draftRecord(basis, draft, result);
+		if (faults[0]) setPointer({ ...faults[0] });
+		else worksheet.current?.showInputs();
+	}
+
+	function showResults() {
+		Keyboard.dismiss();
+		worksheet.current?.showResults();
+	}
+
+	function tryToFinalise() {
+		const record = demandRecord();
+		if (!record || record.valid) return setSigning(record);
+		haptics.refused();
+		showResults();
+		toast("danger", words.results.blocked, record.result.reasons.map((each) => describeReason(each, unit)).join("\n"));
+	}
+
+	function send(to: Destination) {
+		if (sheet) sendSheet(leg.scope, sheet, to);
+		else demandRecord();
+		return sheet !== null;
+	}
+
+	const facts = [
+		databaseFact(basis),
+		{ name: words.entry.ownDow, stamp: String(aircraft.dow), shown: formatQuantity(aircraft.dow, unit, "up") },
+		{ name: words.entry.ownDoi, stamp: String(aircraft.doi), shown: String(aircraft.doi) },
+	];
+	const edition = draft?.edition ?? 1;
+	const clear = entries !== BLANK && <ClearButton leg={leg} label={words.entry.clear} />;
+	const sendButtons = <SendButtons send={send} />;
+
+	// A sync that changes the figures under the dialog closes it, so that nothing is signed unseen.
+	if (signing && !isCurrent(signing, basis)) setSigning(undefined);
+
+	return (
+		<>
+			<Worksheet
+				ref={worksheet}
+				inputs={
+					<>
+						<SyncChanges scope={`weight-balance/${leg.scope}`} facts={facts} inUse={hasLoad(entries)} />
+						<UnfinishedNotice leg={leg} />
+						{draft?.isCarried && <CarriedNotice leg={leg} />}
+						{draft?.earlierId && <EarlierNotice leg={leg} edition={edition - 1} earlierId={draft.earlierId} />}
+						{strays.length > 0 && <StrayNotice strays={strays} unit={unit} edit={edit} />}
+						<AircraftCard {...cards} aircraft={aircraft} flight={leg.flight} action={clear} />
+						<PassengersCard {...cards} />
+						<AircraftOutline loading={loading} input={input} />
+						<CargoCard {...cards} />
+						<FuelCard {...cards} result={result} />
+					</>
+				}
+				results={
+					<>
+						<SheetResults
+							{...{ balance, result, unit }}
+							soFar={calculation.soFar}
+							forFlight={database.file.forFlight}
+							caption={words.results.draft(edition, database.file.version)}
+						>
+							<Verdict calculation={calculation} unit={unit} />
+							<FixCard {...{ fix, entries, loading, unit, edit }} isBlocked={sheet?.standing === "blocked"} />
+							<RunwayLimitCard accepted={entries.runwayLimit} latest={takeoffLimit} unit={unit} edit={edit} />
+						</SheetResults>
+						{isPhone && sendButtons}
+					</>
+				}
+				actions={
+					<>
+						<PrintButton recordToPrint={demandRecord} />
+						{!isPhone && sendButtons}
+						<Button label={words.actions.calculate} onPress={() => demandRecord() && showResults()} />
+						<Button kind="primary" label={words.actions.finalise} onPress={tryToFinalise} />
+					</>
+				}
+			/>
+			{signing && <FinaliseDialog leg={leg} record={signing} unit={unit} onClose={() => setSigning(undefined)} />}
+		</>
+	);
+}

@@ -1,0 +1,114 @@
+import { useMemo, useState } from "react";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { EmptyState, Loading } from "@/components/EmptyState";
+import { toast } from "@/components/Toasts";
+import { Worksheet } from "@/components/Worksheet";
+import { ShareButton } from "@/components/cockpit/ShareButton";
+import type { LoadsheetRecord } from "@/contract/records/loadsheet";
+import type { Basis } from "@/hooks/useDatabase";
+import { useFormFactor } from "@/hooks/useFormFactor";
+import { useRecord } from "@/hooks/useRecord";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+import { sendSheet, useHandoff } from "@/store/useHandoff";
+
+import { LastMinuteDialog } from "./final/LastMinuteDialog";
+import { RecordDetails, RecordResults } from "./final/RecordViews";
+import { PrintButton } from "./print/PrintButton";
+import { type Destination, SendButtons } from "./results/SendButtons";
+import { BLANK, entriesOf } from "./sheet/entries";
+import { againstMaximum, withUnit } from "./sheet/ledger";
+import { isCurrent } from "./sheet/records";
+import { describeLimit } from "./sheet/summary";
+import { type Draft, type Leg, startAfresh, startDraft } from "./sheet/useDraft";
+import { sheetState, useSheetReport } from "./sheet/useSheetReport";
+
+const words = text.weightBalance;
+
+export function FinalSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draft: Draft }) {
+	const state = useRecord(draft.recordId, "loadsheet");
+	if (state.status === "loading") return <Loading />;
+	if (state.status !== "ready") return <LostSheet leg={leg} edition={draft.edition} />;
+	return <SignedSheet basis={basis} leg={leg} record={state.record} />;
+}
+
+function LostSheet({ leg, edition }: { leg: Leg; edition: number }) {
+	useSheetReport(leg.scope, null);
+	return (
+		<EmptyState icon="document-outline" title={words.final.gone(edition)} hint={words.final.goneHint}>
+			<Button kind="primary" label={words.final.newSheet} onPress={() => startAfresh(leg, BLANK)} />
+		</EmptyState>
+	);
+}
+
+function SignedSheet({ basis, leg, record }: { basis: Basis; leg: Leg; record: LoadsheetRecord }) {
+	const unit = useUnits().mass;
+	const isPhone = useFormFactor() === "phone";
+	const { takeoffLimit } = useHandoff(leg.scope);
+	const [changing, setChanging] = useState(false);
+	const sheet = useMemo(() => sheetState(record, record.result, true), [record]);
+	useSheetReport(leg.scope, sheet);
+
+	const current = isCurrent(record, basis);
+	const toLimit = takeoffLimit && againstMaximum(sheet.towKg, takeoffLimit.limitWeightKg, unit).margin;
+
+	function send(to: Destination) {
+		sendSheet(leg.scope, sheet, to);
+		return true;
+	}
+
+	function change() {
+		if (current) setChanging(true);
+		else toast("caution", words.final.outdated, words.final.outdatedHint);
+	}
+
+	const sendButtons = <SendButtons send={send} />;
+	return (
+		<>
+			<Worksheet
+				inputs={
+					<>
+						{toLimit !== null && toLimit < 0 && takeoffLimit && (
+							<Banner
+								signal="danger"
+								title={words.runwayLimit.exceeded(withUnit(-toLimit, unit))}
+								detail={describeLimit(takeoffLimit, unit)}
+							/>
+						)}
+						{!current && <Banner signal="caution" title={words.final.outdated} detail={words.final.outdatedHint} />}
+						<RecordDetails record={record} unit={unit} />
+					</>
+				}
+				results={
+					<>
+						<RecordResults record={record} unit={unit}>
+							<Banner signal="good" title={words.final.state(record.edition)} detail={words.results.within} />
+							<Button
+								icon="create-outline"
+								label={words.final.nextEdition}
+								onPress={() => startDraft(leg, entriesOf(record))}
+							/>
+							{!leg.flight && (
+								<Button icon="document-outline" label={words.final.newSheet} onPress={() => startAfresh(leg, BLANK)} />
+							)}
+							<ShareButton record={record} />
+						</RecordResults>
+						{isPhone && sendButtons}
+					</>
+				}
+				actions={
+					<>
+						<PrintButton recordToPrint={() => record} />
+						<Button label={words.lastMinute.title} onPress={change} />
+						{!isPhone && sendButtons}
+					</>
+				}
+			/>
+			{changing && current && (
+				<LastMinuteDialog {...{ leg, record, unit }} database={basis.database} onClose={() => setChanging(false)} />
+			)}
+		</>
+	);
+}

@@ -1,0 +1,102 @@
+import { StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import Svg, { Path, Text as SvgText } from "react-native-svg";
+
+import { FONT } from "@/constants/lettering";
+import type { ChartPoint } from "@/contract/loadsheet";
+import type { MassUnit } from "@/contract/units";
+import type { EnvelopeOutline } from "@/engine";
+import { usePalette } from "@/hooks/usePalette";
+import { text } from "@/i18n";
+
+import { STROKES } from "./marks";
+import { MARGIN, pathThrough, type Scale, type Size } from "./scale";
+
+const words = text.weightBalance.chart;
+
+/** The library draws its plot this far below its own top, and this much higher than its axis. */
+const HEADROOM = 10;
+const LINE_LIFT = 1;
+
+/**
+ * The library spaces a series along a line. An item's spacing is the signed distance to the next, so an outline
+ * can turn back, and a first item that is not drawn carries it from the axis to where it starts.
+ */
+function seriesThrough(points: ChartPoint[], scale: Scale) {
+	const xs = [MARGIN.left, ...points.map((point) => scale.place(point).x)];
+	const weights = [scale.weightAxis.least, ...points.map(({ weightKg }) => scale.thousands(weightKg))];
+	const data = xs.map((x, at) => ({ value: weights[at], spacing: (xs[at + 1] ?? x) - x }));
+	return { data, startIndex: 1, endIndex: points.length };
+}
+
+type Props = { outlines: EnvelopeOutline[]; scale: Scale; size: Size; unit: MassUnit };
+
+/** The axes and each phase's envelope. */
+export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
+	const palette = usePalette();
+	const { macAxis, weightAxis } = scale;
+	const spacing = scale.width / (macAxis.ticks.length - 1);
+	const lettering = { color: palette.muted, fontFamily: FONT.regular, fontSize: 11 };
+	const caption = { fill: palette.muted, fontFamily: FONT.semibold, fontSize: 11 };
+	const takeoff = outlines.find(({ phase }) => phase === "takeoff")?.points ?? [];
+
+	// The first series is not drawn: it gives the labels, and the width without which the others are clipped.
+	const ticks = macAxis.ticks.map((tick) => ({ value: weightAxis.least, label: String(tick) }));
+	const dataSet = [
+		{ data: ticks, color: "transparent" },
+		...outlines.map(({ phase, points }) => ({
+			...seriesThrough(points, scale),
+			color: palette[STROKES[phase].colour],
+			thickness: STROKES[phase].width,
+			strokeDashArray: STROKES[phase].dashes,
+		})),
+	];
+
+	return (
+		<View aria-hidden testID="envelope-outlines" style={styles.layer}>
+			<Svg {...size}>
+				<Path d={pathThrough(takeoff.map(scale.place))} fill={palette.accentSoft} />
+				<SvgText {...caption} x={0} y={10}>
+					{words.weightAxis[unit]}
+				</SvgText>
+				<SvgText {...caption} x={MARGIN.left + scale.width / 2} y={size.height - 2} textAnchor="middle">
+					{words.macAxis}
+				</SvgText>
+			</Svg>
+			<View style={styles.chart}>
+				<LineChart
+					// The library works its lines out again only for some of its props.
+					key={`${size.width}/${size.height}/${unit}`}
+					dataSet={dataSet}
+					width={scale.width}
+					height={scale.height}
+					spacing={spacing}
+					initialSpacing={0}
+					endSpacing={0}
+					yAxisOffset={weightAxis.least}
+					maxValue={weightAxis.most - weightAxis.least}
+					noOfSections={weightAxis.ticks.length - 1}
+					yAxisLabelTexts={weightAxis.ticks.map(String)}
+					yAxisLabelWidth={MARGIN.left}
+					yAxisExtraHeight={HEADROOM}
+					yAxisThickness={0}
+					yAxisTextStyle={lettering}
+					xAxisLabelTextStyle={lettering}
+					xAxisColor={palette.line}
+					rulesType="solid"
+					rulesColor={palette.line}
+					showVerticalLines
+					verticalLinesColor={palette.line}
+					verticalLinesThickness={1}
+					hideDataPoints
+					disableScroll
+				/>
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+	chart: { position: "absolute", left: 0, right: 0, top: MARGIN.top - HEADROOM + LINE_LIFT },
+});

@@ -1,0 +1,145 @@
+import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/Card";
+import { Chip } from "@/components/Chip";
+import { Column, Row } from "@/components/Layout";
+import { Meter } from "@/components/Meter";
+import { Text } from "@/components/Text";
+import { toast } from "@/components/Toasts";
+import { GAP } from "@/constants/metrics";
+import { ADULT } from "@/contract/loadsheet";
+import { useFormFactor } from "@/hooks/useFormFactor";
+import { text } from "@/i18n";
+
+import { Grid } from "./Grid";
+import { ROW_HEAD, SpreadTotals } from "./SpreadTotals";
+import type { CardProps } from "./card-props";
+import { FigureField, type Marking } from "./fields";
+import { type Edit, usesCategories } from "../sheet/entries";
+import { seatLabel, zoneField } from "../sheet/read-entries";
+import { headCount, seatsTaken } from "../sheet/summary";
+
+const words = text.weightBalance;
+
+const ADULTS_ONLY = [ADULT];
+
+export function PassengersCard(props: CardProps) {
+	const { entries, input, loading, edit } = props;
+	const [chosen, setChosen] = useState(false);
+	const needsCategories = usesCategories(entries) || !(ADULT in loading.passengerMassKg);
+	// Emptying the last child's field must not take the table away from under the finger.
+	if (needsCategories && !chosen) setChosen(true);
+
+	function toggle() {
+		if (needsCategories) toast("caution", words.entry.categoriesInUse, words.entry.categoriesInUseHint);
+		else setChosen(!chosen);
+	}
+
+	const categories = chosen ? Object.keys(loading.passengerMassKg) : ADULTS_ONLY;
+	return (
+		<Card
+			title={`${chosen ? words.entry.passengers : words.entry.adults} · ${headCount(input.paxByZone)}`}
+			action={<Chip label={words.entry.byCategory} on={chosen} onPress={toggle} />}
+		>
+			{chosen ? <CategoryTable {...props} categories={categories} /> : <ZoneGrid {...props} />}
+			<SpreadTotals loading={loading} categories={categories} edit={edit} />
+		</Card>
+	);
+}
+
+function ZoneGrid({ entries, input, loading, edit, markingOf }: CardProps) {
+	const columns = useFormFactor() === "portrait" ? 7 : 4;
+	return (
+		<Grid columns={columns}>
+			{loading.zones.map(({ id, seats }, at) => (
+				<Column key={id} gap="tight">
+					<SeatField
+						zone={id}
+						category={ADULT}
+						label={words.zone(id)}
+						suffix={words.entry.of(seats)}
+						value={entries.passengers[id]?.[ADULT] ?? ""}
+						edit={edit}
+						{...markingOf(zoneField(id, ADULT), zoneField(id))}
+					/>
+					<ZoneMeter zone={id} taken={seatsTaken(input.paxByZone[at])} seats={seats} />
+				</Column>
+			))}
+		</Grid>
+	);
+}
+
+function CategoryTable({ entries, input, loading, edit, markingOf, categories }: CardProps & { categories: string[] }) {
+	return (
+		<Column gap="tight">
+			<Row aria-hidden gap="tight" style={styles.heads}>
+				{categories.map((category) => (
+					<Text key={category} look="small" tone="muted" numberOfLines={1} style={styles.head}>
+						{words.category(category)}
+					</Text>
+				))}
+			</Row>
+			{loading.zones.map(({ id, seats }, at) => (
+				<Row key={id} gap="tight" align="top">
+					<ZoneHead zone={id} taken={seatsTaken(input.paxByZone[at])} seats={seats} />
+					{categories.map((category) => (
+						<SeatField
+							key={category}
+							zone={id}
+							category={category}
+							label={seatLabel(id, category)}
+							inTable
+							value={entries.passengers[id]?.[category] ?? ""}
+							edit={edit}
+							{...markingOf(zoneField(id, category), zoneField(id))}
+						/>
+					))}
+				</Row>
+			))}
+		</Column>
+	);
+}
+
+type SeatFieldProps = Marking & {
+	zone: string;
+	category: string;
+	label: string;
+	value: string;
+	edit: Edit;
+	suffix?: string;
+	inTable?: boolean;
+};
+
+// A cabin may have well over a hundred of these, and a keystroke changes one.
+const SeatField = memo(function SeatField({ zone, category, edit, inTable, ...field }: SeatFieldProps) {
+	const change = (count: string) =>
+		edit(({ passengers }) => ({ passengers: { ...passengers, [zone]: { ...passengers[zone], [category]: count } } }));
+	return <FigureField {...field} hideLabel={inTable} grow={inTable} onChange={change} />;
+});
+
+type Fullness = { zone: string; taken: number; seats: number };
+
+function ZoneMeter({ zone, taken, seats }: Fullness) {
+	const signal = taken > seats ? "danger" : "accent";
+	return <Meter label={words.entry.fullness(words.zone(zone))} share={taken / seats} signal={signal} />;
+}
+
+function ZoneHead({ zone, taken, seats }: Fullness) {
+	return (
+		<Column gap="hair" style={ROW_HEAD}>
+			<Text look="smallStrong" numberOfLines={1}>
+				{words.zone(zone)}
+			</Text>
+			<Text look="small" tone={taken > seats ? "danger" : "muted"} numberOfLines={1}>
+				{`${taken}/${seats}`}
+			</Text>
+			<ZoneMeter zone={zone} taken={taken} seats={seats} />
+		</Column>
+	);
+}
+
+const styles = StyleSheet.create({
+	heads: { paddingLeft: ROW_HEAD.width + GAP.tight },
+	head: { flex: 1, fontSize: 12 },
+});

@@ -1,0 +1,16 @@
+import type { Loading } from "@/contract/database";
+import type { LoadsheetInput } from "@/contract/loadsheet";
+import type { MassUnit } from "@/contract/units";
+
+import type { MarkingOf } from "./fields";
+import type { Edit, Entries } from "../sheet/entries";
+
+/** What each card of fields is given. `input` is what could be read from `entries`. */
+export type CardProps = {
+	entries: Entries;
+	input: LoadsheetInput;
+	loading: Loading;
+	unit: MassUnit;
+	edit: Edit;
+	markingOf: MarkingOf;
+};

@@ -1,0 +1,34 @@
+import { Banner } from "@/components/Banner";
+import { Text } from "@/components/Text";
+import type { BlockReason } from "@/contract/loadsheet";
+import type { MassUnit } from "@/contract/units";
+import { text } from "@/i18n";
+
+import type { Calculation } from "../sheet/calculate-draft";
+import { describeReason } from "../sheet/reasons";
+
+const words = text.weightBalance.results;
+
+export function Reasons({ title, reasons, unit }: { title: string; reasons: BlockReason[]; unit: MassUnit }) {
+	return (
+		<Banner signal="danger" title={title}>
+			{reasons.map((reason, at) => (
+				<Text key={at} look="small">
+					{describeReason(reason, unit)}
+				</Text>
+			))}
+		</Banner>
+	);
+}
+
+/** What is still missing, or every reason against finalising, or that there is none. */
+export function Verdict({ calculation, unit }: { calculation: Calculation; unit: MassUnit }) {
+	const { result, faults, strays } = calculation;
+	if (result?.reasons.length === 0) return <Banner signal="good" title={words.within} />;
+	if (result) return <Reasons title={words.blocked} reasons={result.reasons} unit={unit} />;
+	const lines = [
+		...faults.map(({ label, message }) => (message ? words.wrong(label, message) : label)),
+		...(strays.length > 0 ? [words.strays] : []),
+	];
+	return <Banner signal="accent" title={words.waiting} detail={lines.join("\n")} />;
+}
