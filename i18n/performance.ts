@@ -115,7 +115,6 @@ export const performance = {
 		limit: "Limit weight",
 		weightMargin: "Weight margin",
 		database: (version: string) => `database ${version}`,
-		flaps: (flap: string) => `Flaps ${flap}`,
 		missing: "No figures yet",
 		stillNeeded: (fields: string[]) => `Still needed: ${list(fields)}`,
 		fieldProblem: (field: string, problem: string) => `${field}: ${problem}`,

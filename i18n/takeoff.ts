@@ -4,6 +4,7 @@ export const takeoff = {
 		`${runway} ${intersection ? `from ${intersection}` : "full length"}`,
 	entry: (runway: string, intersection: string | null) => `${runway} ${intersection ?? "full"}`,
 	shortCode: (limitCode: string) => (limitCode === "STRUCTURAL" ? "STRUCT" : limitCode),
+	flapSetting: (flap: string) => `Flaps ${flap}`,
 	autoFlap: "Auto",
 	antiIce: "Anti-ice",
 	packs: "Packs",

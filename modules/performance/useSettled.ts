@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 const PAUSE_MS = 40;
 
 /** Whether `key` has stood still for a moment. Side figures wait for that, so that they cost a keystroke nothing. */
-export function useSettled(key: string): boolean {
+export function useSettled(key: string | boolean): boolean {
 	const [settledKey, setSettledKey] = useState(key);
 	useEffect(() => {
 		const timer = setTimeout(() => setSettledKey(key), PAUSE_MS);

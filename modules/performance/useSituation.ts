@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useMemo } from "react";
 
 import type { Airport } from "@/contract/airport";
 import type { MelItem } from "@/contract/mel";
@@ -19,20 +19,23 @@ import { addedTo, type ConditionsReading, readConditions, valueOf } from "./form
 import { type LatestMetar, latestMetar } from "./latest-metar";
 import { penaltyLabel } from "./words/penalty-label";
 
-/** A form, read and held against everything else that the device knows. */
-export type Situation = {
+type Known = {
 	basis: Basis;
 	form: ConditionsForm;
 	edit: Edit;
 	airport: Airport | undefined;
-	reading: ConditionsReading;
 	metar: LatestMetar | undefined;
 	sheet: SheetState | null;
 	sheetWeight: SheetWeight;
+};
+
+/** A form, read and held against everything else that the device knows. */
+export type Situation = Known & {
+	reading: ConditionsReading;
+	deferrals: MelItem[];
 	/** Those not yet acknowledged. */
 	cautions: Caution[];
 	remarks: Remarks;
-	deferrals: MelItem[];
 };
 
 /** A scope in which nothing is ever handed over. */
@@ -44,7 +47,7 @@ export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, 
 	const { edit, take } = draft;
 	const airport = useAirport(valueOf(readIcao(form.airport)));
 	const report = useWeather(({ reports }) => airport && reports[airport.icao]);
-	const metar = latestMetar(report);
+	const metar = useMemo(() => latestMetar(report), [report]);
 
 	// The loadsheet reports on each of its keystrokes, which a screen out of view must not pay for.
 	const scope = useScopeKey();
@@ -55,19 +58,33 @@ export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, 
 		if (sent) take(sent.sendId, takeSheetWeight(sent, sheetWeight, mass));
 	}, [mass, sent, sheetWeight, take]);
 
+	return useMemo(
+		() => assess({ basis, form, edit, airport, metar, sheet, sheetWeight }),
+		[airport, basis, edit, form, metar, sheet, sheetWeight],
+	);
+}
+
+function assess(known: Known): Situation {
+	const { basis, form, airport, metar, sheet, sheetWeight } = known;
+	const { filledFrom, acknowledged } = form;
 	const reading = readConditions(form, airport, basis.melPenalties);
 	const weight = checkWeight(form, reading.weightKg, sheet, sheetWeight);
 	const raised = [...weight.cautions, ...checkWeather(reading, metar)];
-	const remarks: Remarks = {
-		sheet: weight.sheet,
-		trim: weight.trim,
-		metar: form.filledFrom ? { observedAt: form.filledFrom.observedAt, sample: form.filledFrom.sample } : undefined,
-		addedPenalties: addedTo(basis.melPenalties, form.addedPenalties).map((code) => penaltyLabel(basis.database, code)),
-		acknowledged: raised.filter((caution) => isAcknowledged(caution, form.acknowledged)),
+	return {
+		...known,
+		reading,
+		deferrals: basis.deferrals.map(({ item }) => item),
+		cautions: raised.filter((caution) => !isAcknowledged(caution, acknowledged)),
+		remarks: {
+			sheet: weight.sheet,
+			trim: weight.trim,
+			metar: filledFrom ? { observedAt: filledFrom.observedAt, sample: filledFrom.sample } : undefined,
+			addedPenalties: addedTo(basis.melPenalties, form.addedPenalties).map((code) =>
+				penaltyLabel(basis.database, code),
+			),
+			acknowledged: raised.filter((caution) => isAcknowledged(caution, acknowledged)),
+		},
 	};
-	const cautions = raised.filter((caution) => !isAcknowledged(caution, form.acknowledged));
-	const deferrals = basis.deferrals.map(({ item }) => item);
-	return { basis, form, edit, airport, reading, metar, sheet, sheetWeight, cautions, remarks, deferrals };
 }
 
 export function useAirport(icao: string | undefined): Airport | undefined {

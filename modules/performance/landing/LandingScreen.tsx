@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { Worksheet } from "@/components/Worksheet";
 import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
 import { isRefusal } from "@/contract/refusal";
@@ -17,7 +19,8 @@ import { Notices } from "../results/Notices";
 import { useCalculate } from "../useCalculate";
 import { useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
-import { EverySetting, WhatIf } from "./BrakingTables";
+import { EverySetting } from "./EverySetting";
+import { WhatIf } from "./WhatIf";
 import { landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
 
@@ -36,10 +39,11 @@ function Landing({ basis }: { basis: Basis }) {
 	const { gaps, conditions, runway } = situation.reading;
 	const { worksheet, problems, calculate } = useCalculate(gaps);
 
-	const input = conditions && readLanding(form, conditions);
+	const input = useMemo(() => conditions && readLanding(form, conditions), [conditions, form]);
 	const answer = input && calculateLanding(database, input);
 	const result = answer && !isRefusal(answer) ? answer : null;
 	const settledInput = useSettled(fingerprint(input)) ? input : null;
+	const detailed = useSettled(result !== null);
 
 	return (
 		<Worksheet
@@ -64,7 +68,7 @@ function Landing({ basis }: { basis: Basis }) {
 						<NoResult situation={situation} gaps={gaps} answer={answer} />
 					)}
 					<LandingDiagram airport={airport} runwayIdent={runway?.ident} result={result} />
-					{result && <EverySetting result={result} onChoose={chooseBraking} />}
+					{result && detailed && <EverySetting result={result} onChoose={chooseBraking} />}
 					{runway && (
 						<WhatIf
 							database={database}

@@ -30,15 +30,15 @@ type Props = {
 	title: string;
 	/** At the title's right. */
 	detail?: string;
-	figures: TileFigures | null;
 	chosen: boolean;
 	/** Its part of a row, in a grid. Otherwise the row's tiles fill it. */
 	share?: "half" | "quarter";
 	onPress?: () => void;
+	children: ReactNode;
 };
 
-/** One option of a side table. Without `figures` it is blank, and keeps its size. */
-export function Tile({ title, detail, figures, chosen, share, onPress }: Props) {
+/** One option of a side table. It keeps its size while it is blank. */
+export function Tile({ title, detail, chosen, share, onPress, children }: Props) {
 	const styles = useStyles();
 	const style = [styles.tile, styles[share ?? "filling"], chosen && styles.chosen];
 	const content = (
@@ -53,7 +53,7 @@ export function Tile({ title, detail, figures, chosen, share, onPress }: Props) 
 					</Text>
 				)}
 			</Row>
-			{figures && <Figures {...figures} />}
+			{children}
 		</>
 	);
 	return onPress ? (
@@ -67,7 +67,7 @@ export function Tile({ title, detail, figures, chosen, share, onPress }: Props) 
 	);
 }
 
-function Figures({ figure, tone, note, noteTone = "muted", advice }: TileFigures) {
+export function TileBody({ figure, tone, note, noteTone = "muted", advice }: TileFigures) {
 	return (
 		<>
 			<Text look="heading" tone={tone}>

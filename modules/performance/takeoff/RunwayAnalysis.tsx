@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { createContext, use } from "react";
 
 import { Card } from "@/components/Card";
 import type { Airport, Runway } from "@/contract/airport";
@@ -14,15 +14,15 @@ import { text } from "@/i18n";
 import { takeoffDraft } from "./takeoff-form";
 import type { Closure, ConditionsForm } from "../form/conditions-form";
 import { readShortening } from "../form/read-conditions";
-import { noFigure, Tile, type TileFigures, Tiles } from "../results/Tile";
+import { noFigure, Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
 import { celsius, joined } from "../words/figures";
 import { refusalTitle } from "../words/refusal";
 
 const words = text.takeoff;
 const { edit } = takeoffDraft;
 
-/** `input` is `null` while the tables are blank. */
-type Question = { database: Database; input: TakeoffInput | null };
+/** Reaches the figures alone, so that blanking them redraws no tile. `null` while they are blank. */
+const Question = createContext<{ database: Database; input: TakeoffInput; units: Units } | null>(null);
 
 function figuresOf(answer: TakeoffResult | Refusal, { mass }: Units): TileFigures {
 	if (isRefusal(answer)) return noFigure(refusalTitle(answer), "danger");
@@ -35,29 +35,55 @@ function figuresOf(answer: TakeoffResult | Refusal, { mass }: Units): TileFigure
 	};
 }
 
-/** `flap` is the one in use, also when Auto chose it. */
-export function EveryFlap({ database, input, flap }: Question & { flap: string | null }) {
+/** The takeoff on screen, with one thing changed. */
+function Alternative({ change }: { change: Partial<TakeoffInput> }) {
+	const question = use(Question);
+	if (!question) return null;
+	const { database, input, units } = question;
+	return <TileBody {...figuresOf(calculateTakeoff(database, { ...input, ...change }), units)} />;
+}
+
+type RunwaysProps = Pick<ConditionsForm, "runway" | "intersection" | "closures"> & { airport: Airport };
+
+type Props = RunwaysProps & {
+	database: Database;
+	/** `null` while the tables are blank. */
+	input: TakeoffInput | null;
+	/** The one in use, also when Auto chose it. */
+	flap: string | null;
+};
+
+export function RunwayAnalysis({ database, input, flap, airport, runway, intersection, closures }: Props) {
 	const units = useUnits();
+	return (
+		<Question value={input && { database, input, units }}>
+			<EveryFlap flaps={database.file.tables?.takeoff?.flaps} chosen={flap} />
+			<EveryRunway airport={airport} runway={runway} intersection={intersection} closures={closures} />
+		</Question>
+	);
+}
+
+function EveryFlap({ flaps, chosen }: { flaps: string[] | undefined; chosen: string | null }) {
 	return (
 		<Card title={words.everyFlap}>
 			<Tiles label={words.everyFlap}>
-				{database.file.tables?.takeoff?.flaps.map((each) => (
-					<Tile
-						key={each}
-						title={text.performance.result.flaps(each)}
-						chosen={each === flap}
-						figures={input && figuresOf(calculateTakeoff(database, { ...input, flap: each }), units)}
-						onPress={() => edit(() => ({ flap: each }))}
-					/>
+				{flaps?.map((flap) => (
+					<FlapTile key={flap} flap={flap} chosen={flap === chosen} />
 				))}
 			</Tiles>
 		</Card>
 	);
 }
 
-type RunwaysProps = Question & Pick<ConditionsForm, "runway" | "intersection" | "closures"> & { airport: Airport };
+function FlapTile({ flap, chosen }: { flap: string; chosen: boolean }) {
+	return (
+		<Tile title={words.flapSetting(flap)} chosen={chosen} onPress={() => edit(() => ({ flap }))}>
+			<Alternative change={{ flap }} />
+		</Tile>
+	);
+}
 
-export function EveryRunway({ database, input, airport, runway, intersection, closures }: RunwaysProps) {
+function EveryRunway({ airport, runway, intersection, closures }: RunwaysProps) {
 	return (
 		<Card title={words.everyRunway}>
 			{airport.runways.map((each) => (
@@ -65,8 +91,6 @@ export function EveryRunway({ database, input, airport, runway, intersection, cl
 					{[null, ...(each.intersections ?? []).map(({ name }) => name)].map((name) => (
 						<EntryTile
 							key={name ?? ""}
-							database={database}
-							input={input}
 							runway={each}
 							intersection={name}
 							closure={closures[each.ident]}
@@ -79,22 +103,26 @@ export function EveryRunway({ database, input, airport, runway, intersection, cl
 	);
 }
 
-type EntryProps = Question & { runway: Runway; intersection: string | null; closure?: Closure; chosen: boolean };
+type EntryProps = { runway: Runway; intersection: string | null; closure?: Closure; chosen: boolean };
 
-const EntryTile = memo(function EntryTile({ database, input, runway, intersection, closure, chosen }: EntryProps) {
-	const units = useUnits();
+function EntryTile({ runway, intersection, closure, chosen }: EntryProps) {
+	const { length } = useUnits();
 	const phone = useFormFactor() === "phone";
 	const shortening = readShortening(closure);
 	const run = shortening !== undefined && takeoffRun(runway, shortening, intersection);
-	const answer = run && input && calculateTakeoff(database, { ...input, runway, intersection, shortening });
 	return (
 		<Tile
 			title={words.entry(runway.ident, intersection)}
-			detail={run && !isRefusal(run) ? formatQuantity(run.toraM, units.length, "down") : undefined}
+			detail={run && !isRefusal(run) ? formatQuantity(run.toraM, length, "down") : undefined}
 			chosen={chosen}
 			share={phone ? "half" : "quarter"}
-			figures={answer === false ? noFigure(text.performance.shortening.unreadable) : answer && figuresOf(answer, units)}
 			onPress={() => edit(() => ({ runway: runway.ident, intersection }))}
-		/>
+		>
+			{run ? (
+				<Alternative change={{ runway, intersection, shortening }} />
+			) : (
+				<TileBody {...noFigure(text.performance.shortening.unreadable)} />
+			)}
+		</Tile>
 	);
-});
+}

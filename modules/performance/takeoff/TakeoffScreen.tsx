@@ -12,7 +12,7 @@ import { reportTakeoffLimit } from "@/store/useHandoff";
 import { type PerformanceRecord, SaveActions } from "../SaveActions";
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
 import { fingerprint } from "../fingerprint";
-import { EveryFlap, EveryRunway } from "./RunwayAnalysis";
+import { RunwayAnalysis } from "./RunwayAnalysis";
 import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
 import { TakeoffInputs } from "./TakeoffInputs";
 import { ToLanding } from "./ToLanding";
@@ -48,6 +48,7 @@ function Takeoff({ basis }: { basis: Basis }) {
 	const answer = input && calculateTakeoff(database, { ...input, v1Sel: v1.knots });
 	const result = answer && !isRefusal(answer) ? answer : null;
 	const settledInput = useSettled(inputsKey) ? input : null;
+	const detailed = useSettled(result !== null);
 
 	function onSaved(record: PerformanceRecord) {
 		acceptV1Reset();
@@ -79,19 +80,17 @@ function Takeoff({ basis }: { basis: Basis }) {
 						</NoResult>
 					)}
 					<TakeoffDiagram airport={airport} runwayIdent={situation.reading.runway?.ident} result={result} />
-					{result && <V1Slider result={result} onChange={v1.choose} wasReset={v1.wasReset} />}
+					{result && detailed && <V1Slider result={result} onChange={v1.choose} wasReset={v1.wasReset} />}
 					{airport && (
-						<>
-							<EveryFlap database={database} input={settledInput} flap={result?.flap ?? form.flap} />
-							<EveryRunway
-								database={database}
-								input={settledInput}
-								airport={airport}
-								runway={form.runway}
-								intersection={form.intersection}
-								closures={form.closures}
-							/>
-						</>
+						<RunwayAnalysis
+							database={database}
+							input={settledInput}
+							airport={airport}
+							flap={result?.flap ?? form.flap}
+							runway={form.runway}
+							intersection={form.intersection}
+							closures={form.closures}
+						/>
 					)}
 				</>
 			}

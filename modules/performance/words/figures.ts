@@ -17,7 +17,7 @@ export const celsius = (value: number) => `${plain(value)} °C`;
 
 export const joined = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(" · ");
 
-type SurfaceInput = Pick<Conditions, "condition" | "contaminant" | "depthMm">;
+export type SurfaceInput = Pick<Conditions, "condition" | "contaminant" | "depthMm">;
 
 /** `Dry`, or `Slush 6 mm`. */
 export function describeSurface({ condition, contaminant, depthMm }: SurfaceInput) {

@@ -1,0 +1,83 @@
+import { createContext, memo, use } from "react";
+
+import { Card } from "@/components/Card";
+import type { LandingInput } from "@/contract/landing";
+import { isRefusal } from "@/contract/refusal";
+import { calculateLanding, type Database } from "@/engine";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+
+import { distanceFigures } from "./EverySetting";
+import { chosenBraking } from "./braking";
+import { landingDraft, type LandingForm } from "./landing-form";
+import { gapsIn, readDepth } from "../form/read-conditions";
+import { ContaminantFields } from "../inputs/SurfaceFields";
+import { noFigure, Tile, TileBody, Tiles } from "../results/Tile";
+import { describeSurface, type SurfaceInput } from "../words/figures";
+import { problemsOf } from "../words/gaps";
+import { refusalTitle } from "../words/refusal";
+
+const words = text.landing;
+
+const DRY: SurfaceInput = { condition: "dry", contaminant: null, depthMm: null };
+const WET: SurfaceInput = { ...DRY, condition: "wet" };
+
+/** Reaches the figures alone, so that blanking them redraws no tile. `null` while they are blank. */
+const Question = createContext<{ database: Database; input: LandingInput } | null>(null);
+
+function OnSurface({ surface }: { surface: SurfaceInput }) {
+	const question = use(Question);
+	const { length } = useUnits();
+	if (!question) return null;
+	const answer = calculateLanding(question.database, { ...question.input, ...surface });
+	return (
+		<TileBody
+			{...(isRefusal(answer)
+				? noFigure(refusalTitle(answer), "danger")
+				: distanceFigures(chosenBraking(answer), length))}
+		/>
+	);
+}
+
+type WhatIfProps = Pick<LandingForm, "condition" | "contaminant" | "depth" | "braking"> & { database: Database };
+
+/** The chosen braking on each surface. `input` is `null` while the table is blank. */
+export function WhatIf({ input, ...choices }: WhatIfProps & { input: LandingInput | null }) {
+	return (
+		<Question value={input && { database: choices.database, input }}>
+			<Surfaces {...choices} />
+		</Question>
+	);
+}
+
+/** On a dry or wet runway, the contaminant to compare with is chosen here. */
+const Surfaces = memo(function Surfaces({ database, braking, condition, contaminant, depth }: WhatIfProps) {
+	const setting = database.file.tables?.landing?.brakings.find(({ id, manual }) => (braking ? id === braking : manual));
+	const depthMm = readDepth({ contaminant, depth });
+	const worst: SurfaceInput | null =
+		contaminant && depthMm.state === "ok" ? { condition: "contaminated", contaminant, depthMm: depthMm.value } : null;
+	return (
+		<Card title={words.whatIf(setting?.label ?? "")}>
+			<Tiles>
+				{[DRY, WET, worst].map((surface) => (
+					<Tile
+						key={surface?.condition ?? "contaminated"}
+						title={surface ? describeSurface(surface) : text.performance.conditions.contaminated}
+						chosen={condition === surface?.condition}
+					>
+						{surface ? <OnSurface surface={surface} /> : <TileBody {...noFigure(words.chooseContaminant)} />}
+					</Tile>
+				))}
+			</Tiles>
+			{condition !== "contaminated" && (
+				<ContaminantFields
+					labels={words.whatIfFields}
+					contaminant={contaminant}
+					depth={depth}
+					depthProblem={problemsOf(gapsIn([["depth", depthMm]]), false).depth}
+					edit={landingDraft.edit}
+				/>
+			)}
+		</Card>
+	);
+});
