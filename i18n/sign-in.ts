@@ -3,6 +3,10 @@ export const signIn = {
 	fields: { operatorCode: "Operator code", username: "Username", password: "Password" },
 	action: "Sign in",
 	working: "Signing in",
+	insecure: {
+		title: "Open this address over HTTPS",
+		hint: "Over plain HTTP, the browser can neither protect your password nor verify the data.",
+	},
 	refusals: {
 		invalidCredentials: "Invalid credentials",
 		accountDisabled: "Account disabled",

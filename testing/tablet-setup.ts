@@ -21,3 +21,8 @@ jest.mock("axios", () => {
 		.createAdapter(axios, jest.requireActual("./tablet/hardware").stepsOfThisRun());
 	return axios;
 });
+
+// Tests drive the calendar through its props.
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
+// As in the app, the fonts have loaded before any screen shows.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));

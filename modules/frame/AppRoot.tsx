@@ -5,7 +5,7 @@ import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import { useFonts } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { enableScreens } from "react-native-screens";
 
@@ -20,7 +20,7 @@ import { ThemeScope } from "./ThemeScope";
 
 void preventAutoHideAsync();
 // Off by default on the web, where tabs out of view would stay within reach of the keyboard.
-enableScreens();
+if (Platform.OS === "web") enableScreens();
 
 export function AppRoot() {
 	const [fontsLoaded, fontError] = useFonts({

@@ -5,6 +5,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
 import { Field } from "@/components/Field";
 import { Column } from "@/components/Layout";
 import { Page } from "@/components/Page";
@@ -14,6 +15,7 @@ import { CORNER, GAP, WIDTH } from "@/constants/metrics";
 import type { SignInRequest } from "@/contract/account";
 import { formatUtcDate } from "@/formats/utc";
 import { text } from "@/i18n";
+import { isSecurePlace } from "@/services/offline-shell";
 import { signIn, type SignInOutcome } from "@/store/account";
 import { useSession } from "@/store/useSession";
 
@@ -60,6 +62,7 @@ export function SignInScreen() {
 	});
 	const farewell = ended && !tried ? words.endings[ended] : undefined;
 
+	if (!isSecurePlace()) return <EmptyState icon="lock-open-outline" {...words.insecure} />;
 	return (
 		<SafeAreaView edges={session ? [] : undefined} style={styles.fill}>
 			<Page>

@@ -1,0 +1,58 @@
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+
+import { credentials, freshInstall } from "@/testing/signed-in";
+
+const PATIENT = { timeout: 20_000 };
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+async function press(name, role = "button") {
+	const [target] = (await screen.findAllByRole(role, { name }, PATIENT)).reverse();
+	fireEvent.press(target);
+	await settle();
+}
+
+const type = (label, typed) => fireEvent.changeText(screen.getByLabelText(label), typed);
+
+test("the whole app starts, signs in, opens every tab and signs out", async () => {
+	await freshInstall();
+	renderRouter("app");
+	await settle();
+	await screen.findByLabelText("Operator code", {}, PATIENT);
+	const { operatorCode, username, password } = credentials();
+	type("Operator code", operatorCode);
+	type("Username", username);
+	type("Password", password);
+	await press("Sign in");
+
+	await screen.findByText("Package versions", {}, PATIENT);
+	fireEvent.press(screen.getAllByRole("radio")[0]);
+	await press("Enter flight");
+	type("Flight number", "fc 214");
+	type("Departure", "lfpg");
+	type("Destination", "lhr");
+	await press("Set flight");
+	expect(screen.getByText("Enter a four-letter ICAO code")).toBeTruthy();
+	type("Destination", "egll");
+	await press("Set flight");
+	expect(screen.getByRole("button", { name: "Flight: FC 214 · LFPG–EGLL" })).toBeTruthy();
+
+	const tabs = { Weight: "/weight-balance", Takeoff: "/takeoff", Landing: "/landing", MEL: "/mel" };
+	for (const [tab, path] of Object.entries({
+		...tabs,
+		Documents: "/documents",
+		Checklists: "/checklists",
+		Tools: "/tools",
+	})) {
+		await press(tab, "tab");
+		expect(screen).toHavePathname(path);
+		expect(screen.queryByText("This screen stopped working")).toBeNull();
+	}
+
+	await press("Settings");
+	await press("Sign out");
+	expect(screen.getByText(/Signing in again needs a connection/)).toBeTruthy();
+	await press("Sign out");
+	await screen.findByLabelText("Operator code", {}, PATIENT);
+	expect(screen).toHavePathname("/sign-in");
+});
