@@ -87,6 +87,11 @@ describeApi("publishing", (air) => {
 		expect([code, problems.join()]).toEqual(["INVALID", expect.stringMatching(cause)]);
 	});
 
+	test("a large database with millions of faults is refused at the first", async () => {
+		const { body } = await air.admin.publish(DATABASE, databaseFile({ checks: Array(2_000_000).fill(1) }));
+		expect(body.problems).toEqual([expect.stringMatching(/^checks\[0\]/)]);
+	});
+
 	test("a document's revision replaces it, in either format", async () => {
 		const first = (await air.admin.publish(DOCUMENT, "# General", "general.md")).body.file;
 		const second = (await air.admin.publish({ ...DOCUMENT, version: "2" }, pdfOfSize(3000))).body.file;
