@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useEffect, useRef } from "react";
 import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 
 import { GAP, WIDTH } from "@/constants/metrics";
@@ -27,15 +27,23 @@ export function Page({ wide, ...props }: PageProps) {
 	);
 }
 
-type ListPageProps<Item> = FlatListProps<Item> & { /** Stays in view above the list. */ toolbar?: ReactNode };
+type ListPageProps<Item> = FlatListProps<Item> & {
+	/** Stays in view above the list. */
+	toolbar?: ReactNode;
+	/** When this changes, as a search does, the list goes back to its top. */
+	topOn?: string;
+};
 
 /** A screen that is a list of any length: only the rows near the window are drawn. */
-export function ListPage<Item>({ toolbar, ...props }: ListPageProps<Item>) {
+export function ListPage<Item>({ toolbar, topOn, ...props }: ListPageProps<Item>) {
+	const list = useRef<FlatList<Item>>(null);
+	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topOn]);
 	return (
 		<View style={styles.fill}>
 			{toolbar && <View style={[styles.toolbar, styles.narrow]}>{toolbar}</View>}
 			<FlatList
 				{...KEYBOARD_AWARE}
+				ref={list}
 				initialNumToRender={12}
 				maxToRenderPerBatch={6}
 				windowSize={3}

@@ -1,20 +1,20 @@
-import { utc } from "@date-fns/utc";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { format } from "date-fns/format";
 
 /** An ISO instant, an ISO day, or milliseconds. */
 type Moment = string | number | Date;
 
-const inUtc = (moment: Moment, pattern: string) => format(new Date(moment), pattern, { in: utc });
+// date-fns formats local time, whereas the language defines these two layouts in UTC.
+const iso = (moment: Moment) => new Date(moment).toISOString();
+const spelt = (moment: Moment) => new Date(moment).toUTCString();
 
 /** `2027-01-06` */
-export const utcDay = (moment: Moment) => inUtc(moment, "yyyy-MM-dd");
+export const utcDay = (moment: Moment) => iso(moment).slice(0, 10);
 
 /** `6 Jan 2027` */
-export const formatUtcDate = (moment: Moment) => inUtc(moment, "d MMM yyyy");
+export const formatUtcDate = (moment: Moment) => spelt(moment).slice(5, 16).replace(/^0/, "");
 
 /** `14:05 UTC` */
-export const formatUtcTime = (moment: Moment) => inUtc(moment, "HH:mm 'UTC'");
+export const formatUtcTime = (moment: Moment) => `${iso(moment).slice(11, 16)} UTC`;
 
 /** `6 Jan 2027 14:05 UTC` */
 export const formatUtcDateTime = (moment: Moment) => `${formatUtcDate(moment)} ${formatUtcTime(moment)}`;

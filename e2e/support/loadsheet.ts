@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import { button, field, fillIn, openTab, shown } from "./crew";
 
 /** On the sample type: ZFW 57,400, TOW 64,200 and LW 61,200 kg, within every limit. */
-const ORDINARY_LOAD = {
+export const ORDINARY_LOAD = {
 	"Zone A": 45,
 	"Zone B": 55,
 	"Zone C": 50,

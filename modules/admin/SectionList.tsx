@@ -41,6 +41,7 @@ export function SectionList<Item extends { id: string }>({ words, toolbar, items
 						</Row>
 					</>
 				}
+				topOn={query}
 				data={sorted.filter(({ name }) => matches(name))}
 				renderItem={({ item: { item } }) => row(item, () => setOpen({ item }))}
 				ListEmptyComponent={

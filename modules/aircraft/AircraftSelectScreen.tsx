@@ -27,6 +27,7 @@ export function AircraftSelectScreen() {
 	return (
 		<ListPage
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
+			topOn={query}
 			data={fleet.filter(({ registration, typeCode }) => matches(searchable(`${registration} ${typeCode}`)))}
 			renderItem={({ item }) => <AircraftRow aircraft={item} selected={item.id === currentId} />}
 			ListEmptyComponent={<EmptyState icon="search-outline" title={text.common.noMatch} />}

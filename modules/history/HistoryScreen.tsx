@@ -43,6 +43,7 @@ export function HistoryScreen() {
 					<ChipChoice label={words.filter} options={FILTERS} value={kind} onChange={setKind} />
 				</>
 			}
+			topOn={`${kind} ${settledQuery}`}
 			data={narrow(rows, kind, settledQuery)}
 			renderItem={({ item }) => <HistoryRow row={item} />}
 			ListHeaderComponent={
