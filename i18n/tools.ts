@@ -1,6 +1,5 @@
 export const tools = {
 	field: "ICAO codes",
-	example: "ICAO codes, such as LFPG EGLL",
 	add: "Add",
 	typeOne: "Type an ICAO code, such as EGLL",
 	tooMany: (most: number) => `The list holds ${most} airports at most`,
@@ -8,9 +7,9 @@ export const tools = {
 	refresh: "Refresh",
 	empty: {
 		title: "No airports yet",
-		hint: "Add ICAO codes above, or set a flight on Home, for METAR, TAF and NOTAMs.",
+		hint: "For METAR, TAF and NOTAMs, add codes such as LFPG EGLL, or set a flight on Home.",
 	},
-	offline: "The reports below are the last that this device fetched.",
+	cached: "Reports are shown as this device last fetched them.",
 	failed: "The reports could not be refreshed",
 
 	roles: { departure: "Departure", destination: "Destination" },

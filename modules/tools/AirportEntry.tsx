@@ -40,7 +40,7 @@ export function AirportEntry({ onAdded, children }: Props) {
 				hideLabel
 				keypad="code"
 				label={words.field}
-				placeholder={words.example}
+				placeholder={words.field}
 				value={typed}
 				problem={problem}
 				onChange={edit}

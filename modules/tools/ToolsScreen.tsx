@@ -1,8 +1,10 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import type { FlatList } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { Column } from "@/components/Layout";
 import { ListPage } from "@/components/Page";
 import type { AirportWeather, Notam } from "@/contract/weather";
 import { useFlight } from "@/hooks/useAircraft";
@@ -35,13 +37,23 @@ export function ToolsScreen() {
 	const now = useNow(CLOCK_MS);
 	const { refresh, refreshing, failed } = useRefresh();
 	const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
+	/** The airports that were typed last stand first, so that their reports are in view. */
+	const [typedLast, setTypedLast] = useState<string[]>([]);
+	const list = useRef<FlatList<Entry>>(null);
 
-	const icaos = [...new Set([...(flight ? [flight.departure, flight.destination] : []), ...watched])];
+	const listed = [...(flight ? [flight.departure, flight.destination] : []), ...watched];
+	const icaos = [...new Set([...typedLast.filter((icao) => listed.includes(icao)), ...listed])];
 	const isUnfolded = (icao: string) => unfolded[icao] ?? notamsOf(reports[icao]).length <= NOTAMS_SHOWN_AT_FIRST;
 	const entries = icaos.flatMap((icao): Entry[] => {
 		const notams = isUnfolded(icao) ? notamsOf(reports[icao]) : [];
 		return [{ key: icao, icao }, ...notams.map((notam) => ({ key: `${icao} ${notam.id}`, icao, notam }))];
 	});
+
+	function showAdded(added: string[]) {
+		setTypedLast(added);
+		list.current?.scrollToOffset({ offset: 0, animated: false });
+		void refresh([...icaos, ...added]);
+	}
 
 	const renderEntry = ({ icao, notam }: Entry) =>
 		notam ? (
@@ -57,9 +69,10 @@ export function ToolsScreen() {
 
 	return (
 		<ListPage
+			{...{ ref: list }}
 			toolbar={
-				<>
-					<AirportEntry onAdded={(added) => refresh([...icaos, ...added])}>
+				<Column>
+					<AirportEntry onAdded={showAdded}>
 						<Button
 							label={words.refresh}
 							icon="refresh-outline"
@@ -69,7 +82,7 @@ export function ToolsScreen() {
 						/>
 					</AirportEntry>
 					{(failed || !online) && <NotRefreshed online={online} />}
-				</>
+				</Column>
 			}
 			tabIndex={0}
 			data={entries}
@@ -88,7 +101,7 @@ function NotRefreshed({ online }: { online: boolean }) {
 		<Banner
 			signal="caution"
 			title={online ? words.failed : text.common.requiresConnection}
-			detail={words.offline}
+			detail={words.cached}
 			action={!online && <Button kind="link" label={text.common.tryAgain} onPress={syncNow} />}
 		/>
 	);
