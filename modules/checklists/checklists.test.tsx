@@ -1,0 +1,128 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { useLocalSearchParams } from "expo-router";
+import fc from "fast-check";
+
+import { signIn, signOut, startApp } from "@/store/account";
+import { syncNow } from "@/store/sync";
+import { selectAircraft } from "@/store/useCockpit";
+import { credentials, signedIn } from "@/testing/signed-in";
+import { sample, StandInServer } from "@/testing/stand-in-server";
+
+import { checklistId } from "./checklist-id";
+import { ChecklistScreen } from "./ChecklistScreen";
+import { ChecklistsScreen } from "./ChecklistsScreen";
+
+jest.mock("expo-router", () => ({ router: {}, useLocalSearchParams: jest.fn() }));
+
+const press = (...indexes) => indexes.forEach((index) => fireEvent.press(screen.getAllByRole("checkbox")[index]));
+const ticks = () => screen.queryAllByRole("checkbox", { checked: true }).length;
+
+async function openAfterStart() {
+	useLocalSearchParams.mockReturnValue({ id: "After-start" });
+	render(<ChecklistScreen />);
+	await screen.findByText("Generators");
+}
+
+async function publishRevision(server, change) {
+	const file = JSON.parse(JSON.stringify(sample().checklists));
+	change(file.checklists);
+	server.publish({ kind: "checklists", title: "Checklists", typeCode: file.typeCode, version: "2" }, file);
+	await act(syncNow);
+}
+
+const setClock = (instant) => jest.useFakeTimers({ now: new Date(instant), advanceTimers: true });
+
+afterEach(() => jest.useRealTimers());
+
+it("opens with no aircraft, and says what is missing", async () => {
+	await signedIn({ withAircraft: false });
+	render(<ChecklistsScreen />);
+	expect(screen.getByText("No aircraft chosen")).toBeOnTheScreen();
+	screen.unmount();
+
+	await signedIn({ server: new StandInServer() });
+	render(<ChecklistsScreen />);
+	expect(screen.getByText("Nothing published by your operator yet")).toBeOnTheScreen();
+});
+
+it("takes ticks in order only, and gives back only the last", async () => {
+	await signedIn();
+	await openAfterStart();
+	press(1, 3);
+	expect(ticks()).toBe(0);
+	press(0, 1, 2, 0, 1);
+	expect(ticks()).toBe(3);
+	press(2, 1);
+	expect(ticks()).toBe(1);
+	fireEvent.press(screen.getByRole("button", { name: "Reset" }));
+	expect(ticks()).toBe(0);
+});
+
+it("stamps a complete run in UTC, keeps it over a restart and lets it lapse after a day", async () => {
+	setClock("2027-03-01T23:50:00Z");
+	await signedIn();
+	await openAfterStart();
+	press(0, 1, 2, 3);
+	screen.unmount();
+
+	setClock("2027-03-02T08:00:00Z");
+	await startApp();
+	await openAfterStart();
+	expect(screen.getByText("Completed 1 Mar 2027 23:50 UTC")).toBeOnTheScreen();
+	screen.unmount();
+
+	setClock("2027-03-02T23:51:00Z");
+	await openAfterStart();
+	expect(ticks()).toBe(0);
+});
+
+it("shows one user's ticks to no other", async () => {
+	const server = await signedIn();
+	await openAfterStart();
+	press(0);
+	screen.unmount();
+
+	await signOut();
+	await signIn(credentials("copilot"));
+	await syncNow();
+	selectAircraft(server.aircraft[0].id);
+	await openAfterStart();
+	expect(ticks()).toBe(0);
+});
+
+it("warns of ticks that belong to no flight, and resets them all", async () => {
+	await signedIn();
+	await openAfterStart();
+	press(0, 1, 2, 3);
+	screen.unmount();
+	render(<ChecklistsScreen />);
+	expect(screen.getByText("No flight is set")).toBeOnTheScreen();
+	expect(screen.getByText("Complete")).toBeOnTheScreen();
+	fireEvent.press(screen.getByRole("button", { name: "Reset all" }));
+	expect(screen.queryByText("Complete")).toBeNull();
+});
+
+it.each([
+	["adds an item", 0, (lists) => lists[1].items.push({ text: "Wipers", response: "Off" })],
+	["changes a response", 0, (lists) => (lists[1].items[0].response = "Off")],
+	["reorders the items", 0, (lists) => lists[1].items.reverse()],
+	["withdraws another checklist", 2, (lists) => lists.shift()],
+])("after a revision that %s, %i ticks are left", async (_change, left, change) => {
+	const server = await signedIn();
+	await openAfterStart();
+	press(0, 1);
+	await publishRevision(server, change);
+	expect(ticks()).toBe(left);
+	expect(screen.queryAllByText("This checklist has been revised")).toHaveLength(left === 0 ? 1 : 0);
+});
+
+it("gives each title an id of its own that needs no escaping", () => {
+	const titles = fc.uniqueArray(fc.string({ unit: fc.constantFrom(..."a45 -_/%é"), maxLength: 4 }));
+	fc.assert(
+		fc.property(titles, (each) => {
+			const ids = each.map((title) => checklistId({ title }));
+			expect(new Set(ids).size).toBe(each.length);
+			expect(ids.map(encodeURIComponent)).toEqual(ids);
+		}),
+	);
+});
