@@ -1,4 +1,8 @@
 module.exports = function (api) {
 	api.cache(true);
-	return { presets: ["babel-preset-expo"] };
+	return {
+		presets: ["babel-preset-expo"],
+		// Metro handles `import()` itself, and Jest does not.
+		env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
+	};
 };

@@ -28,7 +28,9 @@ module.exports = {
 			...common,
 			displayName: "node",
 			testEnvironment: "node",
-			testMatch: under(["cli", "constants", "contract", "engine", "formats", "sample", "server"]).concat("<rootDir>/*.test.ts"),
+			testMatch: under(["cli", "constants", "contract", "engine", "formats", "sample", "server"]).concat(
+				"<rootDir>/*.test.ts",
+			),
 			setupFilesAfterEnv: ["<rootDir>/testing/seed-properties.ts"],
 			transform: { "\\.[jt]s$": "<rootDir>/testing/esbuild-transform.js" },
 		},

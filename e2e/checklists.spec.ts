@@ -1,6 +1,16 @@
 import { buildSampleChecklists } from "@/sample/library/checklists";
 
-import { button, chooseAircraft, expectAccessible, goOffline, openTab, setFlight, shown, signIn, sync } from "./support/crew";
+import {
+	button,
+	chooseAircraft,
+	expectAccessible,
+	goOffline,
+	openTab,
+	setFlight,
+	shown,
+	signIn,
+	sync,
+} from "./support/crew";
 import { publish } from "./support/server";
 import { expect, test } from "./support/test";
 
@@ -20,7 +30,10 @@ async function openChecklist(page, title) {
 
 test.beforeEach(({ page }) => signIn(page));
 
-test("a checklist is ticked in order offline, survives a restart, is stamped and is reset", async ({ page, server }) => {
+test("a checklist is ticked in order offline, survives a restart, is stamped and is reset", async ({
+	page,
+	server,
+}) => {
 	await openTab(page, "Checklists");
 	await expect(shown(page, "No aircraft chosen")).toBeVisible();
 	await chooseAircraft(page, "F-DEMA");

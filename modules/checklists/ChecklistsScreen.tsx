@@ -44,6 +44,7 @@ function ChecklistList({ checklists }: { checklists: Checklist[] }) {
 					)}
 				</>
 			}
+			topOn={kind}
 			data={checklists.filter((checklist) => checklist.kind === kind)}
 			keyExtractor={checklistId}
 			renderItem={({ item }) => <ChecklistRow checklist={item} progress={progressOf(item, runs)} />}

@@ -8,9 +8,9 @@ import { selectAircraft } from "@/store/useCockpit";
 import { credentials, signedIn } from "@/testing/signed-in";
 import { sample, StandInServer } from "@/testing/stand-in-server";
 
-import { checklistId } from "./checklist-id";
 import { ChecklistScreen } from "./ChecklistScreen";
 import { ChecklistsScreen } from "./ChecklistsScreen";
+import { checklistId } from "./checklist-id";
 
 jest.mock("expo-router", () => ({ router: {}, useLocalSearchParams: jest.fn() }));
 

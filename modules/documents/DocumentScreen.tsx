@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { lazy, Suspense, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -38,7 +39,7 @@ export function DocumentScreen() {
 	return (
 		<>
 			{firstVersion && firstVersion !== file.version && (
-				<Banner signal="caution" title={words.revisedWhileOpen(file.version)} style={{ margin: GAP.close }} />
+				<Banner signal="caution" title={words.revisedWhileOpen(file.version)} style={styles.notice} />
 			)}
 			<Suspense fallback={<Loading />}>
 				<Viewer key={file.version} file={file} />
@@ -61,3 +62,5 @@ function Viewer({ file }: { file: DocumentFile }) {
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ notice: { margin: GAP.close } });

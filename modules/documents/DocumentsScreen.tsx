@@ -40,6 +40,7 @@ function Library({ tree, startsUnfolded }: { tree: ManualNode[]; startsUnfolded:
 	return (
 		<ListPage
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
+			topOn={sought}
 			data={rows}
 			renderItem={({ item }) =>
 				"file" in item ? (

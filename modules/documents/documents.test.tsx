@@ -14,7 +14,10 @@ import { DocumentScreen } from "./DocumentScreen";
 import { DocumentsScreen } from "./DocumentsScreen";
 
 jest.mock("expo-router", () => ({ router: {}, useLocalSearchParams: jest.fn() }));
-jest.mock("react-native-pdf/fabric/RNPDFPdfNativeComponent", () => jest.requireActual("@/testing/tablet/pdf-view").nativeComponentModule);
+jest.mock(
+	"react-native-pdf/fabric/RNPDFPdfNativeComponent",
+	() => jest.requireActual("@/testing/tablet/pdf-view").nativeComponentModule,
+);
 jest.mock("react-native-blob-util", () => ({ fs: { dirs: { CacheDir: "/cache" }, unlink: async () => {} } }));
 
 let server;

@@ -1,12 +1,18 @@
 import { Image, ScrollView, StyleSheet, View } from "react-native";
-import type { RenderFunction, RenderRules } from "react-native-markdown-display";
+import { type ASTNode, type RenderFunction, type RenderRules, renderRules } from "react-native-markdown-display";
 
 import { Banner } from "@/components/Banner";
 import { ListPage } from "@/components/Page";
 import { Text } from "@/components/Text";
+import { lightPalette } from "@/constants/palettes";
 import { text } from "@/i18n";
 
 const EMBEDDED_IMAGE = /^data:image\/(png|jpeg|gif|webp);base64,/i;
+
+/** A table with more columns than fit scrolls sideways. */
+const LEAST_COLUMN_WIDTH = 88;
+
+const columnCount = ({ children: [head] }: ASTNode) => head?.children[0]?.children.length ?? 1;
 
 const heading =
 	(level: number): RenderFunction =>
@@ -30,6 +36,9 @@ export const RULES: RenderRules = {
 	// Lines that were wrapped in the file flow together again.
 	softbreak: () => " ",
 
+	// HTML stays text, but for the only way to break a line in a table's cell.
+	text: (node, ...rest) => renderRules.text?.({ ...node, content: node.content.replace(/<br ?\/?>/gi, "\n") }, ...rest),
+
 	// The library puts bullets on numbered steps that lie within a bulleted list.
 	list_item: (node, children, [list], sheet) => (
 		<View key={node.key} style={sheet._VIEW_SAFE_list_item}>
@@ -41,7 +50,12 @@ export const RULES: RenderRules = {
 	),
 
 	table: (node, children, _parents, sheet) => (
-		<ScrollView key={node.key} horizontal tabIndex={0} contentContainerStyle={styles.table}>
+		<ScrollView
+			key={node.key}
+			horizontal
+			tabIndex={0}
+			contentContainerStyle={{ flexGrow: 1, width: columnCount(node) * LEAST_COLUMN_WIDTH }}
+		>
 			<View style={sheet._VIEW_SAFE_table}>{children}</View>
 		</ScrollView>
 	),
@@ -60,7 +74,7 @@ export const RULES: RenderRules = {
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	marker: { minWidth: 20, textAlign: "right" },
-	table: { width: "100%" },
-	picture: { width: "100%", aspectRatio: 3 / 2 },
+	// A chart with a clear background is drawn for white paper.
+	picture: { width: "100%", aspectRatio: 3 / 2, backgroundColor: lightPalette.ground },
 	wide: { width: "100%" },
 });

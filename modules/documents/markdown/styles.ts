@@ -4,14 +4,11 @@ import { FONT, LETTERING } from "@/constants/lettering";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Palette } from "@/constants/palettes";
 
-/** A table with more columns than fit scrolls sideways. */
-const LEAST_COLUMN_WIDTH = 104;
-
 /** The keys are the library's names for the parts of a document. */
 export function markdownStyles(palette: Palette) {
 	const heading = { marginTop: GAP.normal };
 	const minorHeading = { ...heading, ...LETTERING.strong };
-	const cell = { minWidth: LEAST_COLUMN_WIDTH, padding: GAP.close };
+	const cell = { padding: GAP.close };
 	const code = {
 		fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
 		borderColor: palette.line,

@@ -2,7 +2,7 @@ import type { FileSource } from "@/services/platform";
 
 import type { FailureReason } from "../ViewerFailure";
 
-/** 1 is the width of the window. */
+/** At 1, a page fits across the window. */
 export const ZOOMS = { least: 0.5, most: 3, step: 0.5 };
 
 /** What `PdfPages.tsx` and its web twin both take. */
