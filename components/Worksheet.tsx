@@ -36,7 +36,7 @@ export function Worksheet({ inputs, results, actions, ref }: Props) {
 	// The inputs keep their place in the tree, so that turning the tablet keeps the focus.
 	return (
 		<View style={[styles.fill, sideBySide && styles.sideBySide]}>
-			<ScrollView {...KEYBOARD_AWARE} ref={inputsScroll} style={sideBySide && styles.inputsPane}>
+			<ScrollView {...KEYBOARD_AWARE} ref={inputsScroll} tabIndex={0} style={sideBySide && styles.inputsPane}>
 				<View ref={inputsView} collapsable={false} style={[styles.cards, sideBySide && styles.left]}>
 					{inputs}
 				</View>

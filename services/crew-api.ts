@@ -22,8 +22,8 @@ export const crewApi = {
 	defer: (body: DeferralRequest, signal: AbortSignal) =>
 		request({ method: "POST", path: "/deferrals", body, signal, reply: deferralSchema }),
 
-	clearDeferral: (id: string, signal: AbortSignal) =>
-		request({ method: "POST", path: `/deferrals/${id}/clear`, signal, reply: z.void() }),
+	clearDeferral: (id: string, at: string, signal: AbortSignal) =>
+		request({ method: "POST", path: `/deferrals/${id}/clear`, query: { at }, signal, reply: z.void() }),
 
 	listCrew: (aircraftId: string) => request({ path: "/crew", query: { aircraftId }, reply: z.array(crewMemberSchema) }),
 

@@ -39,7 +39,7 @@ async function sendDeferral(change: DeferralChange, signal: AbortSignal): Promis
 }
 
 async function sendClear(change: DeferralChange, signal: AbortSignal): Promise<void> {
-	const outcome = await crewApi.clearDeferral(change.deferral.id, signal);
+	const outcome = await crewApi.clearDeferral(change.deferral.id, change.madeAt, signal);
 	if (!isRefusal(outcome)) demand(outcome);
 	else if (outcome.code !== "NOT_FOUND") return mark(change, "refused", outcome.message);
 	dropChanges(({ action, deferral }) => action === "defer" && deferral.id === change.deferral.id);

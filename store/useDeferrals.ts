@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idSchema } from "@/contract/common";
+import { idSchema, instantSchema } from "@/contract/common";
 import { type Deferral, deferralSchema } from "@/contract/mel";
 import type { Manifest } from "@/contract/package";
 import { newId } from "@/services/device";
@@ -13,6 +13,7 @@ const changeSchema = z.object({
 	action: z.enum(["defer", "clear"]),
 	deferral: deferralSchema,
 	madeBy: idSchema,
+	madeAt: instantSchema,
 	/** A `sent` change stays until a manifest that shows it is installed, so the deferral never drops out between. */
 	state: z.enum(["waiting", "sent", "refused"]),
 	/** The server's reason, when `refused`. */
@@ -88,7 +89,10 @@ export async function deferItem(item: Pick<Deferral, "aircraftId" | "melItemNumb
 		enteredByName: user.username,
 		cleared: false,
 	});
-	setChanges((changes) => [...changes, { action: "defer", deferral, madeBy: user.id, state: "waiting" }]);
+	setChanges((changes) => [
+		...changes,
+		{ action: "defer", deferral, madeBy: user.id, madeAt: deferral.enteredAt, state: "waiting" },
+	]);
 	await useDeferrals.flush();
 }
 
@@ -106,6 +110,7 @@ export async function clearDeferral(open: Deferral): Promise<void> {
 			action: "clear",
 			deferral,
 			madeBy,
+			madeAt: new Date().toISOString(),
 			state: "waiting",
 		}));
 		return [...kept, ...clears];

@@ -38,6 +38,18 @@ describeApi("deferrals", (air) => {
 		expect(await open()).toMatchObject([second]);
 	});
 
+	test("a clear that was made offline does not close what another crew has deferred since", async () => {
+		const first = deferralOn(air.aircraft, { enteredAt: "2027-01-06T08:00:00.000Z" });
+		await air.pilot.post("/deferrals", first);
+		await air.dispatcher.post("/deferrals", deferralOn(air.aircraft, { enteredAt: "2027-01-06T14:00:00.000Z" }));
+
+		const clear = (at) => air.pilot.post(`/deferrals/${first.id}/clear?at=${at}`);
+		expect(await clear("2027-01-06T09:00:00Z")).toMatchObject(refusal("CONFLICT"));
+		expect(await open()).toHaveLength(1);
+		expect((await clear("2027-01-06T15:00:00Z")).status).toBe(204);
+		expect(await open()).toEqual([]);
+	});
+
 	test("an id cannot be used again for another item", async () => {
 		const request = deferralOn(air.aircraft);
 		await air.pilot.post("/deferrals", request);

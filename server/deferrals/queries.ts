@@ -28,7 +28,7 @@ export async function listOpenDeferrals(db: Db, operatorId: string): Promise<Def
 /** Sending a request again changes nothing, however much later: it does not reopen what has been cleared. */
 export function defer(backend: Backend, { operatorId, userId, username }: Caller, request: DeferralRequest) {
 	return changeOperator(backend, operatorId, async (db): Promise<Deferral> => {
-		const { id, aircraftId, melItemNumber } = request;
+		const { id, aircraftId, melItemNumber, enteredAt } = request;
 		const { typeCode } = await getFleetAircraft(db, userId, aircraftId);
 		const isSameItem = (other: Deferral) => other.aircraftId === aircraftId && other.melItemNumber === melItemNumber;
 
@@ -39,7 +39,7 @@ export function defer(backend: Backend, { operatorId, userId, username }: Caller
 		const open = (await listOpenDeferrals(db, operatorId)).find(isSameItem);
 		await db
 			.insertInto("deferralAliases")
-			.values({ operatorId, id, aircraftId, deferralId: open?.id ?? id })
+			.values({ operatorId, id, aircraftId, deferralId: open?.id ?? id, enteredAt })
 			.execute();
 		if (open) return keepEarlierExpiry(db, operatorId, open, request.expiresAt);
 
@@ -54,12 +54,16 @@ export function defer(backend: Backend, { operatorId, userId, username }: Caller
 	});
 }
 
-export function clearDeferral(backend: Backend, { operatorId, userId }: Caller, id: string) {
+/** A clear that was made offline `at` some time must not close what another crew has found since. */
+export function clearDeferral(backend: Backend, { operatorId, userId }: Caller, id: string, at: string | undefined) {
 	return changeOperator(backend, operatorId, async (db) => {
 		const deferral = await findByAlias(db, operatorId, id);
 		if (!deferral) throw notFound("deferral");
 		await getFleetAircraft(db, userId, deferral.aircraftId);
 		if (deferral.cleared) return;
+		if (at && (await wasEnteredAgain(db, operatorId, deferral, at))) {
+			throw new Refusal("CONFLICT", "Another crew deferred this item again after it was cleared");
+		}
 		await updateDeferral(db, operatorId, deferral)
 			.set({ clearedBy: userId, clearedAt: new Date().toISOString() })
 			.execute();
@@ -73,6 +77,16 @@ async function findByAlias(db: Db, operatorId: string, id: string): Promise<Defe
 		.where((eb) => eb.and({ operatorId, id }));
 	const row = await selectDeferrals(db, operatorId).where("deferrals.id", "=", alias).executeTakeFirst();
 	return row && toDeferral(row);
+}
+
+async function wasEnteredAgain(db: Db, operatorId: string, { id }: Deferral, since: string): Promise<boolean> {
+	const merged = await db
+		.selectFrom("deferralAliases")
+		.select("enteredAt")
+		.where((eb) => eb.and({ operatorId, deferralId: id }))
+		.where("id", "!=", id)
+		.execute();
+	return merged.some(({ enteredAt }) => Date.parse(enteredAt) > Date.parse(since));
 }
 
 async function keepEarlierExpiry(db: Db, operatorId: string, open: Deferral, expiresAt: string): Promise<Deferral> {

@@ -1,3 +1,6 @@
+import { z } from "zod";
+
+import { instantSchema } from "@/contract/common";
 import { deferralRequestSchema, deferralSchema } from "@/contract/mel";
 
 import { clearDeferral, defer } from "./queries";
@@ -20,9 +23,17 @@ export const deferralRoutes: Routes = async (api, backend) => {
 
 	api.post(
 		"/deferrals/:id/clear",
-		{ schema: { summary: "Clear a deferral, by any id that it was sent with", params: idParams, response: noContent } },
-		async ({ caller, params }, reply) => {
-			await clearDeferral(backend, caller, params.id);
+		{
+			schema: {
+				summary: "Clear a deferral, by any id that it was sent with",
+				description: "`at` is when the crew cleared it. It is refused if the item has been deferred again since.",
+				params: idParams,
+				querystring: z.object({ at: instantSchema.optional() }),
+				response: noContent,
+			},
+		},
+		async ({ caller, params, query }, reply) => {
+			await clearDeferral(backend, caller, params.id, query.at);
 			return reply.code(204).send();
 		},
 	);

@@ -86,6 +86,7 @@ export async function createFirstTables({ schema }: Kysely<unknown>) {
 			.addColumn("id", "text", required)
 			.addColumn("aircraftId", "text", partOf("aircraft"))
 			.addColumn("deferralId", "text", required)
+			.addColumn("enteredAt", "text", required)
 			.addPrimaryKeyConstraint("deferralAliasesKey", ["operatorId", "id"]),
 		operatorTable("sharedRecords")
 			.addColumn("id", "text", required)

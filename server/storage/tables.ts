@@ -64,7 +64,7 @@ export interface Tables {
 		clearedAt: string | null;
 	};
 	/** Every id under which a tablet has sent a deferral, the first included. */
-	deferralAliases: { operatorId: string; id: string; aircraftId: string; deferralId: string };
+	deferralAliases: { operatorId: string; id: string; aircraftId: string; deferralId: string; enteredAt: string };
 	sharedRecords: { operatorId: string; id: string; senderId: string; fleetId: string; record: string };
 	/** A deleted delivery stays, so that sharing the record again does not bring it back. */
 	deliveries: { recipientId: string; recordId: string; sharedAt: string; deleted: Flag };
