@@ -8,9 +8,12 @@ import { landingPhaseSchema } from "./landing";
 /** One number, or lists nested in the order of the axes. `null` is a blank cell. */
 export type Cells = number | null | Cells[];
 
+/** Far above any manual's needs. It bounds the time that validation can take. */
+const LONGEST_LIST = 2000;
+
 const code = label(40);
 const kg = z.number().positive();
-const someOf = <Item extends z.ZodType>(item: Item) => z.array(item).min(1);
+const someOf = <Item extends z.ZodType>(item: Item) => z.array(item).min(1).max(LONGEST_LIST);
 
 const axisSchema = z.strictObject({
 	of: z.string(),
@@ -76,7 +79,10 @@ const landingTablesSchema = runwayTablesSchema.extend({
 });
 
 /** `[kg, value]` pairs, weights rising. */
-const curveSchema = z.array(z.tuple([z.number().nonnegative(), z.number()])).min(2);
+const curveSchema = z
+	.array(z.tuple([z.number().nonnegative(), z.number()]))
+	.min(2)
+	.max(LONGEST_LIST);
 
 const loadingSchema = z.strictObject({
 	index: z.strictObject({ referenceArmM: z.number(), constant: z.number().positive(), offset: z.number() }),

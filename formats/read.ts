@@ -4,7 +4,7 @@ import { z } from "zod";
 export type Read<T> = { ok: true; value: T } | { ok: false; problems: string[] };
 
 export const MOST_PROBLEMS = 20;
-export const LARGE_FILE_CHARACTERS = 1_000_000;
+const LARGE_FILE_CHARACTERS = 1_000_000;
 const LONGEST_QUOTE = 40;
 const LONGEST_PROBLEM = 300;
 

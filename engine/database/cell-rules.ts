@@ -2,7 +2,7 @@ import type { Axis, Term } from "@/contract/database";
 
 import { isTakeoffDistance, type Site } from "./formulas";
 import type { Report } from "./report";
-import { stridesOf } from "../tables/table";
+import { stridesOf } from "../tables/grid";
 import { isBase } from "../tables/terms";
 
 const RISES_WITH = ["weightKg", "tempC", "oatC", "isaDevC"];

@@ -15,13 +15,23 @@ import { TableSet } from "../tables/table-set";
 
 export type LoadedDatabase = { ok: true; database: Database } | { ok: false; problems: string[] };
 
+/** In a larger file, a list of every issue could exhaust the memory. */
+const LONGEST_FULLY_REPORTED = 1_000_000;
+
+function parse(json: unknown) {
+	const stopEarly: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
+	const first = databaseFileSchema.safeParse(json, stopEarly);
+	const isFinal = first.success || (JSON.stringify(json) ?? "").length > LONGEST_FULLY_REPORTED;
+	return isFinal ? first : databaseFileSchema.safeParse(json);
+}
+
 /** Validates a parsed database file and runs its own checks. Each problem reads `place: cause`. */
 export function loadDatabase(json: unknown): LoadedDatabase {
 	const problems = new Set<string>();
 	const report: Report = (place, cause) => void problems.add(`${place}: ${cause}`);
 	const refuse = (): LoadedDatabase => ({ ok: false, problems: [...problems] });
 
-	const parsed = databaseFileSchema.safeParse(json);
+	const parsed = parse(json);
 	if (!parsed.success) {
 		for (const { path, message } of parsed.error.issues.flatMap(causesOf)) {
 			report(z.core.toDotPath(path) || "the database", message);

@@ -5,7 +5,7 @@ import { NOISE } from "../numbers";
 /** Closer than this to a point is an exact hit, which gives no weight to a blank cell beside it. */
 const EXACT = 1e-9;
 
-/** What tables are read against. Setting it marks only the grids that depend on it. */
+/** What tables are read against. Setting it marks only what depends on it. */
 export class Variable {
 	value = NaN;
 	readonly dependants: { stale: boolean }[] = [];
@@ -34,24 +34,24 @@ export class Axis {
 
 	constructor(
 		readonly variable: Variable,
-		{ points, open }: AxisFile,
+		{ points, open }: Omit<AxisFile, "of">,
 	) {
 		this.points = points;
-		this.min = open === "below" || open === "both" ? -Infinity : Math.min(...points);
-		this.max = open === "above" || open === "both" ? Infinity : Math.max(...points);
+		this.min = open === "below" || open === "both" ? -Infinity : points[0]!;
+		this.max = open === "above" || open === "both" ? Infinity : points[points.length - 1]!;
 	}
 
-	locate() {
+	locate(value: number) {
 		const { points } = this;
-		const { value } = this.variable;
 		const last = points.length - 1;
+		const reach = value + EXACT;
 		let { index } = this;
-		while (index < last && value >= points[index + 1]! - EXACT) index++;
-		while (index > 0 && value < points[index]! - EXACT) index--;
-		const past = value - points[index]!;
+		while (index < last && reach >= points[index + 1]!) index++;
+		let point = points[index]!;
+		while (index > 0 && reach < point) point = points[--index]!;
 		this.located = value;
 		this.index = index;
-		if (!(value >= this.min - NOISE && value <= this.max + NOISE)) this.share = NaN;
-		else this.share = index === last || past < EXACT ? 0 : past / (points[index + 1]! - points[index]!);
+		if (index < last && value - point > EXACT) this.share = (value - point) / (points[index + 1]! - point);
+		else this.share = value >= this.min - NOISE && value <= this.max + NOISE ? 0 : NaN;
 	}
 }

@@ -2,12 +2,14 @@ import type { Term } from "@/contract/database";
 import type { OutsideDataRefusal } from "@/contract/refusal";
 
 import { noData, outOfRange } from "../input";
+import { sum as total } from "../numbers";
 import type { Variable } from "./axis";
 import type { Table } from "./table";
 import { isBase } from "./terms";
 
-type Step = { op: Term["op"]; table: Table };
 export type Prerequisite = { variable: Variable; lookup: Lookup };
+
+const derive = ({ variable, lookup }: Prerequisite) => variable.set(lookup.read());
 
 /** A formula cut down to the terms of one configuration, with its plain numbers folded. */
 export class Lookup {
@@ -15,53 +17,65 @@ export class Lookup {
 	private readonly sum: number;
 	private readonly product: number;
 	private readonly floor: number;
-	private readonly steps: Step[] = [];
+	/** Those that add, then those that multiply, then those that set a floor. */
+	private readonly tables: Table[];
+	private readonly addsEnd: number;
+	private readonly timesEnd: number;
 
 	constructor(
 		readonly name: string,
 		terms: Term[],
 		tableOf: (term: Term) => Table,
 		/** The derived variables to work out first, each after those that it reads. */
-		private readonly prerequisites: Prerequisite[],
+		private readonly prerequisites?: Prerequisite[],
 	) {
+		const split = (...ops: Term["op"][]) => {
+			const own = terms.filter(({ op }) => ops.includes(op));
+			return {
+				tables: own.filter(({ axes }) => axes?.length).map(tableOf),
+				numbers: own
+					.filter(({ axes }) => !axes?.length)
+					.map(({ values }) => (typeof values === "number" ? values : NaN)),
+			};
+		};
+		const [adds, times, floors] = [split(undefined, "base", "add"), split("times"), split("atLeast")];
 		this.hasBase = terms.some(isBase);
-		this.sum = this.hasBase ? 0 : NaN;
-		this.product = 1;
-		this.floor = -Infinity;
-		for (const term of terms) {
-			const value = typeof term.values === "number" ? term.values : NaN;
-			if (term.axes?.length) this.steps.push({ op: term.op, table: tableOf(term) });
-			else if (term.op === "times") this.product *= value;
-			else if (term.op === "atLeast") this.floor = Math.max(this.floor, value);
-			else this.sum += value;
-		}
+		this.sum = this.hasBase ? total(adds.numbers) : NaN;
+		this.product = times.numbers.reduce((product, value) => product * value, 1);
+		this.floor = Math.max(...floors.numbers);
+		if (Number.isNaN(this.floor)) this.sum = NaN;
+		this.tables = [...adds.tables, ...times.tables, ...floors.tables];
+		this.addsEnd = adds.tables.length;
+		this.timesEnd = this.addsEnd + times.tables.length;
 	}
 
 	/** At the variables' present values. NaN outside the data. */
 	read(): number {
-		const { prerequisites, steps } = this;
-		for (let i = 0; i < prerequisites.length; i++) {
-			const { variable, lookup } = prerequisites[i]!;
-			variable.set(lookup.read());
-		}
+		this.prerequisites?.forEach(derive);
+		const { tables, addsEnd } = this;
 		let { sum, product, floor } = this;
-		for (let i = 0, count = steps.length; i < count; i++) {
-			const { op, table } = steps[i]!;
-			const value = table.read();
-			if (op === "times") product *= value;
-			else if (op === "atLeast") floor = Math.max(floor, value);
-			else sum += value;
+		for (let i = 0, count = tables.length; i < count; i++) {
+			const table = tables[i]!;
+			const { grid } = table;
+			if (grid.stale) grid.update();
+			const value = table.gridVersion === grid.version ? table.value : table.interpolate();
+			if (i < addsEnd) sum += value;
+			else if (i < this.timesEnd) product *= value;
+			else if (value > floor) floor = value;
+			// A blank floor is neither above nor below.
+			else if (!(value <= floor)) sum = NaN;
 		}
-		return floor === -Infinity ? sum * product : Math.max(sum * product, floor);
+		const value = sum * product;
+		return value < floor ? floor : value;
 	}
 
 	/** Why a read at the variables' present values gives NaN. */
 	explain(): OutsideDataRefusal {
 		this.read();
 		if (!this.hasBase) return noData(this.name, "configuration");
-		const failed = this.prerequisites.find(({ variable }) => Number.isNaN(variable.value));
+		const failed = this.prerequisites?.find(({ variable }) => Number.isNaN(variable.value));
 		if (failed) return { ...failed.lookup.explain(), table: this.name };
-		const axis = this.steps.flatMap(({ table }) => table.grid.axes).find(({ share }) => Number.isNaN(share));
+		const axis = this.tables.flatMap(({ grid }) => grid.axes).find(({ share }) => Number.isNaN(share));
 		if (!axis) return noData(this.name, "blank");
 		const bound = (end: number) => (Number.isFinite(end) ? end : null);
 		const { name, value } = axis.variable;

@@ -1,8 +1,9 @@
 import type { Axis as AxisFile, Formula, Term } from "@/contract/database";
 
 import { Axis, Variable } from "./axis";
+import { Grid } from "./grid";
 import { Lookup, type Prerequisite } from "./lookup";
-import { Grid, Table } from "./table";
+import { Table } from "./table";
 import { applies, type Choices, type Derived, termsOf } from "./terms";
 
 export function remember<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
@@ -44,17 +45,22 @@ export class TableSet {
 	/** Slow beside a read: keep what it returns. */
 	select(name: string, formula: Formula, choices: Choices): Lookup {
 		const prerequisites: Prerequisite[] = [];
-		const prepare = (title: string, source: Formula, needs: Prerequisite[]): Lookup => {
+		const prepare = (title: string, source: Formula, isOuter: boolean): Lookup => {
 			const terms = termsOf(source).filter((term) => applies(term, choices));
 			for (const { of } of terms.flatMap((term) => term.axes ?? [])) {
 				const inner = this.derived.get(of);
 				if (inner === undefined || prerequisites.some(({ variable }) => variable.name === of)) continue;
-				const lookup = prepare(of, inner, []);
+				const lookup = prepare(of, inner, false);
 				prerequisites.push({ variable: this.variable(of), lookup });
 			}
-			return new Lookup(title, terms, (term) => this.table(term), needs);
+			return new Lookup(
+				title,
+				terms,
+				(term) => this.table(term),
+				isOuter && prerequisites.length > 0 ? prerequisites : undefined,
+			);
 		};
-		return prepare(name, formula, prerequisites);
+		return prepare(name, formula, true);
 	}
 
 	private variable(name: string) {

@@ -1,71 +1,18 @@
-import type { Axis } from "./axis";
-
-/** The variables that a takeoff search moves, slowest first. */
-const SEARCHED = ["weightKg", "tempC", "v1Ratio"];
-
-/** An axis, and the distance between two of its rows in the flat list of cells. */
-type Dimension = { axis: Axis; stride: number };
-
-/** The last axis of a table varies fastest in its cells. */
-export const stridesOf = (axes: { points: number[] }[]) =>
-	axes.map((_, at) => axes.slice(at + 1).reduce((stride, axis) => stride * axis.points.length, 1));
+import type { Grid } from "./grid";
 
 /**
- * The axes of a table, shared by all tables that have the same ones.
- * The axis that moves most often is the `line`; the others come down to a list of weighted corners,
- * which is worked out again only when one of their variables has changed.
+ * One term's table, interpolated linearly on every axis.
+ * It keeps the four values of its last square, so a step within that square reads no cells.
  */
-export class Grid {
-	stale = true;
-	/** Rises each time the corners change. */
-	version = 0;
-	corners = 0;
-	readonly offsets = [0];
-	readonly weights = [NaN];
-	readonly line: Dimension;
-	private readonly others: Dimension[];
-
-	constructor(readonly axes: Axis[]) {
-		const pace = ({ axis }: Dimension) => SEARCHED.indexOf(axis.variable.name);
-		this.others = stridesOf(axes).map((stride, at) => ({ axis: axes[at]!, stride }));
-		this.line = this.others.sort((a, b) => pace(a) - pace(b)).pop()!;
-		for (const { axis } of this.others) axis.variable.dependants.push(this);
-	}
-
-	weigh() {
-		const { offsets, weights, others } = this;
-		let corners = 1;
-		let origin = 0;
-		for (let i = 0; i < others.length; i++) {
-			const { axis, stride } = others[i]!;
-			if (axis.located !== axis.variable.value) axis.locate();
-			origin += axis.index * stride;
-		}
-		offsets[0] = origin;
-		weights[0] = 1;
-		for (let i = 0; i < others.length; i++) {
-			const { axis, stride } = others[i]!;
-			const { share } = axis;
-			if (share === 0) continue;
-			for (let near = 0, far = corners; near < corners; near++, far++) {
-				const weight = weights[near]!;
-				offsets[far] = offsets[near]! + stride;
-				weights[near] = weight - (weights[far] = weight * share);
-			}
-			corners *= 2;
-		}
-		this.corners = corners;
-		this.version++;
-		this.stale = false;
-	}
-}
-
-/** Interpolates linearly on every axis. It keeps both ends of its last line, so a step along that is nearly free. */
 export class Table {
-	private version = -1;
-	private index = -1;
-	private near = NaN;
-	private far = NaN;
+	/** The version of the grid at which `value` holds. */
+	gridVersion = -1;
+	value = NaN;
+	private keptSquare = -1;
+	private atOrigin = NaN;
+	private atX = NaN;
+	private atY = NaN;
+	private atXY = NaN;
 
 	constructor(
 		readonly grid: Grid,
@@ -73,33 +20,36 @@ export class Table {
 		private readonly cells: number[],
 	) {}
 
-	read(): number {
+	/** The grid must be up to date. */
+	interpolate(): number {
 		const { grid } = this;
-		const { axis } = grid.line;
-		if (grid.stale) grid.weigh();
-		if (axis.located !== axis.variable.value) axis.locate();
-		if (this.version !== grid.version || this.index !== axis.index) this.readEnds();
-		const { share } = axis;
-		return share === 0 ? this.near : this.near + (this.far - this.near) * share;
-	}
-
-	private readEnds() {
-		const { cells, grid } = this;
-		const { corners, offsets, weights } = grid;
-		const { axis, stride } = grid.line;
-		const nearRow = axis.index * stride;
-		const farRow = axis.index < axis.points.length - 1 ? nearRow + stride : nearRow;
-		let near = 0;
-		let far = 0;
-		for (let corner = 0; corner < corners; corner++) {
-			const offset = offsets[corner]!;
-			const weight = weights[corner]!;
-			near += weight * cells[offset + nearRow]!;
-			far += weight * cells[offset + farRow]!;
+		const { squareKey, shareX } = grid;
+		let atOrigin = 0;
+		let atX = 0;
+		let atY = 0;
+		let atXY = 0;
+		if (squareKey === this.keptSquare) ({ atOrigin, atX, atY, atXY } = this);
+		else {
+			const { cells } = this;
+			const { start, stepX, stepY, offsets, weights } = grid;
+			const stepXY = stepX + stepY;
+			for (let corner = 0, count = grid.cornerCount; corner < count; corner++) {
+				const cell = start + offsets[corner]!;
+				const weight = weights[corner]!;
+				atOrigin += weight * cells[cell]!;
+				atX += weight * cells[cell + stepX]!;
+				atY += weight * cells[cell + stepY]!;
+				atXY += weight * cells[cell + stepXY]!;
+			}
+			this.atOrigin = atOrigin;
+			this.atX = atX;
+			this.atY = atY;
+			this.atXY = atXY;
+			this.keptSquare = squareKey;
 		}
-		this.near = near;
-		this.far = far;
-		this.version = grid.version;
-		this.index = axis.index;
+		const near = atOrigin + (atX - atOrigin) * shareX;
+		const far = atY + (atXY - atY) * shareX;
+		this.gridVersion = grid.version;
+		return (this.value = near + (far - near) * grid.shareY);
 	}
 }

@@ -55,8 +55,7 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 	if (barred) return barred;
 
 	// Only the TOR can show that the aircraft lifts off before the clearway.
-	const hasTor = section.torM !== undefined;
-	if (!hasTor) run.todaM = Math.min(run.todaM, run.toraM);
+	if (section.torM === undefined) run.todaM = Math.min(run.todaM, run.toraM);
 	const setup = takeoffSetup(database, section, input);
 	const flaps = isAuto ? setup.flaps : setup.flaps.filter(({ flap }) => flap === input.flap);
 	const { wind, pressureAltFt, weightKg } = setConditions(tables, section, input);
@@ -80,13 +79,11 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 	const assumed = notReduced
 		? { tempC: null, why: notReduced }
 		: assume(solver, choice, input.maxAssumedTempC ?? Infinity);
-	const speeds = choice.works
-		? describeSpeeds(solver.open(flap, assumed.tempC ?? input.oatC), input.v1Sel, hasTor)
-		: NO_SPEEDS;
+	const speeds = choice.works ? describeSpeeds(solver.open(flap, assumed.tempC ?? input.oatC), input.v1Sel) : NO_SPEEDS;
 	if (isRefusal(speeds)) return speeds;
 	const invalid = invalidReason(speeds, hasObstacles);
 
-	return {
+	const verdict = {
 		valid: !invalid,
 		invalidReason: invalid,
 		flap: flap.flap,
@@ -96,7 +93,6 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 		assumedTempC: assumed.tempC,
 		highestAssumedTempC: choice.assumedC,
 		noAssumedTempReason: assumed.why,
-		...speeds,
 		declared: run,
 		obstaclesChecked: input.runway.obstacles !== undefined,
 		hasDistances: section.todM !== undefined,
@@ -106,4 +102,5 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 		forFlight: file.forFlight,
 		input,
 	};
+	return Object.assign(verdict, speeds);
 }

@@ -12,18 +12,27 @@ export function hottestFlap(solver: Solver, flaps: FlapSetup[]): FlapChoice | un
 	for (const flap of flaps) {
 		const { lowC, highC } = solver.assumable(flap);
 		// A flap that cannot match the best so far needs no exact answer.
-		const assumedC = solver.hottestC(flap, Math.max(lowC, bestC), highC);
-		if (assumedC === null || !solver.works(flap)) continue;
+		const assumedC = solver.hottestC(flap, lowC < bestC ? bestC : lowC, highC);
+		if (assumedC === null) continue;
 		if (assumedC > bestC) leaders = [];
 		leaders.push(flap);
 		bestC = assumedC;
 	}
-	let best: FlapChoice | undefined;
+	let best: FlapSetup | undefined;
+	let lowestKg = Infinity;
 	for (const flap of leaders) {
-		const limitKg = solver.limitKg(flap, true);
-		if (!best || (limitKg ?? 0) < (best.limitKg ?? 0)) best = { flap, works: true, limitKg, assumedC: bestC };
+		const limitKg = solver.limitAboveKg(flap);
+		if (limitKg >= lowestKg) continue;
+		best = flap;
+		lowestKg = limitKg;
 	}
-	return best;
+	if (!best) return undefined;
+	if (solver.works(best)) return { flap: best, works: true, limitKg: lowestKg, assumedC: bestC };
+	// A light aircraft can be too slow for its lowest V1, or out of the tables, only at full thrust.
+	return hottestFlap(
+		solver,
+		flaps.filter((flap) => flap !== best),
+	);
 }
 
 /** The flap with the highest limit weight at full thrust; of equals, the first. Or why none can be considered. */
@@ -35,7 +44,7 @@ export function strongestFlap(solver: Solver, flaps: FlapSetup[]): FlapChoice | 
 		const skip = works ? undefined : solver.skipReason(flap);
 		if (skip) skips.push(skip);
 		else {
-			const limitKg = solver.limitKg(flap, works);
+			const limitKg = works ? solver.limitAboveKg(flap) : solver.limitBelowKg(flap);
 			if (!best || (limitKg ?? 0) > (best.limitKg ?? 0)) best = { flap, works, limitKg, assumedC: null };
 		}
 	}

@@ -1,4 +1,4 @@
-import type { DatabaseFile, TakeoffTables } from "@/contract/database";
+import type { TakeoffTables } from "@/contract/database";
 import type { OutsideDataRefusal, VmcgRefusal } from "@/contract/refusal";
 import type { TakeoffInput, TakeoffRun } from "@/contract/takeoff";
 
@@ -19,7 +19,8 @@ const USUAL_M_PER_KG = 0.06;
 export class Solver {
 	readonly range: V1Range;
 	private readonly tables: TableSet;
-	private readonly limits: DatabaseFile["limits"];
+	private readonly minKg: number;
+	private readonly maxKg: number;
 	private readonly oatC: number;
 	private readonly depthMm: number;
 	private readonly obstacles: { distanceM: number; heightFt: number }[];
@@ -37,7 +38,8 @@ export class Solver {
 		anyFlap: FlapSetup,
 	) {
 		this.tables = tables;
-		this.limits = file.limits;
+		this.minKg = file.limits.minKg;
+		this.maxKg = file.limits.maxTakeoffKg;
 		this.oatC = input.oatC;
 		this.depthMm = input.depthMm ?? 0;
 		this.obstacles = input.runway.obstacles ?? [];
@@ -50,24 +52,29 @@ export class Solver {
 	/** Why a flap cannot be considered at the real weight and OAT, if it cannot. */
 	skipReason(flap: FlapSetup): VmcgRefusal | OutsideDataRefusal | undefined {
 		const { range } = this;
-		const spareM = this.spareM(flap, this.weightKg, this.oatC);
+		const spareM = this.spareM(flap, this.weightKg, this.oatC, true);
 		if (range.tooLight) return { refused: "VMCG", flap: flap.flap, v1MinKt: range.v1MinKt, vrKt: range.vrKt };
 		if (Number.isNaN(spareM)) return range.gap?.explain();
 		return Number.isNaN(this.ceilingKg(flap, this.oatC)) ? this.limiting?.explain() : undefined;
 	}
 
+	/** Whether the real weight works at the OAT. */
 	works(flap: FlapSetup): boolean {
-		return this.marginM(flap, this.oatC) >= -NOISE;
+		const { weightKg, oatC } = this;
+		return weightKg <= this.ceilingKg(flap, oatC) + NOISE && this.spareM(flap, weightKg, oatC) >= -NOISE;
 	}
 
-	/** The greatest whole kg that works at the OAT, sought on the side of the real weight that `works` gives. */
-	limitKg(flap: FlapSetup, works: boolean): number | null {
-		const { weightKg, oatC, range } = this;
-		const ceilingKg = roundDown(this.ceilingKg(flap, oatC));
-		if (works) return findEdge(weightKg + 1, ceilingKg, ceilingKg, USUAL_M_PER_KG, (kg) => this.spareM(flap, kg, oatC));
+	/** The greatest whole kg that works at the OAT, where the real weight does. */
+	limitAboveKg(flap: FlapSetup): number {
+		const ceilingKg = roundDown(this.ceilingKg(flap, this.oatC));
+		return findEdge(this.weightKg + 1, ceilingKg, ceilingKg, USUAL_M_PER_KG, (kg) => this.spareM(flap, kg, this.oatC));
+	}
 
-		const highKg = Math.min(ceilingKg, weightKg - 1);
-		const lowKg = roundUp(this.limits.minKg);
+	/** The same where the real weight does not. Whole knots can leave gaps, so each side is searched on its own. */
+	limitBelowKg(flap: FlapSetup): number | null {
+		const { oatC, range } = this;
+		const highKg = Math.min(roundDown(this.ceilingKg(flap, oatC)), this.weightKg - 1);
+		const lowKg = roundUp(this.minKg);
 		const limitKg = findEdge(lowKg, highKg, highKg, USUAL_M_PER_KG, (kg) => {
 			const spareM = this.spareM(flap, kg, oatC);
 			// The real weight has data, so a lighter one without any lies under the weights that work.
@@ -78,9 +85,9 @@ export class Solver {
 
 	/** What stops a weight from working at the OAT. */
 	limitCode(flap: FlapSetup, weightKg: number): string {
-		if (exceeds(weightKg, this.limits.maxTakeoffKg)) return "STRUCTURAL";
+		if (exceeds(weightKg, this.maxKg)) return "STRUCTURAL";
 		if (exceeds(weightKg, this.ceilingKg(flap, this.oatC)) && this.limiting) return this.limiting.name;
-		return Number.isNaN(this.spareM(flap, weightKg, this.oatC)) ? "DATA" : "FIELD";
+		return Number.isNaN(this.spareM(flap, weightKg, this.oatC, true)) ? "DATA" : "FIELD";
 	}
 
 	/** The whole degrees that may be assumed. NaN where the database has none. */
@@ -97,15 +104,14 @@ export class Solver {
 	/** The highest whole degree of a range at which the real weight works. */
 	hottestC(flap: FlapSetup, lowC: number, highC: number): number | null {
 		if (!(lowC <= highC)) return null;
+		const { weightKg } = this;
 		// The weight limits are cheap to read, so they narrow the range before any distance is.
-		const topC = findEdge(
-			lowC,
-			highC,
-			highC,
-			USUAL_KG_PER_C,
-			(tempC) => this.ceilingKg(flap, tempC, Infinity) - this.weightKg,
-		);
-		const hottestC = findEdge(lowC, topC, topC, USUAL_M_PER_C, (tempC) => this.marginM(flap, tempC));
+		const underLimitsKg = (tempC: number) => this.ceilingKg(flap, tempC, Infinity) - weightKg;
+		const topC = findEdge(lowC, highC, highC, USUAL_KG_PER_C, underLimitsKg);
+		const hottestC = findEdge(lowC, topC, topC, USUAL_M_PER_C, (tempC) => {
+			const spareM = this.spareM(flap, weightKg, tempC);
+			return spareM < -NOISE || tempC === topC || underLimitsKg(tempC) >= -NOISE ? spareM : NaN;
+		});
 		return hottestC < lowC ? null : hottestC;
 	}
 
@@ -117,20 +123,15 @@ export class Solver {
 		return this.range;
 	}
 
-	/** Not negative exactly when the real weight works at a temperature. */
-	private marginM(flap: FlapSetup, tempC: number): number {
-		return this.weightKg <= this.ceilingKg(flap, tempC) + NOISE ? this.spareM(flap, this.weightKg, tempC) : -Infinity;
-	}
-
 	/** The least runway to spare on any of the surfaces. It stops at the first that has no data, with NaN. */
-	private spareM(flap: FlapSetup, weightKg: number, tempC: number): number {
+	private spareM(flap: FlapSetup, weightKg: number, tempC: number, thorough = false): number {
 		const { range } = this;
 		const { surfaces } = flap;
 		let leastM = Infinity;
 		this.tables.weightKg.set(weightKg);
 		for (let i = 0; i < surfaces.length; i++) {
 			this.enter(flap, surfaces[i]!, tempC);
-			const spareM = range.open(surfaces[i]!) ? range.spareM() : NaN;
+			const spareM = range.open(surfaces[i]!) ? range.spareM(thorough) : NaN;
 			if (range.tooLight || Number.isNaN(spareM)) return spareM;
 			if (spareM < leastM) leastM = spareM;
 		}
@@ -138,7 +139,7 @@ export class Solver {
 	}
 
 	/** The least of the weight limits on any of the surfaces, and of `maxKg`. NaN when one has no data. */
-	private ceilingKg(flap: FlapSetup, tempC: number, maxKg = this.limits.maxTakeoffKg): number {
+	private ceilingKg(flap: FlapSetup, tempC: number, maxKg = this.maxKg): number {
 		const { obstacles, tables } = this;
 		const { surfaces } = flap;
 		let leastKg = maxKg;
@@ -166,6 +167,6 @@ export class Solver {
 
 	private enter(flap: FlapSetup, surface: SurfaceSetup, tempC: number) {
 		this.tables.tempC.set(tempC);
-		this.tables.depthMm.set(surface === flap.actual ? this.depthMm : 0);
+		if (this.depthMm > 0) this.tables.depthMm.set(surface === flap.actual ? this.depthMm : 0);
 	}
 }

@@ -1,10 +1,10 @@
 import type { OutsideDataRefusal } from "@/contract/refusal";
 import type { TakeoffResult } from "@/contract/takeoff";
 
-import { outOfRange } from "../input";
-import { clamp, exceeds, NOISE, orNull, roundDown, roundUp } from "../numbers";
+import { noData, outOfRange } from "../input";
+import { clamp, exceeds, NOISE, roundDown, roundUp } from "../numbers";
 import { findEdge } from "./find-edge";
-import { USUAL_GAP_M_PER_KT, type V1Range } from "./v1-range";
+import { type Distances, USUAL_GAP_M_PER_KT, type V1Range } from "./v1-range";
 
 export const NO_SPEEDS = {
 	vr: null,
@@ -27,70 +27,92 @@ export const NO_SPEEDS = {
 
 export type Speeds = Pick<TakeoffResult, keyof typeof NO_SPEEDS>;
 
+/** The distances at the first V1 that has data, from `v1` upwards or downwards. */
+type Measure = (v1: number, step: 1 | -1) => Distances | undefined;
+
+/** The searches below cross the same few knots, so each is measured once. */
+function measureOnce(range: V1Range): Measure {
+	const { first, last } = range;
+	const known = new Array<Distances | undefined>(last - first + 1);
+	return (v1, step) => {
+		for (let at = v1; at >= first && at <= last; at += step) {
+			const distances = (known[at - first] ??= range.measure(at, true));
+			if (distances) return distances;
+		}
+		return undefined;
+	};
+}
+
+const gapM = (at: Distances | undefined) => (at ? at.todM - at.asdM : NaN);
+
 /** The V1 with the least gap between TOD and ASD; of equals, the lowest. */
-function balancedV1(range: V1Range, v1Min: number, v1Max: number): number {
-	const gapAt = (v1: number) => (range.measureFrom(v1, 1) > 0 ? range.todM - range.asdM : NaN);
-	const below = findEdge(v1Min, v1Max, range.guess, USUAL_GAP_M_PER_KT, gapAt);
-	if (below < v1Min) return v1Min;
-	const gapM = Math.abs(gapAt(below));
-	if (exceeds(gapM, -gapAt(below + 1))) return range.measureFrom(below + 1, 1);
-	let lowest = below;
-	while (lowest > v1Min && !exceeds(gapAt(lowest - 1), gapM)) lowest--;
-	return range.measureFrom(lowest, 1);
+function balanced(measure: Measure, lowest: Distances, v1Max: number, guess: number): Distances {
+	const edge = findEdge(lowest.v1, v1Max, guess, USUAL_GAP_M_PER_KT, (v1) => gapM(measure(v1, 1)));
+	let below = measure(edge, -1) ?? lowest;
+	const above = measure(edge + 1, 1);
+	if (above && exceeds(gapM(below), -gapM(above)) && edge >= lowest.v1) return above;
+	for (
+		let next = measure(below.v1 - 1, -1);
+		next && !exceeds(gapM(next), gapM(below));
+		next = measure(next.v1 - 1, -1)
+	) {
+		below = next;
+	}
+	return below;
 }
 
 /** From the first V1 at which the aircraft can go, to the last at which it can stop. */
-function fittingBand(range: V1Range, v1Min: number, v1Max: number, guess: number) {
+function fittingBand(measure: Measure, v1Min: number, v1Max: number, guess: number) {
 	const fallM = USUAL_GAP_M_PER_KT / 2;
 	// A V1 exactly on the limit fits, so it must not count as falling short.
-	const shortAt = (v1: number) => (range.measureFrom(v1, 1) > 0 ? -range.goM - 2 * NOISE : NaN);
-	const stopAt = (v1: number) => (range.measureFrom(v1, 1) > 0 ? range.stopM : NaN);
-	const max = findEdge(v1Min, v1Max, guess, fallM, stopAt);
-	return { min: range.measureFrom(findEdge(v1Min, v1Max, guess, fallM, shortAt) + 1, 1), max };
+	const lastShort = findEdge(v1Min, v1Max, guess, fallM, (v1) => -(measure(v1, 1)?.goM ?? NaN) - 2 * NOISE);
+	return {
+		min: measure(lastShort + 1, 1)?.v1 ?? v1Max,
+		max: Math.max(
+			v1Min,
+			findEdge(v1Min, v1Max, guess, fallM, (v1) => measure(v1, 1)?.stopM ?? NaN),
+		),
+	};
 }
 
-function overrunOf({ run, todM, goM, stopM }: V1Range): Speeds["overrun"] {
-	if (Math.min(goM, stopM) >= -NOISE) return null;
+function overrunOf({ todM, goM, stopM }: Distances, todaM: number): Speeds["overrun"] {
+	if (goM >= -NOISE && stopM >= -NOISE) return null;
 	if (stopM < goM) return { distance: "asd", byM: roundUp(-stopM) };
-	return { distance: goM < run.todaM - todM ? "tor" : "tod", byM: roundUp(-goM) };
+	return { distance: goM < todaM - todM ? "tor" : "tod", byM: roundUp(-goM) };
 }
+
+const metres = (distanceM: number) => (distanceM > 0 ? roundUp(distanceM) : null);
 
 /** The speeds and distances of a range in which some V1 fits. */
-export function describeSpeeds(
-	range: V1Range,
-	chosenV1: number | null | undefined,
-	hasTor: boolean,
-): Speeds | OutsideDataRefusal {
-	const v1Min = range.measureFrom(range.first, 1);
-	const v1Max = range.measureFrom(range.last, -1);
-	const v1Bal = balancedV1(range, v1Min, v1Max);
-	range.measure(v1Bal);
-	const balancedTodM = orNull(roundUp(range.todM));
-	const balancedAsdM = orNull(roundUp(range.asdM));
-	const band = fittingBand(range, v1Min, v1Max, v1Bal);
-	const v1Default = clamp(v1Bal, band.min, band.max);
+export function describeSpeeds(range: V1Range, chosenV1: number | null | undefined): Speeds | OutsideDataRefusal {
+	const measure = measureOnce(range);
+	const lowest = measure(range.first, 1)!;
+	const v1Min = lowest.v1;
+	const v1Max = measure(range.last, -1)!.v1;
+	const balance = balanced(measure, lowest, v1Max, range.guess);
+	const band = fittingBand(measure, v1Min, v1Max, balance.v1);
+	const v1Default = clamp(balance.v1, band.min, band.max);
 
 	const v1Sel = chosenV1 ?? v1Default;
-	if (v1Sel < v1Min || v1Sel > v1Max)
-		return outOfRange("v1", { variable: "v1Sel", value: v1Sel, min: v1Min, max: v1Max });
-	if (!range.measure(v1Sel) && range.gap) return range.gap.explain();
-	const asdM = orNull(roundUp(range.asdM));
+	const chosen = measure(v1Sel, 1);
+	if (!chosen || v1Sel < v1Min) return outOfRange("v1", { variable: "v1Sel", value: v1Sel, min: v1Min, max: v1Max });
+	if (chosen.v1 !== v1Sel) return noData("v1", "blank");
 	return {
 		vr: roundUp(range.vrKt),
 		v2: roundUp(range.v2Kt),
 		v1Min,
 		v1Max,
-		v1Bal,
+		v1Bal: balance.v1,
 		v1Default,
 		v1Sel,
-		v1FitMin: orNull(band.min),
+		v1FitMin: band.min,
 		v1FitMax: band.max,
-		todM: orNull(roundUp(range.todM)),
-		torM: hasTor ? roundUp(range.torM) : null,
-		asdM,
-		balancedTodM,
-		balancedAsdM,
-		stopMarginM: asdM === null ? null : roundDown(range.stopM),
-		overrun: overrunOf(range),
+		todM: metres(chosen.todM),
+		torM: metres(range.torM(v1Sel)),
+		asdM: metres(chosen.asdM),
+		balancedTodM: metres(balance.todM),
+		balancedAsdM: metres(balance.asdM),
+		stopMarginM: chosen.asdM > 0 ? roundDown(chosen.stopM) : null,
+		overrun: overrunOf(chosen, range.run.todaM),
 	};
 }

@@ -1,8 +1,7 @@
 import type { TakeoffTables } from "@/contract/database";
 import type { TakeoffRun } from "@/contract/takeoff";
 
-import { roundDown, roundUp } from "../numbers";
-import { findEdge } from "./find-edge";
+import { clamp, NOISE, roundDown, roundUp } from "../numbers";
 import type { SurfaceSetup } from "./setup";
 import type { Variable } from "../tables/axis";
 import type { Lookup } from "../tables/lookup";
@@ -10,8 +9,20 @@ import type { Lookup } from "../tables/lookup";
 /** How fast TOD and ASD usually close on each other. */
 export const USUAL_GAP_M_PER_KT = 65;
 const USUAL_BALANCED_RATIO = 0.95;
+/** Keeps the range short whatever a mistyped table says. */
+const FASTEST_KT = 999;
 
-/** The whole knots of V1 at the present weight and temperature, and the distances at one of them. */
+/** The distances at one V1, line-up included. They are NaN in a database that has none. */
+export type Distances = {
+	v1: number;
+	todM: number;
+	asdM: number;
+	/** The runway to spare when continuing, which grows with V1, and when stopping, which shrinks. */
+	goM: number;
+	stopM: number;
+};
+
+/** The whole knots of V1 at the present weight and temperature. */
 export class V1Range {
 	vrKt = NaN;
 	v2Kt = NaN;
@@ -23,98 +34,105 @@ export class V1Range {
 	tooLight = false;
 	/** The table that last had no data. */
 	gap: Lookup | undefined = undefined;
-
-	/** At the V1 last measured, line-up included. */
-	todM = NaN;
-	torM = NaN;
-	asdM = NaN;
-	/** The runway to spare when continuing, which grows with V1, and when stopping, which shrinks. */
-	goM = Infinity;
-	stopM = Infinity;
-
 	/** Where the last search ended: the next starts there. */
 	private ratio = USUAL_BALANCED_RATIO;
-	private bestM = -Infinity;
+	private readonly goLineUpM: number;
+	private readonly stopLineUpM: number;
 
 	constructor(
 		private surface: SurfaceSetup,
 		private readonly v1Ratio: Variable,
 		readonly run: TakeoffRun,
-		private readonly lineUpM: TakeoffTables["lineUpM"],
-	) {}
+		lineUpM: TakeoffTables["lineUpM"],
+	) {
+		this.goLineUpM = lineUpM.tod;
+		this.stopLineUpM = lineUpM.asd;
+	}
 
 	get guess() {
-		return Math.floor(this.ratio * this.vrKt);
+		return Math.round(this.ratio * this.vrKt);
 	}
 
 	/** Reads the speeds. False when one has no data. */
 	open(surface: SurfaceSetup): boolean {
 		this.surface = surface;
-		this.gap = undefined;
-		this.vrKt = this.read(surface.vr);
-		this.v1MinKt = this.read(surface.v1Min);
-		this.v2Kt = this.read(surface.v2);
-		const vr = roundDown(this.vrKt);
-		this.first = roundUp(this.v1MinKt);
-		this.last = surface.v1Max ? Math.min(vr, roundDown(this.read(surface.v1Max))) : vr;
-		this.tooLight = this.first > vr;
-		if (surface.fixedV1) {
-			this.first = Math.max(this.first, Math.min(vr, roundDown(this.read(surface.fixedV1))));
+		const { vr, v1Min, v2, v1Max, fixedV1 } = surface;
+		const vrKt = (this.vrKt = vr.read());
+		const v1MinKt = (this.v1MinKt = v1Min.read());
+		const v2Kt = (this.v2Kt = v2.read());
+		const v1MaxKt = v1Max ? v1Max.read() : vrKt;
+		const fixedKt = fixedV1 ? fixedV1.read() : v1MinKt;
+		const top = vrKt > FASTEST_KT ? FASTEST_KT : roundDown(vrKt);
+		const first = (this.first = v1MinKt < 0 ? 0 : roundUp(v1MinKt));
+		this.last = v1MaxKt < top ? roundDown(v1MaxKt) : top;
+		this.tooLight = first > top;
+		if (fixedV1) {
+			this.first = Math.max(first, Math.min(top, roundDown(fixedKt)));
 			this.last = Math.min(this.last, this.first);
 		}
-		return !this.gap;
-	}
-
-	/** Reads the distances at one V1. False when they have no data. Without distances, any V1 fits. */
-	measure(v1: number): boolean {
-		const { tod, tor, asd } = this.surface;
-		if (!tod || !asd) return true;
-		const { run, lineUpM } = this;
-		this.v1Ratio.set(v1 / this.vrKt);
-		const todM = (this.todM = tod.read() + lineUpM.tod);
-		const torM = (this.torM = tor ? tor.read() + lineUpM.tod : todM);
-		const asdM = (this.asdM = asd.read() + lineUpM.asd);
-		if (todM + torM + asdM > 0) {
-			const todLeftM = run.todaM - todM;
-			const torLeftM = run.toraM - torM;
-			this.goM = todLeftM < torLeftM ? todLeftM : torLeftM;
-			this.stopM = run.asdaM - asdM;
-			return true;
-		}
-		this.gap = Number.isNaN(todM) ? tod : Number.isNaN(asdM) ? asd : tor;
+		if (vrKt + v1MinKt + v2Kt + v1MaxKt + fixedKt > 0) return true;
+		this.gap = [vr, v1Min, v2, v1Max, fixedV1].find((speed) => Number.isNaN(speed?.read()));
 		return false;
 	}
 
-	/** Measures the first V1 that has data, from `v1` upwards or downwards, and returns it. NaN if none has. */
-	measureFrom(v1: number, step: 1 | -1): number {
-		for (let at = v1; at >= this.first && at <= this.last; at += step) if (this.measure(at)) return at;
-		return NaN;
+	/** Line-up included. NaN where it has no data, or the database has no TOR. */
+	torM(v1: number): number {
+		const { tor } = this.surface;
+		this.v1Ratio.set(v1 / this.vrKt);
+		return tor ? tor.read() + this.goLineUpM : NaN;
 	}
 
 	/**
-	 * The runway to spare at the best V1, which is where going and stopping leave the same.
-	 * Negative when no V1 fits, and NaN when none has data.
+	 * Nothing where the distances have no data. In a database without distances, any V1 fits.
 	 */
-	spareM(): number {
-		if (this.first > this.last) return -Infinity;
-		this.bestM = -Infinity;
-		const edge = findEdge(this.first, this.last, this.guess, USUAL_GAP_M_PER_KT, this.leanAt);
-		this.ratio = (edge + 0.5) / this.vrKt;
-		return this.bestM === -Infinity ? NaN : this.bestM;
+	measure(v1: number, thorough: boolean): Distances | undefined {
+		const { tod, tor, asd } = this.surface;
+		if (!tod || !asd) return { v1, todM: NaN, asdM: NaN, goM: Infinity, stopM: Infinity };
+		const { toraM, todaM, asdaM } = this.run;
+		this.v1Ratio.set(v1 / this.vrKt);
+		const todM = tod.read() + this.goLineUpM;
+		const asdM = asd.read() + this.stopLineUpM;
+		if (!(todM + asdM > 0)) return void (this.gap = todM > 0 ? asd : tod);
+		let goM = todaM - todM;
+		const stopM = asdaM - asdM;
+		// The TOR is never above the TOD, so a search needs it only to confirm a fit, or where there is a clearway.
+		if (tor && (thorough || todaM > toraM || (goM >= -NOISE && stopM >= -NOISE))) {
+			const torM = tor.read() + this.goLineUpM;
+			if (!(torM > 0)) return void (this.gap = tor);
+			if (toraM - torM < goM) goM = toraM - torM;
+		}
+		return { v1, todM, asdM, goM, stopM };
 	}
 
-	/** Positive while a higher V1 would leave more. */
-	private readonly leanAt = (v1: number): number => {
-		if (!(this.measureFrom(v1, 1) > 0)) return NaN;
-		const { goM, stopM } = this;
-		const spareM = goM < stopM ? goM : stopM;
-		if (spareM > this.bestM) this.bestM = spareM;
-		return stopM - goM;
-	};
-
-	private read(lookup: Lookup): number {
-		const value = lookup.read();
-		if (!(value > 0)) this.gap ??= lookup;
-		return value;
+	/**
+	 * Roughly the runway to spare, but with an exact sign: negative when no V1 fits. NaN when none has data.
+	 * It moves towards the V1 at which going and stopping leave the same, and stops as soon as the sign is settled.
+	 */
+	spareM(thorough: boolean): number {
+		let low = this.first;
+		let high = this.last;
+		let bestM = low > high ? -Infinity : NaN;
+		let aim = this.guess;
+		while (low <= high) {
+			const start = clamp(aim, low, high);
+			let at: Distances | undefined;
+			for (let v1 = start; !at && v1 <= high; v1++) at = this.measure(v1, thorough);
+			if (!at) {
+				high = start - 1;
+				continue;
+			}
+			const { v1, goM, stopM } = at;
+			const canGo = goM >= -NOISE;
+			const canStop = stopM >= -NOISE;
+			const spareM = goM < stopM ? goM : stopM;
+			const balance = v1 + (stopM - goM) / USUAL_GAP_M_PER_KT;
+			if (balance > 0) this.ratio = balance / this.vrKt;
+			if (canGo === canStop) return canGo ? spareM : (goM + stopM) / 2;
+			if (!(spareM < bestM)) bestM = spareM;
+			if (canGo) high = start - 1;
+			else low = v1 + 1;
+			aim = Math.round(balance);
+		}
+		return bestM;
 	}
 }

@@ -1,10 +1,9 @@
 import type { PublishRequest } from "@/contract/admin";
-import { databaseFileSchema } from "@/contract/database";
 import { loadDatabase } from "@/engine";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
 import { readMelFile } from "@/formats/mel-file";
-import { accept, LARGE_FILE_CHARACTERS, type Read, readJson, readJsonWith, readText, refuse } from "@/formats/read";
+import { accept, type Read, readJson, readText, refuse } from "@/formats/read";
 
 import type { Edition } from "./queries";
 import { unfit } from "./upload";
@@ -22,8 +21,6 @@ export function readDataFile(request: DataRequest, bytes: Uint8Array): Edition &
 
 	switch (request.kind) {
 		case "database": {
-			// The engine lists every fault of shape, and a large file could have enough of them to fill the memory.
-			if (text.length > LARGE_FILE_CHARACTERS) orRefuse(readJsonWith(databaseFileSchema, text));
 			const loaded = loadDatabase(orRefuse(readJson(text)));
 			const { file } = orRefuse(loaded.ok ? accept(loaded.database) : refuse(loaded.problems));
 			const { typeCode, version, forFlight } = file;
