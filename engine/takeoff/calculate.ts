@@ -102,5 +102,6 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 		forFlight: file.forFlight,
 		input,
 	};
+	// A spread is slow enough to show in a whole airport's analysis.
 	return Object.assign(verdict, speeds);
 }

@@ -11,8 +11,8 @@ export function hottestFlap(solver: Solver, flaps: FlapSetup[]): FlapChoice | un
 	let bestC = -Infinity;
 	for (const flap of flaps) {
 		const { lowC, highC } = solver.assumable(flap);
-		// A flap that cannot match the best so far needs no exact answer.
-		const assumedC = solver.hottestC(flap, lowC < bestC ? bestC : lowC, highC);
+		// A flap that cannot match the best so far needs no exact answer, and most cannot.
+		const assumedC = lowC <= bestC ? solver.hottestC(flap, bestC, highC, bestC) : solver.hottestC(flap, lowC, highC);
 		if (assumedC === null) continue;
 		if (assumedC > bestC) leaders = [];
 		leaders.push(flap);
@@ -27,7 +27,7 @@ export function hottestFlap(solver: Solver, flaps: FlapSetup[]): FlapChoice | un
 		lowestKg = limitKg;
 	}
 	if (!best) return undefined;
-	if (solver.works(best)) return { flap: best, works: true, limitKg: lowestKg, assumedC: bestC };
+	if (solver.works(best, lowestKg)) return { flap: best, works: true, limitKg: lowestKg, assumedC: bestC };
 	// A light aircraft can be too slow for its lowest V1, or out of the tables, only at full thrust.
 	return hottestFlap(
 		solver,

@@ -8,7 +8,7 @@ import { open, runwayOf, smallDatabase } from "@/testing/small-database";
 
 import { calculateTakeoff } from "..";
 
-const RUNS = { numRuns: Number(process.env.TAKEOFF_RUNS ?? 60) };
+const RUNS = { numRuns: 60 };
 
 /** fast-check leans towards the ends of a range, where most inputs would be refused. */
 const between = (min, max) => fc.noBias(fc.integer({ min, max }));

@@ -58,10 +58,11 @@ export class Solver {
 		return Number.isNaN(this.ceilingKg(flap, this.oatC)) ? this.limiting?.explain() : undefined;
 	}
 
-	/** Whether the real weight works at the OAT. */
-	works(flap: FlapSetup): boolean {
+	/** Whether the real weight works at the OAT. `knownKg` is a weight already found to be within the weight limits. */
+	works(flap: FlapSetup, knownKg = 0): boolean {
 		const { weightKg, oatC } = this;
-		return weightKg <= this.ceilingKg(flap, oatC) + NOISE && this.spareM(flap, weightKg, oatC) >= -NOISE;
+		const isLightEnough = weightKg < knownKg || weightKg <= this.ceilingKg(flap, oatC) + NOISE;
+		return isLightEnough && this.spareM(flap, weightKg, oatC) >= -NOISE;
 	}
 
 	/** The greatest whole kg that works at the OAT, where the real weight does. */
@@ -93,21 +94,21 @@ export class Solver {
 	/** The whole degrees that may be assumed. NaN where the database has none. */
 	assumable(flap: FlapSetup): { lowC: number; highC: number } {
 		const { assumedMin, assumedMax } = flap.actual;
-		this.enter(flap, flap.actual, this.oatC);
+		const { oatC } = this;
+		this.enter(flap, flap.actual, oatC);
 		this.tables.weightKg.set(this.weightKg);
-		return {
-			lowC: roundUp(Math.max(this.oatC, assumedMin ? assumedMin.read() : -Infinity)),
-			highC: roundDown(assumedMax ? assumedMax.read() : NaN),
-		};
+		const minC = assumedMin ? assumedMin.read() : oatC;
+		return { lowC: roundUp(minC < oatC ? oatC : minC), highC: assumedMax ? roundDown(assumedMax.read()) : NaN };
 	}
 
 	/** The highest whole degree of a range at which the real weight works. */
-	hottestC(flap: FlapSetup, lowC: number, highC: number): number | null {
+	hottestC(flap: FlapSetup, lowC: number, highC: number, guessC = highC): number | null {
 		if (!(lowC <= highC)) return null;
 		const { weightKg } = this;
 		// The weight limits are cheap to read, so they narrow the range before any distance is.
 		const underLimitsKg = (tempC: number) => this.ceilingKg(flap, tempC, Infinity) - weightKg;
-		const topC = findEdge(lowC, highC, highC, USUAL_KG_PER_C, underLimitsKg);
+		const topC = findEdge(lowC, highC, guessC, USUAL_KG_PER_C, underLimitsKg);
+		if (topC < lowC) return null;
 		const hottestC = findEdge(lowC, topC, topC, USUAL_M_PER_C, (tempC) => {
 			const spareM = this.spareM(flap, weightKg, tempC);
 			return spareM < -NOISE || tempC === topC || underLimitsKg(tempC) >= -NOISE ? spareM : NaN;
@@ -140,27 +141,33 @@ export class Solver {
 
 	/** The least of the weight limits on any of the surfaces, and of `maxKg`. NaN when one has no data. */
 	private ceilingKg(flap: FlapSetup, tempC: number, maxKg = this.maxKg): number {
-		const { obstacles, tables } = this;
 		const { surfaces } = flap;
 		let leastKg = maxKg;
 		this.limiting = undefined;
 		for (let i = 0; i < surfaces.length; i++) {
 			const { limits } = surfaces[i]!;
 			this.enter(flap, surfaces[i]!, tempC);
-			for (let j = 0; j < limits.length; j++) {
+			for (let j = 0, count = limits.length; j < count; j++) {
 				const { lookup, perObstacle } = limits[j]!;
-				for (let k = 0, count = perObstacle ? obstacles.length : 1; k < count; k++) {
-					if (perObstacle) {
-						tables.obstacleDistanceM.set(this.obstacleOriginM + obstacles[k]!.distanceM);
-						tables.obstacleHeightFt.set(obstacles[k]!.heightFt);
-					}
-					const kg = lookup.read();
-					if (kg >= leastKg) continue;
-					this.limiting = lookup;
-					if (Number.isNaN(kg)) return NaN;
-					leastKg = kg;
-				}
+				const kg = perObstacle ? this.overObstaclesKg(lookup) : lookup.read();
+				if (kg >= leastKg) continue;
+				this.limiting = lookup;
+				if (!(kg < leastKg)) return NaN;
+				leastKg = kg;
 			}
+		}
+		return leastKg;
+	}
+
+	/** The least of one limit over all the obstacles. It stops at the first that has no data, with NaN. */
+	private overObstaclesKg(limit: Lookup): number {
+		const { obstacles } = this;
+		let leastKg = Infinity;
+		for (let i = 0; i < obstacles.length && leastKg > -Infinity; i++) {
+			const { distanceM, heightFt } = obstacles[i]!;
+			this.tables.obstacleDistanceM.set(this.obstacleOriginM + distanceM);
+			this.tables.obstacleHeightFt.set(heightFt);
+			leastKg = Math.min(leastKg, limit.read());
 		}
 		return leastKg;
 	}

@@ -35,8 +35,10 @@ function measureOnce(range: V1Range): Measure {
 	const { first, last } = range;
 	const known = new Array<Distances | undefined>(last - first + 1);
 	return (v1, step) => {
+		// The ends of the range are where every distance has data, the TOR included.
+		const isEnd = v1 === first || v1 === last;
 		for (let at = v1; at >= first && at <= last; at += step) {
-			const distances = (known[at - first] ??= range.measure(at, true));
+			const distances = (known[at - first] ??= range.measure(at, isEnd));
 			if (distances) return distances;
 		}
 		return undefined;

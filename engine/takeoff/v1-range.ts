@@ -83,7 +83,7 @@ export class V1Range {
 	}
 
 	/**
-	 * Nothing where the distances have no data. In a database without distances, any V1 fits.
+	 * Nothing where the distances have no data; `thorough` always asks the TOR too. In a database without distances, any V1 fits.
 	 */
 	measure(v1: number, thorough: boolean): Distances | undefined {
 		const { tod, tor, asd } = this.surface;
@@ -92,13 +92,13 @@ export class V1Range {
 		this.v1Ratio.set(v1 / this.vrKt);
 		const todM = tod.read() + this.goLineUpM;
 		const asdM = asd.read() + this.stopLineUpM;
-		if (!(todM + asdM > 0)) return void (this.gap = todM > 0 ? asd : tod);
+		if (!(todM + asdM > 0)) return this.lacks(todM > 0 ? asd : tod);
 		let goM = todaM - todM;
 		const stopM = asdaM - asdM;
 		// The TOR is never above the TOD, so a search needs it only to confirm a fit, or where there is a clearway.
 		if (tor && (thorough || todaM > toraM || (goM >= -NOISE && stopM >= -NOISE))) {
 			const torM = tor.read() + this.goLineUpM;
-			if (!(torM > 0)) return void (this.gap = tor);
+			if (!(torM > 0)) return this.lacks(tor);
 			if (toraM - torM < goM) goM = toraM - torM;
 		}
 		return { v1, todM, asdM, goM, stopM };
@@ -134,5 +134,9 @@ export class V1Range {
 			aim = Math.round(balance);
 		}
 		return bestM;
+	}
+
+	private lacks(lookup: Lookup): undefined {
+		this.gap = lookup;
 	}
 }
