@@ -10,7 +10,7 @@ import { text } from "@/i18n";
 const EMBEDDED_IMAGE = /^data:image\/(png|jpeg|gif|webp);base64,/i;
 
 /** A table with more columns than fit scrolls sideways. */
-const LEAST_COLUMN_WIDTH = 88;
+const LEAST_COLUMN_WIDTH = 104;
 
 const columnCount = ({ children: [head] }: ASTNode) => head?.children[0]?.children.length ?? 1;
 
