@@ -114,6 +114,11 @@ test("a 1,000-page PDF draws only the pages near the window", async ({ page, ser
 	await page.mouse.wheel(0, height * 3);
 	await expect(field(page, "Go to page")).toHaveValue("739");
 
+	await button(page, "History").click();
+	await button(page, "Back").click();
+	await page.setViewportSize({ width: 820, height: 1180 });
+	await expect(sheet(page, 739)).toBeInViewport({ ratio: 0.3 });
+
 	await goToPage(page, 1001);
 	await expect(shown(page, "Enter a page from 1 to 1000")).toBeVisible();
 	await expect(field(page, "Go to page")).toHaveValue("739");

@@ -42,6 +42,8 @@ function Library({ tree, startsUnfolded }: { tree: ManualNode[]; startsUnfolded:
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
 			topOn={sought}
 			data={rows}
+			// A search then rewords the rows in view, which is cheaper than making new ones.
+			keyExtractor={(_, position) => String(position)}
 			renderItem={({ item }) =>
 				"file" in item ? (
 					<DocumentRow node={item} isNested={!sought} />

@@ -14,8 +14,11 @@ const FIT_WIDTH = 0;
  */
 export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPagesProps) {
 	const pdf = useRef<PdfRef>(null);
-	// The prop alone would miss a second request for the same page.
-	useEffect(() => pdf.current?.setPage(target.page), [target]);
+	const opening = useRef(target);
+	// The prop alone would miss a second request for the same page. No command may reach a view that is still loading.
+	useEffect(() => {
+		if (target !== opening.current) pdf.current?.setPage(target.page);
+	}, [target]);
 
 	return (
 		<Pdf
