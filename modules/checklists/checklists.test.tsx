@@ -30,9 +30,9 @@ async function publishRevision(server, change) {
 	await act(syncNow);
 }
 
-const setClock = (instant) => jest.useFakeTimers({ now: new Date(instant), advanceTimers: true });
+const setClock = (instant) => jest.setSystemTime(new Date(instant));
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 it("opens with no aircraft, and says what is missing", async () => {
 	await signedIn({ withAircraft: false });
