@@ -44,7 +44,6 @@ export const takeoff = {
 		noLimit: "Leaves no weight that is allowed",
 		assumed: (change: string, lower: boolean) => `assumed temperature ${change} ${lower ? "lower" : "higher"}`,
 		noAssumed: "needs full thrust",
-		flap: (flap: string, without: string) => `flaps ${flap} for ${without}`,
 		v1: (change: string, lower: boolean) => `V1 ${change} ${lower ? "lower" : "higher"}`,
 	},
 	toLanding: {

@@ -13,7 +13,7 @@ import { type SheetState, useHandoff } from "@/store/useHandoff";
 import { useWeather } from "@/store/useWeather";
 
 import { checkWeather, checkWeight, isAcknowledged } from "./cross-check";
-import { type SheetWeight, takeSheetWeight } from "./form/changes";
+import { type SheetWeight, takeSheetWeight, typeAirport } from "./form/changes";
 import type { Change, ConditionsForm, Edit } from "./form/conditions-form";
 import { addedTo, type ConditionsReading, readConditions, valueOf } from "./form/read-conditions";
 import { type LatestMetar, latestMetar } from "./latest-metar";
@@ -46,6 +46,12 @@ type Editor = { edit: Edit; take: (sendId: string, change: Change) => void };
 export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, sheetWeight: SheetWeight): Situation {
 	const { edit, take } = draft;
 	const airport = useAirport(valueOf(readIcao(form.airport)));
+	// A code that was typed before its airport was published becomes a change of airport only now.
+	const arrived = airport?.icao === form.enteredFor ? undefined : airport?.icao;
+	useLayoutEffect(() => {
+		if (arrived) edit(typeAirport(arrived, arrived));
+	}, [arrived, edit]);
+
 	const report = useWeather(({ reports }) => airport && reports[airport.icao]);
 	const metar = useMemo(() => latestMetar(report), [report]);
 

@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 
 import { Worksheet } from "@/components/Worksheet";
-import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
 import { isRefusal } from "@/contract/refusal";
 import { calculateLanding } from "@/engine";
 import type { Basis } from "@/hooks/useDatabase";
@@ -10,6 +9,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { SaveActions } from "../SaveActions";
 import { LandingFigures } from "./LandingFigures";
 import { LandingDiagram } from "../diagram/LandingDiagram";
+import { DataGate } from "../DataGate";
 import { fingerprint } from "../fingerprint";
 import { LandingInputs } from "./LandingInputs";
 import { useDraftForm } from "../form/draft";
@@ -27,7 +27,7 @@ import { landingPenaltyCost } from "./penalty-cost";
 const chooseBraking = (braking: string) => landingDraft.edit(() => ({ braking }));
 
 export function LandingScreen() {
-	return <DatabaseGate needs="landing">{(basis) => <Landing basis={basis} />}</DatabaseGate>;
+	return <DataGate needs="landing">{(basis) => <Landing basis={basis} />}</DataGate>;
 }
 
 function Landing({ basis }: { basis: Basis }) {

@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 
 import { Worksheet } from "@/components/Worksheet";
-import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
 import { isRefusal } from "@/contract/refusal";
 import { calculateTakeoff } from "@/engine";
 import { useScopeKey } from "@/hooks/useAircraft";
@@ -11,6 +10,7 @@ import { reportTakeoffLimit } from "@/store/useHandoff";
 
 import { type PerformanceRecord, SaveActions } from "../SaveActions";
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
+import { DataGate } from "../DataGate";
 import { fingerprint } from "../fingerprint";
 import { RunwayAnalysis } from "./RunwayAnalysis";
 import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
@@ -29,7 +29,7 @@ import { readTakeoff, takeoffDraft } from "./takeoff-form";
 import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 
 export function TakeoffScreen() {
-	return <DatabaseGate needs="takeoff">{(basis) => <Takeoff basis={basis} />}</DatabaseGate>;
+	return <DataGate needs="takeoff">{(basis) => <Takeoff basis={basis} />}</DataGate>;
 }
 
 function Takeoff({ basis }: { basis: Basis }) {

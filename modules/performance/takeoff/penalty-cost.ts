@@ -17,7 +17,8 @@ const change = (figure: number | null, without: number | null) =>
 export function takeoffPenaltyCost(database: Database, input: TakeoffInput, code: string, unit: MassUnit) {
 	const result = calculateTakeoff(database, input);
 	if (isRefusal(result)) return undefined;
-	const without = calculateTakeoff(database, withoutPenalty(input, code));
+	// Auto might take another flap without it, whose limit would say nothing of the penalty.
+	const without = calculateTakeoff(database, { ...withoutPenalty(input, code), flap: result.flap });
 	if (isRefusal(without)) return text.performance.penalties.noComparison;
 	if (result.limitWeightKg === null && without.limitWeightKg !== null) return words.noLimit;
 
@@ -28,7 +29,6 @@ export function takeoffPenaltyCost(database: Database, input: TakeoffInput, code
 		limitKg === 0 ? words.sameLimit : words.limit(formatQuantity(Math.abs(limitKg), unit, "up"), limitKg < 0),
 		assumedC !== 0 && words.assumed(celsius(Math.abs(assumedC)), assumedC < 0),
 		result.valid && result.assumedTempC === null && without.assumedTempC !== null && words.noAssumed,
-		result.flap !== without.flap && words.flap(result.flap, without.flap),
 		v1Kt !== 0 && words.v1(`${Math.abs(v1Kt)} kt`, v1Kt < 0),
 	]);
 }

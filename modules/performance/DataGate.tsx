@@ -1,0 +1,11 @@
+import type { ComponentProps } from "react";
+
+import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
+import { Loading } from "@/components/EmptyState";
+import { useAirports } from "@/hooks/usePublished";
+
+/** Waits for the airports too: until then a form would read as incomplete, and its V1 would lapse. */
+export function DataGate({ needs, children }: ComponentProps<typeof DatabaseGate>) {
+	const { status } = useAirports();
+	return <DatabaseGate needs={needs}>{(basis) => (status === "loading" ? <Loading /> : children(basis))}</DatabaseGate>;
+}

@@ -1,0 +1,102 @@
+import { Picker } from "@react-native-picker/picker";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { Toasts } from "@/components/Toasts";
+import { scopeKey, useCockpit } from "@/store/useCockpit";
+import { usePackage } from "@/store/usePackage";
+import { signedInUser } from "@/store/useSession";
+
+// A pilot's hands and eyes on the Takeoff and Landing screens.
+
+const TABLET = {
+	frame: { x: 0, y: 0, width: 1180, height: 820 },
+	insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+/** Long enough for the side tables. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+
+export async function open(element) {
+	render(
+		<SafeAreaProvider initialMetrics={TABLET}>
+			{element}
+			<Toasts />
+		</SafeAreaProvider>,
+	);
+	await screen.findByLabelText("Result", {}, { timeout: 20_000 });
+	await settle();
+}
+
+export async function press(name, role = "button") {
+	await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+	await settle();
+}
+
+const PICKERS = /^(Runway.*|From|.*[Cc]ontaminant|Flaps|Autobrake)$/;
+
+const pickerOf = (name) => screen.UNSAFE_getAllByType(Picker).find(({ props }) => props["aria-label"] === name);
+
+/** iOS shows its wheel in a dialog. */
+async function pick(name, label) {
+	const wheel = Platform.OS === "ios";
+	if (wheel) fireEvent.press(screen.getAllByLabelText(name).find(({ props }) => props.role === "button" || props.focusable));
+	const { children, onValueChange } = pickerOf(name).props;
+	act(() => onValueChange(children.flat().find((item) => item?.props?.label === label).props.value));
+	if (wheel) fireEvent.press(screen.getByText("Done"));
+}
+
+export const field = (name) => screen.getAllByLabelText(name).find(({ type }) => type === "TextInput");
+export const typed = (name) => field(name).props.value;
+
+/** Types or picks each entry, in order, by its label. */
+export async function enter(entries) {
+	for (const [name, value] of Object.entries(entries)) {
+		if (PICKERS.test(name)) await pick(name, value);
+		else fireEvent.changeText(field(name), value);
+	}
+	await settle();
+}
+
+export const result = () => screen.getByLabelText("Result");
+export const figure = (name) => within(result()).queryByLabelText(name);
+export const tile = (name) => screen.getByRole("radio", { name: new RegExp(`^${name}\\b`) });
+
+/** The first whole number in a figure. */
+export const numberIn = (name) =>
+	Number(within(figure(name)).getAllByText(/^[\d,]+ ?\D*$/)[0].props.children[0].replaceAll(",", ""));
+
+export function currentScope() {
+	const { aircraftId, flight } = useCockpit.getState();
+	const { registration } = usePackage.getState().manifest.aircraft.find(({ id }) => id === aircraftId);
+	return scopeKey(signedInUser().id, registration, flight);
+}
+
+export const loadsheet = (change = {}) => ({
+	sheetId: "7d0b6a0e-4c0e-4b56-9d0e-3f6d1f0c2a11",
+	...{ edition: 1, standing: "final", towKg: 72_900, lwKg: 61_200, trim: 5.24 },
+	...change,
+});
+
+/** A report as the server gives it. `groups` follow the time. */
+export function metar(icao, groups, minutesOld = 10) {
+	const metarTime = new Date(Date.now() - minutesOld * 60_000).toISOString();
+	const stamp = metarTime.slice(8, 16).replace(/\D/g, "");
+	const rest = { tafRaw: null, tafTime: null, notams: [], fetchedAt: new Date().toISOString(), sample: false };
+	return { icao, metarRaw: `${icao} ${stamp}Z ${groups}`, metarTime, ...rest };
+}
+
+export const FLIGHT = { number: "DM101", date: "2027-01-06", departure: "LFPG", destination: "XMID" };
+
+export const DEPARTURE = {
+	...{ Airport: "lfpg", Runway: "09R", "Runway condition": "Dry" },
+	...{ "Wind °M": "090/8", OAT: "15", QNH: "1015", Weight: "64200" },
+};
+
+export const ARRIVAL = {
+	...{ Airport: "XMID", Runway: "06", "Runway condition": "Dry" },
+	...{ "Wind °M": "060/6", OAT: "16", QNH: "1013", Weight: "61200", Flaps: "30" },
+};
+
+export const SLUSH = { "Runway condition": "Contaminated", Contaminant: "Slush", Depth: "6" };
