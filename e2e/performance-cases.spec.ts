@@ -85,7 +85,8 @@ async function check(fixtures, folder, cases) {
 			const { limitWeightKg, limitCode } = each.expect;
 			await enterCase(page, each, index);
 			await (each.kind === "takeoff" ? expectTakeoff : expectLanding)(page, each.expect, database.tables.landing);
-			if (limitCode) await expect(figure(page, "Limit weight")).toContainText(`${grouped(limitWeightKg)} kg${limitCode}`);
+			if (limitCode)
+				await expect(figure(page, "Limit weight")).toContainText(`${grouped(limitWeightKg)} kg${limitCode}`);
 		});
 	}
 }

@@ -1,4 +1,14 @@
-import { button, chooseAircraft, expectAccessible, field, figure, goOffline, openTab, shown, signIn } from "./support/crew";
+import {
+	button,
+	chooseAircraft,
+	expectAccessible,
+	field,
+	figure,
+	goOffline,
+	openTab,
+	shown,
+	signIn,
+} from "./support/crew";
 import { fillLoadsheet, finalise } from "./support/loadsheet";
 import { enter, expectFigures, fillTakeoff, result, tile, v1Slider } from "./support/performance";
 import { expect, test } from "./support/test";

@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
 
-import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
 import { Loading } from "@/components/EmptyState";
+import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
 import { useAirports } from "@/hooks/usePublished";
 
 /** Waits for the airports too: until then a form would read as incomplete, and its V1 would lapse. */

@@ -14,6 +14,12 @@ const SAME_WEIGHT_KG = 1;
 
 type WeightCheck = Pick<Remarks, "sheet" | "trim"> & { cautions: Caution[] };
 
+const matchOf = (sheet: SheetState | null, which: SheetWeight, kg: number) =>
+	sheet && Math.abs(kg - sheet[which]) < SAME_WEIGHT_KG ? sheet : null;
+
+const standingOf = (sheet: SheetState | null) =>
+	sheet ? { edition: sheet.edition, standing: sheet.standing } : undefined;
+
 /** How the weight on screen stands to the flight's loadsheet as it is now. */
 export function checkWeight(
 	form: ConditionsForm,
@@ -21,21 +27,23 @@ export function checkWeight(
 	sheet: SheetState | null,
 	which: SheetWeight,
 ): WeightCheck {
-	if (entered === undefined || form.weightFrom === "takeoff") return { cautions: [] };
+	if (entered === undefined) return { cautions: [] };
+	// An immediate return is made at the takeoff weight, which Takeoff has questioned already.
+	if (form.weightFrom === "takeoff") return { sheet: standingOf(matchOf(sheet, "towKg", entered)), cautions: [] };
+
 	const source = sourceSheet(form);
 	const expected = sheet?.[which] ?? null;
-	const difference = Math.abs(entered - (expected ?? Infinity));
-	const matching = difference < SAME_WEIGHT_KG ? sheet : null;
+	const matching = matchOf(sheet, which, entered);
 	const origin = matching ?? source;
 	const usesTrim = which === "towKg";
 
 	const kinds: Caution["kind"][] = [];
 	if (source && (!matching || (usesTrim && matching.trim !== source.trim))) kinds.push("sheetChanged");
-	else if (expected !== null && difference >= expected * GROSS.weightShare) kinds.push("weight");
+	else if (expected !== null && Math.abs(entered - expected) >= expected * GROSS.weightShare) kinds.push("weight");
 	if (origin?.standing === "blocked") kinds.push("sheetBlocked");
 
 	return {
-		sheet: origin ? { edition: origin.edition, standing: origin.standing } : undefined,
+		sheet: standingOf(origin),
 		trim: (usesTrim ? matching?.trim : null) ?? undefined,
 		cautions: kinds.map((kind) => ({ kind, entered: origin?.[which] ?? entered, expected })),
 	};

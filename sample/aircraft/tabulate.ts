@@ -44,7 +44,7 @@ const MAX_DEPTH_MM: Partial<Record<Surface, number>> = { standingWater: 13, slus
 /** One axis for a loose contaminant, and none for any other surface. */
 export function depthAxes(surface: Surface): ModelAxis[] {
 	const maxMm = MAX_DEPTH_MM[surface];
-	return maxMm ? [{ of: "depthMm", points: [0, 6, maxMm] }] : [];
+	return maxMm ? [{ of: "depthMm", points: [3, 6, maxMm] }] : [];
 }
 
 export interface Table {
@@ -67,7 +67,8 @@ export function correction(
 ): Term[] {
 	const before = { ...REFERENCE, ...at };
 	const after = { ...before, ...change };
-	let matters = false;
+	// A depth axis also says where the data ends, so it stays even where depth changes nothing.
+	let matters = axes.some(({ of }) => of === "depthMm");
 	const values = fill(after, axes, (state) => {
 		// The base table already holds the effect of weight and of V1.
 		const factor = roundTo(figure(state) / figure({ ...before, weightKg: state.weightKg, v1Ratio: state.v1Ratio }), 3);

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { Button, IconButton } from "@/components/Button";
@@ -7,6 +8,7 @@ import { Dialog } from "@/components/Dialog";
 import { Column, Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
+import { LETTERING } from "@/constants/lettering";
 import type { Basis } from "@/hooks/useDatabase";
 import { text } from "@/i18n";
 
@@ -57,13 +59,13 @@ export function PenaltiesCard({ basis, addedPenalties, edit, costOf }: Props) {
 						item.perfPenalty ? penaltyLabel(database, item.perfPenalty) : words.noEffect,
 						delivery === "refused" && words.unsent,
 					])}
-					cost={item.perfPenalty && costOf?.(item.perfPenalty)}
+					cost={item.perfPenalty && (costOf?.(item.perfPenalty) ?? "")}
 				>
 					{expired && <Badge signal="danger" label={words.expired} />}
 				</Penalty>
 			))}
 			{added.map((code) => (
-				<Penalty key={code} title={penaltyLabel(database, code)} detail={words.added} cost={costOf?.(code)}>
+				<Penalty key={code} title={penaltyLabel(database, code)} detail={words.added} cost={costOf?.(code) ?? ""}>
 					<IconButton
 						icon="close"
 						label={words.remove(penaltyLabel(database, code))}
@@ -97,8 +99,8 @@ function Penalty({ title, detail, cost, children }: PenaltyProps) {
 				<Text look="small" tone="muted">
 					{detail}
 				</Text>
-				{cost && (
-					<Text look="smallStrong" tone="caution">
+				{cost !== undefined && (
+					<Text look="smallStrong" tone="caution" style={styles.cost}>
 						{cost}
 					</Text>
 				)}
@@ -107,3 +109,6 @@ function Penalty({ title, detail, cost, children }: PenaltyProps) {
 		</Row>
 	);
 }
+
+// The line keeps its place while it is blank, so that nothing below it jumps.
+const styles = StyleSheet.create({ cost: { minHeight: LETTERING.smallStrong.lineHeight } });

@@ -7,6 +7,7 @@ import { Select } from "@/components/Select";
 import { Text } from "@/components/Text";
 import { UnitField } from "@/components/UnitField";
 import type { Runway } from "@/contract/airport";
+import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
@@ -30,6 +31,7 @@ export function RunwayCard({ situation, problems, withIntersection }: Props) {
 	const { form, edit, airport } = situation;
 	const { runway } = situation.reading;
 	const closure = runway && form.closures[runway.ident];
+	const conditionFits = useFormFactor() !== "phone" && !withIntersection;
 	const condition = { condition: form.condition, problem: problems.condition, edit };
 	return (
 		<Card
@@ -47,14 +49,11 @@ export function RunwayCard({ situation, problems, withIntersection }: Props) {
 			<Row align="top">
 				<AirportField typed={form.airport} problem={problems.airport} edit={edit} />
 				<RunwaySelect runways={airport?.runways} ident={form.runway} problem={problems.runway} edit={edit} />
-				{withIntersection ? (
-					<IntersectionSelect runway={runway} name={form.intersection} edit={edit} />
-				) : (
-					<ConditionSelect {...condition} style={styles.wide} />
-				)}
+				{withIntersection && <IntersectionSelect runway={runway} name={form.intersection} edit={edit} />}
+				{conditionFits && <ConditionSelect {...condition} style={styles.wide} />}
 			</Row>
 			{!airport && <AirportSuggestions typed={form.airport} edit={edit} />}
-			{withIntersection && <ConditionSelect {...condition} />}
+			{!conditionFits && <ConditionSelect {...condition} />}
 			{form.condition === "contaminated" && (
 				<ContaminantFields
 					labels={words.fields}

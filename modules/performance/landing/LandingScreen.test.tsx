@@ -5,12 +5,26 @@ import { setFlight } from "@/store/useCockpit";
 import { reportSheet, sendSheet } from "@/store/useHandoff";
 import { useRecords } from "@/store/useRecords";
 import {
-	ARRIVAL, currentScope, DEPARTURE, enter, figure, FLIGHT, loadsheet, numberIn, open, press, result, settle, SLUSH, tile, typed,
+	ARRIVAL,
+	currentScope,
+	DEPARTURE,
+	enter,
+	figure,
+	FLIGHT,
+	loadsheet,
+	numberIn,
+	open,
+	press,
+	result,
+	settle,
+	SLUSH,
+	tile,
+	typed,
 } from "@/testing/performance";
 import { signedIn } from "@/testing/signed-in";
 
-import { TakeoffScreen } from "../takeoff/TakeoffScreen";
 import { LandingScreen } from "./LandingScreen";
+import { TakeoffScreen } from "../takeoff/TakeoffScreen";
 
 jest.mock("expo-router", () => ({ useIsFocused: () => true, router: { navigate() {} } }));
 
@@ -112,7 +126,9 @@ test("comes from Takeoff for a return, and keeps nothing of that for the destina
 
 	await comeFromTakeoff(/Immediate return/, { ...DEPARTURE, Weight: "72900" });
 	await enter({ Flaps: "30" });
-	expect(result()).toHaveTextContent(/LFPG 09R · LDA 4,200 m · dry · 72,900 kg.*Overweight by 6,900 kg/);
+	expect(result()).toHaveTextContent(
+		/LFPG 09R · LDA 4,200 m · dry · 72,900 kg.*Overweight by 6,900 kg.*Loadsheet edition 1/,
+	);
 	expect(screen.queryByText("Acknowledge")).toBeNull();
 
 	await comeFromTakeoff(/Destination XMID/, {});

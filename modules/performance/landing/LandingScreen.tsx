@@ -7,20 +7,20 @@ import type { Basis } from "@/hooks/useDatabase";
 import { useUnits } from "@/hooks/useUnits";
 
 import { SaveActions } from "../SaveActions";
+import { EverySetting } from "./EverySetting";
 import { LandingFigures } from "./LandingFigures";
-import { LandingDiagram } from "../diagram/LandingDiagram";
 import { DataGate } from "../DataGate";
+import { LandingDiagram } from "../diagram/LandingDiagram";
 import { fingerprint } from "../fingerprint";
-import { LandingInputs } from "./LandingInputs";
+import { LandingAircraft } from "./LandingAircraft";
+import { WhatIf } from "./WhatIf";
 import { useDraftForm } from "../form/draft";
-import { PenaltiesCard } from "../inputs/PenaltiesCard";
+import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { useCalculate } from "../useCalculate";
 import { useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
-import { EverySetting } from "./EverySetting";
-import { WhatIf } from "./WhatIf";
 import { landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
 
@@ -35,7 +35,7 @@ function Landing({ basis }: { basis: Basis }) {
 	const units = useUnits();
 	const form = useDraftForm(landingDraft);
 	const situation = useSituation(basis, form, landingDraft, "lwKg");
-	const { airport, edit, remarks, deferrals } = situation;
+	const { airport, remarks, deferrals } = situation;
 	const { gaps, conditions, runway } = situation.reading;
 	const { worksheet, problems, calculate } = useCalculate(gaps);
 
@@ -49,15 +49,13 @@ function Landing({ basis }: { basis: Basis }) {
 		<Worksheet
 			ref={worksheet}
 			inputs={
-				<>
-					<LandingInputs form={form} situation={situation} problems={problems} />
-					<PenaltiesCard
-						basis={basis}
-						addedPenalties={form.addedPenalties}
-						edit={edit}
-						costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
-					/>
-				</>
+				<InputCards
+					situation={situation}
+					problems={problems}
+					costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
+				>
+					<LandingAircraft form={form} situation={situation} problems={problems} />
+				</InputCards>
 			}
 			results={
 				<>

@@ -5,26 +5,29 @@ import { Figure } from "@/components/Figure";
 import { Row } from "@/components/Layout";
 import type { LengthUnit, MassUnit } from "@/contract/units";
 import { figureIn } from "@/formats/figures";
-import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
+import { useRoom } from "./useRoom";
 import { NO_FIGURE } from "../words/figures";
 
 const words = text.performance.result;
 
-/** A row of figures in columns of these relative widths. A missing one keeps its column, but on a phone. */
+/** A row of figures. Given the room, they stand in columns of these relative widths, and a missing one keeps its own. */
 export function Figures({ columns, children }: { columns: number[]; children: ReactNode }) {
-	const phone = useFormFactor() === "phone";
-	return (
-		<Row wrap={phone} align="top">
-			{Children.map(children, (figure, index) =>
-				phone ? (
-					figure && <View style={styles.third}>{figure}</View>
-				) : (
+	const room = useRoom();
+	if (room === "ample") {
+		return (
+			<Row align="top">
+				{Children.map(children, (figure, index) => (
 					<View style={{ flex: columns[index] }}>{figure}</View>
-				),
-			)}
+				))}
+			</Row>
+		);
+	}
+	return (
+		<Row wrap spread={room === "some"} align="top">
+			{Children.map(children, (figure) => figure && <View style={room === "little" && styles.third}>{figure}</View>)}
 		</Row>
 	);
 }

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { SIGNAL_ICONS } from "@/components/Banner";
@@ -19,7 +20,7 @@ import { text } from "@/i18n";
 
 import { STANDING_SIGNALS } from "../inputs/AircraftCard";
 import { describeCaution } from "../words/caution";
-import { describeConditions, describeWeather, joined } from "../words/figures";
+import { describeSurface, describeWeather, joined } from "../words/figures";
 
 const words = text.performance;
 
@@ -47,22 +48,26 @@ export function ResultCard({ result, place, length, configuration, overweight, c
 	const verdict = overweight ? words.result.overweight : words.result.invalid;
 	return (
 		<Card role="region" aria-label={words.result.title} signal={valid ? undefined : signal}>
-			<Row align="top">
-				<Column grow gap="hair">
-					<Text look="heading" role="heading" aria-level={2}>
-						{describeConditions(input, place, length, units)}
-					</Text>
-					<Text look="small" tone="muted">
-						{joined([describeWeather(input, units), configuration, words.result.database(result.perfDbVersion)])}
-					</Text>
-				</Column>
-				<Row gap="tight">
-					<Icon name={SIGNAL_ICONS[signal]} tone={signal} size={18} />
-					<Text look="strong" tone={signal}>
-						{valid ? words.result.valid : verdict}
-					</Text>
+			<Column gap="hair">
+				<Row align="top">
+					{/* In two halves, so that a narrow screen breaks the line between them. */}
+					<Row grow wrap accessible role="heading" aria-level={2} style={styles.heading}>
+						<Text look="heading">{`${input.icao} ${place} · ${length} · `}</Text>
+						<Text look="heading">
+							{joined([describeSurface(input).toLowerCase(), formatQuantity(input.weightKg, units.mass, "up")])}
+						</Text>
+					</Row>
+					<Row gap="tight">
+						<Icon name={SIGNAL_ICONS[signal]} tone={signal} size={18} />
+						<Text look="strong" tone={signal}>
+							{valid ? words.result.valid : verdict}
+						</Text>
+					</Row>
 				</Row>
-			</Row>
+				<Text look="small" tone="muted">
+					{joined([describeWeather(input, units), configuration, words.result.database(result.perfDbVersion)])}
+				</Text>
+			</Column>
 			{children}
 			<Reminders {...context} shortening={input.shortening} forFlight={result.forFlight} />
 		</Card>
@@ -108,3 +113,5 @@ export function PenaltiesBadge({ remarks, deferrals }: ResultContext) {
 	const penalties = [...deferred, ...(remarks.addedPenalties ?? [])];
 	return penalties.length > 0 && <Badge signal="caution" label={words.penalties.badge(penalties)} />;
 }
+
+const styles = StyleSheet.create({ heading: { gap: 0 } });

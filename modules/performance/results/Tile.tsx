@@ -8,6 +8,7 @@ import { CORNER, GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
 
+import { useRoom } from "./useRoom";
 import { NO_FIGURE } from "../words/figures";
 
 export type TileFigures = {
@@ -31,16 +32,17 @@ type Props = {
 	/** At the title's right. */
 	detail?: string;
 	chosen: boolean;
-	/** Its part of a row, in a grid. Otherwise the row's tiles fill it. */
-	share?: "half" | "quarter";
+	/** Keeps to a grid. Otherwise the tiles of a row fill it. */
+	inGrid?: boolean;
 	onPress?: () => void;
 	children: ReactNode;
 };
 
 /** One option of a side table. It keeps its size while it is blank. */
-export function Tile({ title, detail, chosen, share, onPress, children }: Props) {
+export function Tile({ title, detail, chosen, inGrid, onPress, children }: Props) {
 	const styles = useStyles();
-	const style = [styles.tile, styles[share ?? "filling"], chosen && styles.chosen];
+	const room = useRoom();
+	const style = [styles.tile, styles[inGrid ? room : "filling"], chosen && styles.chosen];
 	const content = (
 		<>
 			<Row wrap spread gap="hair">
@@ -107,7 +109,8 @@ const useStyles = paletteStyles((palette) => ({
 		backgroundColor: palette.field,
 	},
 	filling: { flexGrow: 1, flexBasis: 132 },
-	half: { width: "48.7%" },
-	quarter: { width: "24.1%" },
+	little: { width: "48.4%" },
+	some: { width: "32.3%" },
+	ample: { width: "24.1%" },
 	chosen: { borderColor: palette.accent, backgroundColor: palette.accentSoft },
 }));

@@ -7,7 +7,6 @@ import type { TakeoffInput, TakeoffResult } from "@/contract/takeoff";
 import type { Units } from "@/contract/units";
 import { calculateTakeoff, type Database, takeoffRun } from "@/engine";
 import { formatQuantity } from "@/formats/figures";
-import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
@@ -107,7 +106,6 @@ type EntryProps = { runway: Runway; intersection: string | null; closure?: Closu
 
 function EntryTile({ runway, intersection, closure, chosen }: EntryProps) {
 	const { length } = useUnits();
-	const phone = useFormFactor() === "phone";
 	const shortening = readShortening(closure);
 	const run = shortening !== undefined && takeoffRun(runway, shortening, intersection);
 	return (
@@ -115,7 +113,7 @@ function EntryTile({ runway, intersection, closure, chosen }: EntryProps) {
 			title={words.entry(runway.ident, intersection)}
 			detail={run && !isRefusal(run) ? formatQuantity(run.toraM, length, "down") : undefined}
 			chosen={chosen}
-			share={phone ? "half" : "quarter"}
+			inGrid
 			onPress={() => edit(() => ({ runway: runway.ident, intersection }))}
 		>
 			{run ? (

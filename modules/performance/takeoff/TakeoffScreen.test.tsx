@@ -7,7 +7,20 @@ import { useHandoff } from "@/store/useHandoff";
 import { setUnits } from "@/store/usePreferences";
 import { useRecords } from "@/store/useRecords";
 import {
-	currentScope, DEPARTURE, enter, field, figure, numberIn, open, press, result, settle, SLUSH, tile, typed,
+	currentScope,
+	DEPARTURE,
+	enter,
+	field,
+	figure,
+	lastToast,
+	numberIn,
+	open,
+	press,
+	result,
+	settle,
+	SLUSH,
+	tile,
+	typed,
 } from "@/testing/performance";
 import { signedIn } from "@/testing/signed-in";
 import { sample } from "@/testing/stand-in-server";
@@ -180,7 +193,7 @@ describe("MEL and CDL", () => {
 	});
 
 	test("the crew can add a penalty, and take that one away", async () => {
-		await enter({ ...DEPARTURE, Airport: "XSEA", Runway: "13", "Wind °M": "130/5", Weight: "55000" });
+		await enter({ ...DEPARTURE, Airport: "XSEA", Runway: "13", "Wind °M": "130/5", Weight: "55000", Flaps: "15" });
 		const clean = numberIn("Limit weight");
 		const { label } = sample().database.penalties.BRAKE;
 		await press("Add a penalty");
@@ -218,7 +231,7 @@ describe("Save", () => {
 		await enter(DEPARTURE);
 		tablet.isFull = true;
 		await press("Save");
-		expect(await screen.findByText("Not saved")).toBeOnTheScreen();
+		expect(lastToast()).toBe("Not saved");
 		expect([saved(), numberIn("V1")]).toEqual([[], 139]);
 	});
 });

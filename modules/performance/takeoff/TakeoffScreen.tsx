@@ -8,25 +8,25 @@ import type { Basis } from "@/hooks/useDatabase";
 import { useUnits } from "@/hooks/useUnits";
 import { reportTakeoffLimit } from "@/store/useHandoff";
 
+import { DataGate } from "../DataGate";
 import { type PerformanceRecord, SaveActions } from "../SaveActions";
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
-import { DataGate } from "../DataGate";
 import { fingerprint } from "../fingerprint";
 import { RunwayAnalysis } from "./RunwayAnalysis";
+import { TakeoffAircraft } from "./TakeoffAircraft";
 import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
-import { TakeoffInputs } from "./TakeoffInputs";
 import { ToLanding } from "./ToLanding";
+import { takeoffPenaltyCost } from "./penalty-cost";
+import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 import { useDraftForm } from "../form/draft";
-import { PenaltiesCard } from "../inputs/PenaltiesCard";
+import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { useCalculate } from "../useCalculate";
 import { useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
-import { takeoffPenaltyCost } from "./penalty-cost";
 import { V1Slider } from "./slider/V1Slider";
 import { readTakeoff, takeoffDraft } from "./takeoff-form";
-import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 
 export function TakeoffScreen() {
 	return <DataGate needs="takeoff">{(basis) => <Takeoff basis={basis} />}</DataGate>;
@@ -38,7 +38,7 @@ function Takeoff({ basis }: { basis: Basis }) {
 	const { mass } = useUnits();
 	const form = useDraftForm(takeoffDraft);
 	const situation = useSituation(basis, form, takeoffDraft, "towKg");
-	const { airport, edit, remarks, deferrals } = situation;
+	const { airport, remarks, deferrals } = situation;
 	// A step of the slider must leave `input` as it is, or the side tables would be worked out again.
 	const { gaps, input } = useMemo(() => readTakeoff(form, situation.reading), [form, situation.reading]);
 	const { worksheet, problems, calculate } = useCalculate(gaps);
@@ -59,15 +59,14 @@ function Takeoff({ basis }: { basis: Basis }) {
 		<Worksheet
 			ref={worksheet}
 			inputs={
-				<>
-					<TakeoffInputs form={form} situation={situation} problems={problems} />
-					<PenaltiesCard
-						basis={basis}
-						addedPenalties={form.addedPenalties}
-						edit={edit}
-						costOf={settledInput && ((code) => takeoffPenaltyCost(database, settledInput, code, mass))}
-					/>
-				</>
+				<InputCards
+					withIntersection
+					situation={situation}
+					problems={problems}
+					costOf={settledInput && ((code) => takeoffPenaltyCost(database, settledInput, code, mass))}
+				>
+					<TakeoffAircraft form={form} situation={situation} problems={problems} />
+				</InputCards>
 			}
 			results={
 				<>

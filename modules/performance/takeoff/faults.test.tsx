@@ -7,7 +7,20 @@ import { setUnits } from "@/store/usePreferences";
 import { useRecords } from "@/store/useRecords";
 import { refreshWeather } from "@/store/useWeather";
 import {
-	currentScope, DEPARTURE, enter, figure, FLIGHT, loadsheet, metar, numberIn, open, press, result, settle, typed,
+	currentScope,
+	DEPARTURE,
+	enter,
+	figure,
+	FLIGHT,
+	lastToast,
+	loadsheet,
+	metar,
+	numberIn,
+	open,
+	press,
+	result,
+	settle,
+	typed,
 } from "@/testing/performance";
 import { signedIn } from "@/testing/signed-in";
 import { sample } from "@/testing/stand-in-server";
@@ -210,7 +223,7 @@ describe("the weather", () => {
 	test("keeps what was typed when there is no report", async () => {
 		await enter(DEPARTURE);
 		await fill();
-		expect(screen.getByText("No METAR for LFPG")).toBeOnTheScreen();
+		expect(lastToast()).toBe("No METAR for LFPG");
 		expect(typed("OAT")).toBe("15");
 	});
 });

@@ -1,6 +1,6 @@
 import type { Conditions } from "@/contract/conditions";
 import type { Units } from "@/contract/units";
-import { formatNumber, formatQnh, formatQuantity } from "@/formats/figures";
+import { formatNumber, formatQnh } from "@/formats/figures";
 import { text } from "@/i18n";
 
 import { windText } from "../form/from-record";
@@ -11,7 +11,7 @@ const words = text.performance;
 export const NO_FIGURE = "—";
 
 /** With a decimal only where the value has one. */
-export const plain = (value: number) => formatNumber(value, Number.isInteger(value) ? 0 : 1);
+const plain = (value: number) => formatNumber(value, Number.isInteger(value) ? 0 : 1);
 
 export const celsius = (value: number) => `${plain(value)} °C`;
 
@@ -24,15 +24,6 @@ export function describeSurface({ condition, contaminant, depthMm }: SurfaceInpu
 	if (!contaminant) return words.conditions[condition];
 	return words.contaminants[contaminant] + (typeof depthMm === "number" ? ` ${plain(depthMm)} mm` : "");
 }
-
-/** The line that a result stands under. `place` and `length` are the screen's own. */
-export const describeConditions = (input: Conditions, place: string, length: string, units: Units) =>
-	joined([
-		`${input.icao} ${place}`,
-		length,
-		describeSurface(input).toLowerCase(),
-		formatQuantity(input.weightKg, units.mass, "up"),
-	]);
 
 export const describeWeather = (input: Conditions, units: Units) =>
 	words.air.summary(windText(input), celsius(input.oatC), formatQnh(input.qnhHpa, units.pressure));

@@ -8,8 +8,6 @@ import { text } from "@/i18n";
 
 import { mayAssume, takeoffDraft, type TakeoffForm } from "./takeoff-form";
 import { AircraftCard } from "../inputs/AircraftCard";
-import { RunwayCard } from "../inputs/RunwayCard";
-import { WeatherCard } from "../inputs/WeatherCard";
 import type { Situation } from "../useSituation";
 import type { Problems } from "../words/gaps";
 
@@ -18,7 +16,7 @@ const { edit } = takeoffDraft;
 
 type Props = { form: TakeoffForm; situation: Situation; problems: Problems };
 
-export function TakeoffInputs({ form, situation, problems }: Props) {
+export function TakeoffAircraft({ form, situation, problems }: Props) {
 	const settings = situation.basis.database.file.tables?.takeoff?.flaps;
 	const flaps = [
 		{ value: AUTO_FLAP, label: words.autoFlap },
@@ -26,39 +24,35 @@ export function TakeoffInputs({ form, situation, problems }: Props) {
 	];
 	const assuming = mayAssume(form);
 	return (
-		<>
-			<RunwayCard withIntersection situation={situation} problems={problems} />
-			<WeatherCard situation={situation} problems={problems} />
-			<AircraftCard
-				situation={situation}
-				problems={problems}
-				flaps={flaps}
-				field={
-					assuming && (
-						<Field
-							grow
-							label={text.performance.fields.maxAssumed}
-							keypad="signed"
-							suffix="°C"
-							value={form.maxAssumed}
-							problem={problems.maxAssumed}
-							onChange={(maxAssumed) => edit(() => ({ maxAssumed }))}
-						/>
-					)
-				}
-			>
-				<Row wrap gap="tight" style={styles.switches}>
-					<Switch name={words.antiIce} setting="antiIce" on={form.antiIce} />
-					<Switch name={words.packs} setting="packsOn" on={form.packsOn} />
-					<Chip
-						label={words.fullThrust}
-						on={!assuming}
-						disabled={form.condition === "contaminated"}
-						onPress={() => edit(({ fullThrust }) => ({ fullThrust: !fullThrust }))}
+		<AircraftCard
+			situation={situation}
+			problems={problems}
+			flaps={flaps}
+			field={
+				assuming && (
+					<Field
+						grow
+						label={text.performance.fields.maxAssumed}
+						keypad="signed"
+						suffix="°C"
+						value={form.maxAssumed}
+						problem={problems.maxAssumed}
+						onChange={(maxAssumed) => edit(() => ({ maxAssumed }))}
 					/>
-				</Row>
-			</AircraftCard>
-		</>
+				)
+			}
+		>
+			<Row wrap gap="tight" style={styles.switches}>
+				<Switch name={words.antiIce} setting="antiIce" on={form.antiIce} />
+				<Switch name={words.packs} setting="packsOn" on={form.packsOn} />
+				<Chip
+					label={words.fullThrust}
+					on={!assuming}
+					disabled={form.condition === "contaminated"}
+					onPress={() => edit(({ fullThrust }) => ({ fullThrust: !fullThrust }))}
+				/>
+			</Row>
+		</AircraftCard>
 	);
 }
 

@@ -6,8 +6,6 @@ import { text } from "@/i18n";
 
 import { landingDraft, type LandingForm } from "./landing-form";
 import { AircraftCard } from "../inputs/AircraftCard";
-import { RunwayCard } from "../inputs/RunwayCard";
-import { WeatherCard } from "../inputs/WeatherCard";
 import type { Situation } from "../useSituation";
 import type { Problems } from "../words/gaps";
 
@@ -18,37 +16,33 @@ const PHASES = landingPhaseSchema.options.map((value) => ({ value, label: words.
 
 type Props = { form: LandingForm; situation: Situation; problems: Problems };
 
-export function LandingInputs({ form, situation, problems }: Props) {
+export function LandingAircraft({ form, situation, problems }: Props) {
 	const tables = situation.basis.database.file.tables?.landing;
 	const flaps = (tables?.flaps ?? []).map((value) => ({ value, label: value }));
 	const brakings = (tables?.brakings ?? []).map(({ id, label }) => ({ value: id, label }));
 	const manual = tables?.brakings.find((braking) => braking.manual)?.id ?? null;
 	return (
-		<>
-			<RunwayCard situation={situation} problems={problems} />
-			<WeatherCard situation={situation} problems={problems} />
-			<AircraftCard situation={situation} problems={problems} flaps={flaps}>
-				<Row align="bottom">
-					<Select
-						grow
-						label={text.performance.fields.braking}
-						options={brakings}
-						value={form.braking ?? manual}
-						onChange={(braking) => edit(() => ({ braking }))}
-					/>
-					<Chip
-						label={words.reversers(form.reversers)}
-						on={form.reversers}
-						onPress={() => edit(({ reversers }) => ({ reversers: !reversers }))}
-					/>
-				</Row>
-				<ChipChoice
-					label={words.phase}
-					options={PHASES}
-					value={form.phase}
-					onChange={(phase) => edit(() => ({ phase }))}
+		<AircraftCard situation={situation} problems={problems} flaps={flaps}>
+			<Row align="bottom">
+				<Select
+					grow
+					label={text.performance.fields.braking}
+					options={brakings}
+					value={form.braking ?? manual}
+					onChange={(braking) => edit(() => ({ braking }))}
 				/>
-			</AircraftCard>
-		</>
+				<Chip
+					label={words.reversers(form.reversers)}
+					on={form.reversers}
+					onPress={() => edit(({ reversers }) => ({ reversers: !reversers }))}
+				/>
+			</Row>
+			<ChipChoice
+				label={words.phase}
+				options={PHASES}
+				value={form.phase}
+				onChange={(phase) => edit(() => ({ phase }))}
+			/>
+		</AircraftCard>
 	);
 }

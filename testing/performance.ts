@@ -1,30 +1,23 @@
 import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
 
-import { Toasts } from "@/components/Toasts";
 import { scopeKey, useCockpit } from "@/store/useCockpit";
 import { usePackage } from "@/store/usePackage";
 import { signedInUser } from "@/store/useSession";
 
 // A pilot's hands and eyes on the Takeoff and Landing screens.
 
-const TABLET = {
-	frame: { x: 0, y: 0, width: 1180, height: 820 },
-	insets: { top: 0, right: 0, bottom: 0, left: 0 },
-};
+const toasts = jest.spyOn(Toast, "show").mockImplementation(() => {});
+
+export const lastToast = () => toasts.mock.lastCall?.[0].text1;
 
 /** Long enough for the side tables. */
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
 
 export async function open(element) {
-	render(
-		<SafeAreaProvider initialMetrics={TABLET}>
-			{element}
-			<Toasts />
-		</SafeAreaProvider>,
-	);
+	render(element);
 	await screen.findByLabelText("Result", {}, { timeout: 20_000 });
 	await settle();
 }
@@ -41,7 +34,8 @@ const pickerOf = (name) => screen.UNSAFE_getAllByType(Picker).find(({ props }) =
 /** iOS shows its wheel in a dialog. */
 async function pick(name, label) {
 	const wheel = Platform.OS === "ios";
-	if (wheel) fireEvent.press(screen.getAllByLabelText(name).find(({ props }) => props.role === "button" || props.focusable));
+	if (wheel)
+		fireEvent.press(screen.getAllByLabelText(name).find(({ props }) => props.role === "button" || props.focusable));
 	const { children, onValueChange } = pickerOf(name).props;
 	act(() => onValueChange(children.flat().find((item) => item?.props?.label === label).props.value));
 	if (wheel) fireEvent.press(screen.getByText("Done"));
@@ -54,7 +48,7 @@ export const typed = (name) => field(name).props.value;
 export async function enter(entries) {
 	for (const [name, value] of Object.entries(entries)) {
 		if (PICKERS.test(name)) await pick(name, value);
-		else fireEvent.changeText(field(name), value);
+		else await act(async () => fireEvent.changeText(field(name), value));
 	}
 	await settle();
 }
@@ -65,7 +59,11 @@ export const tile = (name) => screen.getByRole("radio", { name: new RegExp(`^${n
 
 /** The first whole number in a figure. */
 export const numberIn = (name) =>
-	Number(within(figure(name)).getAllByText(/^[\d,]+ ?\D*$/)[0].props.children[0].replaceAll(",", ""));
+	Number(
+		within(figure(name))
+			.getAllByText(/^[\d,]+ ?\D*$/)[0]
+			.props.children[0].replaceAll(",", ""),
+	);
 
 export function currentScope() {
 	const { aircraftId, flight } = useCockpit.getState();

@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Column } from "@/components/Layout";
+import { useFormFactor } from "@/hooks/useFormFactor";
+
+import type { Situation } from "../useSituation";
+import { PenaltiesCard } from "./PenaltiesCard";
+import { RunwayCard } from "./RunwayCard";
+import { WeatherCard } from "./WeatherCard";
+import type { Problems } from "../words/gaps";
+
+type Props = Pick<ComponentProps<typeof PenaltiesCard>, "costOf"> & {
+	situation: Situation;
+	problems: Problems;
+	withIntersection?: boolean;
+	/** The screen's own aircraft card. */
+	children: ReactNode;
+};
+
+/** In portrait they stand two abreast, which leaves the result in view below them. */
+export function InputCards({ situation, problems, withIntersection, costOf, children }: Props) {
+	const { basis, form, edit } = situation;
+	const abreast = useFormFactor() === "portrait";
+	return (
+		<Column style={abreast && styles.abreast}>
+			<Column grow={abreast}>
+				<RunwayCard situation={situation} problems={problems} withIntersection={withIntersection} />
+				<WeatherCard situation={situation} problems={problems} />
+			</Column>
+			<Column grow={abreast}>
+				{children}
+				<PenaltiesCard basis={basis} addedPenalties={form.addedPenalties} edit={edit} costOf={costOf} />
+			</Column>
+		</Column>
+	);
+}
+
+const styles = StyleSheet.create({ abreast: { flexDirection: "row" } });
