@@ -16,7 +16,6 @@ import {
 	clearItem,
 	deferItem,
 	expiryField,
-	installClock,
 	melSearch,
 	openDeferrals,
 	openItem,
@@ -107,7 +106,7 @@ for (const timezoneId of ["Etc/GMT+8", "Pacific/Tongatapu"]) {
 
 		test("acceptance 7: a deferral expires with its UTC day, and Home then shows the banner", async ({ page }) => {
 			// Each zone is on another day than UTC at one of these times.
-			await installClock(page, `${inDays(1)}T00:30:00Z`);
+			await page.clock.install({ time: `${inDays(1)}T00:30:00Z` });
 			await board(page);
 			await deferItem(page, "24-21-01");
 			await expect(openDeferrals(page)).toContainText(/Entered by pilot, .* 00:3\d UTC/);

@@ -2,7 +2,7 @@ import { lightPalette } from "@/constants/palettes";
 import { hasSharedData, NO_SHARED_DATA, readSharedJson } from "@/testing/shared-data";
 
 import { button, expectAccessible, field, goOffline, openTab, setFlight, shown, signIn } from "./support/crew";
-import { addAirports, airportCard, installClock } from "./support/mel";
+import { addAirports, airportCard } from "./support/mel";
 import { expect, test } from "./support/test";
 
 const HOUR_MS = 3_600_000;
@@ -29,7 +29,6 @@ for (const timezoneId of ["Etc/GMT+8", "Pacific/Tongatapu"]) {
 			server,
 		}) => {
 			const fetched = new Date();
-			await installClock(page, fetched);
 			await page.clock.setFixedTime(fetched);
 			await signIn(page);
 			await addAirports(page, "EGLL");

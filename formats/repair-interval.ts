@@ -1,5 +1,4 @@
-import { utc } from "@date-fns/utc";
-import { addDays } from "date-fns/addDays";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { daySchema } from "@/contract/common";
 import type { MelItem } from "@/contract/mel";
@@ -16,7 +15,7 @@ export const longestDays = ({ intervalDays, category }: MelItem) => intervalDays
 export const intervalOf = (item: MelItem) => (item.isCdl ? item.intervalDays : longestDays(item));
 
 /** The day of discovery does not count. */
-const dayAfter = (days: number, now: Date) => utcDay(addDays(now, days, { in: utc }));
+const dayAfter = (days: number, now: Date) => utcDay(now.getTime() + days * millisecondsInDay);
 
 /** The last UTC day of the interval of an item that is deferred now. */
 export function offeredExpiry(item: MelItem, now: Date): string | undefined {

@@ -41,15 +41,3 @@ export async function addAirports(page, typed) {
 	await field(page, "ICAO codes").fill(typed);
 	await button(page, "Add").click();
 }
-
-/**
- * Call it before the page loads. Playwright's own `Date` hands every subclass a plain date,
- * which would make `UTCDate` read local time.
- */
-export async function installClock(page, time) {
-	await page.clock.install({ time });
-	await page.addInitScript(() => {
-		const construct = (Fake, values, Wanted) => Object.setPrototypeOf(new Fake(...values), Wanted.prototype);
-		globalThis.Date = new Proxy(Date, { construct });
-	});
-}

@@ -1,5 +1,4 @@
-import { useDeferredValue, useMemo, useRef, useState } from "react";
-import type { FlatList } from "react-native";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { Column } from "@/components/Layout";
@@ -22,22 +21,16 @@ export function MelScreen() {
 }
 
 function MelList({ aircraft, items, deferrals, unavailable }: AircraftMel) {
-	const list = useRef<FlatList<MelItem>>(null);
 	const [query, setQuery] = useState("");
 	const settledQuery = useDeferredValue(query.trim());
 	const found = useSearch(items, settledQuery);
 	const deferralOf = ({ number }: MelItem) => deferrals.find(({ melItemNumber }) => melItemNumber === number);
 
-	function search(typed: string) {
-		list.current?.scrollToOffset({ offset: 0, animated: false });
-		setQuery(typed);
-	}
-
 	if (unavailable && deferrals.length === 0) return unavailable;
 	return (
 		<ListPage
-			{...{ ref: list }}
-			toolbar={<SearchField label={words.search} value={query} onChange={search} />}
+			topOn={settledQuery}
+			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
 			data={found}
 			renderItem={({ item }) => <ItemRow item={item} deferral={deferralOf(item)} />}
 			ListHeaderComponent={settledQuery === "" ? <OpenDeferrals {...{ aircraft, deferrals }} /> : null}

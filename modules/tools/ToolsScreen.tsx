@@ -1,5 +1,4 @@
-import { useRef, useState } from "react";
-import type { FlatList } from "react-native";
+import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -39,7 +38,6 @@ export function ToolsScreen() {
 	const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
 	/** The airports that were typed last stand first, so that their reports are in view. */
 	const [typedLast, setTypedLast] = useState<string[]>([]);
-	const list = useRef<FlatList<Entry>>(null);
 
 	const listed = [...(flight ? [flight.departure, flight.destination] : []), ...watched];
 	const icaos = [...new Set([...typedLast.filter((icao) => listed.includes(icao)), ...listed])];
@@ -51,7 +49,6 @@ export function ToolsScreen() {
 
 	function showAdded(added: string[]) {
 		setTypedLast(added);
-		list.current?.scrollToOffset({ offset: 0, animated: false });
 		void refresh([...icaos, ...added]);
 	}
 
@@ -69,7 +66,7 @@ export function ToolsScreen() {
 
 	return (
 		<ListPage
-			{...{ ref: list }}
+			topOn={typedLast.join()}
 			toolbar={
 				<Column>
 					<AirportEntry onAdded={showAdded}>
