@@ -16,6 +16,9 @@ import { SharedPenalties } from "./SharedPenalties";
 
 const words = text.mel;
 
+/** Each keystroke redraws every row that is mounted, so few are kept beyond those in view. */
+const FEW_ROWS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 2 };
+
 export function MelScreen() {
 	return <MelGate>{(mel) => <MelList key={mel.aircraft.id} {...mel} />}</MelGate>;
 }
@@ -29,6 +32,7 @@ function MelList({ aircraft, items, deferrals, unavailable }: AircraftMel) {
 	if (unavailable && deferrals.length === 0) return unavailable;
 	return (
 		<ListPage
+			{...FEW_ROWS}
 			topOn={settledQuery}
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
 			data={found}
