@@ -12,15 +12,7 @@ import {
 	signIn,
 	sync,
 } from "./support/crew";
-import {
-	clearItem,
-	deferItem,
-	expiryField,
-	melSearch,
-	openDeferrals,
-	openItem,
-	startDeferring,
-} from "./support/mel";
+import { clearItem, deferItem, expiryField, melSearch, openDeferrals, openItem, startDeferring } from "./support/mel";
 import { expectFigures, fillTakeoff, result } from "./support/performance";
 import { publish } from "./support/server";
 import { expect, test } from "./support/test";
