@@ -1,2 +1,2 @@
-import "./services/zod-without-eval";
+import "./services/zod-settings";
 import "expo-router/entry";

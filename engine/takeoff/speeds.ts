@@ -36,9 +36,9 @@ function measureOnce(range: V1Range): Measure {
 	const known = new Array<Distances | undefined>(last - first + 1);
 	return (v1, step) => {
 		// The ends of the range are where every distance has data, the TOR included.
-		const isEnd = v1 === first || v1 === last;
+		const askTor = v1 === first || v1 === last ? "always" : "withClearway";
 		for (let at = v1; at >= first && at <= last; at += step) {
-			const distances = (known[at - first] ??= range.measure(at, isEnd));
+			const distances = (known[at - first] ??= range.measure(at, askTor));
 			if (distances) return distances;
 		}
 		return undefined;
@@ -96,9 +96,10 @@ export function describeSpeeds(range: V1Range, chosenV1: number | null | undefin
 	const v1Default = clamp(balance.v1, band.min, band.max);
 
 	const v1Sel = chosenV1 ?? v1Default;
-	const chosen = measure(v1Sel, 1);
-	if (!chosen || v1Sel < v1Min) return outOfRange("v1", { variable: "v1Sel", value: v1Sel, min: v1Min, max: v1Max });
-	if (chosen.v1 !== v1Sel) return noData("v1", "blank");
+	if (v1Sel < v1Min || v1Sel > v1Max)
+		return outOfRange("v1", { variable: "v1Sel", value: v1Sel, min: v1Min, max: v1Max });
+	const chosen = range.measure(v1Sel, "always");
+	if (!chosen) return noData("v1", "blank");
 	return {
 		vr: roundUp(range.vrKt),
 		v2: roundUp(range.v2Kt),
@@ -110,7 +111,7 @@ export function describeSpeeds(range: V1Range, chosenV1: number | null | undefin
 		v1FitMin: band.min,
 		v1FitMax: band.max,
 		todM: metres(chosen.todM),
-		torM: metres(range.torM(v1Sel)),
+		torM: metres(chosen.torM),
 		asdM: metres(chosen.asdM),
 		balancedTodM: metres(balance.todM),
 		balancedAsdM: metres(balance.asdM),

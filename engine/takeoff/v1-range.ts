@@ -16,11 +16,16 @@ const FASTEST_KT = 999;
 export type Distances = {
 	v1: number;
 	todM: number;
+	/** NaN too where it was not read. */
+	torM: number;
 	asdM: number;
 	/** The runway to spare when continuing, which grows with V1, and when stopping, which shrinks. */
 	goM: number;
 	stopM: number;
 };
+
+/** The TOR is never above the TOD, so it decides nothing without a clearway. It is still read for what is answered. */
+type AskTor = "always" | "ofAFit" | "withClearway";
 
 /** The whole knots of V1 at the present weight and temperature. */
 export class V1Range {
@@ -75,33 +80,24 @@ export class V1Range {
 		return false;
 	}
 
-	/** Line-up included. NaN where it has no data, or the database has no TOR. */
-	torM(v1: number): number {
-		const { tor } = this.surface;
-		this.v1Ratio.set(v1 / this.vrKt);
-		return tor ? tor.read() + this.goLineUpM : NaN;
-	}
-
-	/**
-	 * Nothing where the distances have no data; `thorough` always asks the TOR too. In a database without distances, any V1 fits.
-	 */
-	measure(v1: number, thorough: boolean): Distances | undefined {
+	/** Nothing where the distances have no data. In a database without distances, any V1 fits. */
+	measure(v1: number, askTor: AskTor): Distances | undefined {
 		const { tod, tor, asd } = this.surface;
-		if (!tod || !asd) return { v1, todM: NaN, asdM: NaN, goM: Infinity, stopM: Infinity };
+		if (!tod || !asd) return { v1, todM: NaN, torM: NaN, asdM: NaN, goM: Infinity, stopM: Infinity };
 		const { toraM, todaM, asdaM } = this.run;
 		this.v1Ratio.set(v1 / this.vrKt);
 		const todM = tod.read() + this.goLineUpM;
 		const asdM = asd.read() + this.stopLineUpM;
 		if (!(todM + asdM > 0)) return this.lacks(todM > 0 ? asd : tod);
+		let torM = NaN;
 		let goM = todaM - todM;
 		const stopM = asdaM - asdM;
-		// The TOR is never above the TOD, so a search needs it only to confirm a fit, or where there is a clearway.
-		if (tor && (thorough || todaM > toraM || (goM >= -NOISE && stopM >= -NOISE))) {
-			const torM = tor.read() + this.goLineUpM;
+		if (tor && (askTor === "always" || todaM > toraM || (askTor === "ofAFit" && goM >= -NOISE && stopM >= -NOISE))) {
+			torM = tor.read() + this.goLineUpM;
 			if (!(torM > 0)) return this.lacks(tor);
 			if (toraM - torM < goM) goM = toraM - torM;
 		}
-		return { v1, todM, asdM, goM, stopM };
+		return { v1, todM, torM, asdM, goM, stopM };
 	}
 
 	/**
@@ -116,7 +112,7 @@ export class V1Range {
 		while (low <= high) {
 			const start = clamp(aim, low, high);
 			let at: Distances | undefined;
-			for (let v1 = start; !at && v1 <= high; v1++) at = this.measure(v1, thorough);
+			for (let v1 = start; !at && v1 <= high; v1++) at = this.measure(v1, thorough ? "always" : "ofAFit");
 			if (!at) {
 				high = start - 1;
 				continue;
