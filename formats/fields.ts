@@ -1,4 +1,5 @@
 import { icaoSchema } from "@/contract/common";
+import { QNH_RANGE_HPA } from "@/contract/conditions";
 import type { LengthUnit, MassUnit, PressureUnit } from "@/contract/units";
 
 import { formatNumber } from "./figures";
@@ -25,8 +26,6 @@ export type FieldReading<Value> = Reading<Value, FieldProblem>;
 export type Typed<Of extends Unit> = { text: string; unit: Of };
 
 export type Wind = { windDir: number | null; windKt: number; gustKt?: number };
-
-const QNH_HPA = { least: 870, most: 1085 };
 
 /** A mass as kg, or a length as m. The unit may be typed after it. */
 export function readQuantity({ text, unit }: Typed<MassUnit | LengthUnit>): FieldReading<number> {
@@ -82,7 +81,7 @@ export function readQnh({ text, unit }: Typed<PressureUnit>): FieldReading<numbe
 
 	const asHpa = reading.value;
 	const asInHg = fromUnit(reading.value >= 100 ? reading.value / 100 : reading.value, "inHg");
-	const possible = (hPa: number) => hPa >= QNH_HPA.least && hPa <= QNH_HPA.most;
+	const possible = (hPa: number) => hPa >= QNH_RANGE_HPA.min && hPa <= QNH_RANGE_HPA.max;
 	if (unit === "hPa") return possible(asHpa) ? ok(asHpa) : wrong(possible(asInHg) ? "looksLikeInHg" : "qnhRangeHpa");
 	return possible(asInHg) ? ok(asInHg) : wrong(possible(asHpa) ? "looksLikeHpa" : "qnhRangeInHg");
 }
