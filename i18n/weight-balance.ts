@@ -26,7 +26,7 @@ const entry = {
 	byCategory: "By category",
 	categoriesInUse: "Only adults fit in one number",
 	categoriesInUseHint: "Empty the other categories first.",
-	total: "Total",
+	total: "Total to spread",
 	spread: "Spread over zones",
 	spreadNothing: "Type the total first",
 	spreadTooMany: (seats: number) => `The cabin has ${seats} seats`,
@@ -102,6 +102,7 @@ const reasons = {
 		`${phase} CG is ${by} %MAC ${side} of its limit of ${limit}`,
 	offEnvelope: (phase: string, by: string, side: string, limit: string) =>
 		`${phase} weight is ${by} ${side} the envelope, which ends at ${limit}`,
+	withNoFuel: " as the tanks run dry",
 	withFuel: (fuel: string) => ` with ${fuel} of fuel left`,
 };
 
@@ -206,6 +207,7 @@ const ledger = {
 	tripFuel: "Trip fuel",
 	landing: "Landing weight",
 	ramp: "Ramp weight",
+	ofMost: (weight: string, maximum: string) => `${weight} (max ${maximum})`,
 };
 
 const print = {

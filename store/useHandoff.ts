@@ -61,6 +61,8 @@ const useHandoffs = createUserStore<Record<string, Handoff>>({
 /** What the modules have handed each other within one scope: see `useScopeKey`. */
 export const useHandoff = (scope: string): Handoff => useHandoffs((handoffs) => handoffs[scope] ?? NOTHING);
 
+export const useTakeoffLimit = (scope: string) => useHandoffs((handoffs) => handoffs[scope]?.takeoffLimit ?? null);
+
 function change(scope: string, part: Partial<Handoff>): void {
 	const { [scope]: handoff = NOTHING, ...others } = useHandoffs.getState();
 	const changed = { ...handoff, ...part };

@@ -1,6 +1,9 @@
 import { expect } from "@playwright/test";
 
 import { button, field, fillIn, openTab, shown } from "./crew";
+import { publish } from "./server";
+
+export const FUEL = { "Block fuel": 7000, "Taxi fuel": 200, "Trip fuel": 3000 };
 
 /** On the sample type: ZFW 57,400, TOW 64,200 and LW 61,200 kg, within every limit. */
 export const ORDINARY_LOAD = {
@@ -11,9 +14,7 @@ export const ORDINARY_LOAD = {
 	"Hold 2": 800,
 	"Hold 3": 1000,
 	"Hold 4": 300,
-	"Block fuel": 7000,
-	"Taxi fuel": 200,
-	"Trip fuel": 3000,
+	...FUEL,
 };
 
 export const CARGO_AFT = { "Hold 1": 0, "Hold 2": 0, "Hold 3": 3000, "Hold 4": 1500 };
@@ -34,4 +35,21 @@ export async function finalise(page, commander = "A. Moreau") {
 export async function printedPage(page) {
 	await button(page, "Print").click();
 	return page.locator("#print-frame").getAttribute("srcdoc");
+}
+
+/** Publishes a database, and registers an aircraft on it in the pilot's fleet. */
+export async function addAircraft(server, database, details) {
+	const admin = await server.apiAs("admin");
+	const { id: perfDbId, typeCode } = await publish(admin, { kind: "database" }, database);
+	const { fleetId } = (await admin("GET", "/admin/aircraft")).find(({ registration }) => registration === "F-DEMA");
+	await admin("POST", "/admin/aircraft", { fleetId, typeCode, perfDbId, engine: "", notes: "", ...details });
+}
+
+/** Prints a page on Letter paper, which is shorter than A4. */
+export async function toPdf(context, html) {
+	const tab = await context.newPage();
+	await tab.setContent(html);
+	const pdf = await tab.pdf({ format: "Letter" });
+	await tab.close();
+	return pdf;
 }

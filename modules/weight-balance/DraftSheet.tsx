@@ -12,7 +12,7 @@ import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
-import { sendSheet, useHandoff } from "@/store/useHandoff";
+import { sendSheet, useTakeoffLimit } from "@/store/useHandoff";
 
 import { AircraftOutline } from "./chart/AircraftOutline";
 import { AircraftCard } from "./entry/AircraftCard";
@@ -23,16 +23,17 @@ import { PassengersCard } from "./entry/PassengersCard";
 import { markings } from "./entry/fields";
 import { FinaliseDialog } from "./final/FinaliseDialog";
 import { PrintButton } from "./print/PrintButton";
+import { AboveLimitBanner } from "./results/AboveLimitBanner";
 import { FixCard } from "./results/FixCard";
 import { RunwayLimitCard } from "./results/RunwayLimitCard";
 import { type Destination, SendButtons } from "./results/SendButtons";
 import { SheetResults } from "./results/SheetResults";
 import { Verdict } from "./results/Verdict";
 import { balanceOf, calculateDraft } from "./sheet/calculate-draft";
-import { BLANK, type Edit, hasLoad } from "./sheet/entries";
+import { BLANK, type Edit, isStarted } from "./sheet/entries";
 import { fieldToEase, fixFor } from "./sheet/fix";
 import type { FieldFault } from "./sheet/read-entries";
-import { describeReason, fieldsAtFault } from "./sheet/reasons";
+import { describeReasons, fieldsAtFault } from "./sheet/reasons";
 import { draftRecord, isCurrent } from "./sheet/records";
 import { type Draft, editDraft, type Leg } from "./sheet/useDraft";
 import { sheetState, useSheetReport } from "./sheet/useSheetReport";
@@ -43,7 +44,7 @@ const words = text.weightBalance;
 export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draft?: Draft }) {
 	const unit = useUnits().mass;
 	const isPhone = useFormFactor() === "phone";
-	const { takeoffLimit } = useHandoff(leg.scope);
+	const takeoffLimit = useTakeoffLimit(leg.scope);
 	const worksheet = useRef<WorksheetHandle>(null);
 	const [pointer, setPointer] = useState<FieldFault>();
 	const [signing, setSigning] = useState<LoadsheetRecord>();
@@ -79,7 +80,7 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 		if (!record || record.valid) return setSigning(record);
 		haptics.refused();
 		showResults();
-		toast("danger", words.results.blocked, record.result.reasons.map((each) => describeReason(each, unit)).join("\n"));
+		toast("danger", words.results.blocked, describeReasons(record.result.reasons, unit).join("\n"));
 	}
 
 	function send(to: Destination) {
@@ -94,7 +95,7 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 		{ name: words.entry.ownDoi, stamp: String(aircraft.doi), shown: String(aircraft.doi) },
 	];
 	const edition = draft?.edition ?? 1;
-	const clear = entries !== BLANK && <ClearButton leg={leg} label={words.entry.clear} />;
+	const clear = <ClearButton leg={leg} label={words.entry.clear} />;
 	const sendButtons = <SendButtons send={send} />;
 
 	// A sync that changes the figures under the dialog closes it, so that nothing is signed unseen.
@@ -106,7 +107,6 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 				ref={worksheet}
 				inputs={
 					<>
-						<SyncChanges scope={`weight-balance/${leg.scope}`} facts={facts} inUse={hasLoad(entries)} />
 						<UnfinishedNotice leg={leg} />
 						{draft?.isCarried && <CarriedNotice leg={leg} />}
 						{draft?.earlierId && <EarlierNotice leg={leg} edition={edition - 1} earlierId={draft.earlierId} />}
@@ -120,6 +120,8 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 				}
 				results={
 					<>
+						<SyncChanges scope={`weight-balance/${leg.scope}`} facts={facts} inUse={isStarted(entries)} />
+						<AboveLimitBanner result={result} limit={takeoffLimit} unit={unit} signal="caution" />
 						<SheetResults
 							{...{ balance, result, unit }}
 							soFar={calculation.soFar}

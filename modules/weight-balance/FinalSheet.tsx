@@ -12,16 +12,15 @@ import { useFormFactor } from "@/hooks/useFormFactor";
 import { useRecord } from "@/hooks/useRecord";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
-import { sendSheet, useHandoff } from "@/store/useHandoff";
+import { sendSheet, useTakeoffLimit } from "@/store/useHandoff";
 
 import { LastMinuteDialog } from "./final/LastMinuteDialog";
 import { RecordDetails, RecordResults } from "./final/RecordViews";
 import { PrintButton } from "./print/PrintButton";
+import { AboveLimitBanner } from "./results/AboveLimitBanner";
 import { type Destination, SendButtons } from "./results/SendButtons";
 import { BLANK, entriesOf } from "./sheet/entries";
-import { againstMaximum, withUnit } from "./sheet/ledger";
 import { isCurrent } from "./sheet/records";
-import { describeLimit } from "./sheet/summary";
 import { type Draft, type Leg, startAfresh, startDraft } from "./sheet/useDraft";
 import { sheetState, useSheetReport } from "./sheet/useSheetReport";
 
@@ -45,14 +44,13 @@ function LostSheet({ leg, edition }: { leg: Leg; edition: number }) {
 
 function SignedSheet({ basis, leg, record }: { basis: Basis; leg: Leg; record: LoadsheetRecord }) {
 	const unit = useUnits().mass;
-	const isPhone = useFormFactor() === "phone";
-	const { takeoffLimit } = useHandoff(leg.scope);
+	const formFactor = useFormFactor();
+	const takeoffLimit = useTakeoffLimit(leg.scope);
 	const [changing, setChanging] = useState(false);
 	const sheet = useMemo(() => sheetState(record, record.result, true), [record]);
 	useSheetReport(leg.scope, sheet);
 
 	const current = isCurrent(record, basis);
-	const toLimit = takeoffLimit && againstMaximum(sheet.towKg, takeoffLimit.limitWeightKg, unit).margin;
 
 	function send(to: Destination) {
 		sendSheet(leg.scope, sheet, to);
@@ -64,40 +62,35 @@ function SignedSheet({ basis, leg, record }: { basis: Basis; leg: Leg; record: L
 		else toast("caution", words.final.outdated, words.final.outdatedHint);
 	}
 
+	const isPhone = formFactor === "phone";
 	const sendButtons = <SendButtons send={send} />;
+	const details = <RecordDetails record={record} unit={unit} />;
+	const figures = (
+		<>
+			<AboveLimitBanner result={record.result} limit={takeoffLimit} unit={unit} signal="danger" />
+			{!current && <Banner signal="caution" title={words.final.outdated} detail={words.final.outdatedHint} />}
+			<RecordResults record={record} unit={unit}>
+				<Banner signal="good" title={words.final.state(record.edition)} />
+				<Button
+					icon="create-outline"
+					label={words.final.nextEdition}
+					onPress={() => startDraft(leg, entriesOf(record))}
+				/>
+				{!leg.flight && (
+					<Button icon="document-outline" label={words.final.newSheet} onPress={() => startAfresh(leg, BLANK)} />
+				)}
+				<ShareButton record={record} />
+			</RecordResults>
+			{isPhone && sendButtons}
+		</>
+	);
+	// With nothing left to type, the figures come first where the two are stacked.
+	const [first, second] = formFactor === "landscape" ? [details, figures] : [figures, details];
 	return (
 		<>
 			<Worksheet
-				inputs={
-					<>
-						{toLimit !== null && toLimit < 0 && takeoffLimit && (
-							<Banner
-								signal="danger"
-								title={words.runwayLimit.exceeded(withUnit(-toLimit, unit))}
-								detail={describeLimit(takeoffLimit, unit)}
-							/>
-						)}
-						{!current && <Banner signal="caution" title={words.final.outdated} detail={words.final.outdatedHint} />}
-						<RecordDetails record={record} unit={unit} />
-					</>
-				}
-				results={
-					<>
-						<RecordResults record={record} unit={unit}>
-							<Banner signal="good" title={words.final.state(record.edition)} detail={words.results.within} />
-							<Button
-								icon="create-outline"
-								label={words.final.nextEdition}
-								onPress={() => startDraft(leg, entriesOf(record))}
-							/>
-							{!leg.flight && (
-								<Button icon="document-outline" label={words.final.newSheet} onPress={() => startAfresh(leg, BLANK)} />
-							)}
-							<ShareButton record={record} />
-						</RecordResults>
-						{isPhone && sendButtons}
-					</>
-				}
+				inputs={first}
+				results={second}
 				actions={
 					<>
 						<PrintButton recordToPrint={() => record} />

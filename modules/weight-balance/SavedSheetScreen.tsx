@@ -35,11 +35,11 @@ export function SavedSheetScreen() {
 		>
 			{(record) => (
 				<Column style={sideBySide && styles.sideBySide}>
-					<Column style={sideBySide && styles.details}>
-						<RecordDetails record={record} unit={unit} />
-					</Column>
 					<Column grow={sideBySide}>
 						<RecordResults record={record} unit={unit} />
+					</Column>
+					<Column style={sideBySide && styles.details}>
+						<RecordDetails record={record} unit={unit} />
 					</Column>
 				</Column>
 			)}
@@ -48,6 +48,6 @@ export function SavedSheetScreen() {
 }
 
 const styles = StyleSheet.create({
-	sideBySide: { flexDirection: "row", gap: GAP.close },
+	sideBySide: { flexDirection: "row-reverse", alignItems: "flex-start", gap: GAP.close },
 	details: { width: WIDTH.inputs },
 });

@@ -126,7 +126,7 @@ function Key({ outlines }: { outlines: EnvelopeOutline[] }) {
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, gap: GAP.tight },
-	plot: { flexGrow: 1, minHeight: 340, overflow: "hidden" },
+	plot: { flexGrow: 1, minHeight: 370, overflow: "hidden" },
 	layer: { position: "absolute", inset: 0 },
 	key: { rowGap: 0, justifyContent: "center" },
 });

@@ -40,8 +40,8 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 	const caption = { fill: palette.muted, fontFamily: FONT.semibold, fontSize: 11 };
 	const takeoff = outlines.find(({ phase }) => phase === "takeoff")?.points ?? [];
 
-	// The first series is not drawn: it gives the labels, and the width without which the others are clipped.
-	const ticks = macAxis.ticks.map((tick) => ({ value: weightAxis.least, label: String(tick) }));
+	// The first series is not drawn: it gives the vertical lines, and the width without which the others are clipped.
+	const ticks = macAxis.ticks.map(() => ({ value: weightAxis.least }));
 	const dataSet = [
 		{ data: ticks, color: "transparent" },
 		...outlines.map(({ phase, points }) => ({
@@ -62,6 +62,19 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 				<SvgText {...caption} x={MARGIN.left + scale.width / 2} y={size.height - 2} textAnchor="middle">
 					{words.macAxis}
 				</SvgText>
+				{/* The library would cut the first and last of these in half. */}
+				{macAxis.ticks.map((tick) => (
+					<SvgText
+						key={tick}
+						{...caption}
+						fontFamily={FONT.regular}
+						x={scale.xOf(tick)}
+						y={MARGIN.top + scale.height + 16}
+						textAnchor="middle"
+					>
+						{tick}
+					</SvgText>
+				))}
 			</Svg>
 			<View style={styles.chart}>
 				<LineChart
@@ -81,15 +94,17 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 					yAxisExtraHeight={HEADROOM}
 					yAxisThickness={0}
 					yAxisTextStyle={lettering}
-					xAxisLabelTextStyle={lettering}
 					xAxisColor={palette.line}
 					rulesType="solid"
 					rulesColor={palette.line}
 					showVerticalLines
 					verticalLinesColor={palette.line}
 					verticalLinesThickness={1}
+					verticalLinesHeight={scale.height}
 					hideDataPoints
 					disableScroll
+					// It runs its animation's timers even when nothing is animated.
+					animationDuration={0}
 				/>
 			</View>
 		</View>

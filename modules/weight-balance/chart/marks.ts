@@ -32,8 +32,10 @@ export function marksOf({ phases }: LoadsheetResult, scale: Scale) {
 			const name = words.results.phases[phase];
 			const outside = scale.isOffScale({ weightKg, macPct }) ? words.chart.offScale(name) : words.chart.outside(name);
 
-			const fitsRight = x + LABEL.room < MARGIN.left + scale.width;
-			const goesLeft = !fitsRight || (phase === "landing" && x - LABEL.room > MARGIN.left);
+			// A label points away from the nearest limit: inwards from a point inside, else outwards if there is room.
+			const [roomLeft, roomRight] = [x - MARGIN.left, MARGIN.left + scale.width - x];
+			const goesOutwards = !inside && Math.min(roomLeft, roomRight) > LABEL.room;
+			const goesLeft = goesOutwards ? roomLeft < roomRight : roomLeft > roomRight;
 			const anchor = goesLeft ? ("end" as const) : ("start" as const);
 			const highest = MARGIN.top + LABEL.height * (PHASES.length - 1 - PHASES.indexOf(phase));
 			const labelY = Math.min(Math.max(y + LABEL.baseline, highest), lastLabelY[anchor] - LABEL.height);

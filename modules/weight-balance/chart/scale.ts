@@ -8,9 +8,9 @@ type Pixel = { x: number; y: number };
 type Axis = { least: number; most: number; step: number; ticks: number[] };
 
 /** The room around the plot, for the axes' labels. */
-export const MARGIN = { left: 34, right: 12, top: 20, bottom: 36 };
+export const MARGIN = { left: 34, right: 12, top: 24, bottom: 36 };
 
-const PIXELS_PER_TICK = 40;
+const PIXELS_PER_TICK = 34;
 /** The plot reaches this share past every outline, so a point held at its edge is clearly outside. */
 const CLEARANCE = 0.04;
 

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { Fragment, memo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
@@ -23,6 +23,8 @@ import { headCount, seatsTaken } from "../sheet/summary";
 const words = text.weightBalance;
 
 const ADULTS_ONLY = [ADULT];
+/** In a long cabin, the names of the categories stay in view. */
+const ROWS_PER_HEADING = 7;
 
 export function PassengersCard(props: CardProps) {
 	const { entries, input, loading, edit } = props;
@@ -73,31 +75,39 @@ function ZoneGrid({ entries, input, loading, edit, markingOf }: CardProps) {
 function CategoryTable({ entries, input, loading, edit, markingOf, categories }: CardProps & { categories: string[] }) {
 	return (
 		<Column gap="tight">
-			<Row aria-hidden gap="tight" style={styles.heads}>
-				{categories.map((category) => (
-					<Text key={category} look="small" tone="muted" numberOfLines={1} style={styles.head}>
-						{words.category(category)}
-					</Text>
-				))}
-			</Row>
 			{loading.zones.map(({ id, seats }, at) => (
-				<Row key={id} gap="tight" align="top">
-					<ZoneHead zone={id} taken={seatsTaken(input.paxByZone[at])} seats={seats} />
-					{categories.map((category) => (
-						<SeatField
-							key={category}
-							zone={id}
-							category={category}
-							label={seatLabel(id, category)}
-							inTable
-							value={entries.passengers[id]?.[category] ?? ""}
-							edit={edit}
-							{...markingOf(zoneField(id, category), zoneField(id))}
-						/>
-					))}
-				</Row>
+				<Fragment key={id}>
+					{at % ROWS_PER_HEADING === 0 && <Headings categories={categories} />}
+					<Row gap="tight" align="top">
+						<ZoneHead zone={id} taken={seatsTaken(input.paxByZone[at])} seats={seats} />
+						{categories.map((category) => (
+							<SeatField
+								key={category}
+								zone={id}
+								category={category}
+								label={seatLabel(id, category)}
+								inTable
+								value={entries.passengers[id]?.[category] ?? ""}
+								edit={edit}
+								{...markingOf(zoneField(id, category), zoneField(id))}
+							/>
+						))}
+					</Row>
+				</Fragment>
 			))}
 		</Column>
+	);
+}
+
+function Headings({ categories }: { categories: string[] }) {
+	return (
+		<Row aria-hidden gap="tight" style={styles.heads}>
+			{categories.map((category) => (
+				<Text key={category} look="small" tone="muted" numberOfLines={1} style={styles.head}>
+					{words.category(category)}
+				</Text>
+			))}
+		</Row>
 	);
 }
 

@@ -9,13 +9,14 @@ import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { formatNumber } from "@/formats/figures";
 import { formatUtcDateTime, formatUtcTime } from "@/formats/utc";
+import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
 import { AircraftOutline } from "../chart/AircraftOutline";
 import { SheetResults } from "../results/SheetResults";
 import { allowanceOf, describeChange } from "../sheet/last-minute";
 import { ledgerOf, withUnit } from "../sheet/ledger";
-import { describeLimit, describeOverride, describePeople, headCount, weightLines } from "../sheet/summary";
+import { describeLimit, describeOverride, describePeople, headCount, rampLines, weightLines } from "../sheet/summary";
 
 // A saved sheet is shown from its record alone, so that no later sync can alter it.
 
@@ -58,6 +59,11 @@ export function RecordDetails({ record, unit }: Props) {
 				<Column gap="hair">
 					{weightLines(result, unit).map(({ label, mass, maximum }) => (
 						<Line key={label} label={label} value={formatNumber(mass)} strong={maximum !== undefined} />
+					))}
+				</Column>
+				<Column gap="hair">
+					{rampLines(result, unit).map(([label, value]) => (
+						<Line key={label} label={label} value={value} />
 					))}
 				</Column>
 			</Card>
@@ -110,9 +116,10 @@ function Changes({ record, unit }: Props) {
 }
 
 function Line({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
+	const styles = useStyles();
 	const look = strong ? "smallStrong" : "small";
 	return (
-		<Row spread align="top">
+		<Row spread align="top" style={styles.line}>
 			<Text look={look} tone={strong ? "text" : "muted"}>
 				{label}
 			</Text>
@@ -123,4 +130,7 @@ function Line({ label, value, strong }: { label: string; value: string; strong?:
 	);
 }
 
-const styles = StyleSheet.create({ value: { flexShrink: 1, textAlign: "right" } });
+const useStyles = paletteStyles((palette) => ({
+	line: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: palette.line },
+	value: { flexShrink: 1, textAlign: "right" },
+}));

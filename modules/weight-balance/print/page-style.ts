@@ -2,9 +2,9 @@ import { markup } from "./markup";
 
 /** Black on white, and short enough for both A4 and Letter. */
 export const PAGE_STYLE = markup`
-	@page { margin: 12mm; }
+	@page { margin: 10mm 12mm; }
 	* { box-sizing: border-box; margin: 0; }
-	body { font: 9.5pt/1.35 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
+	body { padding: 0 1px; font: 9.5pt/1.35 Helvetica, Arial, sans-serif; color: #000; overflow-wrap: anywhere; }
 	header { display: flex; justify-content: space-between; align-items: baseline; padding-bottom: 2mm; }
 	header { border-bottom: 2px solid; }
 	h1 { font-size: 17pt; letter-spacing: 1px; }
@@ -28,7 +28,7 @@ export const PAGE_STYLE = markup`
 	.columns { display: flex; gap: 6mm; }
 	.columns section { flex: 1; }
 	.point text { font-size: 13px; font-weight: bold; stroke: #fff; stroke-width: 3px; paint-order: stroke; }
-	.changes { min-height: 24mm; margin-top: 1mm; }
-	.signatures { display: flex; gap: 8mm; margin: 15mm 0 3mm; }
+	.changes { min-height: 14mm; margin-top: 1mm; }
+	.signatures { display: flex; gap: 8mm; margin: 12mm 0 2mm; }
 	.signatures p { flex: 1; padding-top: 1mm; border-top: 1px solid; font-size: 8.5pt; }
 `;

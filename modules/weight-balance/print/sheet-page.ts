@@ -11,8 +11,16 @@ import { PAGE_STYLE } from "./page-style";
 import { cgFigures } from "../sheet/cg-figures";
 import { allowanceOf, describeChange } from "../sheet/last-minute";
 import { ledgerOf, PHASES } from "../sheet/ledger";
-import { describeReason } from "../sheet/reasons";
-import { describeLimit, describeOverride, describePeople, headCount, trimFigure, weightLines } from "../sheet/summary";
+import { describeReasons } from "../sheet/reasons";
+import {
+	describeLimit,
+	describeOverride,
+	describePeople,
+	headCount,
+	rampLines,
+	trimFigure,
+	weightLines,
+} from "../sheet/summary";
 
 const sheet = text.weightBalance;
 const words = sheet.print;
@@ -37,7 +45,7 @@ function heading(record: LoadsheetRecord, unit: MassUnit, superseded: boolean) {
 		[sheet.entry.crew, String(result.input.crew)],
 		[words.issued, formatUtcDateTime(record.createdAt)],
 	].map(([name, value]) => markup`<div><dt>${name}</dt><dd>${value || sheet.results.noFigure}</dd></div>`);
-	const reasons = result.reasons.map((reason) => describeReason(reason, unit)).join(" ");
+	const reasons = describeReasons(result.reasons, unit).join(" ");
 	return markup`<header>
 			<h1>${words.title} <span>${superseded ? words.superseded : words.standing[record.status]}</span></h1>
 			<p><b>${words.edition(record.edition)}</b> · ${words.units(unit)}</p>
@@ -61,6 +69,7 @@ function load({ result, lastMinute }: LoadsheetRecord, unit: MassUnit) {
 			[words.souls, String(count + crew)],
 		])}
 		${entries(zones.filter(([, people]) => people))}
+		${entries(rampLines(result, unit))}
 	</section>`;
 }
 

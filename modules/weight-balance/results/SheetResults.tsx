@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
 import { Column, Row } from "@/components/Layout";
+import { KEYBOARD_AWARE } from "@/components/Page";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
@@ -34,7 +35,7 @@ type Props = {
 
 /** A sheet's figures and chart, for a draft and a final sheet alike. On a phone, the verdict comes first. */
 export function SheetResults({ balance, result, soFar, unit, forFlight, caption, children }: Props) {
-	const isPhone = useFormFactor() === "phone";
+	const formFactor = useFormFactor();
 	const tiles = <PhaseTiles result={result} soFar={soFar} unit={unit} />;
 	const chart = <EnvelopeChart balance={balance} result={soFar} unit={unit} />;
 	const margins = result && <Margins result={result} unit={unit} />;
@@ -50,7 +51,7 @@ export function SheetResults({ balance, result, soFar, unit, forFlight, caption,
 			</Text>
 		</Column>
 	);
-	if (isPhone) {
+	if (formFactor === "phone") {
 		return (
 			<>
 				{children}
@@ -61,15 +62,33 @@ export function SheetResults({ balance, result, soFar, unit, forFlight, caption,
 			</>
 		);
 	}
+	const side = (
+		<>
+			{children}
+			{margins}
+			{source}
+		</>
+	);
+	// However long the reasons grow, the chart keeps its size.
 	return (
 		<>
 			{tiles}
-			<Row align="stretch" style={styles.below}>
+			<Row align={formFactor === "landscape" ? "stretch" : "top"} style={styles.below}>
 				<View style={styles.chart}>{chart}</View>
 				<Column style={styles.side}>
-					{children}
-					{margins}
-					{source}
+					{formFactor === "landscape" ? (
+						<ScrollView
+							{...KEYBOARD_AWARE}
+							nestedScrollEnabled
+							tabIndex={0}
+							style={StyleSheet.absoluteFill}
+							contentContainerStyle={styles.scrolled}
+						>
+							{side}
+						</ScrollView>
+					) : (
+						side
+					)}
 				</Column>
 			</Row>
 		</>
@@ -97,6 +116,7 @@ const styles = StyleSheet.create({
 	// The side column is as wide as the tile above it.
 	chart: { flexGrow: 2, flexBasis: GAP.close, minWidth: 0 },
 	side: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
+	scrolled: { flexGrow: 1, gap: GAP.close },
 	margins: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
 	source: { marginTop: "auto", paddingHorizontal: GAP.tight },
 });

@@ -5,16 +5,16 @@ import type { MassUnit } from "@/contract/units";
 import { text } from "@/i18n";
 
 import type { Calculation } from "../sheet/calculate-draft";
-import { describeReason } from "../sheet/reasons";
+import { describeReasons } from "../sheet/reasons";
 
 const words = text.weightBalance.results;
 
 export function Reasons({ title, reasons, unit }: { title: string; reasons: BlockReason[]; unit: MassUnit }) {
 	return (
 		<Banner signal="danger" title={title}>
-			{reasons.map((reason, at) => (
-				<Text key={at} look="small">
-					{describeReason(reason, unit)}
+			{describeReasons(reasons, unit).map((sentence) => (
+				<Text key={sentence} look="small">
+					{sentence}
 				</Text>
 			))}
 		</Banner>

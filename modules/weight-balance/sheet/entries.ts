@@ -84,7 +84,8 @@ export function entriesOf(record: LoadsheetRecord, input = record.result.input):
 const hasText = (text: string) => text.trim() !== "";
 const hasMass = (entry: MassEntry) => "kg" in entry || hasText(entry.text);
 
-export const hasLoad = (entries: Entries) =>
+export const isStarted = (entries: Entries) =>
+	[entries.dow, entries.doi, entries.crew].some((entry) => entry !== null) ||
 	[...Object.values(entries.cargo), ...FUELS.map((fuel) => entries[fuel])].some(hasMass) ||
 	Object.values(entries.passengers).flatMap(Object.values).some(hasText);
 

@@ -3,7 +3,7 @@ import type { LoadChange, LoadsheetRecord } from "@/contract/records/loadsheet";
 import { isRefusal } from "@/contract/refusal";
 import type { MassUnit } from "@/contract/units";
 import { calculateLoadsheet, changeLoad, type Database } from "@/engine";
-import { formatQuantity } from "@/formats/figures";
+import { formatQuantity, wholeIn } from "@/formats/figures";
 import { text } from "@/i18n";
 
 import { againstMaximum, withUnit } from "./ledger";
@@ -19,8 +19,12 @@ export type ChangeVerdict =
 export function allowanceOf({ balance, lastMinute }: LoadsheetRecord, proposed: LoadChange[], unit: MassUnit) {
 	const lines = [...(lastMinute?.changes.flatMap((change) => change.lines) ?? []), ...proposed];
 	const totalKg = lines.reduce((sum, { massKg }) => sum + Math.abs(massKg), 0);
-	const { weight, maximum, margin } = againstMaximum(totalKg, balance.loading.lastMinuteChangeMaxKg ?? 0, unit);
-	return { isExceeded: margin < 0, summary: words.lastMinute.used(withUnit(weight, unit), withUnit(maximum, unit)) };
+	const { maximum, margin } = againstMaximum(totalKg, balance.loading.lastMinuteChangeMaxKg ?? 0, unit);
+	const isExceeded = margin < 0;
+	// The total is that of the lines as they are shown, kept on its true side of the maximum.
+	const listed = lines.reduce((sum, { massKg }) => sum + wholeIn(Math.abs(massKg), unit, "nearest"), 0);
+	const total = isExceeded ? Math.max(listed, maximum + 1) : Math.min(listed, maximum);
+	return { isExceeded, summary: words.lastMinute.used(withUnit(total, unit), withUnit(maximum, unit)) };
 }
 
 /** `database` must be the one that the sheet was finalised on. */

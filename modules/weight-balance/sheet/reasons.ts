@@ -32,11 +32,10 @@ function describeCg(reason: CgReason, unit: MassUnit) {
 	return words.cg(phase, shownGap(cg, limit, decimals), reason.side, formatNumber(limit, decimals));
 }
 
-/** One reason against finalising, as a sentence with its amount. */
-export function describeReason(reason: BlockReason, unit: MassUnit): string {
+function describeReason(reason: BlockReason, unit: MassUnit): string {
 	if ("side" in reason) {
-		const when = reason.code === "BURN_CG" ? words.withFuel(formatQuantity(reason.fuelKg, unit, "nearest")) : "";
-		return `${describeCg(reason, unit)}${when}.`;
+		const when = reason.fuelKg > 0 ? words.withFuel(formatQuantity(reason.fuelKg, unit, "nearest")) : words.withNoFuel;
+		return `${describeCg(reason, unit)}${reason.code === "BURN_CG" ? when : ""}.`;
 	}
 	switch (reason.code) {
 		case "HOLD_MAX":
@@ -53,6 +52,18 @@ export function describeReason(reason: BlockReason, unit: MassUnit): string {
 			return words.overMaximum(words.weights[reason.code], ...excess(reason, unit));
 	}
 }
+
+const MAXIMUM_OF = { ZFW_CG: "ZFW_MAX", TOW_CG: "TOW_MAX", LW_CG: "LW_MAX", BURN_CG: "TOW_MAX" } as const;
+
+/** An envelope mostly ends at its phase's maximum, and being above both is one thing to put right. */
+const repeatsMaximum = (reason: BlockReason, all: BlockReason[]) =>
+	"limitKg" in reason &&
+	reason.side === "above" &&
+	all.some((other) => other.code === MAXIMUM_OF[reason.code] && "maxKg" in other && other.maxKg <= reason.limitKg);
+
+/** Every reason against finalising, each as a sentence with its amount. */
+export const describeReasons = (reasons: BlockReason[], unit: MassUnit) =>
+	reasons.filter((reason) => !repeatsMaximum(reason, reasons)).map((reason) => describeReason(reason, unit));
 
 /** The fields that a reason points at. A weight or a CG comes from them all, so its smallest fix names the field. */
 export function fieldsAtFault(reason: BlockReason): string[] {

@@ -28,13 +28,13 @@ export function describePeople(zones: ZonePassengers[]) {
 		.join(", ");
 }
 
-export type WeightLine = { label: string; mass: number; maximum?: number; isLimiting?: boolean };
+type WeightLine = { label: string; mass: number; maximum?: number; isLimiting?: boolean };
 
 /** From the load to the landing weight, in the order in which it is added up. */
 export function weightLines(result: LoadsheetResult, unit: MassUnit): WeightLine[] {
 	const ledger = ledgerOf(result, unit);
 	const labels = words.ledger;
-	const weight = (phase: Phase | "ramp") => ({
+	const weight = (phase: Phase) => ({
 		label: labels[phase],
 		mass: ledger[phase].weight,
 		maximum: ledger[phase].maximum,
@@ -51,9 +51,16 @@ export function weightLines(result: LoadsheetResult, unit: MassUnit): WeightLine
 		weight("takeoff"),
 		{ label: labels.tripFuel, mass: ledger.tripFuel },
 		weight("landing"),
-		{ label: words.entry.blockFuelKg, mass: ledger.blockFuel },
-		{ label: words.entry.taxiFuelKg, mass: ledger.taxiFuel },
-		weight("ramp"),
+	];
+}
+
+/** The figures on the ground, which stand outside that sum. */
+export function rampLines(result: LoadsheetResult, unit: MassUnit): [string, string][] {
+	const { blockFuel, taxiFuel, ramp } = ledgerOf(result, unit);
+	return [
+		[words.entry.blockFuelKg, formatNumber(blockFuel)],
+		[words.entry.taxiFuelKg, formatNumber(taxiFuel)],
+		[words.ledger.ramp, words.ledger.ofMost(formatNumber(ramp.weight), formatNumber(ramp.maximum))],
 	];
 }
 

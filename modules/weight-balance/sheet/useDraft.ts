@@ -5,7 +5,7 @@ import { type Flight, flightSchema } from "@/contract/flight";
 import { newId } from "@/services/device";
 import { createUserStore } from "@/store/persisted";
 
-import { BLANK, type Entries, entriesSchema, hasLoad } from "./entries";
+import { BLANK, type Entries, entriesSchema, isStarted } from "./entries";
 
 const DRAFTS_KEPT = 30;
 
@@ -87,12 +87,12 @@ export function returnToEarlier(leg: Leg, earlierId: string) {
 	markFinal(leg, earlierId);
 }
 
-const isUnused = (draft?: Draft) => !draft || (!draft.isFinal && draft.edition === 1 && !hasLoad(draft.entries));
+const isUnused = (draft?: Draft) => !draft || (!draft.isFinal && draft.edition === 1 && !isStarted(draft.entries));
 
 /** While this leg has no sheet: the latest load typed for the same aircraft elsewhere and never finalised. */
 export function useUnfinished({ scope, registration }: Leg): Draft | undefined {
 	const isWaiting = (draft: Draft) =>
-		draft.registration === registration && draft.edition === 1 && hasLoad(draft.entries);
+		draft.registration === registration && draft.edition === 1 && isStarted(draft.entries);
 	return useDrafts((drafts) => (isUnused(drafts[scope]) ? Object.values(drafts).filter(isWaiting).pop() : undefined));
 }
 
