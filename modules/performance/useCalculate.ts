@@ -12,9 +12,9 @@ export function useCalculate(gaps: Gap[]) {
 	const worksheet = useRef<WorksheetHandle>(null);
 	const [asked, setAsked] = useState(false);
 	if (asked && gaps.length === 0) setAsked(false);
+	const [first] = describeGaps(gaps);
 
 	function calculate() {
-		const [first] = describeGaps(gaps);
 		Keyboard.dismiss();
 		if (!first) return worksheet.current?.showResults();
 		setAsked(true);

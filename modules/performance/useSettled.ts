@@ -11,3 +11,11 @@ export function useSettled(key: string | boolean): boolean {
 	}, [key]);
 	return settledKey === key;
 }
+
+/**
+ * The result, for what is drawn under its figures. Where there was none before, it comes a moment after them:
+ * building all of it at once would cost that keystroke more than a frame.
+ */
+export function useDetailed<Result>(result: Result | null): Result | null {
+	return useSettled(result !== null) ? result : null;
+}

@@ -22,6 +22,8 @@ type Props = Pick<ComponentProps<typeof PenaltiesCard>, "costOf"> & {
 export function InputCards({ situation, problems, withIntersection, costOf, children }: Props) {
 	const { basis, form, edit } = situation;
 	const abreast = useFormFactor() === "portrait";
+	// With nothing to cost, the card need not follow the keystrokes.
+	const penalised = basis.melPenalties.length + form.addedPenalties.length > 0;
 	return (
 		<Column style={abreast && styles.abreast}>
 			<Column grow={abreast}>
@@ -30,7 +32,12 @@ export function InputCards({ situation, problems, withIntersection, costOf, chil
 			</Column>
 			<Column grow={abreast}>
 				{children}
-				<PenaltiesCard basis={basis} addedPenalties={form.addedPenalties} edit={edit} costOf={costOf} />
+				<PenaltiesCard
+					basis={basis}
+					addedPenalties={form.addedPenalties}
+					edit={edit}
+					costOf={penalised ? costOf : null}
+				/>
 			</Column>
 		</Column>
 	);

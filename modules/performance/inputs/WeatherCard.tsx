@@ -33,6 +33,8 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 	const { runway, wind, qnhHpa } = situation.reading;
 	const { pressure } = useUnits();
 	const components = runway && wind && windComponents(wind, runway.headingDeg);
+	const windLine = components && describeWind(components);
+	const hasTailwind = !!components?.tailwindKt;
 	const altitudeFt = airport && qnhHpa !== undefined ? pressureAltitudeFt(airport.elevationFt, qnhHpa) : null;
 
 	function source(field: WeatherField, typed: string) {
@@ -74,9 +76,9 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 				/>
 			</Row>
 			<Column gap="hair">
-				{components && (
-					<Text look="small" tone={components.tailwindKt > 0 ? "caution" : "muted"}>
-						{describeWind(components)}
+				{windLine && (
+					<Text look="small" tone={hasTailwind ? "caution" : "muted"}>
+						{windLine}
 					</Text>
 				)}
 				{altitudeFt !== null && (

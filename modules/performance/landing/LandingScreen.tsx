@@ -19,7 +19,7 @@ import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { useCalculate } from "../useCalculate";
-import { useSettled } from "../useSettled";
+import { useDetailed, useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
 import { landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
@@ -43,7 +43,7 @@ function Landing({ basis }: { basis: Basis }) {
 	const answer = input && calculateLanding(database, input);
 	const result = answer && !isRefusal(answer) ? answer : null;
 	const settledInput = useSettled(fingerprint(input)) ? input : null;
-	const detailed = useSettled(result !== null);
+	const detailed = useDetailed(result);
 
 	return (
 		<Worksheet
@@ -65,8 +65,8 @@ function Landing({ basis }: { basis: Basis }) {
 					) : (
 						<NoResult situation={situation} gaps={gaps} answer={answer} />
 					)}
-					<LandingDiagram airport={airport} runwayIdent={runway?.ident} result={result} />
-					{result && detailed && <EverySetting result={result} onChoose={chooseBraking} />}
+					<LandingDiagram airport={airport} runwayIdent={runway?.ident} result={detailed} />
+					{detailed && <EverySetting result={detailed} onChoose={chooseBraking} />}
 					{runway && (
 						<WhatIf
 							database={database}

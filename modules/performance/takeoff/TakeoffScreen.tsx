@@ -23,7 +23,7 @@ import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { useCalculate } from "../useCalculate";
-import { useSettled } from "../useSettled";
+import { useDetailed, useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
 import { V1Slider } from "./slider/V1Slider";
 import { readTakeoff, takeoffDraft } from "./takeoff-form";
@@ -48,7 +48,7 @@ function Takeoff({ basis }: { basis: Basis }) {
 	const answer = input && calculateTakeoff(database, { ...input, v1Sel: v1.knots });
 	const result = answer && !isRefusal(answer) ? answer : null;
 	const settledInput = useSettled(inputsKey) ? input : null;
-	const detailed = useSettled(result !== null);
+	const detailed = useDetailed(result);
 
 	function onSaved(record: PerformanceRecord) {
 		acceptV1Reset();
@@ -78,8 +78,8 @@ function Takeoff({ basis }: { basis: Basis }) {
 							{form.condition === "contaminated" && <NotPermitted reason="contaminated" />}
 						</NoResult>
 					)}
-					<TakeoffDiagram airport={airport} runwayIdent={situation.reading.runway?.ident} result={result} />
-					{result && detailed && <V1Slider result={result} onChange={v1.choose} wasReset={v1.wasReset} />}
+					<TakeoffDiagram airport={airport} runwayIdent={situation.reading.runway?.ident} result={detailed} />
+					{detailed && <V1Slider result={detailed} onChange={v1.choose} wasReset={v1.wasReset} />}
 					{airport && (
 						<RunwayAnalysis
 							database={database}
