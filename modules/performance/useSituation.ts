@@ -1,15 +1,13 @@
-import { useIsFocused } from "expo-router";
 import { useLayoutEffect, useMemo } from "react";
 
 import type { Airport } from "@/contract/airport";
 import type { MelItem } from "@/contract/mel";
 import type { Caution, Remarks } from "@/contract/records/remarks";
 import { readIcao } from "@/formats/fields";
-import { useScopeKey } from "@/hooks/useAircraft";
 import type { Basis } from "@/hooks/useDatabase";
 import { useAirports } from "@/hooks/usePublished";
 import { useUnits } from "@/hooks/useUnits";
-import { type SheetState, useHandoff } from "@/store/useHandoff";
+import type { SheetState } from "@/store/useHandoff";
 import { useWeather } from "@/store/useWeather";
 
 import { checkWeather, checkWeight, isAcknowledged } from "./cross-check";
@@ -17,6 +15,7 @@ import { type SheetWeight, takeSheetWeight, typeAirport } from "./form/changes";
 import type { Change, ConditionsForm, Edit } from "./form/conditions-form";
 import { addedTo, type ConditionsReading, readConditions, valueOf } from "./form/read-conditions";
 import { type LatestMetar, latestMetar } from "./latest-metar";
+import { useHandoffInView } from "./useHandoffInView";
 import { penaltyLabel } from "./words/penalty-label";
 
 type Known = {
@@ -38,9 +37,6 @@ export type Situation = Known & {
 	remarks: Remarks;
 };
 
-/** A scope in which nothing is ever handed over. */
-const OUT_OF_VIEW = "";
-
 type Editor = { edit: Edit; take: (sendId: string, change: Change) => void };
 
 export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, sheetWeight: SheetWeight): Situation {
@@ -55,9 +51,7 @@ export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, 
 	const report = useWeather(({ reports }) => airport && reports[airport.icao]);
 	const metar = useMemo(() => latestMetar(report), [report]);
 
-	// The loadsheet reports on each of its keystrokes, which a screen out of view must not pay for.
-	const scope = useScopeKey();
-	const { sheet, sheetForTakeoff, sheetForLanding } = useHandoff(useIsFocused() ? scope : OUT_OF_VIEW);
+	const { sheet, sheetForTakeoff, sheetForLanding } = useHandoffInView();
 	const sent = sheetWeight === "towKg" ? sheetForTakeoff : sheetForLanding;
 	const { mass } = useUnits();
 	useLayoutEffect(() => {

@@ -64,15 +64,7 @@ export function RunwayCard({ situation, problems, withIntersection }: Props) {
 					edit={edit}
 				/>
 			)}
-			{runway && closure && (
-				<ClosureFields
-					ident={runway.ident}
-					closure={closure}
-					startProblem={problems.closedStart}
-					endProblem={problems.closedEnd}
-					edit={edit}
-				/>
-			)}
+			{runway && closure && <ClosureFields ident={runway.ident} closure={closure} problems={problems} edit={edit} />}
 		</Card>
 	);
 }
@@ -107,29 +99,29 @@ function IntersectionSelect({ runway, name, edit }: { runway: Runway | undefined
 	);
 }
 
-type ClosureProps = { ident: string; closure: Closure; startProblem?: string; endProblem?: string; edit: Edit };
+const ENDS = [
+	["start", "closedStart"],
+	["end", "closedEnd"],
+] as const;
 
-function ClosureFields({ ident, closure, startProblem, endProblem, edit }: ClosureProps) {
+type ClosureProps = { ident: string; closure: Closure; problems: Problems; edit: Edit };
+
+function ClosureFields({ ident, closure, problems, edit }: ClosureProps) {
 	const { length } = useUnits();
 	return (
 		<>
 			<Row align="top">
-				<UnitField
-					grow
-					label={words.fields.closedStart}
-					unit={length}
-					value={closure.start}
-					problem={startProblem}
-					onChange={(start) => edit(closeRunway(ident, { ...closure, start }))}
-				/>
-				<UnitField
-					grow
-					label={words.fields.closedEnd}
-					unit={length}
-					value={closure.end}
-					problem={endProblem}
-					onChange={(end) => edit(closeRunway(ident, { ...closure, end }))}
-				/>
+				{ENDS.map(([end, field]) => (
+					<UnitField
+						key={end}
+						grow
+						label={words.fields[field]}
+						unit={length}
+						value={closure[end]}
+						problem={problems[field]}
+						onChange={(typed) => edit(closeRunway(ident, { ...closure, [end]: typed }))}
+					/>
+				))}
 			</Row>
 			<Text look="small" tone="muted">
 				{words.shortening.bothWays}

@@ -12,7 +12,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import { typeWeather } from "../form/changes";
-import type { WeatherField } from "../form/conditions-form";
+import type { Edit, WeatherField } from "../form/conditions-form";
 import type { Situation } from "../useSituation";
 import { MetarButton, MetarNotes } from "./MetarFill";
 import { joined } from "../words/figures";
@@ -45,26 +45,8 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 	return (
 		<Card title={words.cards.weather} action={<MetarButton airport={airport} metar={metar} edit={edit} />}>
 			<Row align="top">
-				<Field
-					label={words.fields.wind}
-					keypad="wind"
-					suffix="kt"
-					value={form.wind}
-					note={source("wind", form.wind)}
-					problem={problems.wind}
-					onChange={(typed) => edit(typeWeather("wind", typed))}
-					style={styles.wind}
-				/>
-				<Field
-					label={words.fields.oat}
-					keypad="signed"
-					suffix="°C"
-					value={form.oat}
-					note={source("oat", form.oat)}
-					problem={problems.oat}
-					onChange={(typed) => edit(typeWeather("oat", typed))}
-					style={styles.oat}
-				/>
+				<AirField name="wind" typed={form.wind} note={source("wind", form.wind)} problem={problems.wind} edit={edit} />
+				<AirField name="oat" typed={form.oat} note={source("oat", form.oat)} problem={problems.oat} edit={edit} />
 				<UnitField
 					label={words.fields.qnh}
 					unit={pressure}
@@ -89,6 +71,23 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 				{form.filledFrom && <MetarNotes filledFrom={form.filledFrom} metar={metar} />}
 			</Column>
 		</Card>
+	);
+}
+
+const LOOKS = { wind: { keypad: "wind", suffix: "kt" }, oat: { keypad: "signed", suffix: "°C" } } as const;
+
+type AirFieldProps = { name: keyof typeof LOOKS; typed: string; note?: string; problem?: string; edit: Edit };
+
+function AirField({ name, typed, edit, ...messages }: AirFieldProps) {
+	return (
+		<Field
+			{...LOOKS[name]}
+			{...messages}
+			label={words.fields[name]}
+			value={typed}
+			onChange={(entry) => edit(typeWeather(name, entry))}
+			style={styles[name]}
+		/>
 	);
 }
 

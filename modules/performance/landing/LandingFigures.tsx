@@ -20,15 +20,14 @@ function describePhase({ phase, factor }: LandingResult) {
 	return factor === null ? name : words.factored(name, formatNumber(factor, 3).replace(/0$/, ""));
 }
 
-export function LandingFigures({ result, remarks, deferrals }: { result: LandingResult } & ResultContext) {
+export function LandingFigures({ result, ...context }: { result: LandingResult } & ResultContext) {
 	const { length, mass } = useUnits();
 	const { input, overweight } = result;
 	const { label = "", meters = null, marginM = null, exceedsLda = false } = chosenBraking(result) ?? {};
 	return (
 		<ResultCard
 			result={result}
-			remarks={remarks}
-			deferrals={deferrals}
+			{...context}
 			overweight={overweight}
 			place={input.runway.ident ?? ""}
 			length={`LDA ${formatQuantity(result.ldaM, length, "down")}`}
