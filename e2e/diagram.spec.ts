@@ -29,6 +29,8 @@ async function swipe(target, ...fingers) {
 		await session.send("Input.dispatchTouchEvent", { type, touchPoints: at(step / STEPS) });
 	}
 	await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+	// The last move may not have been drawn yet.
+	await target.page().evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
 }
 
 test("the slider follows a finger and the keys, and stays put when V1 stops fitting", async ({ page }) => {

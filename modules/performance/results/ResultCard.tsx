@@ -50,14 +50,14 @@ export function ResultCard({ result, place, length, configuration, overweight, c
 		<Card role="region" aria-label={words.result.title} signal={valid ? undefined : signal}>
 			<Column gap="hair">
 				<Row align="top">
-					{/* In two halves, so that a narrow screen breaks the line between them. */}
+					{/* In parts, so that a narrow screen never breaks the line between a figure and its unit. */}
 					<Row grow wrap accessible role="heading" aria-level={2} style={styles.heading}>
-						<Text look="heading">{`${input.icao} ${place} · ${length} · `}</Text>
-						<Text look="heading">
-							{joined([describeSurface(input).toLowerCase(), formatQuantity(input.weightKg, units.mass, "up")])}
-						</Text>
+						<Text look="heading">{`${input.icao} ${place} · `}</Text>
+						<Text look="heading">{`${length} · `}</Text>
+						<Text look="heading">{`${describeSurface(input).toLowerCase()} · `}</Text>
+						<Text look="heading">{formatQuantity(input.weightKg, units.mass, "up")}</Text>
 					</Row>
-					<Row gap="tight">
+					<Row gap="tight" style={styles.verdict}>
 						<Icon name={SIGNAL_ICONS[signal]} tone={signal} size={18} />
 						<Text look="strong" tone={signal}>
 							{valid ? words.result.valid : verdict}
@@ -114,4 +114,8 @@ export function PenaltiesBadge({ remarks, deferrals }: ResultContext) {
 	return penalties.length > 0 && <Badge signal="caution" label={words.penalties.badge(penalties)} />;
 }
 
-const styles = StyleSheet.create({ heading: { gap: 0 } });
+const styles = StyleSheet.create({
+	heading: { gap: 0 },
+	// As wide valid as invalid, or the heading could wrap anew and move the V1 slider under the finger.
+	verdict: { minWidth: 76, justifyContent: "flex-end" },
+});
