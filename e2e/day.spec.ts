@@ -15,7 +15,7 @@ import {
 	signIn,
 } from "./support/crew";
 import { CARGO_AFT, fillLoadsheet, finalise, ORDINARY_LOAD } from "./support/loadsheet";
-import { addAirports, deferItem } from "./support/zzmel";
+import { addAirports, deferItem } from "./support/mel";
 import { enter, result } from "./support/performance";
 import { expect, test } from "./support/test";
 

@@ -3,7 +3,7 @@ import { test as base, expect } from "@playwright/test";
 import { TestServer } from "./server";
 
 /** Chromium itself logs each request that fails, as they do with no network or a wrong password. */
-const FAILED_REQUEST = /^Failed to load resource|^\[Layout children\]/;
+const FAILED_REQUEST = /^Failed to load resource/;
 
 async function withCleanConsole(page, provide) {
 	const complaints = [];
