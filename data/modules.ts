@@ -8,5 +8,3 @@ export const MODULES = [
 	{ id: "checklists", icon: "checkbox-outline", route: "/checklists" },
 	{ id: "tools", icon: "partly-sunny-outline", route: "/tools" },
 ] as const;
-
-export type ModuleId = (typeof MODULES)[number]["id"];

@@ -1,6 +1,6 @@
 export { answerCase, differences } from "./cases";
 export type { Database } from "./database/database";
-export { loadDatabase, type LoadedDatabase } from "./database/load";
+export { loadDatabase } from "./database/load";
 export { calculateLanding } from "./landing/calculate";
 export { calculateLoadsheet } from "./loadsheet/calculate";
 export { burnPath, type EnvelopeOutline, envelopeOutlines } from "./loadsheet/chart";

@@ -52,7 +52,7 @@ export function readJson(text: string): Read<unknown> {
 export const looksLikeJson = (text: string) => /^\s*((\/[/*]|```).*\r?\n\s*)?(\{|\[\s*[[{\]])/.test(text);
 
 /** One "place: cause" line for each issue. */
-export const describeIssues = (issues: readonly Pick<z.core.$ZodIssue, "path" | "message">[]) =>
+const describeIssues = (issues: readonly Pick<z.core.$ZodIssue, "path" | "message">[]) =>
 	issues.map(({ path, message }) => {
 		const cause = message.endsWith("received undefined") ? "is required" : message.replace(/^Invalid \w+: /, "");
 		return path.length ? `${z.core.toDotPath(path)}: ${cause}` : cause;

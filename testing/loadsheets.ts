@@ -33,7 +33,7 @@ export function loadingDatabase(change = {}) {
 }
 
 /** ZFW 57,400, TOW 64,200 and LW 61,200 kg, within every limit. */
-export const ORDINARY_INPUT = {
+const ORDINARY_INPUT = {
 	...{ dow: 42_300, doi: 41.5, crew: 6, paxByZone: [45, 55, 50], cargoByHoldKg: [400, 800, 1000, 300] },
 	...{ blockFuelKg: 7000, taxiFuelKg: 200, tripFuelKg: 3000 },
 };

@@ -34,7 +34,7 @@ export const VARIABLES = [
 	...OBSTACLE_VARIABLES,
 ];
 
-export const TAKEOFF_DISTANCES = ["todM", "torM", "asdM"] as const;
+const TAKEOFF_DISTANCES = ["todM", "torM", "asdM"] as const;
 const WIND_LIMITS = ["maxTailwindKt", "maxCrosswindKt"] as const;
 const TAKEOFF_FIGURES = ["vrKt", "v2Kt", "v1MinKt", "v1MaxKt", "v1Kt", "assumedMinC", "assumedMaxC"] as const;
 const LANDING_FIGURES = ["vrefKt", "distanceM", "factor"] as const;
