@@ -143,6 +143,8 @@ test("a published sheet of a jet with 28 seat rows comes out through the screen"
 		for (const part of parts) await expect(figure(page, name)).toContainText(part);
 	}
 
+	await expectAccessible(page);
+
 	// The longest page: every row in use, and every kind of reason.
 	await fillIn(page, { "Total to spread Male": 42, "Total to spread Female": 42, "Total to spread Children": 28 });
 	await button(page, "Spread over zones").click();

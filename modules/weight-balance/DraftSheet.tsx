@@ -29,6 +29,7 @@ import { RunwayLimitCard } from "./results/RunwayLimitCard";
 import { type Destination, SendButtons } from "./results/SendButtons";
 import { SheetResults } from "./results/SheetResults";
 import { Verdict } from "./results/Verdict";
+import { useSteady } from "./results/useSteady";
 import { balanceOf, calculateDraft } from "./sheet/calculate-draft";
 import { BLANK, type Edit, isStarted } from "./sheet/entries";
 import { fieldToEase, fixFor } from "./sheet/fix";
@@ -64,30 +65,30 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 	const cards = { entries, input, loading, unit, edit, markingOf: markings(faults, blamed, pointer) };
 
 	/** The sheet as it stands. Without one, it takes the user to what is missing. */
-	function demandRecord() {
+	const demandRecord = useSteady(() => {
 		if (draft && result) return draftRecord(basis, draft, result);
 		if (faults[0]) setPointer({ ...faults[0] });
 		else worksheet.current?.showInputs();
-	}
+	});
 
 	function showResults() {
 		Keyboard.dismiss();
 		worksheet.current?.showResults();
 	}
 
-	function tryToFinalise() {
+	const tryToFinalise = useSteady(() => {
 		const record = demandRecord();
 		if (!record || record.valid) return setSigning(record);
 		haptics.refused();
 		showResults();
 		toast("danger", words.results.blocked, describeReasons(record.result.reasons, unit).join("\n"));
-	}
+	});
 
-	function send(to: Destination) {
+	const send = useSteady((to: Destination) => {
 		if (sheet) sendSheet(leg.scope, sheet, to);
 		else demandRecord();
 		return sheet !== null;
-	}
+	});
 
 	const facts = [
 		databaseFact(basis),

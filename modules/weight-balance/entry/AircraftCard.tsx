@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -12,16 +12,31 @@ import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
 import type { CardProps } from "./card-props";
-import { FigureField, MassField } from "./fields";
+import { FigureField, markingsOver, MassField } from "./fields";
+import type { Entries } from "../sheet/entries";
 import { describeOverride } from "../sheet/summary";
 
 const words = text.weightBalance.entry;
 
 type Props = CardProps & { aircraft: Aircraft; flight: Flight | null; action: ReactNode };
 
-export function AircraftCard({ aircraft, flight, action, entries, input, loading, unit, edit, markingOf }: Props) {
-	const override = describeOverride(input, aircraft, unit);
-	const extraCrew = input.crew > 0 ? input.crew - loading.crew.inDow : 0;
+export function AircraftCard({ entries: { flightNo, dow, doi, crew }, input, markingOf, ...props }: Props) {
+	return (
+		<AircraftFields
+			{...props}
+			{...{ flightNo, dow, doi, crew }}
+			override={describeOverride(input, props.aircraft, props.unit)}
+			extraCrew={input.crew > 0 ? input.crew - props.loading.crew.inDow : 0}
+			markingOf={markingsOver(["dow", "doi", "crew"], markingOf)}
+		/>
+	);
+}
+
+type FieldsProps = Omit<Props, "entries" | "input"> &
+	Pick<Entries, "flightNo" | "dow" | "doi" | "crew"> & { override?: string; extraCrew: number };
+
+const AircraftFields = memo(function AircraftFields(props: FieldsProps) {
+	const { aircraft, flight, action, loading, unit, edit, markingOf, override, extraCrew, ...entries } = props;
 	const extraCrewMass = formatQuantity(extraCrew * loading.crew.massKg, unit, "nearest");
 	return (
 		<Card title={words.aircraft} action={action}>
@@ -74,7 +89,7 @@ export function AircraftCard({ aircraft, flight, action, entries, input, loading
 			)}
 		</Card>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	flight: { flex: 1.9 },

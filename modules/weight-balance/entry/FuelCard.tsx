@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
@@ -32,8 +34,8 @@ export function FuelCard({ entries, result, unit, edit, markingOf }: CardProps &
 
 type FuelProps = Marking & { fuel: (typeof FUELS)[number]; value: MassEntry; unit: MassUnit; edit: Edit };
 
-function FuelField({ fuel, edit, ...field }: FuelProps) {
+const FuelField = memo(function FuelField({ fuel, edit, ...field }: FuelProps) {
 	return <MassField {...field} grow label={words[fuel]} onChange={(mass) => edit(() => ({ [fuel]: mass }))} />;
-}
+});
 
 const NOTE = { flexShrink: 1 };

@@ -1,4 +1,4 @@
-import { Fragment, memo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
@@ -8,28 +8,45 @@ import { Meter } from "@/components/Meter";
 import { Text } from "@/components/Text";
 import { toast } from "@/components/Toasts";
 import { GAP } from "@/constants/metrics";
-import { ADULT } from "@/contract/loadsheet";
+import { ADULT, type ZonePassengers } from "@/contract/loadsheet";
 import { useFormFactor } from "@/hooks/useFormFactor";
+import { useStable } from "@/hooks/useStable";
 import { text } from "@/i18n";
 
 import { Grid } from "./Grid";
 import { ROW_HEAD, SpreadTotals } from "./SpreadTotals";
 import type { CardProps } from "./card-props";
-import { FigureField, type Marking } from "./fields";
-import { type Edit, usesCategories } from "../sheet/entries";
+import { FigureField, type Marking, markingsOver } from "./fields";
+import { type Edit, type Entries, usesCategories } from "../sheet/entries";
 import { seatLabel, zoneField } from "../sheet/read-entries";
 import { headCount, seatsTaken } from "../sheet/summary";
 
 const words = text.weightBalance;
 
-const ADULTS_ONLY = [ADULT];
 /** In a long cabin, the names of the categories stay in view. */
 const ROWS_PER_HEADING = 7;
 
-export function PassengersCard(props: CardProps) {
-	const { entries, input, loading, edit } = props;
+type CabinProps = Pick<CardProps, "loading" | "edit" | "markingOf"> & {
+	passengers: Entries["passengers"];
+	paxByZone: ZonePassengers[];
+};
+
+/** Typing in another card leaves the cabin's props as they were, so it is not drawn again. */
+export function PassengersCard({ entries: { passengers }, input, loading, edit, markingOf }: CardProps) {
+	const paxByZone = useStable(input.paxByZone);
+	const fields = loading.zones.flatMap(({ id }) => fieldsOf(id, Object.keys(passengers[id] ?? {})));
+	return <Cabin {...{ passengers, paxByZone, loading, edit }} markingOf={markingsOver(fields, markingOf)} />;
+}
+
+const fieldsOf = (zone: string, categories: string[]) => [
+	zoneField(zone),
+	...categories.map((each) => zoneField(zone, each)),
+];
+
+const Cabin = memo(function Cabin(props: CabinProps) {
+	const { passengers, paxByZone, loading, edit } = props;
 	const [chosen, setChosen] = useState(false);
-	const needsCategories = usesCategories(entries) || !(ADULT in loading.passengerMassKg);
+	const needsCategories = usesCategories(passengers) || !(ADULT in loading.passengerMassKg);
 	// Emptying the last child's field must not take the table away from under the finger.
 	if (needsCategories && !chosen) setChosen(true);
 
@@ -38,19 +55,19 @@ export function PassengersCard(props: CardProps) {
 		else setChosen(!chosen);
 	}
 
-	const categories = chosen ? Object.keys(loading.passengerMassKg) : ADULTS_ONLY;
+	const categories = useMemo(() => (chosen ? Object.keys(loading.passengerMassKg) : [ADULT]), [chosen, loading]);
 	return (
 		<Card
-			title={`${chosen ? words.entry.passengers : words.entry.adults} · ${headCount(input.paxByZone)}`}
+			title={`${chosen ? words.entry.passengers : words.entry.adults} · ${headCount(paxByZone)}`}
 			action={<Chip label={words.entry.byCategory} on={chosen} onPress={toggle} />}
 		>
 			{chosen ? <CategoryTable {...props} categories={categories} /> : <ZoneGrid {...props} />}
 			<SpreadTotals loading={loading} categories={categories} edit={edit} />
 		</Card>
 	);
-}
+});
 
-function ZoneGrid({ entries, input, loading, edit, markingOf }: CardProps) {
+function ZoneGrid({ passengers, paxByZone, loading, edit, markingOf }: CabinProps) {
 	const columns = useFormFactor() === "portrait" ? 7 : 4;
 	return (
 		<Grid columns={columns}>
@@ -61,43 +78,71 @@ function ZoneGrid({ entries, input, loading, edit, markingOf }: CardProps) {
 						category={ADULT}
 						label={words.zone(id)}
 						suffix={words.entry.of(seats)}
-						value={entries.passengers[id]?.[ADULT] ?? ""}
+						value={passengers[id]?.[ADULT] ?? ""}
 						edit={edit}
 						{...markingOf(zoneField(id, ADULT), zoneField(id))}
 					/>
-					<ZoneMeter zone={id} taken={seatsTaken(input.paxByZone[at])} seats={seats} />
+					<ZoneMeter zone={id} taken={seatsTaken(paxByZone[at])} seats={seats} />
 				</Column>
 			))}
 		</Grid>
 	);
 }
 
-function CategoryTable({ entries, input, loading, edit, markingOf, categories }: CardProps & { categories: string[] }) {
+function CategoryTable({
+	passengers,
+	paxByZone,
+	loading,
+	edit,
+	markingOf,
+	categories,
+}: CabinProps & { categories: string[] }) {
 	return (
 		<Column gap="tight">
 			{loading.zones.map(({ id, seats }, at) => (
-				<Fragment key={id}>
-					{at % ROWS_PER_HEADING === 0 && <Headings categories={categories} />}
-					<Row gap="tight" align="top">
-						<ZoneHead zone={id} taken={seatsTaken(input.paxByZone[at])} seats={seats} />
-						{categories.map((category) => (
-							<SeatField
-								key={category}
-								zone={id}
-								category={category}
-								label={seatLabel(id, category)}
-								inTable
-								value={entries.passengers[id]?.[category] ?? ""}
-								edit={edit}
-								{...markingOf(zoneField(id, category), zoneField(id))}
-							/>
-						))}
-					</Row>
-				</Fragment>
+				<ZoneRow
+					key={id}
+					zone={id}
+					seats={seats}
+					taken={seatsTaken(paxByZone[at])}
+					counts={passengers[id]}
+					categories={categories}
+					isHeaded={at % ROWS_PER_HEADING === 0}
+					edit={edit}
+					markingOf={markingsOver(fieldsOf(id, categories), markingOf)}
+				/>
 			))}
 		</Column>
 	);
 }
+
+type ZoneRowProps = Fullness &
+	Pick<CardProps, "edit" | "markingOf"> & { counts?: Record<string, string>; categories: string[]; isHeaded: boolean };
+
+const ZoneRow = memo(function ZoneRow({ counts, categories, isHeaded, edit, markingOf, ...fullness }: ZoneRowProps) {
+	const { zone } = fullness;
+	return (
+		<>
+			{isHeaded && <Headings categories={categories} />}
+			{/* A browser's autofill reads a whole form on each keystroke. One with a single field would submit on Enter. */}
+			<Row role={categories.length > 1 ? "form" : "group"} aria-label={words.zone(zone)} gap="tight" align="top">
+				<ZoneHead {...fullness} />
+				{categories.map((category) => (
+					<SeatField
+						key={category}
+						zone={zone}
+						category={category}
+						label={seatLabel(zone, category)}
+						inTable
+						value={counts?.[category] ?? ""}
+						edit={edit}
+						{...markingOf(zoneField(zone, category), zoneField(zone))}
+					/>
+				))}
+			</Row>
+		</>
+	);
+});
 
 function Headings({ categories }: { categories: string[] }) {
 	return (

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { Field, type FieldProps } from "@/components/Field";
@@ -25,6 +25,14 @@ export function markings(faults: FieldFault[], blamed: string[], pointer: FieldF
 	};
 }
 
+const UNMARKED: MarkingOf = () => ({ atFault: false });
+
+/** The same function each time for fields that have no marks, so that their part of the screen can be skipped. */
+export function markingsOver(fields: string[], markingOf: MarkingOf): MarkingOf {
+	const isMarked = ({ problem, atFault, pointer }: Marking) => atFault || !!problem || !!pointer;
+	return fields.some((field) => isMarked(markingOf(field))) ? markingOf : UNMARKED;
+}
+
 function useFocusOn(pointer: FieldFault | undefined) {
 	const input = useRef<TextInput>(null);
 	useEffect(() => {
@@ -33,13 +41,13 @@ function useFocusOn(pointer: FieldFault | undefined) {
 	return input;
 }
 
-export function FigureField({ pointer, ...props }: FieldProps & Marking) {
+export const FigureField = memo(function FigureField({ pointer, ...props }: FieldProps & Marking) {
 	return <Field keypad="whole" {...props} ref={useFocusOn(pointer)} />;
-}
+});
 
 type MassFieldProps = Omit<FieldProps, "value" | "onChange"> &
 	Marking & { value: MassEntry; onChange: (entry: MassEntry) => void; unit: MassUnit };
 
-export function MassField({ pointer, value, ...props }: MassFieldProps) {
+export const MassField = memo(function MassField({ pointer, value, ...props }: MassFieldProps) {
 	return <UnitField {...props} value={asTyped(value, props.unit)} ref={useFocusOn(pointer)} />;
-}
+});

@@ -12,8 +12,8 @@ const words = text.weightBalance.results;
 export function Reasons({ title, reasons, unit }: { title: string; reasons: BlockReason[]; unit: MassUnit }) {
 	return (
 		<Banner signal="danger" title={title}>
-			{describeReasons(reasons, unit).map((sentence) => (
-				<Text key={sentence} look="small">
+			{describeReasons(reasons, unit).map((sentence, at) => (
+				<Text key={at} look="small">
 					{sentence}
 				</Text>
 			))}

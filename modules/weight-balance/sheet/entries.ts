@@ -89,7 +89,7 @@ export const isStarted = (entries: Entries) =>
 	[...Object.values(entries.cargo), ...FUELS.map((fuel) => entries[fuel])].some(hasMass) ||
 	Object.values(entries.passengers).flatMap(Object.values).some(hasText);
 
-export const usesCategories = ({ passengers }: Entries) =>
+export const usesCategories = (passengers: Entries["passengers"]) =>
 	Object.values(passengers)
 		.flatMap(Object.entries)
 		.some(([category, count]) => category !== ADULT && hasText(count));
