@@ -14,7 +14,7 @@ const toasts = jest.spyOn(Toast, "show").mockImplementation(() => {});
 export const lastToast = () => toasts.mock.lastCall?.[0].text1;
 
 /** Long enough for the side tables. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 80)));
 
 export async function open(element) {
 	render(element);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
-const PAUSE_MS = 40;
+/** With the time to draw them, side figures follow within 100 ms. */
+const PAUSE_MS = 60;
 
 /** Whether `key` has stood still for a moment. Side figures wait for that, so that they cost a keystroke nothing. */
 export function useSettled(key: string | boolean): boolean {
