@@ -27,6 +27,9 @@ export function Page({ wide, ...props }: PageProps) {
 	);
 }
 
+/** Keys for rows with no state of their own: a search then rewords those in view, which is cheaper than new ones. */
+export const byPosition = (_: unknown, position: number) => String(position);
+
 type ListPageProps<Item> = FlatListProps<Item> & {
 	/** Stays in view above the list. */
 	toolbar?: ReactNode;
@@ -44,9 +47,10 @@ export function ListPage<Item>({ toolbar, topOn, ...props }: ListPageProps<Item>
 			<FlatList
 				{...KEYBOARD_AWARE}
 				ref={list}
-				initialNumToRender={12}
-				maxToRenderPerBatch={6}
-				windowSize={3}
+				// Each keystroke of a search redraws every row that is mounted, so few are kept beyond those in view.
+				initialNumToRender={10}
+				maxToRenderPerBatch={3}
+				windowSize={2}
 				{...props}
 				contentContainerStyle={[styles.content, styles.narrow, styles.list]}
 			/>

@@ -9,9 +9,9 @@ import { Text } from "@/components/Text";
 import { Unavailable } from "@/components/cockpit/Unavailable";
 import { goBack } from "@/components/go-back";
 import type { Aircraft } from "@/contract/aircraft";
-import { matcher, searchable } from "@/formats/search";
 import { useAircraft, useFleetAircraft } from "@/hooks/useAircraft";
 import { useOpenDeferrals } from "@/hooks/useOpenDeferrals";
+import { useSearch } from "@/hooks/useSearch";
 import { text } from "@/i18n";
 import { selectAircraft } from "@/store/useCockpit";
 
@@ -21,14 +21,14 @@ export function AircraftSelectScreen() {
 	const fleet = useFleetAircraft();
 	const currentId = useAircraft()?.id;
 	const [query, setQuery] = useState("");
+	const found = useSearch(fleet, text.common.aircraft, query);
 	if (fleet.length === 0) return <Unavailable status="noAircraft" />;
 
-	const matches = matcher(query);
 	return (
 		<ListPage
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
 			topOn={query}
-			data={fleet.filter(({ registration, typeCode }) => matches(searchable(`${registration} ${typeCode}`)))}
+			data={found}
 			renderItem={({ item }) => <AircraftRow aircraft={item} selected={item.id === currentId} />}
 			ListEmptyComponent={<EmptyState icon="search-outline" title={text.common.noMatch} />}
 		/>

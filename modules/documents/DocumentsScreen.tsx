@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
-import { ListPage } from "@/components/Page";
+import { byPosition, ListPage } from "@/components/Page";
 import { SearchField } from "@/components/SearchField";
 import { Unavailable } from "@/components/cockpit/Unavailable";
 import { useDocuments } from "@/hooks/useDocuments";
@@ -42,8 +42,7 @@ function Library({ tree, startsUnfolded }: { tree: ManualNode[]; startsUnfolded:
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
 			topOn={sought}
 			data={rows}
-			// A search then rewords the rows in view, which is cheaper than making new ones.
-			keyExtractor={(_, position) => String(position)}
+			keyExtractor={byPosition}
 			renderItem={({ item }) =>
 				"file" in item ? (
 					<DocumentRow node={item} isNested={!sought} />

@@ -15,6 +15,7 @@ import { keepAppOffline } from "@/services/offline-shell";
 import { startApp } from "@/store/account";
 import { useSession } from "@/store/useSession";
 
+import { ReadAhead } from "./ReadAhead";
 import { RootStack } from "./RootStack";
 import { ThemeScope } from "./ThemeScope";
 
@@ -46,6 +47,7 @@ export function AppRoot() {
 		<GestureHandlerRootView style={styles.fill}>
 			<ThemeScope>
 				<RootStack signedIn={status === "signedIn"} />
+				{status === "signedIn" && <ReadAhead />}
 				<Toasts />
 			</ThemeScope>
 		</GestureHandlerRootView>

@@ -1,10 +1,8 @@
 import { router } from "expo-router";
-import { useState } from "react";
 
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
-import { DeleteRecordDialog } from "@/components/cockpit/DeleteRecordDialog";
 import { formatQuantity } from "@/formats/figures";
 import { formatUtcDateTime } from "@/formats/utc";
 import type { RecordRow } from "@/hooks/useRecordRows";
@@ -15,10 +13,15 @@ const words = text.history;
 
 const ICONS = { loadsheet: "scale-outline", takeoff: "trending-up-outline", landing: "trending-down-outline" } as const;
 
+/** The record that the user has asked to delete. */
+export type Deletion = { id: string; name: string };
+
+type Deletable = { onDelete: (record: Deletion) => void };
+
 export const rowTitle = (row: RecordRow) =>
 	row.kind === "loadsheet" ? words.loadsheet(row.edition) : words[row.kind](row.airport, row.runway);
 
-export function HistoryRow({ row }: { row: RecordRow }) {
+export function HistoryRow({ row, onDelete }: Deletable & { row: RecordRow }) {
 	const { mass } = useUnits();
 	const title = `${rowTitle(row)} · ${formatQuantity(row.weightKg, mass, "up")}`;
 	const detail = [row.registration, row.flight && text.common.flight(row.flight), formatUtcDateTime(row.createdAt)];
@@ -34,25 +37,21 @@ export function HistoryRow({ row }: { row: RecordRow }) {
 					{!row.valid && <Badge signal="danger" label={words.invalid} />}
 				</>
 			}
-			actions={<DeleteButton id={row.id} name={title} />}
+			actions={<DeleteButton id={row.id} name={title} onDelete={onDelete} />}
 			onPress={() => router.push(`/${row.kind}/${row.id}`)}
 		/>
 	);
 }
 
 /** A record from a later version cannot be deleted here: that version still has a use for it. */
-export function UnreadableRow({ id, status }: { id: string; status: "damaged" | "newer" }) {
+export function UnreadableRow({ id, status, onDelete }: Deletable & { id: string; status: "damaged" | "newer" }) {
 	const { title, hint } = text.cockpit.record[status];
-	const actions = status === "damaged" && <DeleteButton id={id} name={title} />;
+	const actions = status === "damaged" && <DeleteButton id={id} name={title} onDelete={onDelete} />;
 	return <ListRow icon="alert-circle-outline" title={title} detail={hint} actions={actions} />;
 }
 
-function DeleteButton({ id, name }: { id: string; name: string }) {
-	const [asking, setAsking] = useState(false);
+function DeleteButton({ id, name, onDelete }: Deletion & Deletable) {
 	return (
-		<>
-			<IconButton icon="trash-outline" tone="muted" label={words.delete(name)} onPress={() => setAsking(true)} />
-			{asking && <DeleteRecordDialog id={id} name={name} onClose={() => setAsking(false)} />}
-		</>
+		<IconButton icon="trash-outline" tone="muted" label={words.delete(name)} onPress={() => onDelete({ id, name })} />
 	);
 }

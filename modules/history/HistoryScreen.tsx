@@ -3,14 +3,15 @@ import { useDeferredValue, useState } from "react";
 import { Button } from "@/components/Button";
 import { ChipChoice } from "@/components/Chip";
 import { EmptyState, Loading } from "@/components/EmptyState";
-import { ListPage } from "@/components/Page";
+import { byPosition, ListPage } from "@/components/Page";
 import { SearchField } from "@/components/SearchField";
-import { matcher, searchable } from "@/formats/search";
+import { DeleteRecordDialog } from "@/components/cockpit/DeleteRecordDialog";
 import { type RecordRow, useRecordRows } from "@/hooks/useRecordRows";
+import { useSearch } from "@/hooks/useSearch";
 import { text } from "@/i18n";
 import { loadRecords } from "@/store/useRecords";
 
-import { HistoryRow, rowTitle, UnreadableRow } from "./HistoryRow";
+import { type Deletion, HistoryRow, rowTitle, UnreadableRow } from "./HistoryRow";
 
 const words = text.history;
 
@@ -19,11 +20,16 @@ const FILTERS = (["all", "loadsheet", "takeoff", "landing"] as const).map((value
 	label: words.filters[value],
 }));
 
+const describe = (row: RecordRow) =>
+	`${rowTitle(row)} ${row.registration} ${row.flight ? text.common.flight(row.flight) : ""}`;
+
 export function HistoryScreen() {
 	const { status, rows, unreadable } = useRecordRows();
 	const [kind, setKind] = useState<(typeof FILTERS)[number]["value"]>("all");
 	const [query, setQuery] = useState("");
 	const settledQuery = useDeferredValue(query);
+	const found = useSearch(rows, describe, settledQuery);
+	const [deleting, setDeleting] = useState<Deletion | null>(null);
 
 	if (status === "loading") return <Loading />;
 	if (status === "failed") {
@@ -36,33 +42,28 @@ export function HistoryScreen() {
 	if (rows.length + unreadable.length === 0) return <EmptyState icon="time-outline" {...words.empty} />;
 
 	return (
-		<ListPage
-			toolbar={
-				<>
-					<SearchField label={words.search} value={query} onChange={setQuery} />
-					<ChipChoice label={words.filter} options={FILTERS} value={kind} onChange={setKind} />
-				</>
-			}
-			topOn={`${kind} ${settledQuery}`}
-			data={narrow(rows, kind, settledQuery)}
-			renderItem={({ item }) => <HistoryRow row={item} />}
-			ListHeaderComponent={
-				<>
-					{unreadable.map((entry) => (
-						<UnreadableRow key={entry.id} {...entry} />
-					))}
-				</>
-			}
-			ListEmptyComponent={<EmptyState icon="search-outline" title={text.common.noMatch} />}
-		/>
-	);
-}
-
-function narrow(rows: RecordRow[], kind: string, query: string): RecordRow[] {
-	const ofKind = rows.filter((row) => kind === "all" || row.kind === kind);
-	if (query === "") return ofKind;
-	const matches = matcher(query);
-	return ofKind.filter((row) =>
-		matches(searchable(`${rowTitle(row)} ${row.registration} ${row.flight ? text.common.flight(row.flight) : ""}`)),
+		<>
+			<ListPage
+				toolbar={
+					<>
+						<SearchField label={words.search} value={query} onChange={setQuery} />
+						<ChipChoice label={words.filter} options={FILTERS} value={kind} onChange={setKind} />
+					</>
+				}
+				topOn={`${kind} ${settledQuery}`}
+				data={kind === "all" ? found : found.filter((row) => row.kind === kind)}
+				keyExtractor={byPosition}
+				renderItem={({ item }) => <HistoryRow row={item} onDelete={setDeleting} />}
+				ListHeaderComponent={
+					<>
+						{unreadable.map((entry) => (
+							<UnreadableRow key={entry.id} {...entry} onDelete={setDeleting} />
+						))}
+					</>
+				}
+				ListEmptyComponent={<EmptyState icon="search-outline" title={text.common.noMatch} />}
+			/>
+			{deleting && <DeleteRecordDialog {...deleting} onClose={() => setDeleting(null)} />}
+		</>
 	);
 }

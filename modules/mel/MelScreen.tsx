@@ -1,12 +1,12 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { Column } from "@/components/Layout";
-import { ListPage } from "@/components/Page";
+import { byPosition, ListPage } from "@/components/Page";
 import { SearchField } from "@/components/SearchField";
 import { Text } from "@/components/Text";
 import type { MelItem } from "@/contract/mel";
-import { matcher, searchable } from "@/formats/search";
+import { useSearch } from "@/hooks/useSearch";
 import { text } from "@/i18n";
 
 import { DeferralCard } from "./DeferralCard";
@@ -16,8 +16,7 @@ import { SharedPenalties } from "./SharedPenalties";
 
 const words = text.mel;
 
-/** Each keystroke redraws every row that is mounted, so few are kept beyond those in view. */
-const FEW_ROWS = { initialNumToRender: 6, maxToRenderPerBatch: 3, windowSize: 2 };
+const describe = ({ number, title, isCdl }: MelItem) => `${number} ${title} ${words.item.list(isCdl)}`;
 
 export function MelScreen() {
 	return <MelGate>{(mel) => <MelList key={mel.aircraft.id} {...mel} />}</MelGate>;
@@ -26,13 +25,13 @@ export function MelScreen() {
 function MelList({ aircraft, items, deferrals, unavailable }: AircraftMel) {
 	const [query, setQuery] = useState("");
 	const settledQuery = useDeferredValue(query.trim());
-	const found = useSearch(items, settledQuery);
+	const found = useSearch(items, describe, settledQuery);
 	const deferralOf = ({ number }: MelItem) => deferrals.find(({ melItemNumber }) => melItemNumber === number);
 
 	if (unavailable && deferrals.length === 0) return unavailable;
 	return (
 		<ListPage
-			{...FEW_ROWS}
+			keyExtractor={byPosition}
 			topOn={settledQuery}
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
 			data={found}
@@ -41,15 +40,6 @@ function MelList({ aircraft, items, deferrals, unavailable }: AircraftMel) {
 			ListEmptyComponent={<>{unavailable || <EmptyState icon="search-outline" title={text.common.noMatch} />}</>}
 		/>
 	);
-}
-
-function useSearch(items: MelItem[], query: string): MelItem[] {
-	const index = useMemo(
-		() => items.map(({ number, title, isCdl }) => searchable(`${number} ${title} ${words.item.list(isCdl)}`)),
-		[items],
-	);
-	const matches = matcher(query);
-	return items.filter((_, position) => matches(index[position] ?? ""));
 }
 
 function OpenDeferrals({ aircraft, deferrals }: Pick<AircraftMel, "aircraft" | "deferrals">) {
