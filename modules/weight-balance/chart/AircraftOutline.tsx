@@ -52,8 +52,8 @@ type CompartmentProps = { id: string; x: number; y: number; width: number; share
 function Compartment({ id, x, y, width, share, isOver }: CompartmentProps) {
 	const palette = usePalette();
 	const full = Math.min(1, share);
-	const names = [`${id} · ${(isOver ? Math.ceil : Math.floor)(share * 100)}%`, id];
-	const name = names.find((words) => (words.length + 2) * LETTER_WIDTH <= width + LETTER_WIDTH);
+	const percent = (isOver ? Math.ceil : Math.floor)(share * 100);
+	const name = `${id} · 100%`.length * LETTER_WIDTH <= width ? `${id} · ${percent}%` : id;
 	const isNarrow = width < DECK.height;
 	const gauge = isNarrow ? { width, height: DECK.height * full } : { width: width * full, height: GAUGE_HEIGHT };
 	return (

@@ -24,6 +24,7 @@ export const PAGE_STYLE = markup`
 	.balance td:nth-child(4) { font-weight: bold; }
 	.notice { margin-top: 2mm; padding: 1mm 2mm; border: 1px solid; font-size: 8.5pt; }
 	.entry { display: inline-block; margin-right: 4mm; }
+	.entry b::before { content: ": "; font-weight: normal; }
 	.small { font-size: 7.5pt; }
 	.columns { display: flex; gap: 6mm; }
 	.columns section { flex: 1; }

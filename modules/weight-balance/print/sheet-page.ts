@@ -32,7 +32,7 @@ const row = (cells: string[], look = "") =>
 /** Names with their values, run together. A long list is set smaller, to keep the sheet on one page. */
 const entries = (pairs: [string, string][]) =>
 	markup`<p class="${pairs.length > 8 && "small"}">
-		${pairs.map(([name, value]) => markup`<span class="entry">${name} <b>${value}</b></span> `)}</p>`;
+		${pairs.map(([name, value]) => markup`<span class="entry">${name}<b>${value}</b></span> `)}</p>`;
 
 function heading(record: LoadsheetRecord, unit: MassUnit, superseded: boolean) {
 	const { flight, aircraft, result } = record;
