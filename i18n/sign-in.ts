@@ -13,7 +13,8 @@ export const signIn = {
 		noConnection: "No connection: signing in needs one",
 		tooManyAttempts: "Too many failed attempts: wait a little, then try again",
 		serverFault: "The server could not sign you in: try again",
-		storageFault: "This device has no room left for the session",
+		wrongClock: "This device's date is more than 30 days ahead: correct it, then sign in",
+		storageFault: "This device could not store the session: free some space",
 	},
 	endings: {
 		signedOut: undefined,

@@ -71,6 +71,27 @@ describe("signing in", () => {
 		expect(tablet.keychain.size).toBe(0);
 	});
 
+	test("a renewal that cannot be stored leaves the running session", async () => {
+		await signedIn();
+		moveClock(28);
+		tablet.isFull = true;
+		expect(await signIn(credentials())).toEqual({ code: "storageFault" });
+		await startApp();
+		await syncNow();
+		expect(useSession.getState().status).toBe("signedIn");
+	});
+
+	test("names a clock that is past the end of the new session", async () => {
+		const server = await freshInstall();
+		server.intercept = ({ body }) => {
+			const answer = server.signIn(body);
+			moveClock(31);
+			return answer;
+		};
+		expect(await signIn(credentials())).toEqual({ code: "wrongClock" });
+		expect(useSession.getState()).toMatchObject({ status: "signedOut", ended: null });
+	});
+
 	test("a token that iOS kept across a reinstall is deleted", async () => {
 		await signedIn();
 		tablet.keyValues.clear();
@@ -181,4 +202,17 @@ test("clearing local data works offline, and takes what the user had not sent", 
 	expect(useSession.getState().ended).toBe("cleared");
 	expect(dataOf(server.users.pilot)).toEqual([]);
 	expect(useDeferrals.getState()).toEqual({ published: {}, changes: [] });
+});
+
+test("after a start that could not read the storage, signing in finds the deferrals that were not sent", async () => {
+	const server = await signedIn();
+	await deferItem({ aircraftId: server.aircraft[0].id, melItemNumber: "32-41-01", expiresAt: "2099-01-01" });
+	jest.resetModules();
+	jest
+		.spyOn(jest.requireMock("@react-native-async-storage/async-storage"), "getAllKeys")
+		.mockRejectedValueOnce(new Error());
+	const restarted = jest.requireActual("./account");
+	await restarted.startApp();
+	await restarted.signIn(credentials());
+	expect(server.openDeferrals()).toHaveLength(1);
 });

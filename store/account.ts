@@ -3,7 +3,7 @@ import { type ApiFailure, watchReach } from "@/services/api";
 import { crewApi } from "@/services/crew-api";
 import { tokenVault } from "@/services/token";
 
-import { openDeviceStores } from "./persisted";
+import { openDeviceStores, openDeviceStoresIfClosed } from "./persisted";
 import { endSession, markForWiping, removeLeftovers, switchUser } from "./session-lifecycle";
 import { syncCalculationData, withoutSync } from "./sync";
 import { dropChanges } from "./useDeferrals";
@@ -12,6 +12,8 @@ import { useSync } from "./useSync";
 
 export type SignInOutcome =
 	| { code: "signedIn" | "invalidCredentials" | "accountDisabled" | "tooManyAttempts" | "serverFault" | "storageFault" }
+	/** The device's clock is past the end of the session that has just begun. */
+	| { code: "wrongClock" }
 	/** `validUntil` is the expiry of the session that this device still holds, if any. */
 	| { code: "noConnection"; validUntil: string | null };
 
@@ -29,7 +31,7 @@ export async function startApp(): Promise<void> {
 		await switchUser(session?.user.id ?? null);
 		useSession.setState({ status: session ? "signedIn" : "signedOut", session });
 	} catch {
-		// Storage that cannot be read must not hold the splash screen for ever; signing in reports it.
+		// Storage that cannot be read must not hold the splash screen for ever; signing in tries again.
 		useSession.setState({ status: "signedOut", session: null });
 	}
 }
@@ -45,10 +47,12 @@ export async function signIn(credentials: SignInRequest): Promise<SignInOutcome>
 		if (refusal.code === "accountDisabled") await wipeDisabled(credentials);
 		return refusal;
 	}
+	if (hasExpired(outcome.value)) return { code: "wrongClock" };
 	try {
 		await withoutSync(() => beginSession(outcome.value));
 	} catch {
-		await withoutSync(() => endSession("signedOut"));
+		// A renewal that fails leaves the running session, which may be the crew's only way to their data.
+		if (!useSession.getState().session) await withoutSync(() => endSession("signedOut"));
 		return { code: "storageFault" };
 	}
 	await syncCalculationData();
@@ -59,7 +63,9 @@ export async function signIn(credentials: SignInRequest): Promise<SignInOutcome>
 }
 
 async function beginSession({ token, user, operator, expiresAt }: SignInReply): Promise<void> {
-	if (useSession.getState().session?.user.id !== user.id) await endSession("signedOut");
+	await openDeviceStoresIfClosed();
+	const isRenewal = useSession.getState().session?.user.id === user.id;
+	if (!isRenewal) await endSession("signedOut");
 	const { userIds, wiping } = useAccounts.getState();
 	await tokenVault.write(token);
 	await useAccounts.commit({
@@ -67,7 +73,7 @@ async function beginSession({ token, user, operator, expiresAt }: SignInReply): 
 		userIds: { ...userIds, [accountName(operator.code, user.username)]: user.id },
 		wiping: wiping.filter((id) => id !== user.id),
 	});
-	await switchUser(user.id);
+	if (!isRenewal) await switchUser(user.id);
 }
 
 function explain(failure: ApiFailure): SignInOutcome {

@@ -117,5 +117,10 @@ async function open(shelf: Shelf, prefix: string | null): Promise<void> {
 
 export const openDeviceStores = () => open(deviceShelf, "device/");
 
+/** After a start that could not read them. Closed, they would hide the unsent deferrals and keep no new one. */
+export async function openDeviceStoresIfClosed(): Promise<void> {
+	if (deviceShelf.prefix === null) await openDeviceStores();
+}
+
 /** With `null`, empties the stores and leaves what they wrote. */
 export const openUserStores = (userId: string | null) => open(userShelf, userId && `${userRoot(userId)}/stores/`);
