@@ -1,8 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+/** Android would store a larger value, and then fail every read that includes it. */
+const LARGEST_VALUE_BYTES = 2e6;
+
 /** Small values. Each is replaced whole or not at all; together they must stay under about 5 MB. */
 export const keyValues = {
-	write: (key: string, text: string) => AsyncStorage.setItem(key, text),
+	async write(key: string, text: string): Promise<void> {
+		if (new TextEncoder().encode(text).length > LARGEST_VALUE_BYTES) throw new Error(`"${key}" is too large to keep`);
+		await AsyncStorage.setItem(key, text);
+	},
+
 	remove: (key: string) => AsyncStorage.removeItem(key),
 
 	/** The values whose keys start with `prefix`, by the rest of the key. */

@@ -2,8 +2,10 @@ import { fixedWeather, serverWeather } from "@/services/weather-source";
 import { signedIn } from "@/testing/signed-in";
 
 import { startApp } from "./account";
+import { flushStores } from "./persisted";
 import { syncNow } from "./sync";
 import { setFlight } from "./useCockpit";
+import { useSession } from "./useSession";
 import { refreshWeather, setWeatherSource, useWeather, watchAirports, weatherFreshness } from "./useWeather";
 
 const report = (icao) => ({
@@ -63,4 +65,14 @@ test("the cache drops the oldest airports, but no watched one", async () => {
 	watchAirports(["EGLL"]);
 	for (const icao of ["EGLL", ...others]) await refreshWeather([icao]);
 	expect(cached()).toEqual(["EGLL", ...others.slice(2)]);
+});
+
+test("more NOTAMs than Android can read back do not lock the user out", async () => {
+	await signedIn();
+	const notam = { id: "A1/27", text: "TWY A CLSD ".repeat(100), start: null, end: null, endKind: "permanent" };
+	setWeatherSource(fixedWeather([{ ...report("EGLL"), notams: Array(2000).fill(notam) }]));
+	await refreshWeather(["EGLL"]);
+	await flushStores();
+	await startApp();
+	expect(useSession.getState().status).toBe("signedIn");
 });

@@ -9,12 +9,21 @@ const step = stepsOfThisRun();
 /** The limit of Android's database. */
 const KEY_VALUE_BYTES = 6 * 1024 * 1024;
 
+/** Android stores a larger row, and then fails each read that includes it. */
+const ROW_BYTES = 2 * 1024 * 1024;
+
+function readRow(key) {
+	const value = tablet.keyValues.get(key) ?? null;
+	if (Buffer.byteLength(value ?? "") > ROW_BYTES) throw new Error("Row too big to fit into CursorWindow");
+	return [key, value];
+}
+
 export const keyValueBytes = () =>
 	[...tablet.keyValues].reduce((sum, [key, value]) => sum + key.length + value.length, 0);
 
 export const asyncStorage = {
 	getAllKeys: async () => [...tablet.keyValues.keys()],
-	multiGet: async (keys) => keys.map((key) => [key, tablet.keyValues.get(key) ?? null]),
+	multiGet: async (keys) => keys.map(readRow),
 	async setItem(key, value) {
 		step("write a key");
 		if (tablet.isFull || keyValueBytes() + value.length > KEY_VALUE_BYTES) throw new Error("database or disk is full");
