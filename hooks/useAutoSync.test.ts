@@ -35,3 +35,17 @@ test.each([
 	expect(syncs()).toBe(2);
 	unmount();
 });
+
+test("Android's reports of signal strength start no sync", async () => {
+	const server = await signedIn();
+	jest.useFakeTimers();
+	const { unmount } = renderHook(useAutoSync);
+	const report = () => changeNetwork({ type: "WIFI", isConnected: true, isInternetReachable: true });
+	report();
+	await pass(1000);
+	server.requests = [];
+	report();
+	await pass(1000);
+	expect(server.requests).toEqual([]);
+	unmount();
+});

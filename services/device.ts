@@ -25,6 +25,12 @@ export function onForeground(listener: () => void): () => void {
  * private network, so only a call to the API shows whether it can be reached.
  */
 export function onNetworkChange(listener: () => void): () => void {
-	const subscription = addNetworkStateListener(() => listener());
+	let last: string | undefined;
+	const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+		// Android repeats the state at each change of signal strength.
+		const state = [type, isConnected, isInternetReachable].join();
+		if (state !== last) listener();
+		last = state;
+	});
 	return () => subscription.remove();
 }
