@@ -7,6 +7,7 @@ import type { Signal } from "@/constants/palettes";
 import type { Flight } from "@/contract/flight";
 import type { AirportWeather } from "@/contract/weather";
 import { formatAge, formatUtcTime } from "@/formats/utc";
+import { useReportTime } from "@/hooks/useReportTime";
 import { text } from "@/i18n";
 import { useWeather, watchAirports, weatherFreshness } from "@/store/useWeather";
 
@@ -28,6 +29,7 @@ type Props = {
 };
 
 export function AirportCard({ icao, flight, report, now, ...folding }: Props) {
+	const reportTime = useReportTime(now);
 	const roles = (["departure", "destination"] as const).filter((role) => flight?.[role] === icao);
 	const freshness = report ? weatherFreshness(report.fetchedAt, now) : "fresh";
 	const signal = SIGNALS[freshness];
@@ -53,7 +55,7 @@ export function AirportCard({ icao, flight, report, now, ...folding }: Props) {
 				</Column>
 				{roles.length === 0 && <IconButton icon="close" tone="muted" label={words.remove(icao)} onPress={remove} />}
 			</Row>
-			{report && <Reports report={report} now={now} signal={signal} {...folding} />}
+			{report && <Reports report={report} now={reportTime} signal={signal} {...folding} />}
 		</Card>
 	);
 }

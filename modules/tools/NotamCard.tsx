@@ -7,13 +7,14 @@ import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
 import type { Notam } from "@/contract/weather";
 import { formatUtcDateTime } from "@/formats/utc";
+import { useReportTime } from "@/hooks/useReportTime";
 import { text } from "@/i18n";
 
 const words = text.tools.notams;
 
 export function NotamCard({ icao, notam, now }: { icao: string; notam: Notam; now: Date }) {
 	const validity = [notam.start && words.from(formatUtcDateTime(notam.start)), describeEnd(notam)];
-	const status = statusOf(notam, now);
+	const status = statusOf(notam, useReportTime(now));
 	return (
 		<Card role="article" aria-label={`${icao} ${notam.id}`} style={styles.indented}>
 			<Column gap="hair">

@@ -96,3 +96,12 @@ test.each([
 	expect(screen.getByText(message)).toBeOnTheScreen();
 	expect(screen.getByText("No airports yet")).toBeOnTheScreen();
 });
+
+test("a slow clock does not make an observation look younger", async () => {
+	const server = new StandInServer();
+	server.clockOffsetMs = 2 * 3_600_000 + 5000;
+	await open({ server });
+	await add("EGLL");
+	expect(screen.getByText("Observed 23:59 UTC · 2 h 11 min ago")).toHaveStyle({ color: lightPalette.caution });
+	expect(screen.queryByText("Not yet in force")).toBeNull();
+});
