@@ -5,7 +5,7 @@ import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import { useFonts } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { enableScreens } from "react-native-screens";
 
@@ -46,7 +46,10 @@ export function AppRoot() {
 	return (
 		<GestureHandlerRootView style={styles.fill}>
 			<ThemeScope>
-				<RootStack signedIn={status === "signedIn"} />
+				{/* Android draws the app edge to edge, and so under the keyboard. On iOS each scroll view makes room. */}
+				<KeyboardAvoidingView enabled={Platform.OS === "android"} behavior="padding" style={styles.fill}>
+					<RootStack signedIn={status === "signedIn"} />
+				</KeyboardAvoidingView>
 				{status === "signedIn" && <ReadAhead />}
 				<Toasts />
 			</ThemeScope>

@@ -1,6 +1,8 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from "react-native";
 
-import { credentials, freshInstall } from "@/testing/signed-in";
+import { syncNow } from "@/store/sync";
+import { credentials, freshInstall, signedIn } from "@/testing/signed-in";
 
 const PATIENT = { timeout: 20_000 };
 
@@ -55,4 +57,41 @@ test("the whole app starts, signs in, opens every tab and signs out", async () =
 	await press("Sign out");
 	await screen.findByLabelText("Operator code", {}, PATIENT);
 	expect(screen).toHavePathname("/sign-in");
+});
+
+test("on Android, which draws under the keyboard, the app makes room for it", async () => {
+	await freshInstall();
+	renderRouter("app");
+	await settle();
+	const [frame] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType("View");
+	const layout = { x: 0, y: 0, width: 1280, height: 800 };
+	await act(async () => frame.props.onLayout({ persist() {}, nativeEvent: { layout } }));
+	for (const event of ["keyboardWillShow", "keyboardDidShow"]) {
+		await act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 500 } }));
+	}
+	expect(frame).toHaveStyle({ paddingBottom: Platform.OS === "android" ? 300 : 0 });
+});
+
+describe("with a dialog open on a screen that a link led to", () => {
+	async function openDialog() {
+		const server = await signedIn();
+		renderRouter("app", { initialUrl: "/mel/32-41-01" });
+		await settle();
+		await press(/^Defer on G-TRNA/);
+		expect(screen.getByRole("button", { name: "Cancel" })).toBeTruthy();
+		return server;
+	}
+
+	test.each([
+		["the aircraft leaves the fleet", (server) => server.aircraft.shift(), "/mel/32-41-01"],
+		["the session is revoked", (server) => server.tokens.clear(), "/sign-in"],
+		["the account is disabled", (server) => (server.users.pilot.disabled = true), "/sign-in"],
+	])("it closes when %s", async (_, change, path) => {
+		change(await openDialog());
+		await act(syncNow);
+		await settle();
+		expect(screen).toHavePathname(path);
+		expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
+		expect(screen.queryByText("This screen stopped working")).toBeNull();
+	});
 });
