@@ -64,7 +64,13 @@ export const publishReplySchema = z.object({
 const rawReports = z.array(z.string().max(20_000)).max(10_000).optional();
 
 /** One report in each string, as it was issued. */
-export const weatherFeedSchema = z.strictObject({ metars: rawReports, tafs: rawReports, notams: rawReports });
+export const weatherFeedSchema = z.strictObject({
+	metars: rawReports,
+	tafs: rawReports,
+	notams: rawReports,
+	/** NOTAMs that no longer hold, as they were posted. A NOTAMC cannot name one that has no number. */
+	withdrawnNotams: rawReports,
+});
 
 export const weatherFeedReplySchema = z.object({
 	/** How many reports were read. One that is older than the report held counts, and changes nothing. */

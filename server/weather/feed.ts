@@ -27,6 +27,7 @@ export async function storeWeather(
 	const metars = readEach("metars", feed, (raw) => readMetar(raw, now));
 	const tafs = readEach("tafs", feed, (raw) => readTaf(raw, now));
 	const notams = readEach("notams", feed, readNotam);
+	const withdrawn = readEach("withdrawnNotams", feed, readNotam);
 	const reports = [
 		...metars.read.map(({ raw, station, observedAt }) => ({
 			kind: "metar" as const,
@@ -42,11 +43,14 @@ export async function storeWeather(
 			await saveReport(db, { ...source, ...report, icao: station, corrected: flag(CORRECTION.test(report.raw)) });
 		}
 		for (const notam of notams.read) await applyNotam(db, source, notam);
+		for (const notam of withdrawn.read) {
+			for (const icao of notam.airports) await endNotam(db, { operatorId, icao, id: idOf(notam) });
+		}
 		await removeExpiredNotams(db, operatorId, now);
 	});
 	return {
-		accepted: reports.length + notams.read.length,
-		problems: [metars, tafs, notams].flatMap(({ problems }) => problems),
+		accepted: reports.length + notams.read.length + withdrawn.read.length,
+		problems: [metars, tafs, notams, withdrawn].flatMap(({ problems }) => problems),
 	};
 }
 
@@ -61,9 +65,14 @@ function readEach<T>(list: keyof WeatherFeed, feed: WeatherFeed, reader: (raw: s
 	return { read, problems };
 }
 
-async function applyNotam(db: Db, source: Source, notam: NotamReading & { raw: string }) {
+type PostedNotam = NotamReading & { raw: string };
+
+const idOf = ({ id, raw }: PostedNotam) =>
+	id ?? `Unnumbered ${createHash("sha256").update(raw).digest("hex").slice(0, 8)}`;
+
+async function applyNotam(db: Db, source: Source, notam: PostedNotam) {
 	const { raw, start, end, endKind } = notam;
-	const id = notam.id ?? `Unnumbered ${createHash("sha256").update(raw).digest("hex").slice(0, 8)}`;
+	const id = idOf(notam);
 	const ended = notam.cancels ?? notam.replaces;
 	for (const icao of notam.airports) {
 		if (ended && ended !== id) await endNotam(db, { operatorId: source.operatorId, icao, id: ended });

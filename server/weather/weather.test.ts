@@ -57,9 +57,11 @@ describeApi("weather", (air) => {
 		expect(await notamIds()).toEqual(["A0002/20"]);
 	});
 
-	test("an unnumbered NOTAM is listed once", async () => {
+	test("an unnumbered NOTAM is listed once, until the feed withdraws it", async () => {
 		await feed({ notams: [notam(""), notam("")] });
 		expect(await notamIds()).toHaveLength(1);
+		expect(await feed({ withdrawnNotams: [notam("")] })).toEqual({ accepted: 1, problems: [] });
+		expect(await notamIds()).toEqual([]);
 	});
 
 	test("made-up reports are marked, and one operator's feed reaches no other", async () => {
