@@ -82,6 +82,7 @@ export const admin = {
 		inUse: (version: string) => `Version ${version} is in use.`,
 		choose: "Choose file",
 		noFile: "Choose a file",
+		notOpened: "The file could not be opened: choose it again",
 		tooLarge: (megabytes: number) => `This file is over the limit of ${megabytes} MB`,
 		confirm: "Publish",
 		progress: "Upload",

@@ -72,4 +72,5 @@ export const files: DeviceFiles = {
 
 	remove: async (path) => removeIfThere(settle(path)),
 	removeFolder: async (folder) => removeIfThere(new Directory(Paths.document, folder)),
+	removePicked: async () => removeIfThere(new Directory(Paths.cache, "DocumentPicker")),
 };

@@ -41,4 +41,6 @@ export const files: DeviceFiles = {
 
 	remove: (path) => del(path, database),
 	removeFolder: async (folder) => delMany(await pathsUnder(folder), database),
+	// A browser makes none.
+	removePicked: async () => {},
 };

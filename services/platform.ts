@@ -27,6 +27,8 @@ export interface DeviceFiles {
 	download: (path: string, download: Download) => Promise<void>;
 	remove: (path: string) => Promise<void>;
 	removeFolder: (folder: string) => Promise<void>;
+	/** Deletes the copies that the system's file picker has made for the app. */
+	removePicked: () => Promise<void>;
 }
 
 export interface TokenVault {

@@ -7,6 +7,9 @@ process.env.EXPO_PUBLIC_SERVER_URL = "https://efb.test";
 
 resetTablet();
 
+// Jest has Node's own, which knows nothing of a file's URI.
+globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
+
 jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./tablet/modules").asyncStorage);
 jest.mock("expo-crypto", () => jest.requireActual("./tablet/modules").crypto);
 jest.mock("expo-file-system", () => jest.requireActual("./tablet/file-system"));

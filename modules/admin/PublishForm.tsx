@@ -1,8 +1,8 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { ConfirmDialog, Dialog } from "@/components/Dialog";
+import { Dialog } from "@/components/Dialog";
 import { Field } from "@/components/Field";
 import { Row } from "@/components/Layout";
 import { Meter } from "@/components/Meter";
@@ -12,7 +12,7 @@ import { maxUploadBytes, maxUploadMb, type PublishReply, publishRequestSchema } 
 import type { PackageFile } from "@/contract/package";
 import { text } from "@/i18n";
 import { adminApi } from "@/services/admin-api";
-import { type PickedFile, pickFile } from "@/services/file-picker";
+import { type PickedFile, pickFile, releasePickedFiles } from "@/services/file-picker";
 
 import { FailureBanner } from "./FailureBanner";
 import type { FormProps } from "./FormDialog";
@@ -39,13 +39,27 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 	const form = useAdminForm(publishRequestSchema, entryFor(current));
 	const [file, setFile] = useState<PickedFile | null>(null);
 	const [asked, setAsked] = useState(false);
+	const [notOpened, setNotOpened] = useState(false);
 	const [sent, setSent] = useState(0);
 	const [upload] = useState(() => new AbortController());
 	const [published, setPublished] = useState<PublishReply>();
 	const { kind } = form.entry;
+	useEffect(() => releasePickedFiles, []);
 
 	const tooLarge = (file?.size ?? 0) > maxUploadBytes(kind);
-	const fileProblem = tooLarge ? words.tooLarge(maxUploadMb(kind)) : asked && !file && words.noFile;
+	const absence = notOpened ? words.notOpened : asked && !file && words.noFile;
+	const fileProblem = tooLarge ? words.tooLarge(maxUploadMb(kind)) : absence;
+
+	function choose() {
+		setNotOpened(false);
+		pickFile().then(
+			(picked) => setFile(picked ?? file),
+			() => {
+				setFile(null);
+				setNotOpened(true);
+			},
+		);
+	}
 
 	function publish() {
 		setAsked(true);
@@ -67,14 +81,33 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 		onClose();
 	}
 
-	if (published) return <Published reply={published} onClose={onClose} />;
+	// One `Dialog` shows the form and then the outcome: iOS presents no modal while another is closing.
+	if (published) {
+		const {
+			file: { title, version },
+			warnings,
+		} = published;
+		return (
+			<Dialog
+				title={words.published}
+				onClose={onClose}
+				actions={<Button kind="primary" label={text.common.done} onPress={onClose} />}
+			>
+				<Text>{words.reaches(title, version)}</Text>
+				{warnings.length > 0 && <Banner signal="caution" title={words.warnings} detail={warnings.join("\n")} />}
+			</Dialog>
+		);
+	}
 	return (
-		<ConfirmDialog
+		<Dialog
 			title={current ? words.revise(current.title) : words.add}
-			confirmLabel={words.confirm}
-			busy={form.busy}
-			onConfirm={publish}
 			onClose={cancel}
+			actions={
+				<>
+					<Button label={text.common.cancel} onPress={cancel} />
+					<Button kind="primary" label={words.confirm} busy={form.busy} onPress={publish} />
+				</>
+			}
 		>
 			<FailureBanner failure={form.failure} />
 			<Select {...form.field("kind")} label={words.kind} options={KINDS} disabled={!!current} />
@@ -92,7 +125,7 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 				<Field {...form.field("version")} label={words.version} note={current && words.inUse(current.version)} />
 			)}
 			<Row>
-				<Button icon="attach-outline" label={words.choose} onPress={async () => setFile((await pickFile()) ?? file)} />
+				<Button icon="attach-outline" label={words.choose} onPress={choose} />
 				<Text look="small" numberOfLines={2} style={{ flex: 1 }}>
 					{file?.name}
 				</Text>
@@ -106,19 +139,6 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 					<Text look="small">{sent < 1 ? words.uploading(Math.floor(sent * 100)) : words.checking}</Text>
 				</>
 			)}
-		</ConfirmDialog>
-	);
-}
-
-function Published({ reply: { file, warnings }, onClose }: { reply: PublishReply; onClose: () => void }) {
-	return (
-		<Dialog
-			title={words.published}
-			onClose={onClose}
-			actions={<Button kind="primary" label={text.common.done} onPress={onClose} />}
-		>
-			<Text>{words.reaches(file.title, file.version)}</Text>
-			{warnings.length > 0 && <Banner signal="caution" title={words.warnings} detail={warnings.join("\n")} />}
 		</Dialog>
 	);
 }

@@ -24,6 +24,8 @@ const editingSchema = addingSchema.extend({ password: z.literal("").or(passwordS
 
 type Entry = z.infer<typeof addingSchema>;
 
+const ifChanged = <Value,>(now: Value, before: Value) => (String(now) === String(before) ? undefined : now);
+
 export function UserForm({ user, fleets, ...dialog }: FormProps & { user: User | undefined; fleets: Fleet[] }) {
 	const form = useAdminForm<Entry, Entry>(user ? editingSchema : addingSchema, {
 		username: user?.username ?? "",
@@ -36,7 +38,13 @@ export function UserForm({ user, fleets, ...dialog }: FormProps & { user: User |
 
 	function send({ username, password, state, ...access }: Entry) {
 		if (!user) return adminApi.createUser({ username, password, ...access });
-		return adminApi.changeUser(user.id, { ...access, password: password || undefined, disabled: state === "disabled" });
+		// Another admin may have changed the user since the list was read, so what was left alone is not sent.
+		return adminApi.changeUser(user.id, {
+			password: password || undefined,
+			role: ifChanged(access.role, user.role),
+			fleetIds: ifChanged(access.fleetIds, user.fleetIds),
+			disabled: ifChanged(state === "disabled", user.disabled),
+		});
 	}
 
 	const toggle = (id: string) =>

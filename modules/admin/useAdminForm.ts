@@ -32,12 +32,12 @@ function describe(issue: z.core.$ZodIssue): string {
 export function useAdminForm<Entry extends object, Request>(
 	schema: z.ZodType<Request>,
 	initial: Entry,
-	toRequest: (entry: Entry) => unknown = (entry) => entry,
+	toRequest?: (entry: Entry) => unknown,
 ) {
 	const [entry, setEntry] = useState(initial);
 	const [tried, setTried] = useState(false);
 	const call = useAdminCall();
-	const read = schema.safeParse(toRequest(entry));
+	const read = schema.safeParse(toRequest ? toRequest(entry) : entry);
 
 	const change = (changes: Partial<Entry>) => setEntry((before) => ({ ...before, ...changes }));
 

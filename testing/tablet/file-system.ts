@@ -112,6 +112,7 @@ export class File extends Entry {
 
 export const Paths = {
 	document: new Directory("file:///documents"),
+	cache: new Directory("file:///cache"),
 	get availableDiskSpace() {
 		return tablet.isFull ? 0 : tablet.freeBytes;
 	},
