@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { describeApiFailure } from "@/components/api-failure";
 import { Button } from "@/components/Button";
 import { ChipChoice } from "@/components/Chip";
 import { EmptyState, Loading } from "@/components/EmptyState";
+import { describeApiFailure } from "@/components/api-failure";
 import { text } from "@/i18n";
 import { useSession } from "@/store/useSession";
 
@@ -11,8 +11,8 @@ import { AircraftSection } from "./AircraftSection";
 import { FailureBanner } from "./FailureBanner";
 import { FleetsSection } from "./FleetsSection";
 import { PublishSection } from "./PublishSection";
-import { useOperatorData } from "./useOperatorData";
 import { UsersSection } from "./UsersSection";
+import { useOperatorData } from "./useOperatorData";
 
 const words = text.admin;
 

@@ -1,5 +1,5 @@
-import { describeApiFailure } from "@/components/api-failure";
 import { Banner } from "@/components/Banner";
+import { describeApiFailure } from "@/components/api-failure";
 import type { ApiFailure } from "@/services/api";
 
 export function FailureBanner({ failure }: { failure: ApiFailure | undefined }) {

@@ -4,8 +4,8 @@ import type { User } from "@/contract/account";
 import { text } from "@/i18n";
 
 import { SectionList } from "./SectionList";
-import type { SectionProps } from "./useOperatorData";
 import { UserForm } from "./UserForm";
+import type { SectionProps } from "./useOperatorData";
 
 const words = text.admin.users;
 
