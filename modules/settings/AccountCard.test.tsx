@@ -1,0 +1,14 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { deferItem } from "@/store/useDeferrals";
+import { signedIn } from "@/testing/signed-in";
+
+import { AccountCard } from "./AccountCard";
+
+test("the question before clearing local data names what has not been sent", async () => {
+	const server = await signedIn();
+	await deferItem({ aircraftId: server.aircraft[0].id, melItemNumber: "32-41-01", expiresAt: "2099-01-01" });
+	render(<AccountCard />);
+	fireEvent.press(screen.getByRole("button", { name: "Clear local data" }));
+	expect(screen.getByText(/32-41-01.*G-TRNA/)).toBeOnTheScreen();
+});
