@@ -1,5 +1,6 @@
 import { act, configure, fireEvent, render, screen, within } from "@testing-library/react-native";
 
+import { SheetReporter } from "@/modules/weight-balance/SheetReporter";
 import { WeightBalanceScreen } from "@/modules/weight-balance/WeightBalanceScreen";
 
 import { signedIn } from "./signed-in";
@@ -28,7 +29,12 @@ export function type(entries) {
 }
 
 export async function showScreen() {
-	render(<WeightBalanceScreen />);
+	render(
+		<>
+			<WeightBalanceScreen />
+			<SheetReporter />
+		</>,
+	);
 	await screen.findByRole("button", { name: "Print" });
 }
 

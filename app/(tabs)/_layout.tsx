@@ -1,1 +1,11 @@
-export { ModuleTabs as default } from "@/modules/frame/ModuleTabs";
+import { ModuleTabs } from "@/modules/frame/ModuleTabs";
+import { SheetReporter } from "@/modules/weight-balance/SheetReporter";
+
+export default function TabsLayout() {
+	return (
+		<>
+			<ModuleTabs />
+			<SheetReporter />
+		</>
+	);
+}

@@ -36,8 +36,8 @@ import { fieldToEase, fixFor } from "./sheet/fix";
 import type { FieldFault } from "./sheet/read-entries";
 import { describeReasons, fieldsAtFault } from "./sheet/reasons";
 import { draftRecord, isCurrent } from "./sheet/records";
+import { sheetState } from "./sheet/sheet-state";
 import { type Draft, editDraft, type Leg } from "./sheet/useDraft";
-import { sheetState, useSheetReport } from "./sheet/useSheetReport";
 
 const words = text.weightBalance;
 
@@ -57,7 +57,6 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 	const { input, result, faults, strays } = calculation;
 	const fix = useMemo(() => (result ? fixFor(database, result, unit) : undefined), [database, result, unit]);
 	const sheet = useMemo(() => (draft && result ? sheetState(draft, result, false) : null), [draft, result]);
-	useSheetReport(leg.scope, sheet);
 
 	const edit = useMemo((): Edit => (change) => editDraft(leg, change), [leg]);
 	const { loading } = balance;

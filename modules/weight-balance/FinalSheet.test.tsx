@@ -4,16 +4,19 @@ import { Select } from "@/components/Select";
 import { useScopeKey } from "@/hooks/useAircraft";
 import { useRecordRows } from "@/hooks/useRecordRows";
 import { newId } from "@/services/device";
+import { startApp } from "@/store/account";
+import { flushStores } from "@/store/persisted";
 import { syncNow } from "@/store/sync";
 import { scopeKey, setFlight } from "@/store/useCockpit";
 import { reportTakeoffLimit, useHandoff } from "@/store/useHandoff";
 import { removeRecord, useRecords } from "@/store/useRecords";
 import { expectFigure, field, finalise, FLIGHT, openWithLoad, shows, tap, type } from "@/testing/loadsheet-screen";
-import { sheetWith } from "@/testing/loadsheets";
+import { LOADING_FILE, sheetWith } from "@/testing/loadsheets";
 import { loadsheetRecord } from "@/testing/records";
 import { signedIn } from "@/testing/signed-in";
 import { tablet } from "@/testing/tablet/hardware";
 
+import { SheetReporter } from "./SheetReporter";
 import { finalise as keepAsFinal } from "./sheet/records";
 
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
@@ -70,8 +73,11 @@ test("no path stores a blocked sheet as final", async () => {
 test("last-minute changes count in all, and one too many makes the next edition", async () => {
 	await openWithLoad();
 	await finalise();
+	const firstId = saved()[0].id;
 	await proposeChange("zone/A", "On", { Number: 2 });
 	await recordChange("64,668");
+	// A pilot who already holds an id would not be sent it again.
+	expect(saved().map(({ id }) => id)).not.toContain(firstId);
 	await proposeChange("hold/3", "Off", { Mass: 300 });
 	await recordChange("64,368");
 	shows(/^468 kg of change in all, of 500 kg allowed/);
@@ -160,5 +166,44 @@ test("a weight is sent with the sheet's standing, and a later change is reported
 		sheetForLanding: { standing: "blocked", lwKg: 62_300 },
 		sheetForTakeoff: { standing: "preliminary", towKg: 64_500 },
 		sheet: { standing: "final", towKg: 64_500 },
+	});
+});
+
+describe("after a restart, with its tab unopened, a sheet is still reported", () => {
+	async function restart() {
+		await flushStores();
+		screen.unmount();
+		await startApp();
+		return renderHook(() => useHandoff(useScopeKey()), {
+			wrapper: ({ children }) => (
+				<>
+					{children}
+					<SheetReporter />
+				</>
+			),
+		}).result;
+	}
+
+	test("when a sync changes a draft's DOW or database", async () => {
+		const server = await openWithLoad();
+		await tap("Send TOW to Takeoff");
+		const told = await restart();
+		server.aircraft[0] = { ...server.aircraft[0], dow: 42_900 };
+		await act(syncNow);
+		await waitFor(() => expect(told.current.sheet).toMatchObject({ standing: "preliminary", towKg: 64_800 }));
+
+		server.publishDatabase({ version: "2", checks: [], limits: { ...LOADING_FILE.limits, maxLandingKg: 61_000 } });
+		await act(syncNow);
+		await waitFor(() => expect(told.current.sheet.standing).toBe("blocked"));
+	});
+
+	test("when the final one is deleted", async () => {
+		await openWithLoad();
+		await finalise();
+		const told = await restart();
+		await waitFor(() => expect(saved()).toHaveLength(1));
+		expect(told.current.sheet.standing).toBe("final");
+		await act(() => removeRecord(saved()[0].id));
+		await waitFor(() => expect(told.current.sheet).toBeNull());
 	});
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -21,8 +21,8 @@ import { AboveLimitBanner } from "./results/AboveLimitBanner";
 import { type Destination, SendButtons } from "./results/SendButtons";
 import { BLANK, entriesOf } from "./sheet/entries";
 import { isCurrent } from "./sheet/records";
+import { sheetState } from "./sheet/sheet-state";
 import { type Draft, type Leg, startAfresh, startDraft } from "./sheet/useDraft";
-import { sheetState, useSheetReport } from "./sheet/useSheetReport";
 
 const words = text.weightBalance;
 
@@ -34,7 +34,6 @@ export function FinalSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 }
 
 function LostSheet({ leg, edition }: { leg: Leg; edition: number }) {
-	useSheetReport(leg.scope, null);
 	return (
 		<EmptyState icon="document-outline" title={words.final.gone(edition)} hint={words.final.goneHint}>
 			<Button kind="primary" label={words.final.newSheet} onPress={() => startAfresh(leg, BLANK)} />
@@ -47,13 +46,11 @@ function SignedSheet({ basis, leg, record }: { basis: Basis; leg: Leg; record: L
 	const formFactor = useFormFactor();
 	const takeoffLimit = useTakeoffLimit(leg.scope);
 	const [changing, setChanging] = useState(false);
-	const sheet = useMemo(() => sheetState(record, record.result, true), [record]);
-	useSheetReport(leg.scope, sheet);
 
 	const current = isCurrent(record, basis);
 
 	function send(to: Destination) {
-		sendSheet(leg.scope, sheet, to);
+		sendSheet(leg.scope, sheetState(record, record.result, true), to);
 		return true;
 	}
 

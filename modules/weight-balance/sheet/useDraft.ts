@@ -30,7 +30,7 @@ export type Draft = z.infer<typeof draftSchema>;
 export type Leg = { scope: string; registration: string; flight: Flight | null };
 
 /** By scope, the last changed last. */
-const useDrafts = createUserStore<Record<string, Draft>>({
+export const useDrafts = createUserStore<Record<string, Draft>>({
 	name: "loadsheet-drafts",
 	format: 1,
 	schema: z.record(z.string(), draftSchema),
