@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { startApp } from "@/store/account";
 import { flushStores } from "@/store/persisted";
@@ -61,6 +62,16 @@ test("a blocked sheet is not finalised; its fix is applied and undone in one tap
 
 	type({ "Trip fuel": 9000 });
 	shows(/^No single move/);
+});
+
+test("a fix can still be undone after the tablet is turned", async () => {
+	const window = Dimensions.get("window");
+	await openWithLoad({ "Hold 1": 0, "Hold 2": 0, "Hold 3": 3000, "Hold 4": 1500 });
+	await tap("Apply");
+	act(() => Dimensions.set({ window: { ...window, width: 1180, height: 820 } }));
+	await tap("Undo");
+	expect(field("Hold 4")).toHaveDisplayValue("1500");
+	act(() => Dimensions.set({ window }));
 });
 
 test("spreads a total over the zones, unless it has too few seats", async () => {

@@ -24,7 +24,7 @@ import { markings } from "./entry/fields";
 import { FinaliseDialog } from "./final/FinaliseDialog";
 import { PrintButton } from "./print/PrintButton";
 import { AboveLimitBanner } from "./results/AboveLimitBanner";
-import { FixCard } from "./results/FixCard";
+import { type AppliedFix, FixCard } from "./results/FixCard";
 import { RunwayLimitCard } from "./results/RunwayLimitCard";
 import { type Destination, SendButtons } from "./results/SendButtons";
 import { SheetResults } from "./results/SheetResults";
@@ -49,6 +49,7 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 	const worksheet = useRef<WorksheetHandle>(null);
 	const [pointer, setPointer] = useState<FieldFault>();
 	const [signing, setSigning] = useState<LoadsheetRecord>();
+	const [applied, setApplied] = useState<AppliedFix>();
 
 	const { aircraft, database } = basis;
 	const entries = draft?.entries ?? BLANK;
@@ -129,7 +130,11 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 							caption={words.results.draft(edition, database.file.version)}
 						>
 							<Verdict calculation={calculation} unit={unit} />
-							<FixCard {...{ fix, entries, loading, unit, edit }} isBlocked={sheet?.standing === "blocked"} />
+							<FixCard
+								{...{ fix, applied, entries, loading, unit, edit }}
+								onApplied={setApplied}
+								isBlocked={sheet?.standing === "blocked"}
+							/>
 							<RunwayLimitCard accepted={entries.runwayLimit} latest={takeoffLimit} unit={unit} edit={edit} />
 						</SheetResults>
 						{isPhone && sendButtons}

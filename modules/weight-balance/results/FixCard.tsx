@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
@@ -14,11 +12,22 @@ import { describeFix } from "../sheet/fix";
 const words = text.weightBalance.fix;
 
 type Load = Pick<Entries, "passengers" | "cargo">;
-type Props = { fix?: Fix; isBlocked: boolean; entries: Entries; loading: Loading; unit: MassUnit; edit: Edit };
+export type AppliedFix = { instruction: string; before: Load; after: Load };
+
+type Props = {
+	fix?: Fix;
+	/** Kept by the screen, since turning the tablet builds this card anew. */
+	applied?: AppliedFix;
+	onApplied: (applied: AppliedFix) => void;
+	isBlocked: boolean;
+	entries: Entries;
+	loading: Loading;
+	unit: MassUnit;
+	edit: Edit;
+};
 
 /** Offers the fix. Once applied, it can be undone for as long as the load stays as the fix left it. */
-export function FixCard({ fix, isBlocked, entries, loading, unit, edit }: Props) {
-	const [applied, setApplied] = useState<{ instruction: string; before: Load; after: Load }>();
+export function FixCard({ fix, applied, onApplied, isBlocked, entries, loading, unit, edit }: Props) {
 	const { passengers, cargo } = entries;
 
 	if (!isBlocked) {
@@ -41,7 +50,7 @@ export function FixCard({ fix, isBlocked, entries, loading, unit, edit }: Props)
 	const instruction = describeFix(fix, unit);
 	const apply = () => {
 		const after = loadEntries(fix.input, loading);
-		setApplied({ instruction, before: { passengers, cargo }, after });
+		onApplied({ instruction, before: { passengers, cargo }, after });
 		edit(() => after);
 	};
 	return (
