@@ -47,8 +47,15 @@ test.each([
 	["asdM[1]: does not read tempC", ({ takeoff }) => (takeoff.asdM[1].axes[1].of = "oatC")],
 	["CLIMB[0]: does not read tempC", ({ takeoff }) => (takeoff.weightLimits.CLIMB = 70_000)],
 	["OBSTACLE[0]: does not read windKt", ({ takeoff }) => (takeoff.weightLimits.OBSTACLE[0].axes[2].of = "slopePct")],
-	["todM: covers slush with no depthMm", ({ takeoff }) => takeoff.todM.pop()],
-	["distanceM: covers wetSnow with no depthMm", ({ landing }) => landing.distanceM[1].when.surface.push("wetSnow")],
+	["todM[0]: covers slush with no depthMm", ({ takeoff }) => takeoff.todM.pop()],
+	["distanceM[1]: covers wetSnow with no depthMm", ({ landing }) => landing.distanceM[1].when.surface.push("wetSnow")],
+	[
+		"distanceM[1]: covers slush with no depthMm",
+		({ landing }) => {
+			const [one, other] = landing.brakings.map(({ id }) => ({ when: { braking: [id] } }));
+			landing.distanceM = [...over("depthMm", one), ...over("weightKg", other)];
+		},
+	],
 	...["weightKg", "oatC", "isaDevC", "pressureAltFt", "depthMm"].map((of) => [
 		`${of} cannot be open above`,
 		({ landing }) => (landing.vrefKt = opened(of, "both")),

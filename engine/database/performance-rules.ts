@@ -62,9 +62,10 @@ function checkCorrections(site: Site, takeoff: TakeoffTables | undefined, derive
 	const followsDepth = site.isLimit ? name === "FIELD" : ["todM", "asdM", "distanceM"].includes(name);
 	if (!followsDepth || site.section === "derived") return;
 	for (const contaminant of LOOSE_CONTAMINANTS) {
-		const used = termsFor({ surface: [contaminant] });
-		if (used.some(isBase) && !reads(used, derived, ["depthMm"])) {
-			report(place, `covers ${contaminant} with no depthMm axis, so any depth would do`);
+		const surface = [contaminant];
+		for (const base of termsFor({ surface }).filter(isBase)) {
+			if (reads(termsFor({ ...base.when, surface }), derived, ["depthMm"])) continue;
+			report(`${place}[${terms.indexOf(base)}]`, `covers ${contaminant} with no depthMm axis, so any depth would do`);
 		}
 	}
 }
