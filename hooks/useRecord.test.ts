@@ -141,6 +141,20 @@ describe("a shared record", () => {
 		expect((await history()).rows).toMatchObject([{ id: record.id, senderName: "dispatcher" }]);
 	});
 
+	test("is superseded by its last-minute change, even after that is deleted", async () => {
+		const first = loadsheetRecord(server);
+		const change = { at: first.createdAt, by: "dispatcher", lines: [{ hold: "1", massKg: 50 }] };
+		const lastMinute = { changes: [change], before: first.result };
+		const changed = loadsheetRecord(server, { sheetId: first.sheetId, lastMinute });
+		server.share(first);
+		server.share(changed);
+		await syncNow();
+		expect([(await opened(first)).superseded, (await opened(changed)).superseded]).toEqual([true, false]);
+		await removeRecord(changed.id);
+		await startApp();
+		expect((await opened(first)).superseded).toBe(true);
+	});
+
 	test("deleted offline stays gone, and the server is told", async () => {
 		const [record, other] = [takeoffRecord(server), takeoffRecord(server)];
 		server.share(record);

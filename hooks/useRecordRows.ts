@@ -1,31 +1,25 @@
 import { useEffect, useMemo } from "react";
 
 import type { RecordSummary } from "@/contract/records/summary";
-import { loadRecords, useRecordLedger, useRecords } from "@/store/useRecords";
+import { editionKey, loadRecords, useRecordLedger, useRecords } from "@/store/useRecords";
 import { useSession } from "@/store/useSession";
 
 /** A loadsheet is superseded once a later edition of it has been finalised, or its own has had a further change. */
 export type RecordRow = RecordSummary & { superseded: boolean };
 
 function toRows(summaries: RecordSummary[], deletedEditions: Record<string, number>): RecordRow[] {
-	const latest = new Map(Object.entries(deletedEditions));
-	for (const summary of summaries) {
-		if (summary.kind !== "loadsheet" || summary.status !== "final") continue;
-		latest.set(summary.sheetId, Math.max(summary.edition, latest.get(summary.sheetId) ?? 0));
+	const highest = new Map(Object.entries(deletedEditions));
+	const highestOf = (key: string) => highest.get(key) ?? 0;
+	for (const sheet of summaries) {
+		if (sheet.kind !== "loadsheet" || sheet.status !== "final") continue;
+		highest.set(sheet.sheetId, Math.max(sheet.edition, highestOf(sheet.sheetId)));
+		highest.set(editionKey(sheet), Math.max(sheet.changes, highestOf(editionKey(sheet))));
 	}
-	const sheets = summaries.filter((summary) => summary.kind === "loadsheet");
-	const mostChanges = new Map(
-		sheets
-			.sort((a, b) => a.changes - b.changes)
-			.map(({ sheetId, edition, changes }) => [`${sheetId}/${edition}`, changes]),
-	);
-	const isSuperseded = ({ sheetId, edition, changes }: (typeof sheets)[number]) =>
-		edition < (latest.get(sheetId) ?? 0) || changes < (mostChanges.get(`${sheetId}/${edition}`) ?? 0);
+	const isSuperseded = (sheet: RecordSummary) =>
+		sheet.kind === "loadsheet" &&
+		(sheet.edition < highestOf(sheet.sheetId) || sheet.changes < highestOf(editionKey(sheet)));
 	return summaries
-		.map((summary) => ({
-			...summary,
-			superseded: summary.kind === "loadsheet" && isSuperseded(summary),
-		}))
+		.map((summary) => ({ ...summary, superseded: isSuperseded(summary) }))
 		.sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
 }
 

@@ -27,7 +27,10 @@ const ledgerSchema = z.object({
 	sharedEtag: z.string().nullable(),
 	/** Shared records that the user has deleted, until the server knows. */
 	dismissed: z.array(idSchema),
-	/** By sheet, the highest final edition deleted, so that the earlier ones stay superseded. */
+	/**
+	 * So that what a deleted sheet superseded stays so: by sheet, the highest final edition deleted, and by
+	 * `editionKey`, the most last-minute changes that a deleted copy had.
+	 */
 	deletedEditions: z.record(z.string(), z.int()),
 });
 
@@ -79,19 +82,29 @@ export async function removeRecord(id: string): Promise<void> {
 		if (summary?.senderName !== null) await useRecordLedger.commit({ ...ledger, dismissed: [...ledger.dismissed, id] });
 		withdrawTakeoffLimit(id);
 		await deleteRecord(userId, id);
-		if (summary?.kind === "loadsheet" && summary.status === "final")
-			noteDeletedEdition(summary.sheetId, summary.edition);
+		if (summary?.kind === "loadsheet" && summary.status === "final") noteDeletedSheet(summary);
 		replaceRow(id, []);
 	});
 }
 
-function noteDeletedEdition(sheetId: string, edition: number): void {
-	const hasEarlier = useRecords
+type SheetSummary = Extract<RecordSummary, { kind: "loadsheet" }>;
+
+export const editionKey = ({ sheetId, edition }: SheetSummary) => `${sheetId}/${edition}`;
+
+function noteDeletedSheet(deleted: SheetSummary): void {
+	const { sheetId, edition, changes } = deleted;
+	const copies = useRecords
 		.getState()
-		.summaries.some((each) => each.kind === "loadsheet" && each.sheetId === sheetId && each.edition < edition);
-	if (!hasEarlier) return;
+		.summaries.filter((each) => each.kind === "loadsheet")
+		.filter((each) => each.sheetId === sheetId);
+	if (copies.some((each) => each.edition < edition)) noteHighest(sheetId, edition);
+	if (copies.some((each) => each.edition === edition && each.changes < changes))
+		noteHighest(editionKey(deleted), changes);
+}
+
+function noteHighest(key: string, count: number): void {
 	useRecordLedger.setState(({ deletedEditions }) => ({
-		deletedEditions: { ...deletedEditions, [sheetId]: Math.max(edition, deletedEditions[sheetId] ?? 0) },
+		deletedEditions: { ...deletedEditions, [key]: Math.max(count, deletedEditions[key] ?? 0) },
 	}));
 }
 
