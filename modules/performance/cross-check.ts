@@ -25,17 +25,17 @@ export function checkWeight(
 	form: ConditionsForm,
 	entered: number | undefined,
 	sheet: SheetState | null,
-	which: SheetWeight,
+	screenWeight: SheetWeight,
 ): WeightCheck {
 	if (entered === undefined) return { cautions: [] };
-	// An immediate return is made at the takeoff weight, which Takeoff has questioned already.
-	if (form.weightFrom === "takeoff") return { sheet: standingOf(matchOf(sheet, "towKg", entered)), cautions: [] };
+	// An immediate return is made at the takeoff weight.
+	const which = form.weightFrom === "takeoff" ? "towKg" : screenWeight;
 
 	const source = sourceSheet(form);
 	const expected = sheet?.[which] ?? null;
 	const matching = matchOf(sheet, which, entered);
 	const origin = matching ?? source;
-	const usesTrim = which === "towKg";
+	const usesTrim = screenWeight === "towKg";
 
 	const kinds: Caution["kind"][] = [];
 	if (source && (!matching || (usesTrim && matching.trim !== source.trim))) kinds.push("sheetChanged");

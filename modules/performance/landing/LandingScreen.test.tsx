@@ -111,16 +111,17 @@ test("takes the loadsheet's landing weight, and questions another before saving"
 	expect(useRecords.getState().summaries).toMatchObject([{ kind: "landing", weightKg: 50_001, valid: true }]);
 });
 
+async function comeFromTakeoff(choice, entries) {
+	screen.unmount();
+	await open(<TakeoffScreen />);
+	await enter(entries);
+	await press("Landing");
+	await press(choice);
+	screen.unmount();
+	await open(<LandingScreen />);
+}
+
 test("comes from Takeoff for a return, and keeps nothing of that for the destination", async () => {
-	async function comeFromTakeoff(choice, entries) {
-		screen.unmount();
-		await open(<TakeoffScreen />);
-		await enter(entries);
-		await press("Landing");
-		await press(choice);
-		screen.unmount();
-		await open(<LandingScreen />);
-	}
 	act(() => setFlight(FLIGHT));
 	act(() => reportSheet(currentScope(), loadsheet()));
 
@@ -134,4 +135,17 @@ test("comes from Takeoff for a return, and keeps nothing of that for the destina
 	await comeFromTakeoff(/Destination XMID/, {});
 	expect([typed("Airport"), typed("Weight")]).toEqual(["XMID", "61,200"]);
 	expect(result()).toHaveTextContent(/Still needed: Runway, Runway condition, Wind °M, OAT, QNH$/);
+});
+
+test("holds a return's weight against the loadsheet's TOW, and never offers its LW for that", async () => {
+	act(() => reportSheet(currentScope(), loadsheet()));
+	await comeFromTakeoff(/Immediate return/, { ...DEPARTURE, Weight: "62900" });
+	await enter({ Flaps: "30" });
+	expect(screen.getByText("Weight is 62,900 kg, but the loadsheet has 72,900 kg")).toBeOnTheScreen();
+	expect(screen.queryByText("Use 61,200 kg")).toBeNull();
+	await press("Save");
+	expect(useRecords.getState().summaries).toEqual([]);
+
+	act(() => reportSheet(currentScope(), loadsheet({ towKg: 62_900, standing: "blocked" })));
+	expect(screen.getByText("62,900 kg comes from a loadsheet that is blocked")).toBeOnTheScreen();
 });

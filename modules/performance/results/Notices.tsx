@@ -31,6 +31,7 @@ type Props = { screen: "takeoff" | "landing"; situation: Situation };
 export function Notices({ screen, situation }: Props) {
 	const { basis, airport, cautions, edit, sheet, sheetWeight } = situation;
 	const { runway, conditions } = situation.reading;
+	const isReturn = situation.form.weightFrom === "takeoff";
 	const units = useUnits();
 	const scope = useScopeKey();
 	const facts = [
@@ -49,7 +50,7 @@ export function Notices({ screen, situation }: Props) {
 						title={describeCaution(caution, units)}
 						action={
 							<Row>
-								{sheet && (caution.kind === "weight" || caution.kind === "sheetChanged") && (
+								{sheet && !isReturn && (caution.kind === "weight" || caution.kind === "sheetChanged") && (
 									<Button
 										label={words.weight.use(formatQuantity(sheet[sheetWeight], units.mass, "up"))}
 										onPress={() => edit(takeSheetWeight(sheet, sheetWeight, units.mass))}
