@@ -6,6 +6,7 @@ import { toast } from "@/components/Toasts";
 import type { Airport } from "@/contract/airport";
 import { formatAge } from "@/formats/utc";
 import { useNow } from "@/hooks/useNow";
+import { useReportTime } from "@/hooks/useReportTime";
 import { text } from "@/i18n";
 import { useOnline } from "@/store/useSync";
 import { refreshWeather, useWeather, weatherFreshness } from "@/store/useWeather";
@@ -36,7 +37,7 @@ type Props = { airport: Airport | undefined; metar: LatestMetar | undefined; edi
 
 /** Shows the age of the observation, however recently it was fetched. */
 export function MetarButton({ airport, metar, edit }: Props) {
-	const now = useNow(CLOCK_MS);
+	const now = useReportTime(useNow(CLOCK_MS));
 	const online = useOnline();
 	const [fetching, setFetching] = useState(false);
 
@@ -66,7 +67,7 @@ type NotesProps = { filledFrom: NonNullable<ConditionsForm["filledFrom"]>; metar
 
 /** Why the values that were filled in may not be the ones to fly on. */
 export function MetarNotes({ filledFrom, metar }: NotesProps) {
-	const now = useNow(CLOCK_MS);
+	const now = useReportTime(useNow(CLOCK_MS));
 	const notes = [
 		weatherFreshness(filledFrom.observedAt, now) !== "fresh" && words.old(formatAge(filledFrom.observedAt, now)),
 		metar && metar.observedAt > filledFrom.observedAt && words.newer,
