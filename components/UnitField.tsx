@@ -19,7 +19,8 @@ export function UnitField<Of extends Unit>({ value, onChange, unit, suffix, ...p
 			{...props}
 			suffix={shown.unit === unit ? (suffix ?? unit) : shown.unit}
 			value={shown.text}
-			onChange={(text) => onChange({ text, unit: text === "" ? unit : shown.unit })}
+			// Unreadable text keeps its unit while it is corrected. One character is a fresh start, typed over a selection.
+			onChange={(text) => onChange({ text, unit: text.length <= 1 ? unit : shown.unit })}
 		/>
 	);
 }
