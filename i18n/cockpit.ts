@@ -23,6 +23,8 @@ export const cockpit = {
 			before === now ? `${name} was revised` : `${name}: ${before} → ${now}`,
 		database: "Database",
 		version: (version: string) => `version ${version}`,
+		dow: "The aircraft's DOW",
+		doi: "The aircraft's DOI",
 		deferrals: "Deferred items",
 		none: "none",
 		seen: "Noted",

@@ -16,8 +16,6 @@ const entry = {
 	dow: "DOW",
 	doi: "DOI",
 	crew: "Crew",
-	ownDow: "The aircraft's DOW",
-	ownDoi: "The aircraft's DOI",
 	changedFrom: (dow: string, doi: string) => `Changed for this sheet. The aircraft's own: DOW ${dow}, DOI ${doi}.`,
 	restore: "Restore",
 	crewChange: (inDow: number, mass: string) => `The DOW holds ${inDow} crew: ${mass} for the difference.`,

@@ -1,5 +1,7 @@
 import { useEffect } from "react";
 
+import type { MassUnit } from "@/contract/units";
+import { formatQuantity } from "@/formats/figures";
 import type { Basis } from "@/hooks/useDatabase";
 import { text } from "@/i18n";
 import { type Fact, noteFacts, useSeenFacts } from "@/store/useSeenFacts";
@@ -15,6 +17,11 @@ export const databaseFact = ({ entry }: Basis): Fact => ({
 	stamp: entry.checksum,
 	shown: words.version(entry.version),
 });
+
+export const operatingFacts = ({ aircraft: { dow, doi } }: Basis, unit: MassUnit): Fact[] => [
+	{ name: words.dow, stamp: String(dow), shown: formatQuantity(dow, unit, "up") },
+	{ name: words.doi, stamp: String(doi), shown: String(doi) },
+];
 
 export const deferralsFact = ({ deferrals, melPenalties }: Basis): Fact => ({
 	name: words.deferrals,

@@ -4,9 +4,8 @@ import { Keyboard } from "react-native";
 import { Button } from "@/components/Button";
 import { toast } from "@/components/Toasts";
 import { Worksheet, type WorksheetHandle } from "@/components/Worksheet";
-import { databaseFact, SyncChanges } from "@/components/cockpit/SyncChanges";
+import { databaseFact, operatingFacts, SyncChanges } from "@/components/cockpit/SyncChanges";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
-import { formatQuantity } from "@/formats/figures";
 import type { Basis } from "@/hooks/useDatabase";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
@@ -90,11 +89,7 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 		return sheet !== null;
 	});
 
-	const facts = [
-		databaseFact(basis),
-		{ name: words.entry.ownDow, stamp: String(aircraft.dow), shown: formatQuantity(aircraft.dow, unit, "up") },
-		{ name: words.entry.ownDoi, stamp: String(aircraft.doi), shown: String(aircraft.doi) },
-	];
+	const facts = [databaseFact(basis), ...operatingFacts(basis, unit)];
 	const edition = draft?.edition ?? 1;
 	const clear = <ClearButton leg={leg} label={words.entry.clear} />;
 	const sendButtons = <SendButtons send={send} />;

@@ -1,7 +1,7 @@
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Row } from "@/components/Layout";
-import { databaseFact, deferralsFact, SyncChanges } from "@/components/cockpit/SyncChanges";
+import { databaseFact, deferralsFact, operatingFacts, SyncChanges } from "@/components/cockpit/SyncChanges";
 import type { Airport, Runway } from "@/contract/airport";
 import type { LengthUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
@@ -37,6 +37,7 @@ export function Notices({ screen, situation }: Props) {
 	const facts = [
 		databaseFact(basis),
 		deferralsFact(basis),
+		...operatingFacts(basis, units.mass),
 		...(airport && runway ? [runwayFact(airport, runway, units.length)] : []),
 	];
 	return (
