@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { idSchema } from "@/contract/common";
 import type { Flight } from "@/contract/flight";
 import { useFlight } from "@/hooks/useAircraft";
+import { onForeground } from "@/services/device";
 import { createUserStore, type PersistedStore } from "@/store/persisted";
 import { useCockpit } from "@/store/useCockpit";
 
@@ -37,15 +38,20 @@ const subjectOf = ({ aircraftId, flight }: { aircraftId: string | null; flight: 
 
 export const useSubject = () => useCockpit(subjectOf);
 
+const unlessExpired = <Form>(kept: Kept<Form>): Kept<Form> =>
+	kept.form && Math.abs(Date.now() - kept.editedAt) > KEPT_FOR_MS ? { ...kept, form: null } : kept;
+
 export function createDraft<Form>(name: string, schema: z.ZodType<Form>, blank: Draft<Form>["blank"]): Draft<Form> {
 	const store = createUserStore<Kept<Form>>({
 		name,
 		format: 1,
 		schema: z
 			.object({ subject: z.string(), form: schema.nullable(), editedAt: z.number(), taken: z.array(idSchema) })
-			.transform((kept) => (Math.abs(Date.now() - kept.editedAt) > KEPT_FOR_MS ? { ...kept, form: null } : kept)),
+			.transform(unlessExpired),
 		initial: { subject: "", form: null, editedAt: 0, taken: [] },
 	});
+	// A tablet sleeps between duties far more often than it restarts.
+	onForeground(() => store.setState(unlessExpired));
 
 	function edit(change: Change<Form>) {
 		const cockpit = useCockpit.getState();

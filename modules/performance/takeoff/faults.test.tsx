@@ -1,10 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { syncNow } from "@/store/sync";
 import { selectAircraft, setFlight } from "@/store/useCockpit";
 import { reportSheet, sendSheet } from "@/store/useHandoff";
 import { setUnits } from "@/store/usePreferences";
 import { useRecords } from "@/store/useRecords";
+import { useLastSync } from "@/store/useSync";
 import { refreshWeather } from "@/store/useWeather";
 import {
 	currentScope,
@@ -86,6 +88,14 @@ describe("the weight", () => {
 		expect(screen.queryByText(/^Weight from/)).toBeNull();
 	});
 
+	test("from a final sheet is questioned when a sync changes the DOW", async () => {
+		await enter(DEPARTURE);
+		act(() => sendSheet(currentScope(), loadsheet(), "takeoff"));
+		server.aircraft[0] = { ...server.aircraft[0], dow: 42_900 };
+		await act(syncNow);
+		expect(screen.getByText(/DOW: 42,600 kg → 42,900 kg/)).toBeOnTheScreen();
+	});
+
 	test("that is unchanged does not hide a new trim", async () => {
 		await enter(DEPARTURE);
 		act(() => sendSheet(currentScope(), loadsheet(), "takeoff"));
@@ -125,6 +135,20 @@ describe("the last leg's figures", () => {
 			await settle();
 			expect(entries()).toEqual(["", "", "", ""]);
 		}
+	});
+
+	test("go when the tablet wakes for another duty, with no restart between", async () => {
+		async function wakeAfter(hours) {
+			const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + hours * 3_600_000);
+			await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
+			clock.mockRestore();
+			await settle();
+		}
+		await enter(DEPARTURE);
+		await wakeAfter(1);
+		expect(typed("Weight")).toBe("64200");
+		await wakeAfter(12);
+		expect(entries()).toEqual(["", "", "", ""]);
 	});
 
 	test("are not what precedes the first airport, nor the current sheet's weight", async () => {
@@ -171,7 +195,8 @@ describe("the weather", () => {
 		await enter({ ...DEPARTURE, QNH });
 		expect(result()).toHaveTextContent(/QNH: Looks like inHg/);
 		act(() => setUnits({ pressure: "inHg" }));
-		await enter({ QNH: "" });
+		// A tablet selects the text on focus, so the first key replaces it and the field is never empty.
+		await enter({ QNH: "2" });
 		await enter({ QNH });
 		expect(result()).toHaveTextContent(/QNH 29.92 inHg/);
 	});
@@ -209,6 +234,15 @@ describe("the weather", () => {
 		expect(screen.getByText(/METAR that is 4 h 00 min old/)).toBeOnTheScreen();
 		await enter({ OAT: "14" });
 		expect(screen.getAllByText("From METAR")).toHaveLength(2);
+	});
+
+	test("does not look younger on a clock that is behind the server's", async () => {
+		await cache(metar("LFPG", "09008KT 9999 15/06 Q1015", 10.5));
+		act(() => useLastSync.setState({ clockOffsetMs: -2 * 3_600_000 }));
+		await enter({ Airport: "LFPG" });
+		await fill();
+		expect(screen.getByText(/^Fill from METAR · 2 h 10 min/)).toBeOnTheScreen();
+		expect(screen.getByText(/METAR that is 2 h 10 min old/)).toBeOnTheScreen();
 	});
 
 	test("announces a newer report, and changes nothing by itself", async () => {
