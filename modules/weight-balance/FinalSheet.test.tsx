@@ -1,5 +1,6 @@
-import { act, fireEvent, renderHook, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, renderHook, screen, waitFor, within } from "@testing-library/react-native";
 
+import { Dialog } from "@/components/Dialog";
 import { Select } from "@/components/Select";
 import { useScopeKey } from "@/hooks/useAircraft";
 import { useRecordRows } from "@/hooks/useRecordRows";
@@ -153,6 +154,21 @@ test("a takeoff's limit is offered to a draft, and only warned of on a final she
 	saveTakeoffLimit(server, 64_000);
 	shows("This sheet's TOW is 500 kg above the latest takeoff limit");
 	expectFigure("TOW", "of 78,000 kg");
+});
+
+test("a takeoff limit that was not accepted is shown again before a signature or a last-minute change", async () => {
+	const inDialog = (words) => within(screen.UNSAFE_getByType(Dialog)).queryByText(words);
+	const server = await openWithLoad();
+	saveTakeoffLimit(server, 64_400);
+	await tap("Finalise");
+	expect(inDialog(/100 kg above the latest takeoff limit/)).toBeOnTheScreen();
+	await tap("Cancel");
+
+	saveTakeoffLimit(server, 64_600);
+	await finalise();
+	await proposeChange("zone/A", "On", { Number: 2 });
+	expect(inDialog(/68 kg above the latest takeoff limit/)).toBeOnTheScreen();
+	expect(inDialog("Within all limits")).toBeNull();
 });
 
 test("a weight is sent with the sheet's standing, and a later change is reported", async () => {

@@ -7,9 +7,11 @@ import { Text } from "@/components/Text";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { text } from "@/i18n";
+import { useTakeoffLimit } from "@/store/useHandoff";
 
 import { KeyFigures } from "./KeyFigures";
 import { useSaveOnce } from "./useSaveOnce";
+import { AboveLimitBanner } from "../results/AboveLimitBanner";
 import { ledgerOf, withUnit } from "../sheet/ledger";
 import { finalise } from "../sheet/records";
 import { describeOverride, describePeople } from "../sheet/summary";
@@ -24,6 +26,7 @@ export function FinaliseDialog({ leg, record, unit, onClose }: Props) {
 	const [commander, setCommander] = useState("");
 	const [asked, setAsked] = useState(false);
 	const { save, isSaving, hasFailed } = useSaveOnce();
+	const takeoffLimit = useTakeoffLimit(leg.scope);
 	const { result, edition } = record;
 	const name = commander.trim();
 	const override = describeOverride(result.input, record.standard, unit);
@@ -47,6 +50,7 @@ export function FinaliseDialog({ leg, record, unit, onClose }: Props) {
 				{`\n${words.readBack(result.input.crew, describePeople(result.input.paxByZone), cargo)}`}
 			</Text>
 			<KeyFigures result={result} unit={unit} />
+			<AboveLimitBanner result={result} limit={takeoffLimit} unit={unit} signal="danger" />
 			{override && <Banner signal="caution" title={override} />}
 			<Field
 				label={words.commander}

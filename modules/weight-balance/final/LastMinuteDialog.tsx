@@ -14,10 +14,12 @@ import type { MassUnit } from "@/contract/units";
 import type { Database } from "@/engine";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
+import { useTakeoffLimit } from "@/store/useHandoff";
 
 import { KeyFigures } from "./KeyFigures";
 import { blankLine, type ChangeLine, readLine, zoneOf } from "./change-lines";
 import { useSaveOnce } from "./useSaveOnce";
+import { AboveLimitBanner } from "../results/AboveLimitBanner";
 import { Reasons } from "../results/Verdict";
 import { entriesOf } from "../sheet/entries";
 import { allowanceOf, type ChangeVerdict, judgeChange } from "../sheet/last-minute";
@@ -72,7 +74,7 @@ export function LastMinuteDialog({ leg, record, database, unit, onClose }: Props
 			<Row>
 				<Button kind="link" icon="add" label={words.addLine} onPress={() => setLines([...lines, blankLine(loading)])} />
 			</Row>
-			{verdict && <Outcome verdict={verdict} unit={unit} />}
+			{verdict && <Outcome scope={leg.scope} verdict={verdict} unit={unit} />}
 			<Text look="small" tone="muted">
 				{`${allowanceOf(record, changes, unit).summary}. ${words.fuelHint}`}
 			</Text>
@@ -81,7 +83,8 @@ export function LastMinuteDialog({ leg, record, database, unit, onClose }: Props
 	);
 }
 
-function Outcome({ verdict, unit }: { verdict: ChangeVerdict; unit: MassUnit }) {
+function Outcome({ scope, verdict, unit }: { scope: string; verdict: ChangeVerdict; unit: MassUnit }) {
+	const takeoffLimit = useTakeoffLimit(scope);
 	switch (verdict.kind) {
 		case "notAboard":
 			return <Banner signal="danger" title={words.notAboard} />;
@@ -91,9 +94,16 @@ function Outcome({ verdict, unit }: { verdict: ChangeVerdict; unit: MassUnit }) 
 			return <Reasons title={words.blocked} reasons={verdict.result.reasons} unit={unit} />;
 		case "allowed":
 			return (
-				<Banner signal="good" title={text.weightBalance.results.within}>
+				<>
+					<AboveLimitBanner
+						result={verdict.result}
+						limit={takeoffLimit}
+						unit={unit}
+						signal="danger"
+						otherwise={<Banner signal="good" title={text.weightBalance.results.within} />}
+					/>
 					<KeyFigures result={verdict.result} unit={unit} />
-				</Banner>
+				</>
 			);
 	}
 }
