@@ -1,7 +1,8 @@
 import type { Conditions } from "@/contract/conditions";
 import type { RecordOf } from "@/contract/records";
 import type { Units } from "@/contract/units";
-import { writeTyped, writeWind } from "@/formats/fields";
+import { writeWind } from "@/formats/fields";
+import { figureIn } from "@/formats/figures";
 import { toUnit } from "@/formats/units";
 
 import { closeRunway, writeWeight } from "./changes";
@@ -27,9 +28,7 @@ export function conditionsFormOf(record: RecordOf<"takeoff" | "landing">, units:
 		flap: input.flap,
 		addedPenalties: input.melPenalties.filter((code) => !deferred.includes(code)),
 	};
-	const closure = input.shortening && {
-		start: writeTyped(input.shortening.startM, units.length),
-		end: writeTyped(input.shortening.endM, units.length),
-	};
+	const closed = (metres: number) => ({ text: figureIn(metres, units.length, "up"), unit: units.length });
+	const closure = input.shortening && { start: closed(input.shortening.startM), end: closed(input.shortening.endM) };
 	return { ...form, ...closeRunway(record.runway, closure ?? null)(form) };
 }
