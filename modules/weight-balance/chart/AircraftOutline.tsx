@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect, Text as SvgText } from "react-native-svg";
 
@@ -49,7 +49,7 @@ export function AircraftOutline({ loading, input }: { loading: Loading; input: L
 type CompartmentProps = { id: string; x: number; y: number; width: number; share: number; isOver: boolean };
 
 /** One that is wide enough has its name over a gauge. A seat row fills from the floor up. */
-function Compartment({ id, x, y, width, share, isOver }: CompartmentProps) {
+const Compartment = memo(function Compartment({ id, x, y, width, share, isOver }: CompartmentProps) {
 	const palette = usePalette();
 	const full = Math.min(1, share);
 	const percent = (isOver ? Math.ceil : Math.floor)(share * 100);
@@ -80,7 +80,7 @@ function Compartment({ id, x, y, width, share, isOver }: CompartmentProps) {
 			)}
 		</>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	frame: { height: SHAPE_HEIGHT, width: "100%", maxWidth: 560, alignSelf: "center" },
