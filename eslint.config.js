@@ -1,4 +1,4 @@
-const { existsSync, readdirSync } = require("node:fs");
+const { readdirSync } = require("node:fs");
 
 const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
@@ -27,7 +27,7 @@ const layers = MAY_IMPORT.map(([folder, allowed]) => ({
 	message: `${folder}/ may import only: ${allowed.join(", ") || "itself"}.`,
 }));
 
-const modules = (existsSync(`${__dirname}/modules`) ? readdirSync(`${__dirname}/modules`) : []).map((name) => ({
+const modules = readdirSync(`${__dirname}/modules`).map((name) => ({
 	target: `modules/${name}`,
 	from: "modules",
 	except: [name],
@@ -42,7 +42,7 @@ module.exports = defineConfig([
 			"import/order": [
 				"error",
 				{
-					groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+					groups: ["builtin", "external", "internal", "parent", ["sibling", "index"]],
 					"newlines-between": "always",
 					alphabetize: { order: "asc" },
 				},

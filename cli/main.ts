@@ -20,6 +20,11 @@ const namesCommand = /^\w/.test(process.argv[2] ?? "");
 program.addCommand(demoCommand.copyInheritedSettings(program), { isDefault: !namesCommand });
 for (const command of commands) program.addCommand(command.copyInheritedSettings(program));
 
+// A reader such as `head` may stop listening, which is no fault.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+	if (error.code !== "EPIPE") throw error;
+});
+
 program.parseAsync().catch((error: unknown) => {
 	console.error(describeFailure(error));
 	process.exitCode = 1;

@@ -119,7 +119,6 @@ export type ZonePassengers = z.infer<typeof zonePassengersSchema>;
 export type LoadsheetInput = z.infer<typeof loadsheetInputSchema>;
 export type Cg = z.infer<typeof cgSchema>;
 export type LoadPhase = z.infer<typeof phaseSchema>;
-export type BlockCode = z.infer<typeof blockCodeSchema>;
 export type BlockReason = z.infer<typeof blockReasonSchema>;
 export type LoadsheetResult = z.infer<typeof loadsheetResultSchema>;
 export type ChartPoint = z.infer<typeof chartPointSchema>;

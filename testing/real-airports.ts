@@ -1,11 +1,12 @@
 import { readFileSync } from "node:fs";
 
-import { valueOf } from "./reading";
-import { sharedPath } from "./shared-data";
 import { importAirports } from "../formats/airports/airport-file";
 import { readListedAirports, readPavements } from "../formats/airports/our-airports";
 import { readOverpass } from "../formats/airports/overpass";
 import { surveyAirport } from "../formats/airports/survey";
+
+import { valueOf } from "./reading";
+import { sharedPath } from "./shared-data";
 
 export const airportText = (file) => readFileSync(sharedPath("data", "airports", file), "utf8");
 

@@ -6,6 +6,7 @@ import { text } from "@/i18n";
 
 import { Button } from "../Button";
 import { EmptyState } from "../EmptyState";
+
 import { Unavailable } from "./Unavailable";
 
 const words = text.cockpit;

@@ -13,6 +13,7 @@ import { Column, Row } from "../Layout";
 import { Page } from "../Page";
 import { Text } from "../Text";
 import { goBack } from "../go-back";
+
 import { DeleteRecordDialog } from "./DeleteRecordDialog";
 import { DuplicateButton } from "./DuplicateButton";
 import { ShareButton } from "./ShareButton";

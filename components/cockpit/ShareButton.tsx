@@ -7,6 +7,7 @@ import { useOnline } from "@/store/useSync";
 
 import { Button } from "../Button";
 import { toast } from "../Toasts";
+
 import { ShareDialog } from "./ShareDialog";
 
 const words = text.cockpit.share;

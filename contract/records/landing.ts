@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { icaoSchema } from "../common";
 import { landingResultSchema } from "../landing";
+
 import { recordHeaderSchema } from "./header";
 import { remarksSchema } from "./remarks";
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { icaoSchema, idSchema, instantSchema } from "../common";
 import { databaseFileSchema } from "../database";
 import { loadsheetResultSchema } from "../loadsheet";
+
 import { recordHeaderSchema } from "./header";
 
 /** The part of a database that a sheet is drawn from. */
@@ -54,5 +55,4 @@ export const loadsheetRecordSchema = sheetSchema.refine(
 export type Balance = z.infer<typeof balanceSchema>;
 export type RunwayLimit = z.infer<typeof runwayLimitSchema>;
 export type LoadChange = z.infer<typeof loadChangeSchema>;
-export type LastMinuteChange = z.infer<typeof lastMinuteChangeSchema>;
 export type LoadsheetRecord = z.infer<typeof loadsheetRecordSchema>;

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { idSchema, instantSchema } from "../common";
 import { flightSchema } from "../flight";
+
 import { savedRecordSchema } from "./index";
 
 /** A record as the device keeps it: the user's own, or one that a dispatcher sent. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { icaoSchema } from "../common";
 import { takeoffResultSchema } from "../takeoff";
+
 import { recordHeaderSchema } from "./header";
 import { remarksSchema } from "./remarks";
 

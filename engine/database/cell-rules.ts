@@ -1,9 +1,10 @@
 import type { Axis, Term } from "@/contract/database";
 
-import { isTakeoffDistance, type Site } from "./formulas";
-import type { Report } from "./report";
 import { stridesOf } from "../tables/grid";
 import { isBase } from "../tables/terms";
+
+import { isTakeoffDistance, type Site } from "./formulas";
+import type { Report } from "./report";
 
 const RISES_WITH = ["weightKg", "tempC", "oatC", "isaDevC"];
 

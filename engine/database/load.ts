@@ -4,6 +4,8 @@ import { databaseFileSchema } from "@/contract/database";
 
 import { differences } from "../cases";
 import { causesOf } from "../input";
+import { TableSet } from "../tables/table-set";
+
 import { readCells } from "./cell-rules";
 import type { Database } from "./database";
 import { listFormulas } from "./formulas";
@@ -11,7 +13,6 @@ import { checkLoading } from "./loading-rules";
 import { checkPerformance } from "./performance-rules";
 import type { Report } from "./report";
 import { checkTerms } from "./term-rules";
-import { TableSet } from "../tables/table-set";
 
 export type LoadedDatabase = { ok: true; database: Database } | { ok: false; problems: string[] };
 

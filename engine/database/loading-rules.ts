@@ -3,6 +3,7 @@ import { ADULT } from "@/contract/loadsheet";
 
 import { cornersKg, ENVELOPE_PHASES, valueAt } from "../loadsheet/curve";
 import { exceeds } from "../numbers";
+
 import { type Report, reportRepeats, rises } from "./report";
 
 function checkCurve(place: string, curve: Curve, report: Report): boolean {

@@ -2,9 +2,10 @@ import { LOOSE_CONTAMINANTS, type Surface } from "@/contract/conditions";
 import type { DatabaseFile, LandingTables, TakeoffTables, When } from "@/contract/database";
 import { AUTO_FLAP } from "@/contract/takeoff";
 
+import { type Derived, isBase, OBSTACLE_VARIABLES, overlap, reads, withDerived } from "../tables/terms";
+
 import { isTakeoffDistance, type Site } from "./formulas";
 import { type Report, reportRepeats } from "./report";
-import { type Derived, isBase, OBSTACLE_VARIABLES, overlap, reads, withDerived } from "../tables/terms";
 
 const THRUST_LIMITS = ["FIELD", "CLIMB", "OBSTACLE"];
 const REDUCED_THRUST_SURFACES: Surface[] = ["dry", "wet"];

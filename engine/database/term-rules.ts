@@ -1,8 +1,9 @@
 import type { Axis, DatabaseFile, When } from "@/contract/database";
 
+import { type Derived, isBase, overlap, withDerived } from "../tables/terms";
+
 import { type Site, VARIABLES } from "./formulas";
 import { type Report, reportRepeats, rises } from "./report";
-import { type Derived, isBase, overlap, withDerived } from "../tables/terms";
 
 /** The side on which holding the end row would flatter the aircraft. */
 const UNSAFE_SIDE = new Map([

@@ -6,10 +6,11 @@ import { isRefusal, type OutsideDataRefusal, type Refusal } from "@/contract/ref
 import type { Database } from "../database/database";
 import { badInput, noData, readInput } from "../input";
 import { clamp, exceeds, orNull, roundDown, roundUp } from "../numbers";
-import { type BrakingSetup, landingSetup } from "./setup";
 import { checkConditions, checkMinWeight, checkPenalties, checkWind, setConditions } from "../runway/conditions";
 import { landingRun } from "../runway/declared";
 import type { Lookup } from "../tables/lookup";
+
+import { type BrakingSetup, landingSetup } from "./setup";
 
 function vappAdditiveKt({ vapp }: LandingTables, { windKt, gustKt }: LandingInput, { headwindKt }: WindComponents) {
 	const gustAddKt = vapp.addGust ? (gustKt ?? windKt) - windKt : 0;

@@ -2,6 +2,7 @@ import type { CgLimits, Envelope, Loading } from "@/contract/database";
 import type { BlockReason, Cg, LoadPhase } from "@/contract/loadsheet";
 
 import { exceeds, NOISE } from "../numbers";
+
 import { heaviestKg, lightestKg, valueAt } from "./curve";
 
 /** The two parts of a database that a loadsheet needs. */

@@ -11,11 +11,12 @@ import { type InputRefusal, isRefusal, type OutsideDataRefusal } from "@/contrac
 import { type Database, lookupCache } from "../database/database";
 import { badInput, noData, readInput } from "../input";
 import { exceeds, orNull, roundDown, roundUp } from "../numbers";
+import type { Lookup } from "../tables/lookup";
+
 import { type Balance, breachOf, type CgBreach, limitsAt, macPctOf, type Moment, withFuel } from "./balance";
 import { burnBreach } from "./burn";
 import { lastKg } from "./curve";
 import { capacityReasons, checkStations, weighPayload } from "./payload";
-import type { Lookup } from "../tables/lookup";
 
 type MaximumCode = "ZFW_MAX" | "RAMP_MAX" | "TOW_MAX" | "LW_MAX" | "FUEL_MAX";
 

@@ -3,6 +3,7 @@ import type { LoadsheetInput } from "@/contract/loadsheet";
 import type { LoadChange } from "@/contract/records/loadsheet";
 
 import { NOISE } from "../numbers";
+
 import { byCategory } from "./payload";
 
 /** The input with load put on and taken off. Taking off more than is there leaves a figure that is refused. */

@@ -11,6 +11,7 @@ import type { InputRefusal } from "@/contract/refusal";
 
 import { badInput } from "../input";
 import { exceeds, sum } from "../numbers";
+
 import { indexChange } from "./balance";
 
 type Payload = Pick<LoadsheetResult, "zones" | "holds" | "crewChangeKg" | "passengerKg" | "cargoKg"> & {

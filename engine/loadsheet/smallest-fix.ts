@@ -3,6 +3,7 @@ import { isRefusal } from "@/contract/refusal";
 
 import type { Database } from "../database/database";
 import { roundDown, roundUp } from "../numbers";
+
 import { type Balance, edgeAt, indexChange } from "./balance";
 import { calculateLoadsheet } from "./calculate";
 import { ENVELOPE_PHASES } from "./curve";

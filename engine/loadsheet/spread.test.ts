@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { LOADING_FILE, ROW_BY_ROW } from "@/testing/loadsheets";
 
 import { sum } from "../numbers";
+
 import { spreadPassengers } from "./spread";
 
 test("shares a total in proportion to the seats", () => {

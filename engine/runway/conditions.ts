@@ -4,10 +4,11 @@ import type { InputRefusal, OutsideDataRefusal, PenaltyRefusal, WindRefusal } fr
 
 import { badInput, outOfRange } from "../input";
 import { exceeds, roundUp } from "../numbers";
-import { isaDeviationC, pressureAltitudeFt, windComponents } from "./air";
 import type { Lookup } from "../tables/lookup";
 import type { TableSet } from "../tables/table-set";
 import type { Choices } from "../tables/terms";
+
+import { isaDeviationC, pressureAltitudeFt, windComponents } from "./air";
 
 /** Any deeper is a contaminant. */
 const MAX_WET_DEPTH_MM = 3;

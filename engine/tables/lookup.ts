@@ -3,6 +3,7 @@ import type { OutsideDataRefusal } from "@/contract/refusal";
 
 import { noData, outOfRange } from "../input";
 import { sum as total } from "../numbers";
+
 import type { Variable } from "./axis";
 import type { Table } from "./table";
 import { isBase } from "./terms";

@@ -5,12 +5,13 @@ import { AUTO_FLAP, type TakeoffInput, takeoffInputSchema, type TakeoffResult } 
 import type { Database } from "../database/database";
 import { badInput, noData, readInput } from "../input";
 import { roundDown } from "../numbers";
+import { checkConditions, checkMinWeight, checkPenalties, checkWind, setConditions } from "../runway/conditions";
+import { takeoffRun } from "../runway/declared";
+
 import { type FlapChoice, hottestFlap, strongestFlap } from "./choose-flap";
 import { takeoffSetup } from "./setup";
 import { Solver } from "./solver";
 import { describeSpeeds, NO_SPEEDS, type Speeds } from "./speeds";
-import { checkConditions, checkMinWeight, checkPenalties, checkWind, setConditions } from "../runway/conditions";
-import { takeoffRun } from "../runway/declared";
 
 type NoAssumedTempReason = TakeoffResult["noAssumedTempReason"];
 

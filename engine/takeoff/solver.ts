@@ -4,11 +4,12 @@ import type { TakeoffInput, TakeoffRun } from "@/contract/takeoff";
 
 import type { Database } from "../database/database";
 import { exceeds, NOISE, roundDown, roundUp } from "../numbers";
+import type { Lookup } from "../tables/lookup";
+import type { TableSet } from "../tables/table-set";
+
 import { findEdge } from "./find-edge";
 import type { FlapSetup, SurfaceSetup } from "./setup";
 import { V1Range } from "./v1-range";
-import type { Lookup } from "../tables/lookup";
-import type { TableSet } from "../tables/table-set";
 
 // How fast each margin usually falls. These only aim the searches.
 const USUAL_KG_PER_C = 700;

@@ -2,9 +2,10 @@ import type { TakeoffTables } from "@/contract/database";
 import type { TakeoffRun } from "@/contract/takeoff";
 
 import { clamp, NOISE, roundDown, roundUp } from "../numbers";
-import type { SurfaceSetup } from "./setup";
 import type { Variable } from "../tables/axis";
 import type { Lookup } from "../tables/lookup";
+
+import type { SurfaceSetup } from "./setup";
 
 /** How fast TOD and ASD usually close on each other. */
 export const USUAL_GAP_M_PER_KT = 65;

@@ -2,6 +2,7 @@ import { type Airport, type AirportFile, airportFileSchema } from "@/contract/ai
 
 import { duplicatesIn, entriesOf, type Entry, groupBy } from "../entries";
 import { accept, acceptUnless, andThen, looksLikeJson, quote, type Read, readJsonWith } from "../read";
+
 import { assembleAirport, type Findings } from "./assemble";
 import { contradictions } from "./contradictions";
 import { IDENT_EXPECTED, readIdent } from "./ident";

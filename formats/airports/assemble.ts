@@ -3,6 +3,7 @@ import { type Airport, airportSchema, type Runway } from "@/contract/airport";
 import { angleBetween, toMagnetic } from "../angles";
 import { type Entry, groupBy, nameKey, valuesOf } from "../entries";
 import { readWith } from "../read";
+
 import { contradictions, geometryLengthCause, ROUNDING_M, type RunwayEntry } from "./contradictions";
 import { placeIntersection } from "./intersections";
 import type { SheetLine, SheetRunway } from "./runway-sheet";

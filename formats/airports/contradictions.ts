@@ -3,6 +3,7 @@ import type { Airport, Polyline, Runway } from "@/contract/airport";
 import { angleBetween } from "../angles";
 import { duplicatesIn, type Entry, problemsOf } from "../entries";
 import { quote } from "../read";
+
 import { axisOf } from "./geometry";
 import { identDeg, reciprocal } from "./ident";
 

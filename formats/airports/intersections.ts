@@ -2,6 +2,7 @@ import type { Runway } from "@/contract/airport";
 
 import { nameKey } from "../entries";
 import { accept, quote, type Read, refuse } from "../read";
+
 import { ROUNDING_M } from "./contradictions";
 import { axisOf } from "./geometry";
 import type { SheetIntersection } from "./runway-sheet";

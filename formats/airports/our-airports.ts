@@ -1,11 +1,12 @@
 import { groupBy, valuesOf } from "../entries";
 import { readDecimal } from "../numbers";
 import { accept, andThen } from "../read";
-import type { Position } from "./geometry";
-import { readIdent } from "./ident";
 import type { Column } from "../sheet/header";
 import type { Row } from "../sheet/row";
 import { readSheet } from "../sheet/sheet";
+
+import type { Position } from "./geometry";
+import { readIdent } from "./ident";
 
 // The two files of ourairports.com/data. Anyone may edit them, so an unreadable figure is a gap and not an error.
 

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { accept, andThen, type Read, readJsonWith, refuse } from "../read";
+
 import type { Position } from "./geometry";
 
 export type MappedTaxiway = { id: number; name?: string; positions: Position[] };

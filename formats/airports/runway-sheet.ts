@@ -7,6 +7,7 @@ import { type Column, keyword, type Layout } from "../sheet/header";
 import type { Row } from "../sheet/row";
 import { readSheet } from "../sheet/sheet";
 import { fromUnit, toUnit } from "../units";
+
 import { IDENT_EXPECTED, readIdent } from "./ident";
 
 export type SheetOptions = {

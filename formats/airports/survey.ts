@@ -3,6 +3,7 @@ import { model } from "geomagnetism";
 import type { Polyline } from "@/contract/airport";
 
 import { fromUnit } from "../units";
+
 import { axisOf, distanceM, type Position, project } from "./geometry";
 import type { ListedAirport, Pavement } from "./our-airports";
 import type { MappedTaxiway } from "./overpass";

@@ -4,6 +4,7 @@ import type { LengthUnit } from "@/contract/units";
 
 import { readDecimal, readWholeNumber, tidy } from "../numbers";
 import { quote, readWith } from "../read";
+
 import { type Header, keyword, type Layout, lengthUnitNamed } from "./header";
 
 /** Thrown while reading a row, and listed under the row's number. */

@@ -2,6 +2,7 @@ import Papa from "papaparse";
 
 import type { Entry } from "../entries";
 import { accept, acceptUnless, andThen, MOST_PROBLEMS, quote, type Read, refuse } from "../read";
+
 import { type Layout, matchHeader, missingColumns, unreadColumnCause } from "./header";
 import { type Frame, Row, RowProblem } from "./row";
 

@@ -6,6 +6,7 @@ import { problemsIn, valueOf } from "@/testing/reading";
 import { describeShared, sharedPath } from "@/testing/shared-data";
 
 import { toUnit } from "../units";
+
 import { magneticWind, readMetar } from "./metar";
 
 const NOW = new Date("2025-01-10T13:01:00Z");

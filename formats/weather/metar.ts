@@ -3,6 +3,7 @@ import type { PressureUnit } from "@/contract/units";
 import { toMagnetic } from "../angles";
 import { accept, andThen, type Read, refuse } from "../read";
 import { fromUnit, KT_PER_MPS } from "../units";
+
 import { isForecast, readHeading } from "./heading";
 
 /** A variable wind has no direction. */

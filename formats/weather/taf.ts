@@ -1,4 +1,5 @@
 import { accept, andThen, type Read, refuse } from "../read";
+
 import { isForecast, readHeading } from "./heading";
 
 export function readTaf(raw: string, now: Date): Read<{ station: string; issuedAt: string }> {

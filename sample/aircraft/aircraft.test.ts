@@ -4,8 +4,9 @@ import { CONTAMINANTS, isLoose } from "@/contract/conditions";
 import { calculateLanding, calculateLoadsheet, calculateTakeoff, loadDatabase } from "@/engine";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
 
-import { buildSampleDatabase } from ".";
 import { buildSampleAirports } from "../airports";
+
+import { buildSampleDatabase } from ".";
 
 const { database, problems } = loadDatabase(buildSampleDatabase());
 const { airports } = buildSampleAirports();

@@ -3,13 +3,14 @@ import { randomUUID } from "node:crypto";
 import type { AircraftRequest } from "@/contract/admin";
 import type { Aircraft } from "@/contract/aircraft";
 
-import { listAircraft } from "./queries";
 import type { Backend } from "../backend";
 import { changeKeepingDeferrals } from "../deferrals/protection";
 import { requireFleets } from "../fleets/queries";
 import { listFiles } from "../packages/queries";
 import { notFound, Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
+
+import { listAircraft } from "./queries";
 
 /** Adds an aircraft or, given its id, edits it. */
 export function saveAircraft(backend: Backend, operatorId: string, request: AircraftRequest, id?: string) {

@@ -3,9 +3,10 @@ import { z } from "zod";
 import { aircraftRequestSchema } from "@/contract/admin";
 import { aircraftSchema } from "@/contract/aircraft";
 
+import { idParams, noContent, type Routes } from "../http/routes";
+
 import { deleteAircraft, saveAircraft } from "./changes";
 import { listAircraft } from "./queries";
-import { idParams, noContent, type Routes } from "../http/routes";
 
 export const aircraftRoutes: Routes = async (api, backend) => {
 	api.get(

@@ -1,10 +1,11 @@
-import { listOpenDeferrals } from "./queries";
 import { listAircraft } from "../aircraft/queries";
 import type { Backend } from "../backend";
 import { changeOperator } from "../operators/queries";
 import { currentPenalties } from "../packages/penalty-index";
 import { Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
+
+import { listOpenDeferrals } from "./queries";
 
 /** How far an open deferral can be followed: to its MEL item, to the item's code, and to that code's figures. */
 interface Trail {

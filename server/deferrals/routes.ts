@@ -3,8 +3,9 @@ import { z } from "zod";
 import { instantSchema } from "@/contract/common";
 import { deferralRequestSchema, deferralSchema } from "@/contract/mel";
 
-import { clearDeferral, defer } from "./queries";
 import { idParams, noContent, type Routes } from "../http/routes";
+
+import { clearDeferral, defer } from "./queries";
 
 export const deferralRoutes: Routes = async (api, backend) => {
 	api.post(

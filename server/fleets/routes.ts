@@ -3,8 +3,9 @@ import { z } from "zod";
 import { fleetSchema } from "@/contract/account";
 import { fleetRequestSchema } from "@/contract/admin";
 
-import { createFleet, listFleets, renameFleet } from "./queries";
 import { idParams, type Routes } from "../http/routes";
+
+import { createFleet, listFleets, renameFleet } from "./queries";
 
 export const fleetRoutes: Routes = async (api, backend) => {
 	api.get(

@@ -1,7 +1,6 @@
 import type { Aircraft } from "@/contract/aircraft";
 import type { Manifest, PackageFile } from "@/contract/package";
 
-import { listFiles } from "./queries";
 import { listAircraft } from "../aircraft/queries";
 import { listOpenDeferrals } from "../deferrals/queries";
 import { listFleets } from "../fleets/queries";
@@ -10,6 +9,8 @@ import { notFound } from "../refusal";
 import type { Caller } from "../sessions/queries";
 import type { Db } from "../storage/tables";
 import { getUser } from "../users/queries";
+
+import { listFiles } from "./queries";
 
 export const MANIFEST_FORMAT = 1;
 

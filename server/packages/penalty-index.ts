@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import { currentVersions } from "./queries";
 import type { Db } from "../storage/tables";
+
+import { currentVersions } from "./queries";
 
 /** What the server needs of a file to look after deferrals, kept beside each version so that no file is read again. */
 const penaltyIndexSchema = z.object({

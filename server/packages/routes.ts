@@ -4,9 +4,10 @@ import { z } from "zod";
 
 import { manifestSchema } from "@/contract/package";
 
-import { getListedFile, MANIFEST_FORMAT, readManifest } from "./manifest";
 import { isUnchanged, notModified } from "../http/etag";
 import { idParams, type Routes } from "../http/routes";
+
+import { getListedFile, MANIFEST_FORMAT, readManifest } from "./manifest";
 
 export const packageRoutes: Routes = async (api, { db, files }) => {
 	api.get(

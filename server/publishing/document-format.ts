@@ -2,8 +2,9 @@ import { createReadStream } from "node:fs";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 
-import { unfit } from "./upload";
 import type { StagedFile } from "../storage/file-store";
+
+import { unfit } from "./upload";
 
 /** PDF readers look this far from each end for the marks of a whole file. */
 const PDF_MARK_BYTES = 1024;

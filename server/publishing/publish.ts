@@ -2,15 +2,16 @@ import { buffer } from "node:stream/consumers";
 
 import type { PublishReply, PublishRequest } from "@/contract/admin";
 
+import type { Backend } from "../backend";
+import { keepingDeferrals } from "../deferrals/protection";
+import { changeOperator } from "../operators/queries";
+import type { StagedFile } from "../storage/file-store";
+
 import { readDataFile } from "./data-files";
 import { readDocumentFormat } from "./document-format";
 import { type Edition, makeCurrent } from "./queries";
 import { type Upload, withinLimit } from "./upload";
 import { missingPenalties } from "./warnings";
-import type { Backend } from "../backend";
-import { keepingDeferrals } from "../deferrals/protection";
-import { changeOperator } from "../operators/queries";
-import type { StagedFile } from "../storage/file-store";
 
 /** Validates a file and makes it the current version of its package. A refusal changes nothing. */
 export async function publish(

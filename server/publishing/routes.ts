@@ -5,12 +5,13 @@ import { z } from "zod";
 import { maxUploadBytes, publishReplySchema, publishRequestSchema } from "@/contract/admin";
 import { packageFileSchema, type PackageKind } from "@/contract/package";
 
+import { idParams, noContent, type Routes } from "../http/routes";
+import { listFiles } from "../packages/queries";
+
 import { describeUpload } from "./openapi";
 import { publish } from "./publish";
 import { withdraw } from "./queries";
 import { tooLarge, unfit, type Upload } from "./upload";
-import { idParams, noContent, type Routes } from "../http/routes";
-import { listFiles } from "../packages/queries";
 
 /** More than the boundaries and headers around a file can take. */
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;

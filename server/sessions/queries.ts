@@ -4,13 +4,14 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import type { Role, SignInReply, SignInRequest } from "@/contract/account";
 
-import { attemptCounters, countAttempt, forgetAttempts } from "./attempts";
-import { passwordMatches } from "./passwords";
 import { nameKey } from "../names";
 import { getOperator } from "../operators/queries";
 import { Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
 import { getUser } from "../users/queries";
+
+import { attemptCounters, countAttempt, forgetAttempts } from "./attempts";
+import { passwordMatches } from "./passwords";
 
 const SESSION_DAYS = 30;
 

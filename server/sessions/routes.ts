@@ -2,9 +2,10 @@ import rateLimit from "@fastify/rate-limit";
 
 import { signInReplySchema, signInRequestSchema } from "@/contract/account";
 
+import { noContent, type Routes } from "../http/routes";
+
 import { TooManyAttempts } from "./attempts";
 import { signIn, signOut } from "./queries";
-import { noContent, type Routes } from "../http/routes";
 
 /** Bounds the hashing that one address can ask of a process. A whole crew room may share an address. */
 const SIGN_INS_A_MINUTE = 300;

@@ -3,10 +3,11 @@ import { z } from "zod";
 import { idSchema } from "@/contract/common";
 import { crewMemberSchema, sharedRecordSchema, shareRequestSchema } from "@/contract/sharing";
 
-import { deleteShared, listCrew, listShared, share } from "./queries";
 import { isUnchanged, notModified } from "../http/etag";
 import { idParams, noContent, type Routes } from "../http/routes";
 import { Refusal } from "../refusal";
+
+import { deleteShared, listCrew, listShared, share } from "./queries";
 
 export const sendingRoutes: Routes = async (api, { db }) => {
 	api.get(

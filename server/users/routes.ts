@@ -3,8 +3,9 @@ import { z } from "zod";
 import { userSchema } from "@/contract/account";
 import { newUserSchema, userChangeSchema } from "@/contract/admin";
 
-import { changeUser, createUser, listUsers } from "./queries";
 import { idParams, type Routes } from "../http/routes";
+
+import { changeUser, createUser, listUsers } from "./queries";
 
 export const userRoutes: Routes = async (api, backend) => {
 	api.get(

@@ -6,10 +6,11 @@ import { readMetar } from "@/formats/weather/metar";
 import { type NotamReading, readNotam } from "@/formats/weather/notam";
 import { readTaf } from "@/formats/weather/taf";
 
-import { endNotam, removeExpiredNotams, saveNotam, saveReport } from "./queries";
 import type { Backend } from "../backend";
 import { lockOperator } from "../operators/queries";
 import { type Db, flag, type Tables } from "../storage/tables";
+
+import { endNotam, removeExpiredNotams, saveNotam, saveReport } from "./queries";
 
 type Source = Pick<Tables["notams"], "operatorId" | "sample">;
 

@@ -4,10 +4,11 @@ import { weatherFeedReplySchema, weatherFeedSchema } from "@/contract/admin";
 import { airportWeatherSchema } from "@/contract/weather";
 import { readIcaoList } from "@/formats/weather/icao-list";
 
-import { storeWeather } from "./feed";
-import { readWeather } from "./queries";
 import type { Routes } from "../http/routes";
 import { Refusal } from "../refusal";
+
+import { storeWeather } from "./feed";
+import { readWeather } from "./queries";
 
 const MOST_AIRPORTS = 100;
 const LARGEST_FEED_BYTES = 10 * 1024 * 1024;

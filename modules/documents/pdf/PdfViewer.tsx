@@ -10,10 +10,11 @@ import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 import type { FileSource } from "@/services/platform";
 
-import { PdfPages } from "./PdfPages";
-import { ZOOMS } from "./pages-props";
 import { DocumentBar } from "../DocumentBar";
 import { type FailureReason, ViewerFailure } from "../ViewerFailure";
+
+import { PdfPages } from "./PdfPages";
+import { ZOOMS } from "./pages-props";
 
 const words = text.documents.pdf;
 

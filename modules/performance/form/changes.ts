@@ -8,6 +8,7 @@ import { magneticWind } from "@/formats/weather/metar";
 import type { SheetState } from "@/store/useHandoff";
 
 import type { LatestMetar } from "../latest-metar";
+
 import {
 	type Change,
 	type Closure,

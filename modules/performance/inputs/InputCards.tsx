@@ -5,10 +5,11 @@ import { Column } from "@/components/Layout";
 import { useFormFactor } from "@/hooks/useFormFactor";
 
 import type { Situation } from "../useSituation";
+import type { Problems } from "../words/gaps";
+
 import { PenaltiesCard } from "./PenaltiesCard";
 import { RunwayCard } from "./RunwayCard";
 import { WeatherCard } from "./WeatherCard";
-import type { Problems } from "../words/gaps";
 
 type Props = Pick<ComponentProps<typeof PenaltiesCard>, "costOf"> & {
 	situation: Situation;

@@ -14,9 +14,10 @@ import { text } from "@/i18n";
 import { chooseRunway, closeRunway } from "../form/changes";
 import type { Closure, Edit } from "../form/conditions-form";
 import type { Situation } from "../useSituation";
+import type { Problems } from "../words/gaps";
+
 import { AirportField, AirportSuggestions } from "./AirportField";
 import { ConditionSelect, ContaminantFields } from "./SurfaceFields";
-import type { Problems } from "../words/gaps";
 
 const words = text.performance;
 

@@ -14,9 +14,10 @@ import { text } from "@/i18n";
 import { typeWeather } from "../form/changes";
 import type { Edit, WeatherField } from "../form/conditions-form";
 import type { Situation } from "../useSituation";
-import { MetarButton, MetarNotes } from "./MetarFill";
 import { joined } from "../words/figures";
 import type { Problems } from "../words/gaps";
+
+import { MetarButton, MetarNotes } from "./MetarFill";
 
 const words = text.performance;
 

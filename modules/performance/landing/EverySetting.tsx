@@ -6,8 +6,9 @@ import { formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { lowestThatFits } from "./braking";
 import { Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
+
+import { lowestThatFits } from "./braking";
 
 const words = text.landing;
 

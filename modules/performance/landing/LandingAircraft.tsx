@@ -4,10 +4,11 @@ import { Select } from "@/components/Select";
 import { landingPhaseSchema } from "@/contract/landing";
 import { text } from "@/i18n";
 
-import { landingDraft, type LandingForm } from "./landing-form";
 import { AircraftCard } from "../inputs/AircraftCard";
 import type { Situation } from "../useSituation";
 import type { Problems } from "../words/gaps";
+
+import { landingDraft, type LandingForm } from "./landing-form";
 
 const words = text.landing;
 const { edit } = landingDraft;

@@ -5,9 +5,10 @@ import { figureIn, formatNumber, formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { chosenBraking } from "./braking";
 import { Figures, LimitWeight, Margin } from "../results/Figures";
 import { ResultCard, type ResultContext } from "../results/ResultCard";
+
+import { chosenBraking } from "./braking";
 
 const words = text.landing;
 const { figures } = words;

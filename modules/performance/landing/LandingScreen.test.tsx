@@ -23,8 +23,9 @@ import {
 } from "@/testing/performance";
 import { signedIn } from "@/testing/signed-in";
 
-import { LandingScreen } from "./LandingScreen";
 import { TakeoffScreen } from "../takeoff/TakeoffScreen";
+
+import { LandingScreen } from "./LandingScreen";
 
 jest.mock("expo-router", () => ({ useIsFocused: () => true, router: { navigate() {} } }));
 

@@ -6,14 +6,10 @@ import { calculateLanding } from "@/engine";
 import type { Basis } from "@/hooks/useDatabase";
 import { useUnits } from "@/hooks/useUnits";
 
-import { SaveActions } from "../SaveActions";
-import { EverySetting } from "./EverySetting";
-import { LandingFigures } from "./LandingFigures";
 import { DataGate } from "../DataGate";
+import { SaveActions } from "../SaveActions";
 import { LandingDiagram } from "../diagram/LandingDiagram";
 import { fingerprint } from "../fingerprint";
-import { LandingAircraft } from "./LandingAircraft";
-import { WhatIf } from "./WhatIf";
 import { useDraftForm } from "../form/draft";
 import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
@@ -21,6 +17,11 @@ import { Notices } from "../results/Notices";
 import { useCalculate } from "../useCalculate";
 import { useDetailed, useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
+
+import { EverySetting } from "./EverySetting";
+import { LandingAircraft } from "./LandingAircraft";
+import { LandingFigures } from "./LandingFigures";
+import { WhatIf } from "./WhatIf";
 import { landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
 

@@ -7,6 +7,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { LandingDiagram } from "../diagram/LandingDiagram";
 import { SavedDeferrals } from "../results/SavedDeferrals";
 import { useAirport } from "../useSituation";
+
 import { EverySetting } from "./EverySetting";
 import { LandingFigures } from "./LandingFigures";
 import { landingDraft, landingFormOf } from "./landing-form";

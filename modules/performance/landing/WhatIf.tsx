@@ -7,15 +7,16 @@ import { calculateLanding, type Database } from "@/engine";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { distanceFigures } from "./EverySetting";
-import { chosenBraking } from "./braking";
-import { landingDraft, type LandingForm } from "./landing-form";
 import { gapsIn, readDepth } from "../form/read-conditions";
 import { ContaminantFields } from "../inputs/SurfaceFields";
 import { noFigure, Tile, TileBody, Tiles } from "../results/Tile";
 import { describeSurface, type SurfaceInput } from "../words/figures";
 import { problemsOf } from "../words/gaps";
 import { refusalTitle } from "../words/refusal";
+
+import { distanceFigures } from "./EverySetting";
+import { chosenBraking } from "./braking";
+import { landingDraft, type LandingForm } from "./landing-form";
 
 const words = text.landing;
 

@@ -1,9 +1,10 @@
 import type { MassUnit } from "@/contract/units";
 import type { SheetState } from "@/store/useHandoff";
 
-import type { LandingForm } from "./landing-form";
 import { takeSheetWeight } from "../form/changes";
 import { blankConditions, type Change, type ConditionsForm, conditionsFormSchema } from "../form/conditions-form";
+
+import type { LandingForm } from "./landing-form";
 
 /** A fault that the crew added for the takeoff is still there at the landing. */
 const penaltiesOf = (...forms: ConditionsForm[]) => [...new Set(forms.flatMap((form) => form.addedPenalties))];

@@ -5,9 +5,10 @@ import { calculateLanding, type Database } from "@/engine";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { chosenBraking } from "./braking";
 import { withoutPenalty } from "../form/read-conditions";
 import { joined } from "../words/figures";
+
+import { chosenBraking } from "./braking";
 
 const words = text.landing.cost;
 const { noComparison } = text.performance.penalties;

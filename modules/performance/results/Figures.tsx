@@ -8,8 +8,9 @@ import { figureIn } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { useRoom } from "./useRoom";
 import { NO_FIGURE } from "../words/figures";
+
+import { useRoom } from "./useRoom";
 
 const words = text.performance.result;
 

@@ -14,9 +14,10 @@ import { text } from "@/i18n";
 import type { Edit } from "../form/conditions-form";
 import type { Gap } from "../form/read-conditions";
 import type { Situation } from "../useSituation";
-import { PenaltiesBadge } from "./ResultCard";
 import { describeGaps } from "../words/gaps";
 import { refusalDetail, refusalTitle } from "../words/refusal";
+
+import { PenaltiesBadge } from "./ResultCard";
 
 const words = text.performance;
 

@@ -8,8 +8,9 @@ import { CORNER, GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
 
-import { useRoom } from "./useRoom";
 import { NO_FIGURE } from "../words/figures";
+
+import { useRoom } from "./useRoom";
 
 export type TileFigures = {
 	figure: string;

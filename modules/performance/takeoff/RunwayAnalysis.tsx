@@ -1,4 +1,5 @@
-import { createContext, use } from "react";
+import { createContext, type ReactNode, use, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import type { Airport, Runway } from "@/contract/airport";
@@ -10,18 +11,20 @@ import { formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { takeoffDraft } from "./takeoff-form";
 import type { Closure, ConditionsForm } from "../form/conditions-form";
 import { readShortening } from "../form/read-conditions";
 import { noFigure, Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
 import { celsius, joined } from "../words/figures";
 import { refusalTitle } from "../words/refusal";
 
+import { takeoffDraft } from "./takeoff-form";
+
 const words = text.takeoff;
 const { edit } = takeoffDraft;
 
-/** Reaches the figures alone, so that blanking them redraws no tile. `null` while they are blank. */
+// These reach the figures alone, so that a keystroke redraws no tile.
 const Question = createContext<{ database: Database; input: TakeoffInput; units: Units } | null>(null);
+const IsCurrent = createContext(false);
 
 function figuresOf(answer: TakeoffResult | Refusal, { mass }: Units): TileFigures {
 	if (isRefusal(answer)) return noFigure(refusalTitle(answer), "danger");
@@ -39,25 +42,45 @@ function Alternative({ change }: { change: Partial<TakeoffInput> }) {
 	const question = use(Question);
 	if (!question) return null;
 	const { database, input, units } = question;
-	return <TileBody {...figuresOf(calculateTakeoff(database, { ...input, ...change }), units)} />;
+	return (
+		<WhileCurrent>
+			<TileBody {...figuresOf(calculateTakeoff(database, { ...input, ...change }), units)} />
+		</WhileCurrent>
+	);
+}
+
+/** Hiding dozens of figures for a moment is cheaper than taking them down and putting them up again. */
+function WhileCurrent({ children }: { children: ReactNode }) {
+	const isCurrent = use(IsCurrent);
+	return (
+		<View aria-hidden={!isCurrent} style={!isCurrent && styles.unseen}>
+			{children}
+		</View>
+	);
 }
 
 type RunwaysProps = Pick<ConditionsForm, "runway" | "intersection" | "closures"> & { airport: Airport };
 
 type Props = RunwaysProps & {
 	database: Database;
-	/** `null` while the tables are blank. */
 	input: TakeoffInput | null;
+	/** Until the input has stood still for a moment, the tables are blank. */
+	isSettled: boolean;
 	/** The one in use, also when Auto chose it. */
 	flap: string | null;
 };
 
-export function RunwayAnalysis({ database, input, flap, airport, runway, intersection, closures }: Props) {
+export function RunwayAnalysis({ database, input, isSettled, flap, airport, runway, intersection, closures }: Props) {
 	const units = useUnits();
+	const question = useMemo(() => input && { database, input, units }, [database, input, units]);
+	const [answered, setAnswered] = useState(question);
+	if (isSettled && answered !== question) setAnswered(question);
 	return (
-		<Question value={input && { database, input, units }}>
-			<EveryFlap flaps={database.file.tables?.takeoff?.flaps} chosen={flap} />
-			<EveryRunway airport={airport} runway={runway} intersection={intersection} closures={closures} />
+		<Question value={answered}>
+			<IsCurrent value={answered === question}>
+				<EveryFlap flaps={database.file.tables?.takeoff?.flaps} chosen={flap} />
+				<EveryRunway airport={airport} runway={runway} intersection={intersection} closures={closures} />
+			</IsCurrent>
 		</Question>
 	);
 }
@@ -124,3 +147,5 @@ function EntryTile({ runway, intersection, closure, chosen }: EntryProps) {
 		</Tile>
 	);
 }
+
+const styles = StyleSheet.create({ unseen: { opacity: 0 } });

@@ -6,10 +6,11 @@ import { Row } from "@/components/Layout";
 import { AUTO_FLAP } from "@/contract/takeoff";
 import { text } from "@/i18n";
 
-import { mayAssume, takeoffDraft, type TakeoffForm } from "./takeoff-form";
 import { AircraftCard } from "../inputs/AircraftCard";
 import type { Situation } from "../useSituation";
 import type { Problems } from "../words/gaps";
+
+import { mayAssume, takeoffDraft, type TakeoffForm } from "./takeoff-form";
 
 const words = text.takeoff;
 const { edit } = takeoffDraft;

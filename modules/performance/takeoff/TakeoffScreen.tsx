@@ -12,12 +12,6 @@ import { DataGate } from "../DataGate";
 import { type PerformanceRecord, SaveActions } from "../SaveActions";
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
 import { fingerprint } from "../fingerprint";
-import { RunwayAnalysis } from "./RunwayAnalysis";
-import { TakeoffAircraft } from "./TakeoffAircraft";
-import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
-import { ToLanding } from "./ToLanding";
-import { takeoffPenaltyCost } from "./penalty-cost";
-import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 import { useDraftForm } from "../form/draft";
 import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
@@ -25,8 +19,15 @@ import { Notices } from "../results/Notices";
 import { useCalculate } from "../useCalculate";
 import { useDetailed, useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
+
+import { RunwayAnalysis } from "./RunwayAnalysis";
+import { TakeoffAircraft } from "./TakeoffAircraft";
+import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
+import { ToLanding } from "./ToLanding";
+import { takeoffPenaltyCost } from "./penalty-cost";
 import { V1Slider } from "./slider/V1Slider";
 import { readTakeoff, takeoffDraft } from "./takeoff-form";
+import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 
 export function TakeoffScreen() {
 	return <DataGate needs="takeoff">{(basis) => <Takeoff basis={basis} />}</DataGate>;
@@ -47,7 +48,8 @@ function Takeoff({ basis }: { basis: Basis }) {
 	const v1 = useChosenV1(inputsKey);
 	const answer = input && calculateTakeoff(database, { ...input, v1Sel: v1.knots });
 	const result = answer && !isRefusal(answer) ? answer : null;
-	const settledInput = useSettled(inputsKey) ? input : null;
+	const isSettled = useSettled(inputsKey);
+	const settledInput = isSettled ? input : null;
 	const detailed = useDetailed(result);
 
 	function onSaved(record: PerformanceRecord) {
@@ -83,7 +85,8 @@ function Takeoff({ basis }: { basis: Basis }) {
 					{airport && (
 						<RunwayAnalysis
 							database={database}
-							input={settledInput}
+							input={input}
+							isSettled={isSettled}
 							airport={airport}
 							flap={result?.flap ?? form.flap}
 							runway={form.runway}

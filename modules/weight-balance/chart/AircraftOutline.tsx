@@ -8,9 +8,10 @@ import type { LoadsheetInput } from "@/contract/loadsheet";
 import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
-import { compartments, DECK, fuselagePath, SHAPE_HEIGHT } from "./aircraft-shape";
 import { againstMaximum } from "../sheet/ledger";
 import { seatsTaken } from "../sheet/summary";
+
+import { compartments, DECK, fuselagePath, SHAPE_HEIGHT } from "./aircraft-shape";
 
 const LETTER_WIDTH = 6.5;
 const GAUGE_HEIGHT = 5;

@@ -3,8 +3,9 @@ import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { EnvelopeOutline } from "@/engine";
 import { text } from "@/i18n";
 
-import { MARGIN, type Scale } from "./scale";
 import { PHASES } from "../sheet/ledger";
+
+import { MARGIN, type Scale } from "./scale";
 
 const words = text.weightBalance;
 

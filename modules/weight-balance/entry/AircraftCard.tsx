@@ -11,10 +11,11 @@ import type { Flight } from "@/contract/flight";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import type { CardProps } from "./card-props";
-import { FigureField, markingsOver, MassField } from "./fields";
 import type { Entries } from "../sheet/entries";
 import { describeOverride } from "../sheet/summary";
+
+import type { CardProps } from "./card-props";
+import { FigureField, markingsOver, MassField } from "./fields";
 
 const words = text.weightBalance.entry;
 

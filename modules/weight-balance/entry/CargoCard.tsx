@@ -9,12 +9,13 @@ import type { MassUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { Grid } from "./Grid";
-import type { CardProps } from "./card-props";
-import { type Marking, MassField } from "./fields";
 import { type Edit, type MassEntry, NO_MASS } from "../sheet/entries";
 import { againstMaximum, withUnit } from "../sheet/ledger";
 import { holdField } from "../sheet/read-entries";
+
+import { Grid } from "./Grid";
+import type { CardProps } from "./card-props";
+import { type Marking, MassField } from "./fields";
 
 const words = text.weightBalance;
 

@@ -7,10 +7,11 @@ import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { text } from "@/i18n";
 
-import type { CardProps } from "./card-props";
-import { type Marking, MassField } from "./fields";
 import { type Edit, FUELS, type MassEntry } from "../sheet/entries";
 import { ledgerOf, withUnit } from "../sheet/ledger";
+
+import type { CardProps } from "./card-props";
+import { type Marking, MassField } from "./fields";
 
 const words = text.weightBalance.entry;
 

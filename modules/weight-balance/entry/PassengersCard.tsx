@@ -13,13 +13,14 @@ import { useFormFactor } from "@/hooks/useFormFactor";
 import { useStable } from "@/hooks/useStable";
 import { text } from "@/i18n";
 
+import { type Edit, type Entries, usesCategories } from "../sheet/entries";
+import { seatLabel, zoneField } from "../sheet/read-entries";
+import { headCount, seatsTaken } from "../sheet/summary";
+
 import { Grid } from "./Grid";
 import { ROW_HEAD, SpreadTotals } from "./SpreadTotals";
 import type { CardProps } from "./card-props";
 import { FigureField, type Marking, markingsOver } from "./fields";
-import { type Edit, type Entries, usesCategories } from "../sheet/entries";
-import { seatLabel, zoneField } from "../sheet/read-entries";
-import { headCount, seatsTaken } from "../sheet/summary";
 
 const words = text.weightBalance;
 

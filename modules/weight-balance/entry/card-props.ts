@@ -2,8 +2,9 @@ import type { Loading } from "@/contract/database";
 import type { LoadsheetInput } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 
-import type { MarkingOf } from "./fields";
 import type { Edit, Entries } from "../sheet/entries";
+
+import type { MarkingOf } from "./fields";
 
 /** What each card of fields is given. `input` is what could be read from `entries`. */
 export type CardProps = {

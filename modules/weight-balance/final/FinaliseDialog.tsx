@@ -9,13 +9,14 @@ import type { MassUnit } from "@/contract/units";
 import { text } from "@/i18n";
 import { useTakeoffLimit } from "@/store/useHandoff";
 
-import { KeyFigures } from "./KeyFigures";
-import { useSaveOnce } from "./useSaveOnce";
 import { AboveLimitBanner } from "../results/AboveLimitBanner";
 import { ledgerOf, withUnit } from "../sheet/ledger";
 import { finalise } from "../sheet/records";
 import { describeOverride, describePeople } from "../sheet/summary";
 import type { Leg } from "../sheet/useDraft";
+
+import { KeyFigures } from "./KeyFigures";
+import { useSaveOnce } from "./useSaveOnce";
 
 const words = text.weightBalance.actions;
 

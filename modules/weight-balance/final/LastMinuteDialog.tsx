@@ -16,9 +16,6 @@ import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 import { useTakeoffLimit } from "@/store/useHandoff";
 
-import { KeyFigures } from "./KeyFigures";
-import { blankLine, type ChangeLine, readLine, zoneOf } from "./change-lines";
-import { useSaveOnce } from "./useSaveOnce";
 import { AboveLimitBanner } from "../results/AboveLimitBanner";
 import { Reasons } from "../results/Verdict";
 import { entriesOf } from "../sheet/entries";
@@ -26,6 +23,10 @@ import { allowanceOf, type ChangeVerdict, judgeChange } from "../sheet/last-minu
 import { holdField, zoneField } from "../sheet/read-entries";
 import { recordChange } from "../sheet/records";
 import { type Leg, startDraft } from "../sheet/useDraft";
+
+import { KeyFigures } from "./KeyFigures";
+import { blankLine, type ChangeLine, readLine, zoneOf } from "./change-lines";
+import { useSaveOnce } from "./useSaveOnce";
 
 const words = text.weightBalance.lastMinute;
 

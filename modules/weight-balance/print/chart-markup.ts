@@ -4,9 +4,10 @@ import type { MassUnit } from "@/contract/units";
 import { burnPath, envelopeOutlines } from "@/engine";
 import { text } from "@/i18n";
 
-import { markup } from "./markup";
 import { marksOf, STROKES } from "../chart/marks";
 import { MARGIN, pathThrough, scaleFor } from "../chart/scale";
+
+import { markup } from "./markup";
 
 const words = text.weightBalance.chart;
 

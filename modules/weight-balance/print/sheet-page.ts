@@ -5,9 +5,6 @@ import { formatNumber } from "@/formats/figures";
 import { formatUtcDate, formatUtcDateTime, formatUtcTime } from "@/formats/utc";
 import { text } from "@/i18n";
 
-import { chartMarkup } from "./chart-markup";
-import { markup } from "./markup";
-import { PAGE_STYLE } from "./page-style";
 import { cgFigures } from "../sheet/cg-figures";
 import { allowanceOf, describeChange } from "../sheet/last-minute";
 import { ledgerOf, PHASES } from "../sheet/ledger";
@@ -21,6 +18,10 @@ import {
 	trimFigure,
 	weightLines,
 } from "../sheet/summary";
+
+import { chartMarkup } from "./chart-markup";
+import { markup } from "./markup";
+import { PAGE_STYLE } from "./page-style";
 
 const sheet = text.weightBalance;
 const words = sheet.print;

@@ -14,10 +14,11 @@ import { formatNumber } from "@/formats/figures";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 
-import { PhaseTiles } from "./PhaseTiles";
 import { EnvelopeChart } from "../chart/EnvelopeChart";
 import { ledgerOf } from "../sheet/ledger";
 import { trimFigure } from "../sheet/summary";
+
+import { PhaseTiles } from "./PhaseTiles";
 
 const words = text.weightBalance.results;
 

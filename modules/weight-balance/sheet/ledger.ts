@@ -60,5 +60,3 @@ export function ledgerOf(result: LoadsheetResult, unit: MassUnit) {
 		underload: Math.min(...PHASES.map((phase) => weights[phase].margin)),
 	};
 }
-
-export type Ledger = ReturnType<typeof ledgerOf>;

@@ -13,9 +13,10 @@ import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 
+import { keyPresses } from "../../diagram/key-presses";
+
 import { RAIL_INSET, Track, TRACK_HEIGHT } from "./Track";
 import { speedAt, type V1Range, v1RangeOf, verdictOf } from "./v1-range";
-import { keyPresses } from "../../diagram/key-presses";
 
 const words = text.diagram.slider;
 
