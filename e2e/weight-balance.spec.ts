@@ -82,7 +82,7 @@ test("a sheet is changed at the last minute, printed, superseded and duplicated"
 	await openTab(page, "Weight");
 	await button(page, "It is this flight's").click();
 	await button(page, "Finalise").click();
-	await field(page, "Commander").fill("A. Moreau");
+	await field(page, "Commander").fill("Test commander");
 	await button(page, "Confirm and finalise").dblclick();
 
 	await button(page, "Last-minute change").click();

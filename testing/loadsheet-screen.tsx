@@ -48,7 +48,7 @@ export async function openWithLoad(overrides = {}, options = {}) {
 
 export async function finalise(edition = 1) {
 	await tap("Finalise");
-	type({ Commander: "A. Moreau" });
+	type({ Commander: "Test commander" });
 	await tap("Confirm and finalise");
 	await screen.findByText(`Final · edition ${edition}`);
 }

@@ -24,7 +24,7 @@ export async function fillLoadsheet(page, overrides = {}) {
 	await fillIn(page, { ...ORDINARY_LOAD, ...overrides });
 }
 
-export async function finalise(page, commander = "A. Moreau") {
+export async function finalise(page, commander = "Test commander") {
 	await button(page, "Finalise").click();
 	await field(page, "Commander").fill(commander);
 	await button(page, "Confirm and finalise").click();

@@ -52,7 +52,7 @@ test("finalising needs the commander, says when it cannot save, and happens once
 	await tap("Finalise");
 	await tap("Confirm and finalise");
 	shows("Required");
-	type({ Commander: "A. Moreau" });
+	type({ Commander: "Test commander" });
 	tablet.isFull = true;
 	await tap("Confirm and finalise");
 	await screen.findByText("The sheet could not be saved");
@@ -61,13 +61,15 @@ test("finalising needs the commander, says when it cannot save, and happens once
 	const confirm = screen.getByRole("button", { name: "Confirm and finalise" });
 	await act(async () => [fireEvent.press(confirm), fireEvent.press(confirm)]);
 	await screen.findByText("Final · edition 1");
-	shows("A. Moreau");
+	shows("Test commander");
 	expect(saved()).toMatchObject([{ status: "final", edition: 1, weightKg: 64_500 }]);
 });
 
 test("no path stores a blocked sheet as final", async () => {
 	const record = loadsheetRecord(await signedIn(), { status: "draft", result: sheetWith({ doi: 90 }) });
-	await expect(keepAsFinal({ scope: "any" }, record, "A. Moreau")).rejects.toThrow("a blocked sheet cannot be final");
+	await expect(keepAsFinal({ scope: "any" }, record, "Test commander")).rejects.toThrow(
+		"a blocked sheet cannot be final",
+	);
 	expect(saved()).toEqual([]);
 });
 
