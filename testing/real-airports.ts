@@ -18,23 +18,23 @@ export const realPublicData = (...mapped) => ({
 	date: new Date("2026-01-01"),
 });
 
-// These distances are made up to suit the pavement. The intersections are placed from the map.
-const LFPG_SHEET = `Runway,TORA,TODA,ASDA,LDA,Intersection
+// These distances are made up to suit the pavement.
+const LFPG_SHEET = `Runway,TORA,TODA,ASDA,LDA,Intersection,Offset
 08L,4140,4200,4140,4140
-08L,,,,,T3
-08L,,,,,T5
+08L,,,,,T3,410
+08L,,,,,T5,750
 26R,4140,4200,4140,3540
-26R,,,,,T11
-26R,,,,,T9
+26R,,,,,T11,730
+26R,,,,,T9,990
 08R,2700,2760,2700,2700
 26L,2700,2760,2700,2700
 09L,2700,2760,2700,2700
 27R,2700,2760,2700,2700
 09R,4200,4260,4200,4200
-09R,,,,,D3
-09R,,,,,D5
+09R,,,,,D3,650
+09R,,,,,D5,1040
 27L,4200,4260,4200,3600
-27L,,,,,Q4`;
+27L,,,,,Q4,730`;
 
 /** Paris Charles de Gaulle with its real runways and 782 taxiways. It needs the shared folder. */
 export function realLfpg() {

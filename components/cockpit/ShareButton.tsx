@@ -1,11 +1,12 @@
 import { useState } from "react";
 
 import type { SavedRecord } from "@/contract/records";
+import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 import { useSession } from "@/store/useSession";
 import { useOnline } from "@/store/useSync";
 
-import { Button } from "../Button";
+import { Button, IconButton } from "../Button";
 import { toast } from "../Toasts";
 
 import { ShareDialog } from "./ShareDialog";
@@ -20,6 +21,7 @@ type Props = {
 /** For dispatchers. It stays tappable when it cannot share, and says why. */
 export function ShareButton({ record }: Props) {
 	const isDispatcher = useSession(({ session }) => session?.user.role === "dispatcher");
+	const isPhone = useFormFactor() === "phone";
 	const online = useOnline();
 	const [sharing, setSharing] = useState<SavedRecord | null>(null);
 	if (!isDispatcher) return null;
@@ -31,9 +33,14 @@ export function ShareButton({ record }: Props) {
 		else setSharing(record);
 	}
 
+	const button = {
+		icon: online ? "share-outline" : "cloud-offline-outline",
+		label: words.action,
+		onPress: open,
+	} as const;
 	return (
 		<>
-			<Button icon={online ? "share-outline" : "cloud-offline-outline"} label={words.action} onPress={open} />
+			{isPhone ? <IconButton outlined {...button} /> : <Button {...button} />}
 			{sharing && <ShareDialog record={sharing} onClose={() => setSharing(null)} />}
 		</>
 	);

@@ -5,7 +5,7 @@ import { type Entry, groupBy, nameKey, valuesOf } from "../entries";
 import { readWith } from "../read";
 
 import { contradictions, geometryLengthCause, ROUNDING_M, type RunwayEntry } from "./contradictions";
-import { placeIntersection } from "./intersections";
+import { intersectionOffsetM } from "./intersections";
 import type { SheetLine, SheetRunway } from "./runway-sheet";
 import type { Survey, SurveyedRunway } from "./survey";
 
@@ -17,7 +17,6 @@ type Site = { icao: string; magVarDeg: number; survey?: Survey; findings: Findin
 
 /** A chart's magnetic heading can be some years older than its variation. */
 const TRUE_AND_MAGNETIC_AGREE_DEG = 5;
-const MEASURED_CREDIT = "Some intersections are measured from the map.";
 
 /** A fact of the whole airport may stand on any of its rows, but they must agree. */
 function agreed<Key extends keyof SheetLine["airport"]>(lines: Lines, key: Key, what: string, findings: Findings) {
@@ -60,18 +59,15 @@ function assembleRunway(place: string, ident: string, stated: SheetRunway, site:
 	return { ident, headingDeg, toraM, todaM, asdaM, ldaM, slopePct, thresholdM, widthM, geometry: surveyed.geometry };
 }
 
-function intersectionsOf(runway: Runway, lines: Lines, { icao, survey, findings }: Site) {
+function intersectionsOf(runway: Runway, lines: Lines, { findings }: Site) {
 	return lines.flatMap(({ place, value: { intersection } }) => {
 		if (!intersection) return [];
-		const placed = placeIntersection(intersection, runway, survey?.taxiways ?? []);
+		const placed = intersectionOffsetM(intersection, runway);
 		if (!placed.ok) {
 			findings.problems.push(`${place}: ${placed.problems.join()}`);
 			return [];
 		}
-		const { name } = intersection;
-		const { offsetM, isMeasured } = placed.value;
-		if (isMeasured) findings.notes.push(`${icao} ${runway.ident}: ${name} is measured from the map at ${offsetM} m`);
-		return [{ place, value: { name, offsetM }, isMeasured }];
+		return [{ place, value: { name: intersection.name, offsetM: placed.value } }];
 	});
 }
 
@@ -115,11 +111,10 @@ export function assembleAirport(lines: [Entry<SheetLine>, ...Lines], survey: Sur
 	if (elevationFt === undefined || magVarDeg === undefined) return undefined;
 
 	const runways = assembleRunways(lines, { icao, magVarDeg, survey, findings });
-	const taxiways = survey?.taxiways.length ? survey.taxiways.map(({ line }) => line) : undefined;
+	const taxiways = survey?.taxiways.length ? survey.taxiways : undefined;
 	const credits = [
 		runways.some(({ value }) => value.geometry) && "Runways: OurAirports.",
 		taxiways && "Taxiways © OpenStreetMap contributors, ODbL.",
-		runways.some(({ intersections }) => intersections.some(({ isMeasured }) => isMeasured)) && MEASURED_CREDIT,
 	];
 	const credit = credits.filter(Boolean).join(" ") || undefined;
 	const airport: Airport = { icao, name, elevationFt, magVarDeg, runways: valuesOf(runways), taxiways, credit };

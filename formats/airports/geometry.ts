@@ -29,13 +29,5 @@ export function axisOf(line: Polyline) {
 	return {
 		lengthM: distanceM(start, end),
 		trueDeg: compass(angle / RADIANS),
-		/** How far down the line a point lies, and how far to its right. */
-		locate([east, north]: Point) {
-			const [eastM, northM] = [east - start[0], north - start[1]];
-			return {
-				alongM: eastM * Math.sin(angle) + northM * Math.cos(angle),
-				acrossM: eastM * Math.cos(angle) - northM * Math.sin(angle),
-			};
-		},
 	};
 }

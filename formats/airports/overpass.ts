@@ -4,14 +4,14 @@ import { accept, andThen, type Read, readJsonWith, refuse } from "../read";
 
 import type { Position } from "./geometry";
 
-export type MappedTaxiway = { id: number; name?: string; positions: Position[] };
+export type MappedTaxiway = { id: number; positions: Position[] };
 
 const exportSchema = z.object({
 	elements: z.array(
 		z.object({
 			type: z.string(),
 			id: z.number(),
-			tags: z.object({ aeroway: z.string().optional(), ref: z.string().optional() }).optional(),
+			tags: z.object({ aeroway: z.string().optional() }).optional(),
 			geometry: z.array(z.object({ lat: z.number(), lon: z.number() })).optional(),
 		}),
 	),
@@ -21,7 +21,7 @@ const exportSchema = z.object({
 export const readOverpass = (text: string): Read<MappedTaxiway[]> =>
 	andThen(readJsonWith(exportSchema, text), ({ elements }) => {
 		const taxiways = elements.flatMap(({ type, id, tags, geometry }) =>
-			type === "way" && tags?.aeroway === "taxiway" && geometry ? [{ id, name: tags.ref, positions: geometry }] : [],
+			type === "way" && tags?.aeroway === "taxiway" && geometry ? [{ id, positions: geometry }] : [],
 		);
 		return taxiways.length
 			? accept(taxiways)

@@ -32,12 +32,12 @@ describeShared("real airports", () => {
 		});
 	});
 
-	test("Luxembourg, with an intersection that the map calls Tw E", () => {
-		const sheet = "Runway,TORA,TODA,ASDA,LDA,Intersection\n24,4002,4062,4002,4002\n24,,,,,E";
-		const { file, notes } = valueOf(build(sheet, "ELLX"));
-		expect(file.airports[0].taxiways).toHaveLength(106);
-		expect(file.airports[0].runways[0]).toMatchObject({ slopePct: -0.43, intersections: [{ name: "E" }] });
-		expect(notes).toEqual([expect.stringContaining("ELLX 24: E is measured from the map")]);
+	test("Luxembourg gets its taxiways from the map, and no intersection's distance", () => {
+		const sheet = "Runway,TORA,TODA,ASDA,LDA,Intersection\n24,4002,4062,4002,4002";
+		const [airport] = valueOf(build(sheet, "ELLX")).file.airports;
+		expect(airport.taxiways).toHaveLength(106);
+		expect(airport.runways[0].slopePct).toBe(-0.43);
+		expect(problemsIn(build(`${sheet}\n24,,,,,E`, "ELLX"))).toContain('intersection "E" needs its offset');
 	});
 
 	test("Paris keeps its 782 taxiways in a small file that can be published", () => {

@@ -16,8 +16,6 @@ export type SurveyedRunway = {
 	thresholdM?: number;
 };
 
-export type Taxiway = { name?: string; line: Polyline };
-
 /** What public data knows of an airport. It fills what the operator's sheet leaves out, but no declared distance. */
 export type Survey = {
 	name?: string;
@@ -25,7 +23,7 @@ export type Survey = {
 	magVarDeg?: number;
 	/** By ident. */
 	runways: Map<string | undefined, SurveyedRunway>;
-	taxiways: Taxiway[];
+	taxiways: Polyline[];
 };
 
 export type PublicData = {
@@ -67,12 +65,12 @@ function surveyRunway(start: End, end: End, { lengthFt, widthFt }: Pavement, ori
 	};
 }
 
-function taxiwaysAround(origin: Position, taxiways: MappedTaxiway[]): Taxiway[] {
+function taxiwaysAround(origin: Position, taxiways: MappedTaxiway[]): Polyline[] {
 	const isNear = (position?: Position) => position && distanceM([0, 0], project(position, origin)) <= AIRPORT_RADIUS_M;
 	return taxiways
 		.filter(({ positions }) => isNear(positions[0]))
-		.map(({ name, positions }) => ({ name, line: positions.map((position) => project(position, origin)) }))
-		.filter(({ line }) => line.length >= 2);
+		.map(({ positions }) => positions.map((position) => project(position, origin)))
+		.filter((line) => line.length >= 2);
 }
 
 /** From the World Magnetic Model. Once that has expired, the sheet must state the variation. */
