@@ -1,4 +1,4 @@
-import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
+import { act, fireEvent, renderHook, screen, within } from "@testing-library/react-native";
 
 import { startApp } from "@/store/account";
 import { flushStores } from "@/store/persisted";
@@ -104,8 +104,12 @@ describe("the runway analysis", () => {
 		await enter(DEPARTURE);
 		expect(tile("Flaps 15")).toHaveTextContent(/°C/);
 		fireEvent.changeText(field("Weight"), "74000");
-		expect(tile("Flaps 15")).toHaveTextContent("Flaps 15");
-		expect(tile("09L Z2")).not.toHaveTextContent(/kg/);
+		for (const name of ["Flaps 15", "09L Z2"]) {
+			expect(within(tile(name)).queryByText(/kg|°C/)).toBeNull();
+			for (const stale of within(tile(name)).queryAllByText(/kg|°C/, { includeHiddenElements: true })) {
+				expect(stale).not.toBeVisible();
+			}
+		}
 
 		await settle();
 		fireEvent.press(tile("Flaps 5"));
