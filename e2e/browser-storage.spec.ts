@@ -38,7 +38,10 @@ test("a deferral made offline in another tab applies in this one", async ({ page
 		...{ melItemNumber: "32-41-01", enteredAt: new Date().toISOString(), expiresAt: "2020-01-01" },
 		...{ enteredBy: user.id, enteredByName: user.username, cleared: false },
 	};
-	const data = { published: {}, changes: [{ action: "defer", deferral, madeBy: user.id, state: "waiting" }] };
+	const data = {
+		published: {},
+		changes: [{ action: "defer", deferral, madeBy: user.id, madeAt: deferral.enteredAt, state: "waiting" }],
+	};
 	await otherTab.evaluate(
 		(text) => localStorage.setItem("device/deferrals", text),
 		JSON.stringify({ format: 1, data }),
