@@ -1,6 +1,6 @@
 import { LETTERING } from "@/constants/lettering";
 import { GAP } from "@/constants/metrics";
-import { clamp } from "@/engine/numbers";
+import { clamp, sum } from "@/engine/numbers";
 
 import type { Plan } from "./plan";
 import { ABOVE, BELOW, type Mark, type Scene } from "./scene";
@@ -28,7 +28,7 @@ export type MarkLabel = Label & { mark: Mark; markX: number };
 
 function textWidth(line: string) {
 	const ems = [...line].map((letter) => WIDTHS.find(([letters]) => letters.test(letter))?.[1] ?? WIDEST);
-	return Math.ceil(fontSize * ems.reduce((sum, em) => sum + em, 0));
+	return Math.ceil(fontSize * sum(ems));
 }
 
 const sizeOf = (words: string[]) => ({
@@ -49,7 +49,7 @@ export const tagOf = (index: number) => String.fromCharCode("A".charCodeAt(0) + 
 export function fitBeside(marks: Mark[], frameWidth: number) {
 	return [ABOVE, BELOW].every((side) => {
 		const widths = marks.filter((mark) => mark.side === side).map((mark) => sizeOf(mark.words).width + GAP.tight);
-		return widths.reduce((sum, width) => sum + width, GAP.tight) <= frameWidth;
+		return widths.reduce((total, width) => total + width, GAP.tight) <= frameWidth;
 	});
 }
 
@@ -93,8 +93,9 @@ const touches = (before: Box[], after: Box[]) =>
 	before.some(({ left, width }) => after.some((next) => left + width + GAP.tight > next.left));
 
 function sideBySide(group: MarkLabel[], frameWidth: number): MarkLabel[] {
-	const widthBefore = (index: number) => group.slice(0, index).reduce((sum, { width }) => sum + width + GAP.tight, 0);
-	const wanted = group.reduce((sum, { markX, width }, index) => sum + markX - width / 2 - widthBefore(index), 0);
+	const widthBefore = (index: number) =>
+		group.slice(0, index).reduce((total, { width }) => total + width + GAP.tight, 0);
+	const wanted = group.reduce((total, { markX, width }, index) => total + markX - width / 2 - widthBefore(index), 0);
 	const left = clamp(wanted / group.length, GAP.tight, frameWidth - widthBefore(group.length));
 	return group.map((label, index) => ({ ...label, left: left + widthBefore(index) }));
 }

@@ -6,6 +6,7 @@ import { Meter } from "@/components/Meter";
 import { Text } from "@/components/Text";
 import type { Loading } from "@/contract/database";
 import type { MassUnit } from "@/contract/units";
+import { sum } from "@/engine/numbers";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
@@ -20,7 +21,7 @@ import { type Marking, MassField } from "./fields";
 const words = text.weightBalance;
 
 export function CargoCard({ entries, input, loading, unit, edit, markingOf }: CardProps) {
-	const totalKg = input.cargoByHoldKg.reduce((sum, massKg) => sum + massKg, 0);
+	const totalKg = sum(input.cargoByHoldKg);
 	return (
 		<Card title={`${words.entry.cargo} · ${formatQuantity(totalKg, unit, "nearest")}`}>
 			<Grid columns={4}>

@@ -2,6 +2,7 @@ import { INFANT, type LoadsheetResult, type ZonePassengers } from "@/contract/lo
 import type { LoadsheetRecord, RunwayLimit } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { byCategory } from "@/engine";
+import { sum } from "@/engine/numbers";
 import { formatNumber, formatQuantity } from "@/formats/figures";
 import { formatUtcTime } from "@/formats/utc";
 import { text } from "@/i18n";
@@ -12,9 +13,7 @@ import { ledgerOf, LIMITING_PHASE, type Phase } from "./ledger";
 
 const words = text.weightBalance;
 
-const total = (counts: number[]) => counts.reduce((sum, count) => sum + count, 0);
-
-export const headCount = (zones: ZonePassengers[]) => total(zones.flatMap((zone) => Object.values(byCategory(zone))));
+export const headCount = (zones: ZonePassengers[]) => sum(zones.flatMap((zone) => Object.values(byCategory(zone))));
 
 export const seatsTaken = (zone: ZonePassengers = 0) => headCount([zone]) - (byCategory(zone)[INFANT] ?? 0);
 
@@ -22,7 +21,7 @@ export const seatsTaken = (zone: ZonePassengers = 0) => headCount([zone]) - (byC
 export function describePeople(zones: ZonePassengers[]) {
 	const counts = zones.map(byCategory);
 	return [...new Set(counts.flatMap(Object.keys))]
-		.map((category) => ({ category, count: total(counts.map((zone) => zone[category] ?? 0)) }))
+		.map((category) => ({ category, count: sum(counts.map((zone) => zone[category] ?? 0)) }))
 		.filter(({ count }) => count > 0)
 		.map(({ category, count }) => words.people(count, category))
 		.join(", ");
