@@ -1,5 +1,3 @@
-import { View } from "react-native";
-
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
@@ -8,6 +6,7 @@ import { Icon, type IconName } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { Box } from "./elements";
 
 type Props = TouchableProps & {
 	label: string;
@@ -27,12 +26,12 @@ export function Chip({ label, icon, on, tone: ownTone, style, ...props }: Props)
 			{...props}
 			style={[styles.target, style]}
 		>
-			<View style={[styles.pill, on && styles.on]}>
+			<Box style={[styles.pill, on && styles.on]}>
 				{icon && <Icon name={icon} size={16} tone={tone} />}
 				<Text look="smallStrong" tone={tone} numberOfLines={1} style={styles.label}>
 					{label}
 				</Text>
-			</View>
+			</Box>
 		</Touchable>
 	);
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { type StyleProp, type ViewStyle } from "react-native";
 
 import { LETTERING } from "@/constants/lettering";
 import { CORNER, GAP, TOUCH_TARGET } from "@/constants/metrics";
@@ -7,6 +7,7 @@ import { paletteStyles } from "@/hooks/usePalette";
 
 import { Column } from "./Layout";
 import { Text } from "./Text";
+import { Box } from "./elements";
 
 export type FieldFrameProps = {
 	label: string;
@@ -36,7 +37,7 @@ export function FieldFrame({ label, hideLabel, note, problem, atFault, grow, sty
 					{label}
 				</Text>
 			)}
-			<View style={[styles.box, focused && styles.focused, (atFault || !!problem) && styles.atFault]}>{children}</View>
+			<Box style={[styles.box, focused && styles.focused, (atFault || !!problem) && styles.atFault]}>{children}</Box>
 			{message && (
 				<Text look="small" tone={problem ? "danger" : "muted"} role={problem ? "alert" : undefined}>
 					{message}

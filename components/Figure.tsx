@@ -1,11 +1,10 @@
-import type { ViewProps } from "react-native";
-
 import type { Tone } from "@/constants/palettes";
 
 import { Column } from "./Layout";
 import { Text } from "./Text";
+import type { BoxProps } from "./elements";
 
-type Props = ViewProps & {
+type Props = BoxProps & {
 	label: string;
 	value: string;
 	unit?: string;

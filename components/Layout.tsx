@@ -1,22 +1,24 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/metrics";
 
-type ColumnProps = ViewProps & {
+import { Box, type BoxProps } from "./elements";
+
+type ColumnProps = BoxProps & {
 	gap?: keyof typeof GAP;
 	/** Takes the room that is left in its parent. */
 	grow?: boolean;
 };
 
 export function Column({ gap = "close", grow, style, ...props }: ColumnProps) {
-	return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
+	return <Box {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 type RowProps = ColumnProps & { align?: keyof typeof aligns; wrap?: boolean; spread?: boolean };
 
 export function Row({ gap = "close", align = "centre", grow, wrap, spread, style, ...props }: RowProps) {
 	const shape = [grow && styles.grow, wrap && styles.wrap, spread && styles.spread];
-	return <View {...props} style={[styles.row, gaps[gap], aligns[align], shape, style]} />;
+	return <Box {...props} style={[styles.row, gaps[gap], aligns[align], shape, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import { Icon, type IconName } from "./Icon";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { Box } from "./elements";
 
 type Props = {
 	title: string;
@@ -26,7 +27,7 @@ export function ListRow({ title, detail, icon, badges, actions, selected, onPres
 	const styles = useStyles();
 	const Main = onPress ? Touchable : View;
 	return (
-		<View style={[styles.row, selected && styles.selected]}>
+		<Box style={[styles.row, selected && styles.selected]}>
 			<Main {...(onPress && { onPress })} style={styles.main}>
 				{icon && <Icon name={icon} size={22} tone="accent" />}
 				<Column grow gap="hair">
@@ -38,11 +39,11 @@ export function ListRow({ title, detail, icon, badges, actions, selected, onPres
 					)}
 					{children}
 				</Column>
-				{badges && <View style={styles.badges}>{badges}</View>}
+				{badges && <Box style={styles.badges}>{badges}</Box>}
 				{onPress && !actions && <Icon name={selected ? "checkmark" : "chevron-forward"} size={18} tone="muted" />}
 			</Main>
-			{actions && <View style={styles.actions}>{actions}</View>}
-		</View>
+			{actions && <Box style={styles.actions}>{actions}</Box>}
+		</Box>
 	);
 }
 

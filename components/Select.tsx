@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/metrics";
 import { usePalette } from "@/hooks/usePalette";
@@ -13,6 +13,7 @@ import { FieldFrame, type FieldFrameProps, useFieldStyles } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { Box } from "./elements";
 
 type Props<Value> = FieldFrameProps & {
 	options: readonly Option<Value>[];
@@ -57,7 +58,7 @@ export function Select<Value extends string>({ options, value, onChange, disable
 
 	return (
 		<FieldFrame {...frame} focused={focused}>
-			<View aria-hidden style={styles.face}>
+			<Box aria-hidden style={styles.face}>
 				<Text
 					look={chosen ? "heading" : "body"}
 					tone={chosen ? "text" : "muted"}
@@ -67,7 +68,7 @@ export function Select<Value extends string>({ options, value, onChange, disable
 					{shown}
 				</Text>
 				{!disabled && <Icon name="chevron-down" size={16} tone="muted" />}
-			</View>
+			</Box>
 			{wheel ? (
 				<Touchable
 					aria-label={frame.label}

@@ -1,21 +1,19 @@
-import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { LETTERING, type Lettering } from "@/constants/lettering";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
 
-type Props = TextProps & { look?: Lettering; tone?: Tone };
+import { Span, type SpanProps } from "./elements";
+
+type Props = SpanProps & { look?: Lettering; tone?: Tone };
 
 export function Text({ look = "body", tone, style, ...props }: Props) {
 	const ink = useTones()[tone ?? (look === "eyebrow" ? "muted" : "text")];
 	// Inter's tabular figures widen the hyphen too, which pulls a registration apart.
 	const hyphenated = typeof props.children === "string" && props.children.includes("-");
 	return (
-		<NativeText
-			maxFontSizeMultiplier={1.6}
-			{...props}
-			style={[!hyphenated && styles.figures, looks[look], ink, style]}
-		/>
+		<Span maxFontSizeMultiplier={1.6} {...props} style={[!hyphenated && styles.figures, looks[look], ink, style]} />
 	);
 }
 

@@ -6,6 +6,7 @@ import { useFormFactor } from "@/hooks/useFormFactor";
 import { paletteStyles } from "@/hooks/usePalette";
 
 import { KEYBOARD_AWARE } from "./Page";
+import { Box } from "./elements";
 
 export type WorksheetHandle = { showInputs: () => void; showResults: () => void };
 
@@ -35,14 +36,14 @@ export function Worksheet({ inputs, results, actions, ref }: Props) {
 
 	// The inputs keep their place in the tree, so that turning the tablet keeps the focus.
 	return (
-		<View style={[styles.fill, sideBySide && styles.sideBySide]}>
+		<Box style={[styles.fill, sideBySide && styles.sideBySide]}>
 			<ScrollView {...KEYBOARD_AWARE} ref={inputsScroll} tabIndex={0} style={sideBySide && styles.inputsPane}>
 				<View ref={inputsView} collapsable={false} style={[styles.cards, sideBySide && styles.left]}>
 					{inputs}
 				</View>
-				{!sideBySide && <View style={[styles.cards, styles.below]}>{results}</View>}
+				{!sideBySide && <Box style={[styles.cards, styles.below]}>{results}</Box>}
 			</ScrollView>
-			<View style={sideBySide && styles.fill}>
+			<Box style={sideBySide && styles.fill}>
 				{sideBySide && (
 					<ScrollView
 						{...KEYBOARD_AWARE}
@@ -53,9 +54,9 @@ export function Worksheet({ inputs, results, actions, ref }: Props) {
 						{results}
 					</ScrollView>
 				)}
-				<View style={[styles.actions, sideBySide ? styles.right : styles.ruled]}>{actions}</View>
-			</View>
-		</View>
+				<Box style={[styles.actions, sideBySide ? styles.right : styles.ruled]}>{actions}</Box>
+			</Box>
+		</Box>
 	);
 }
 

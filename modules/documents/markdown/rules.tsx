@@ -1,9 +1,10 @@
-import { Image, ScrollView, StyleSheet, View } from "react-native";
+import { Image, ScrollView, StyleSheet } from "react-native";
 import { type ASTNode, type RenderFunction, type RenderRules, renderRules } from "react-native-markdown-display";
 
 import { Banner } from "@/components/Banner";
 import { ListPage } from "@/components/Page";
 import { Text } from "@/components/Text";
+import { Box } from "@/components/elements";
 import { lightPalette } from "@/constants/palettes";
 import { text } from "@/i18n";
 
@@ -18,9 +19,9 @@ const heading =
 	(level: number): RenderFunction =>
 	// eslint-disable-next-line react/display-name -- A rule is not a component.
 	(node, children, _parents, sheet) => (
-		<View key={node.key} role="heading" aria-level={level} style={sheet[`_VIEW_SAFE_${node.type}`]}>
+		<Box key={node.key} role="heading" aria-level={level} style={sheet[`_VIEW_SAFE_${node.type}`]}>
 			{children}
-		</View>
+		</Box>
 	);
 
 /** Where a document is drawn otherwise than the library would draw it. */
@@ -41,12 +42,12 @@ export const RULES: RenderRules = {
 
 	// The library puts bullets on numbered steps that lie within a bulleted list.
 	list_item: (node, children, [list], sheet) => (
-		<View key={node.key} style={sheet._VIEW_SAFE_list_item}>
+		<Box key={node.key} style={sheet._VIEW_SAFE_list_item}>
 			<Text style={styles.marker}>
 				{list?.type === "ordered_list" ? `${Number(list.attributes.start ?? 1) + node.index}${node.markup}` : "•"}
 			</Text>
-			<View style={styles.fill}>{children}</View>
-		</View>
+			<Box style={styles.fill}>{children}</Box>
+		</Box>
 	),
 
 	table: (node, children, _parents, sheet) => (
@@ -56,7 +57,7 @@ export const RULES: RenderRules = {
 			tabIndex={0}
 			contentContainerStyle={{ flexGrow: 1, width: columnCount(node) * LEAST_COLUMN_WIDTH }}
 		>
-			<View style={sheet._VIEW_SAFE_table}>{children}</View>
+			<Box style={sheet._VIEW_SAFE_table}>{children}</Box>
 		</ScrollView>
 	),
 

@@ -3,6 +3,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { Card } from "@/components/Card";
+import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { Airport } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
@@ -73,7 +74,7 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 						{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
 					</View>
 				</GestureDetector>
-				<View style={styles.corner}>{children}</View>
+				<Box style={styles.corner}>{children}</Box>
 				<ZoomButtons factor={zoom.factor} focusX={focusX} onZoom={zoomBy} onReset={reset} />
 				{measured && (
 					<Compass

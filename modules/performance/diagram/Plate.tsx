@@ -1,14 +1,15 @@
 import { memo } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Text } from "@/components/Text";
+import { Box, type BoxProps } from "@/components/elements";
 import { CORNER } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { usePalette } from "@/hooks/usePalette";
 
-import type { Box } from "./labels";
+import type { Place } from "./labels";
 
-type Props = ViewProps & { words: string; tone: Tone; kind?: "bare" | "outlined" | "filled" };
+type Props = BoxProps & { words: string; tone: Tone; kind?: "bare" | "outlined" | "filled" };
 
 /** Words on a ground of their own, so that no taxiway runs through them. */
 export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
@@ -16,7 +17,7 @@ export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
 	const ground = tone === "danger" ? "dangerSoft" : "card";
 	const colours = { backgroundColor: palette[kind === "filled" ? tone : ground], borderColor: palette[tone] };
 	return (
-		<View {...props} style={[styles.plate, kind !== "bare" && styles.framed, colours, style]}>
+		<Box {...props} style={[styles.plate, kind !== "bare" && styles.framed, colours, style]}>
 			<Text
 				look="smallStrong"
 				tone={kind === "filled" ? "onAccent" : tone}
@@ -25,12 +26,12 @@ export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
 			>
 				{words}
 			</Text>
-		</View>
+		</Box>
 	);
 }
 
 /** A plate in its place on the drawing. It takes plain figures, so that one that has not moved is not drawn again. */
-export const PlacedPlate = memo(function PlacedPlate({ left, top, width, height, ...props }: Props & Box) {
+export const PlacedPlate = memo(function PlacedPlate({ left, top, width, height, ...props }: Props & Place) {
 	return <Plate {...props} style={{ position: "absolute", left, top, width, height }} />;
 });
 

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { IconButton } from "@/components/Button";
+import { Box } from "@/components/elements";
 import { CORNER, GAP } from "@/constants/metrics";
 import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
@@ -15,8 +14,8 @@ export function ZoomButtons({ factor, focusX, onZoom, onReset }: Props) {
 	const styles = useStyles();
 	const words = text.diagram;
 	return (
-		<View style={styles.buttons}>
-			<View style={styles.pill} />
+		<Box style={styles.buttons}>
+			<Box style={styles.pill} />
 			{factor > 1 && <IconButton icon="scan-outline" label={words.wholeRunway} onPress={onReset} />}
 			<IconButton
 				icon="remove"
@@ -30,7 +29,7 @@ export function ZoomButtons({ factor, focusX, onZoom, onReset }: Props) {
 				disabled={factor === MOST_ZOOM}
 				onPress={() => onZoom(STEP, focusX)}
 			/>
-		</View>
+		</Box>
 	);
 }
 

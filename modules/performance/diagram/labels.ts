@@ -22,8 +22,8 @@ const WIDTHS: [RegExp, number][] = [
 ];
 const WIDEST = 1.3;
 
-export type Box = { left: number; top: number; width: number; height: number };
-export type Label = Box & { words: string };
+export type Place = { left: number; top: number; width: number; height: number };
+export type Label = Place & { words: string };
 export type MarkLabel = Label & { mark: Mark; markX: number };
 
 function textWidth(line: string) {
@@ -36,7 +36,7 @@ const sizeOf = (words: string[]) => ({
 	height: words.length * lineHeight + PADDING.down,
 });
 
-export const overlap = (one: Box, other: Box) =>
+export const overlap = (one: Place, other: Place) =>
 	one.left < other.left + other.width &&
 	other.left < one.left + one.width &&
 	one.top < other.top + other.height &&
@@ -89,7 +89,7 @@ function spread(row: MarkLabel[], frameWidth: number): MarkLabel[] {
 	return groups.flat();
 }
 
-const touches = (before: Box[], after: Box[]) =>
+const touches = (before: Place[], after: Place[]) =>
 	before.some(({ left, width }) => after.some((next) => left + width + GAP.tight > next.left));
 
 function sideBySide(group: MarkLabel[], frameWidth: number): MarkLabel[] {
@@ -122,7 +122,7 @@ export function labelRunway(plan: Plan, scene: Scene, view: Viewport, ruler: Rul
 }
 
 /** Another runway's number is shown only where it is wholly in view and in nothing's way. */
-export function labelOtherRunways(plan: Plan, view: Viewport, taken: Box[]): Label[] {
+export function labelOtherRunways(plan: Plan, view: Viewport, taken: Place[]): Label[] {
 	const reach = view.half + LANE;
 	const boxes = [...taken, { left: 0, width: view.width, top: view.y - reach, height: 2 * reach }];
 	const labels: Label[] = [];
@@ -139,5 +139,5 @@ export function labelOtherRunways(plan: Plan, view: Viewport, taken: Box[]): Lab
 	return labels;
 }
 
-export const isInside = ({ left, top, width, height }: Box, view: Pick<Box, "width" | "height">) =>
+export const isInside = ({ left, top, width, height }: Place, view: Pick<Place, "width" | "height">) =>
 	left >= 0 && top >= 0 && left + width <= view.width && top + height <= view.height;

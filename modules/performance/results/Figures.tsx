@@ -1,8 +1,9 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Figure } from "@/components/Figure";
 import { Row } from "@/components/Layout";
+import { Box } from "@/components/elements";
 import type { LengthUnit, MassUnit } from "@/contract/units";
 import { figureIn } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
@@ -21,14 +22,14 @@ export function Figures({ columns, children }: { columns: number[]; children: Re
 		return (
 			<Row align="top">
 				{Children.map(children, (figure, index) => (
-					<View style={{ flex: columns[index] }}>{figure}</View>
+					<Box style={{ flex: columns[index] }}>{figure}</Box>
 				))}
 			</Row>
 		);
 	}
 	return (
 		<Row wrap spread={room === "some"} align="top">
-			{Children.map(children, (figure) => figure && <View style={room === "little" && styles.third}>{figure}</View>)}
+			{Children.map(children, (figure) => figure && <Box style={room === "little" && styles.third}>{figure}</Box>)}
 		</Row>
 	);
 }

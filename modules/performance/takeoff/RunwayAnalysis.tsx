@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
+import { Box } from "@/components/elements";
 import type { Airport, Runway } from "@/contract/airport";
 import { isRefusal, type Refusal } from "@/contract/refusal";
 import type { TakeoffInput, TakeoffResult } from "@/contract/takeoff";
@@ -53,9 +54,9 @@ function Alternative({ change }: { change: Partial<TakeoffInput> }) {
 function WhileCurrent({ children }: { children: ReactNode }) {
 	const isCurrent = use(IsCurrent);
 	return (
-		<View aria-hidden={!isCurrent} style={!isCurrent && styles.unseen}>
+		<Box aria-hidden={!isCurrent} style={!isCurrent && styles.unseen}>
 			{children}
-		</View>
+		</Box>
 	);
 }
 

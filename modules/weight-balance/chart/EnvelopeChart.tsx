@@ -5,6 +5,7 @@ import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { Box } from "@/components/elements";
 import { FONT } from "@/constants/lettering";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
@@ -69,7 +70,7 @@ function Points({
 	const burn = pathThrough(burnPath({ file: balance }, result).map(scale.place));
 	const burnColour = palette[result.blocks.includes("BURN_CG") ? "danger" : STROKES.burn.colour];
 	return (
-		<View accessible role="img" aria-label={words.describe(marks.map(({ label }) => label.words))} style={styles.layer}>
+		<Box accessible role="img" aria-label={words.describe(marks.map(({ label }) => label.words))} style={styles.layer}>
 			<Svg {...size}>
 				<Path d={burn} fill="none" stroke={burnColour} strokeWidth={STROKES.burn.width} strokeLinejoin="round" />
 				{marks.map(({ phase, x, y, inside, label }) => {
@@ -95,7 +96,7 @@ function Points({
 					);
 				})}
 			</Svg>
-		</View>
+		</Box>
 	);
 }
 

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 
+import { Box } from "@/components/elements";
 import { FONT } from "@/constants/lettering";
 import type { ChartPoint } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
@@ -53,7 +54,7 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 	];
 
 	return (
-		<View aria-hidden testID="envelope-outlines" style={styles.layer}>
+		<Box aria-hidden testID="envelope-outlines" style={styles.layer}>
 			<Svg {...size}>
 				<Path d={pathThrough(takeoff.map(scale.place))} fill={palette.accentSoft} />
 				<SvgText {...caption} x={0} y={10}>
@@ -76,7 +77,7 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 					</SvgText>
 				))}
 			</Svg>
-			<View style={styles.chart}>
+			<Box style={styles.chart}>
 				<LineChart
 					// The library works its lines out again only for some of its props.
 					key={`${size.width}/${size.height}/${unit}`}
@@ -106,8 +107,8 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 					// It runs its animation's timers even when nothing is animated.
 					animationDuration={0}
 				/>
-			</View>
-		</View>
+			</Box>
+		</Box>
 	);
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 
 /** Cells of equal width, in rows of at most `columns`. */
@@ -8,13 +9,13 @@ export function Grid({ columns, children }: { columns: number; children: ReactEl
 	const perRow = Math.ceil(children.length / Math.ceil(children.length / columns));
 	const width = { width: `${Math.floor(10_000 / perRow) / 100}%` } as const;
 	return (
-		<View style={styles.grid}>
+		<Box style={styles.grid}>
 			{children.map((cell) => (
-				<View key={cell.key} style={[styles.cell, width]}>
+				<Box key={cell.key} style={[styles.cell, width]}>
 					{cell}
-				</View>
+				</Box>
 			))}
-		</View>
+		</Box>
 	);
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
 import { Column, Row } from "@/components/Layout";
 import { KEYBOARD_AWARE } from "@/components/Page";
 import { Text } from "@/components/Text";
+import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
@@ -75,7 +76,7 @@ export function SheetResults({ balance, result, soFar, unit, forFlight, caption,
 		<>
 			{tiles}
 			<Row align={formFactor === "landscape" ? "stretch" : "top"} style={styles.below}>
-				<View style={styles.chart}>{chart}</View>
+				<Box style={styles.chart}>{chart}</Box>
 				<Column style={styles.side}>
 					{formFactor === "landscape" ? (
 						<ScrollView

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Text } from "@/components/Text";
+import { Box } from "@/components/elements";
 import { LETTERING } from "@/constants/lettering";
 import { CORNER, GAP } from "@/constants/metrics";
 import { clamp } from "@/engine/numbers";
@@ -38,17 +37,17 @@ export function Track({ range, width, valid }: Props) {
 			<Text {...small} style={styles.max}>
 				{range.max}
 			</Text>
-			<View style={[styles.rail, range.min === range.max && styles.fixed]} />
-			<View testID="v1-band" style={[styles.band, { left: bandLeft, width: bandRight - bandLeft }]} />
+			<Box style={[styles.rail, range.min === range.max && styles.fixed]} />
+			<Box testID="v1-band" style={[styles.band, { left: bandLeft, width: bandRight - bandLeft }]} />
 			{range.balanced !== null && (
 				<>
-					<View testID="v1-balanced" style={[styles.tick, { left: xAt(range.balanced) - 1 }]} />
+					<Box testID="v1-balanced" style={[styles.tick, { left: xAt(range.balanced) - 1 }]} />
 					<Text {...small} style={[styles.below, captionAt(range.balanced)]}>
 						{words.balanced(range.balanced)}
 					</Text>
 				</>
 			)}
-			<View testID="v1-thumb" style={[styles.thumb, !valid && styles.invalid, { left: xAt(range.v1) - THUMB / 2 }]} />
+			<Box testID="v1-thumb" style={[styles.thumb, !valid && styles.invalid, { left: xAt(range.v1) - THUMB / 2 }]} />
 			<Text
 				look="strong"
 				tone={valid ? "text" : "danger"}
