@@ -1,3 +1,4 @@
+import type { SyntheticEvent } from "react";
 import { StyleSheet } from "react-native-web";
 
 import type { BoxProps, SpanProps } from "./elements";
@@ -5,18 +6,36 @@ import type { BoxProps, SpanProps } from "./elements";
 // The library's View and Text get ready for touches, measuring and a hundred attributes each time they are drawn.
 // A keystroke redraws dozens that need none of it, so these go straight to the page, with the library's styles.
 
+const stay = (event: SyntheticEvent) => event.preventDefault();
+
 export function Box({ style, testID, role, accessible: _, ...props }: BoxProps) {
-	const [className, inline] = StyleSheet([styles.box$raw, style]);
-	const Tag = role === "form" ? "form" : "div";
-	return <Tag {...props} role={role} data-testid={testID} className={className} style={inline} />;
+	const [className, inline] = resolve([styles.box$raw, style]);
+	// On each keystroke a browser's autofill reads the field's whole form, and all fields outside any are one form to it.
+	if (role === "form") return <form {...props} onSubmit={stay} className={className} style={inline} />;
+	return <div {...props} role={role} data-testid={testID} className={className} style={inline} />;
 }
 
 export function Span({ style, testID, numberOfLines: lines, ...props }: SpanProps) {
 	const { selectable: _, allowFontScaling: __, maxFontSizeMultiplier: ___, ...attributes } = props;
 	const cut = lines === 1 ? styles.oneLine : lines && [styles.someLines, { WebkitLineClamp: lines }];
-	const [className, inline] = StyleSheet([styles.span$raw, cut, style]);
+	const [className, inline] = resolve([styles.span$raw, cut, style]);
 	return <span {...attributes} data-testid={testID} className={className} style={inline} />;
 }
+
+type Merged = { classes?: ReturnType<typeof StyleSheet>; next: WeakMap<object, Merged> };
+
+const UNSTYLED: Merged = { next: new WeakMap() };
+
+function mergedWith(before: Merged, style: unknown): Merged {
+	if (!style) return before;
+	if (Array.isArray(style)) return style.reduce(mergedWith, before);
+	const merged = before.next.get(style) ?? { next: new WeakMap() };
+	before.next.set(style, merged);
+	return merged;
+}
+
+/** The library merges a list of styles anew each time. Most lists have been met before. */
+const resolve = (list: unknown[]) => (mergedWith(UNSTYLED, list).classes ??= StyleSheet(list));
 
 const reset = { position: "relative", boxSizing: "border-box", border: "0 solid black" };
 
