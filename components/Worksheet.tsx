@@ -1,11 +1,11 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { GAP, WIDTH } from "@/constants/metrics";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { paletteStyles } from "@/hooks/usePalette";
 
-import { KEYBOARD_AWARE } from "./Page";
+import { Pane, type PaneHandle } from "./Pane";
 import { Box } from "./elements";
 
 export type WorksheetHandle = { showInputs: () => void; showResults: () => void };
@@ -22,37 +22,43 @@ type Props = {
 export function Worksheet({ inputs, results, actions, ref }: Props) {
 	const styles = useStyles();
 	const sideBySide = useFormFactor() === "landscape";
-	const inputsScroll = useRef<ScrollView>(null);
-	const resultsScroll = useRef<ScrollView>(null);
-	const inputsView = useRef<View>(null);
+	const inputsPane = useRef<PaneHandle>(null);
+	const resultsPane = useRef<PaneHandle>(null);
+	const inputsEnd = useRef<View>(null);
 
-	useImperativeHandle(ref, () => ({
-		showInputs: () => inputsScroll.current?.scrollTo({ y: 0 }),
-		showResults() {
-			if (sideBySide) resultsScroll.current?.scrollTo({ y: 0 });
-			else inputsView.current?.measure((_x, _y, _width, height) => inputsScroll.current?.scrollTo({ y: height }));
-		},
-	}));
+	useImperativeHandle(
+		ref,
+		() => ({
+			showInputs: () => inputsPane.current?.scrollTo(0),
+			showResults() {
+				if (sideBySide) resultsPane.current?.scrollTo(0);
+				else inputsEnd.current?.measure((_x, y) => inputsPane.current?.scrollTo(y));
+			},
+		}),
+		[sideBySide],
+	);
 
 	// The inputs keep their place in the tree, so that turning the tablet keeps the focus.
 	return (
 		<Box style={[styles.fill, sideBySide && styles.sideBySide]}>
-			<ScrollView {...KEYBOARD_AWARE} ref={inputsScroll} tabIndex={0} style={sideBySide && styles.inputsPane}>
-				<View ref={inputsView} collapsable={false} style={[styles.cards, sideBySide && styles.left]}>
-					{inputs}
-				</View>
-				{!sideBySide && <Box style={[styles.cards, styles.below]}>{results}</Box>}
-			</ScrollView>
+			<Pane
+				ref={inputsPane}
+				style={sideBySide ? styles.inputsPane : styles.fill}
+				contentStyle={[styles.cards, sideBySide && styles.left]}
+			>
+				{inputs}
+				{!sideBySide && (
+					<>
+						<View ref={inputsEnd} collapsable={false} style={styles.mark} />
+						{results}
+					</>
+				)}
+			</Pane>
 			<Box style={sideBySide && styles.fill}>
 				{sideBySide && (
-					<ScrollView
-						{...KEYBOARD_AWARE}
-						ref={resultsScroll}
-						tabIndex={0}
-						contentContainerStyle={[styles.cards, styles.right, styles.tall]}
-					>
+					<Pane ref={resultsPane} style={styles.fill} contentStyle={[styles.cards, styles.right, styles.flush]}>
 						{results}
-					</ScrollView>
+					</Pane>
 				)}
 				<Box style={[styles.actions, sideBySide ? styles.right : styles.ruled]}>{actions}</Box>
 			</Box>
@@ -63,12 +69,13 @@ export function Worksheet({ inputs, results, actions, ref }: Props) {
 const useStyles = paletteStyles((palette) => ({
 	fill: { flex: 1 },
 	sideBySide: { flexDirection: "row" },
-	inputsPane: { flexGrow: 0, flexShrink: 0, width: WIDTH.inputs + GAP.wide },
+	inputsPane: { width: WIDTH.inputs + GAP.wide },
 	cards: { gap: GAP.close, paddingHorizontal: GAP.wide, paddingVertical: GAP.close },
 	left: { paddingRight: GAP.tight },
 	right: { paddingLeft: GAP.tight },
-	tall: { flexGrow: 1, paddingBottom: 0 },
-	below: { paddingTop: 0 },
+	flush: { paddingBottom: 0 },
+	// It only marks a place, and takes back the gap that it would add.
+	mark: { marginTop: -GAP.close },
 	actions: {
 		flexDirection: "row",
 		flexWrap: "wrap",
