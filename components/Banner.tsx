@@ -23,20 +23,27 @@ export function Banner({ signal, title, detail, action, children, style, ...prop
 	const palette = usePalette();
 	const colours = { borderColor: palette[signal], backgroundColor: palette[`${signal}Soft`] };
 	const role = signal === "danger" || signal === "caution" ? "alert" : "status";
+	const words = (
+		<Row align="top" style={!!action && styles.words}>
+			<Icon name={SIGNAL_ICONS[signal]} tone={signal} />
+			<Column grow gap="hair">
+				<Text look="strong" tone={signal}>
+					{title}
+				</Text>
+				{detail && <Text look="small">{detail}</Text>}
+			</Column>
+		</Row>
+	);
 	return (
 		<Column role={role} gap="tight" {...props} style={[styles.banner, colours, style]}>
-			<Row wrap style={styles.head}>
-				<Row align="top" style={styles.words}>
-					<Icon name={SIGNAL_ICONS[signal]} tone={signal} />
-					<Column grow gap="hair">
-						<Text look="strong" tone={signal}>
-							{title}
-						</Text>
-						{detail && <Text look="small">{detail}</Text>}
-					</Column>
+			{action ? (
+				<Row wrap style={styles.head}>
+					{words}
+					{action}
 				</Row>
-				{action}
-			</Row>
+			) : (
+				words
+			)}
 			{children}
 		</Column>
 	);

@@ -1,4 +1,4 @@
-import { useShallow } from "zustand/react/shallow";
+import { useMemo } from "react";
 
 import type { Operator } from "@/contract/account";
 import type { Units } from "@/contract/units";
@@ -13,5 +13,6 @@ const OPERATOR_UNITS: Record<Operator["units"], Units> = {
 /** The operator's units, but for those that the user has changed with `setUnits`. */
 export function useUnits(): Units {
 	const system = useSession(({ session }) => session?.operator.units ?? "metric");
-	return useChosenUnits(useShallow((chosen) => ({ ...OPERATOR_UNITS[system], ...chosen })));
+	const chosen = useChosenUnits();
+	return useMemo(() => ({ ...OPERATOR_UNITS[system], ...chosen }), [chosen, system]);
 }
