@@ -38,6 +38,8 @@ export const diagram = {
 		fits: (from: number, to: number) => (from === to ? `Only ${from} kt is valid` : `Valid from ${from} to ${to} kt`),
 		doesNotFit: (distance: string, length: string) => `Does not fit: ${distance} is ${length} too long`,
 		belowDefault: (v1: number) => `Not valid below ${v1} kt: a later lift-off may not clear the obstacles`,
+		waiting: "V1 comes with the result",
+		overweight: "No V1: the aircraft is overweight",
 		fixed: "Fixed: this database gives one V1, and no distances to move it by",
 		reset: (v1: number) => `V1 reset to ${v1} kt: an input changed`,
 	},

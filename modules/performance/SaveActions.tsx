@@ -9,6 +9,7 @@ import type { LandingRecord } from "@/contract/records/landing";
 import type { TakeoffRecord } from "@/contract/records/takeoff";
 import { newRecordHeader } from "@/hooks/record-header";
 import { useScopeKey } from "@/hooks/useAircraft";
+import { useSteady } from "@/hooks/useSteady";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 import { saveRecord, useRecords } from "@/store/useRecords";
@@ -36,9 +37,9 @@ export function SaveActions({ situation, content, onCalculate, onSaved, children
 	const [last, setLast] = useState<{ key: string; record: PerformanceRecord }>();
 	const [step, setStep] = useState<"idle" | "confirming" | "saving">("idle");
 	const deferralIds = basis.deferrals.map(({ id }) => id);
-	const key = fingerprint([useScopeKey(), basis.entry.checksum, deferralIds, content, remarks, cautions]);
+	const subject = [useScopeKey(), basis.entry.checksum, deferralIds, content, remarks, cautions];
 	const stillKept = useRecords(({ summaries }) => !!last && summaries.some(({ id }) => id === last.record.id));
-	const saved = stillKept && last?.key === key ? last.record : null;
+	const saved = stillKept && last?.key === fingerprint(subject) ? last.record : null;
 
 	function refuse(reason: string) {
 		setStep("idle");
@@ -47,7 +48,7 @@ export function SaveActions({ situation, content, onCalculate, onSaved, children
 		onCalculate();
 	}
 
-	async function save(confirmed: boolean) {
+	const save = useSteady(async (confirmed: boolean) => {
 		if (!content || !airport || !reading.runway) return refuse(words.nothingToSave);
 		if (cautions.length > 0) return refuse(text.performance.cautions.first);
 		if (!content.result.valid && !confirmed) return setStep("confirming");
@@ -57,7 +58,7 @@ export function SaveActions({ situation, content, onCalculate, onSaved, children
 		const record = { ...header, ...content, airport: airport.icao, runway: reading.runway.ident, remarks };
 		await saveRecord(record).then(
 			() => {
-				setLast({ key, record });
+				setLast({ key: fingerprint(subject), record });
 				onSaved?.(record);
 				haptics.done();
 				toast("good", words.savedToHistory);
@@ -65,7 +66,7 @@ export function SaveActions({ situation, content, onCalculate, onSaved, children
 			() => toast("danger", words.notSaved, words.notSavedHint),
 		);
 		setStep("idle");
-	}
+	});
 
 	return (
 		<>

@@ -3,6 +3,7 @@ import { Keyboard } from "react-native";
 
 import { toast } from "@/components/Toasts";
 import type { WorksheetHandle } from "@/components/Worksheet";
+import { useSteady } from "@/hooks/useSteady";
 
 import type { Gap } from "./form/read-conditions";
 import { describeGaps, problemsOf } from "./words/gaps";
@@ -12,15 +13,15 @@ export function useCalculate(gaps: Gap[]) {
 	const worksheet = useRef<WorksheetHandle>(null);
 	const [asked, setAsked] = useState(false);
 	if (asked && gaps.length === 0) setAsked(false);
-	const [first] = describeGaps(gaps);
 
-	function calculate() {
+	const calculate = useSteady(() => {
+		const [first] = describeGaps(gaps);
 		Keyboard.dismiss();
 		if (!first) return worksheet.current?.showResults();
 		setAsked(true);
 		toast("caution", first);
 		worksheet.current?.showInputs();
-	}
+	});
 
 	return { worksheet, problems: problemsOf(gaps, asked), calculate };
 }

@@ -50,9 +50,9 @@ test("a blocked sheet is not finalised; its fix is applied and undone in one tap
 	await tap("Finalise");
 	expect(screen.queryByLabelText("Commander")).toBeNull();
 	expect(useRecords.getState().summaries).toEqual([]);
-	expect([isAtFault("Hold 4"), isAtFault("Hold 3")]).toEqual([true, false]);
 
-	shows("Move 950 kg from hold 4 to hold 1.");
+	await screen.findByText("Move 950 kg from hold 4 to hold 1.");
+	expect([isAtFault("Hold 4"), isAtFault("Hold 3")]).toEqual([true, false]);
 	await tap("Apply");
 	shows("Within all limits");
 	expect(field("Hold 1")).toHaveDisplayValue("950");
@@ -61,12 +61,22 @@ test("a blocked sheet is not finalised; its fix is applied and undone in one tap
 	expect(field("Hold 4")).toHaveDisplayValue("1500");
 
 	type({ "Trip fuel": 9000 });
-	shows(/^No single move/);
+	await screen.findByText(/^No single move/);
+});
+
+test("the fix of an earlier load can be neither seen nor applied while the next is found", async () => {
+	await openWithLoad({ "Hold 1": 0, "Hold 2": 0, "Hold 3": 3000, "Hold 4": 1500 });
+	await screen.findByText("Move 950 kg from hold 4 to hold 1.");
+	type({ "Hold 4": 1400 });
+	expect(screen.queryByText(/^Move/)).toBeNull();
+	expect(screen.queryByRole("button", { name: "Apply" })).toBeNull();
+	expect(await screen.findByText(/^Move/)).not.toHaveTextContent(/950/);
 });
 
 test("a fix can still be undone after the tablet is turned", async () => {
 	const window = Dimensions.get("window");
 	await openWithLoad({ "Hold 1": 0, "Hold 2": 0, "Hold 3": 3000, "Hold 4": 1500 });
+	await screen.findByText(/^Move/);
 	await tap("Apply");
 	act(() => Dimensions.set({ window: { ...window, width: 1180, height: 820 } }));
 	await tap("Undo");
@@ -165,7 +175,7 @@ describe("faults that others have shipped", () => {
 		type({ "Hold 3": "7,600" });
 		shows("Hold 3 is 100 lb over its maximum of 7,500 lb.");
 		expect(field("Hold 3")).toHaveDisplayValue("7,600");
-		shows(/^Move 100 lb from hold 3/);
+		await screen.findByText(/^Move 100 lb from hold 3/);
 	});
 
 	test("no figure drifts as the units change", async () => {

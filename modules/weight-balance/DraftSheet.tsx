@@ -2,12 +2,14 @@ import { useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
+import { Veil } from "@/components/Standby";
 import { toast } from "@/components/Toasts";
 import { Worksheet, type WorksheetHandle } from "@/components/Worksheet";
 import { databaseFact, operatingFacts, SyncChanges } from "@/components/cockpit/SyncChanges";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { Basis } from "@/hooks/useDatabase";
 import { useFormFactor } from "@/hooks/useFormFactor";
+import { useSteady } from "@/hooks/useSteady";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
@@ -23,15 +25,15 @@ import { markings } from "./entry/fields";
 import { FinaliseDialog } from "./final/FinaliseDialog";
 import { PrintButton } from "./print/PrintButton";
 import { AboveLimitBanner } from "./results/AboveLimitBanner";
-import { type AppliedFix, FixCard } from "./results/FixCard";
+import { type AppliedFix, FixCard, UndoCard } from "./results/FixCard";
 import { RunwayLimitCard } from "./results/RunwayLimitCard";
 import { type Destination, SendButtons } from "./results/SendButtons";
 import { SheetResults } from "./results/SheetResults";
 import { Verdict } from "./results/Verdict";
-import { useSteady } from "./results/useSteady";
+import { useFix } from "./results/useFix";
 import { balanceOf, calculateDraft } from "./sheet/calculate-draft";
 import { BLANK, type Edit, isStarted } from "./sheet/entries";
-import { fieldToEase, fixFor } from "./sheet/fix";
+import { fieldToEase } from "./sheet/fix";
 import type { FieldFault } from "./sheet/read-entries";
 import { describeReasons, fieldsAtFault } from "./sheet/reasons";
 import { draftRecord, isCurrent } from "./sheet/records";
@@ -48,6 +50,7 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 	const worksheet = useRef<WorksheetHandle>(null);
 	const [pointer, setPointer] = useState<FieldFault>();
 	const [signing, setSigning] = useState<LoadsheetRecord>();
+	// Kept here, since turning the tablet builds the cards anew.
 	const [applied, setApplied] = useState<AppliedFix>();
 
 	const { aircraft, database } = basis;
@@ -55,12 +58,12 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 	const balance = useMemo(() => balanceOf(database), [database]);
 	const calculation = useMemo(() => calculateDraft(entries, basis), [entries, basis]);
 	const { input, result, faults, strays } = calculation;
-	const fix = useMemo(() => (result ? fixFor(database, result, unit) : undefined), [database, result, unit]);
+	const offer = useFix(database, result, unit);
 	const sheet = useMemo(() => (draft && result ? sheetState(draft, result, false) : null), [draft, result]);
 
 	const edit = useMemo((): Edit => (change) => editDraft(leg, change), [leg]);
 	const { loading } = balance;
-	const blamed = [...(result?.reasons.flatMap(fieldsAtFault) ?? []), ...(fix ? [fieldToEase(fix)] : [])];
+	const blamed = [...(result?.reasons.flatMap(fieldsAtFault) ?? []), ...(offer?.fix ? [fieldToEase(offer.fix)] : [])];
 	const cards = { entries, input, loading, unit, edit, markingOf: markings(faults, blamed, pointer) };
 
 	/** The sheet as it stands. Without one, it takes the user to what is missing. */
@@ -125,11 +128,12 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 							caption={words.results.draft(edition, database.file.version)}
 						>
 							<Verdict calculation={calculation} unit={unit} />
-							<FixCard
-								{...{ fix, applied, entries, loading, unit, edit }}
-								onApplied={setApplied}
-								isBlocked={sheet?.standing === "blocked"}
-							/>
+							{offer && (
+								<Veil hides={!offer.isCurrent}>
+									<FixCard fix={offer.fix} loading={loading} unit={unit} edit={edit} onApplied={setApplied} />
+								</Veil>
+							)}
+							{applied && sheet?.standing !== "blocked" && <UndoCard applied={applied} entries={entries} edit={edit} />}
 							<RunwayLimitCard accepted={entries.runwayLimit} latest={takeoffLimit} unit={unit} edit={edit} />
 						</SheetResults>
 						{isPhone && sendButtons}

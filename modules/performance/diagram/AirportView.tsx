@@ -1,23 +1,23 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 
 import { Card } from "@/components/Card";
 import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { Airport } from "@/contract/airport";
-import type { Conditions } from "@/contract/conditions";
 import { clamp } from "@/engine/numbers";
+import { useSteady } from "@/hooks/useSteady";
 import { text } from "@/i18n";
 
-import { Compass } from "./Compass";
+import { Compass, type Wind } from "./Compass";
 import { Ground } from "./Ground";
 import { Key } from "./Key";
 import { BAR, Overlay } from "./Overlay";
+import { TouchLayer } from "./TouchLayer";
 import { ZoomButtons } from "./ZoomButtons";
 import { fitBeside } from "./labels";
 import { type NamedRunway, planOf } from "./plan";
-import type { Scene } from "./scene";
+import type { Choice, Scene } from "./scene";
 import { useZoom } from "./useZoom";
 import { rulerOf, viewportOf } from "./viewport";
 
@@ -26,23 +26,24 @@ export const LEAST_HEIGHT = 152 + 2 * BAR;
 
 export type DiagramProps<Result> = {
 	airport?: Airport | null;
-	/** The runway to draw until there is a result, which names its own. */
-	runwayIdent?: string | null;
+	/** What is drawn until there is a result, which names its own. */
+	entered?: Partial<Choice> & { wind?: Wind };
 	result?: Result | null;
 };
 
 type Props = {
 	airport?: Airport | null;
+	icao?: string;
 	runway: NamedRunway;
-	conditions?: Conditions;
+	wind?: Wind;
 	scene: Scene;
 	/** Stands in the top left corner. */
 	children?: ReactNode;
 };
 
-export function AirportView({ airport, runway, conditions, scene, children }: Props) {
+export function AirportView({ airport, icao, runway, wind, scene, children }: Props) {
 	const [frame, setFrame] = useState({ width: 0, height: LEAST_HEIGHT });
-	const place = [conditions?.icao ?? airport?.icao, runway.ident].filter(Boolean).join(" ");
+	const place = [icao ?? airport?.icao, runway.ident].filter(Boolean).join(" ");
 	const { zoom, zoomBy, reset, gesture, keys } = useZoom(place, frame);
 
 	// `Ground` is left alone only while these two keep their identity.
@@ -50,7 +51,7 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 	const view = useMemo(() => viewportOf(plan, frame, zoom), [plan, frame, zoom]);
 
 	const ruler = rulerOf(plan, view, Math.max(0, ...scene.marks.map(({ atM }) => atM)));
-	const focusX = clamp(ruler.xAt(scene.focusM), 0, frame.width);
+	const zoomOnFocus = useSteady((by: number) => zoomBy(by, clamp(ruler.xAt(scene.focusM), 0, frame.width)));
 	const measured = frame.width > 0;
 
 	function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -61,30 +62,28 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 	return (
 		<Card style={styles.card}>
 			<View testID="diagram" style={styles.frame} onLayout={measure}>
-				<GestureDetector gesture={gesture} touchAction="pan-y">
-					<View
-						{...keys}
-						accessible
-						role="img"
-						aria-label={[text.diagram.title(place), ...scene.spoken].join(". ")}
-						collapsable={false}
-						style={StyleSheet.absoluteFill}
-					>
-						{measured && plan.surroundings && <Ground surroundings={plan.surroundings} view={view} />}
-						{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
-					</View>
-				</GestureDetector>
+				<View
+					{...keys}
+					accessible
+					role="img"
+					aria-label={[text.diagram.title(place), ...scene.spoken].join(". ")}
+					style={StyleSheet.absoluteFill}
+				>
+					{measured && plan.surroundings && <Ground surroundings={plan.surroundings} view={view} />}
+					{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
+					<TouchLayer gesture={gesture} />
+				</View>
 				<Box style={styles.corner}>{children}</Box>
-				<ZoomButtons factor={zoom.factor} focusX={focusX} onZoom={zoomBy} onReset={reset} />
+				<ZoomButtons factor={zoom.factor} onZoom={zoomOnFocus} onReset={reset} />
 				{measured && (
 					<Compass
 						northDeg={plan.northDeg}
 						northIsTrue={plan.northIsTrue}
 						headingDeg={runway.headingDeg}
 						pxPerM={view.pxPerM}
-						windDir={conditions?.windDir}
-						windKt={conditions?.windKt}
-						gustKt={conditions?.gustKt}
+						windDir={wind?.windDir}
+						windKt={wind?.windKt}
+						gustKt={wind?.gustKt}
 					/>
 				)}
 			</View>

@@ -18,7 +18,7 @@ const ARROW_SIZE = 20;
 const NEEDLE = "M10 1L15 18L10 14L5 18Z";
 const WIND_ARROW = "M10 0L16 9H11.25V19H8.75V9H4Z";
 
-type Wind = Pick<Conditions, "windDir" | "windKt" | "gustKt">;
+export type Wind = Pick<Conditions, "windDir" | "windKt" | "gustKt">;
 
 type Props = Partial<Wind> & { northDeg: number; northIsTrue: boolean; headingDeg: number; pxPerM: number };
 

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 
 import { Column, Row } from "@/components/Layout";
+import { Standby } from "@/components/Standby";
 import { Text } from "@/components/Text";
 import { LETTERING } from "@/constants/lettering";
 import { GAP } from "@/constants/metrics";
@@ -20,19 +21,14 @@ type Props = { scene: Scene; legend: boolean; source?: string };
 /** Under the drawing: the labels that found no room in it, what its signs mean, and where it comes from. */
 export function Key({ scene: { marks, references, areas, note }, legend, source }: Props) {
 	const styles = useStyles();
-	const palette = usePalette();
 	return (
 		<Column gap="tight" style={styles.key}>
 			{legend && marks.map((mark, index) => <LegendRow key={mark.id} mark={mark} tag={tagOf(index)} />)}
 			<Row wrap gap="normal" style={styles.entries}>
-				{references && (
-					<Entry caption={references.caption}>
-						<Path d={`M${SWATCH / 2} 1V${SWATCH}`} stroke={palette.text} strokeWidth={1.5} strokeDasharray="3 3" />
-					</Entry>
-				)}
 				{areas.map(({ kind, caption }) => (
 					<AreaEntry key={caption} kind={kind} caption={caption} />
 				))}
+				<Standby style={styles.words}>{references && <ReferenceEntry caption={references.caption} />}</Standby>
 				{note && (
 					<Text look="small" style={styles.words}>
 						{note}
@@ -59,6 +55,14 @@ function LegendRow({ mark: { id, words, tone, chosen }, tag }: { mark: Mark; tag
 				{figure}
 			</Text>
 		</Row>
+	);
+}
+
+function ReferenceEntry({ caption }: { caption: string }) {
+	return (
+		<Entry caption={caption}>
+			<Path d={`M${SWATCH / 2} 1V${SWATCH}`} stroke={usePalette().text} strokeWidth={1.5} strokeDasharray="3 3" />
+		</Entry>
 	);
 }
 

@@ -1,9 +1,10 @@
-import { Line, Path } from "react-native-svg";
+import Svg, { Line, Path } from "react-native-svg";
 
 import { GAP } from "@/constants/metrics";
 import { clamp } from "@/engine/numbers";
 import { usePalette } from "@/hooks/usePalette";
 
+import { PlacedPlate } from "./Plate";
 import type { MarkLabel } from "./labels";
 import { ABOVE, type Mark, type Scene } from "./scene";
 import { type Ruler, type Viewport } from "./viewport";
@@ -16,8 +17,8 @@ const REFERENCE_REACH = 18;
 
 type Props = { scene: Scene; labels: MarkLabel[]; view: Viewport; ruler: Ruler };
 
-/** The thick line, a tick at each distance, and a leader from each tick to its label. */
-export function Marks({ scene, labels, view: { y, half }, ruler: { xAt, breakX } }: Props) {
+/** The thick line, a tick at each distance, and its label at the end of a leader. */
+export function Marks({ scene, labels, view: { width, height, y, half }, ruler: { xAt, breakX } }: Props) {
 	const palette = usePalette();
 	const inkOf = (tone: Mark["tone"]) => palette[tone === "landing" ? "landingLine" : tone];
 	const reach = half + GAP.tight;
@@ -27,50 +28,67 @@ export function Marks({ scene, labels, view: { y, half }, ruler: { xAt, breakX }
 		({ atM, side }) => `M${xAt(atM)} ${y}v${side * (half + REFERENCE_REACH)}`,
 	);
 
-	function leader({ mark, markX, left, top, width, height }: MarkLabel) {
-		const labelX = clamp(markX, left + GAP.close, left + width - GAP.close);
-		return `M${markX} ${y + mark.side * reach}L${labelX} ${mark.side === ABOVE ? top + height : top}`;
+	function leader({ mark, markX, left, top, ...size }: MarkLabel) {
+		const labelX = clamp(markX, left + GAP.close, left + size.width - GAP.close);
+		return `M${markX} ${y + mark.side * reach}L${labelX} ${mark.side === ABOVE ? top + size.height : top}`;
 	}
 
 	return (
 		<>
-			{roll && (
-				<>
-					<Line {...roll} stroke={palette.card} strokeWidth={ROLL_WIDTH + RIM} />
-					<Line testID="roll-line" {...roll} stroke={inkOf(chosen.tone)} strokeWidth={ROLL_WIDTH} />
-				</>
-			)}
-			{breakX !== undefined && <BreakSign x={breakX} y={y} />}
-			{references && (
-				<Path
-					testID="balanced-marks"
-					d={references.join("")}
-					stroke={palette.text}
-					strokeWidth={1.5}
-					strokeDasharray="3 3"
-				/>
-			)}
-			{scene.marks.length > 0 && (
+			<Svg width={width} height={height}>
+				{roll && (
+					<>
+						<Line {...roll} stroke={palette.card} strokeWidth={ROLL_WIDTH + RIM} />
+						<Line testID="roll-line" {...roll} stroke={inkOf(chosen.tone)} strokeWidth={ROLL_WIDTH} />
+					</>
+				)}
+				{breakX !== undefined && <BreakSign x={breakX} y={y} />}
+				{references && (
+					<Path
+						testID="balanced-marks"
+						d={references.join("")}
+						stroke={palette.text}
+						strokeWidth={1.5}
+						strokeDasharray="3 3"
+					/>
+				)}
 				<Path
 					d={scene.marks.map(({ atM }) => `M${xAt(atM)} ${y - half}V${y + half}`).join("")}
 					stroke={palette.card}
 					strokeWidth={TICK_WIDTH + RIM}
 				/>
-			)}
-			{scene.marks.map(({ id, atM, tone }) => (
-				<Line
-					key={id}
-					testID={`mark-${id}`}
-					x1={xAt(atM)}
-					x2={xAt(atM)}
-					y1={y - reach}
-					y2={y + reach}
-					stroke={inkOf(tone)}
-					strokeWidth={TICK_WIDTH}
+				{scene.marks.map(({ id, atM, tone }) => (
+					<Line
+						key={id}
+						testID={`mark-${id}`}
+						x1={xAt(atM)}
+						x2={xAt(atM)}
+						y1={y - reach}
+						y2={y + reach}
+						stroke={inkOf(tone)}
+						strokeWidth={TICK_WIDTH}
+					/>
+				))}
+				{[...new Set(labels.map(({ mark }) => mark.tone))].map((tone) => (
+					<Path
+						key={tone}
+						d={labels
+							.filter(({ mark }) => mark.tone === tone)
+							.map(leader)
+							.join("")}
+						stroke={inkOf(tone)}
+						strokeWidth={1.25}
+					/>
+				))}
+			</Svg>
+			{labels.map(({ mark, markX: _, ...label }) => (
+				<PlacedPlate
+					key={mark.id}
+					testID={`label-${mark.id}`}
+					{...label}
+					tone={mark.tone}
+					kind={mark.chosen ? "filled" : "outlined"}
 				/>
-			))}
-			{labels.map((label) => (
-				<Path key={label.mark.id} d={leader(label)} stroke={inkOf(label.mark.tone)} strokeWidth={1.25} />
 			))}
 		</>
 	);

@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
-import Svg from "react-native-svg";
 
+import { Standby } from "@/components/Standby";
 import { TOUCH_TARGET } from "@/constants/metrics";
+import { useStable } from "@/hooks/useStable";
 
 import { Marks } from "./Marks";
 import { PlacedPlate } from "./Plate";
@@ -16,34 +17,24 @@ export const BAR = TOUCH_TARGET;
 
 type Props = { plan: Plan; scene: Scene; view: Viewport; ruler: Ruler };
 
-/** All that a result can change. */
+/** The runway in use, the runways' numbers, and over them all that a result adds. */
 export function Overlay({ plan, scene, view, ruler }: Props) {
 	const { width, height } = view;
+	const site = useStable({ run: scene.run, areas: scene.areas });
 	const labels = labelMarks(scene.marks, view, ruler);
 	const bars = [0, height - BAR].map((top) => ({ left: 0, top, width, height: BAR }));
 	return (
 		<>
-			<Svg width={width} height={height} style={styles.drawing}>
-				<RunwayStrip plan={plan} scene={scene} view={view} ruler={ruler} />
-				<Marks scene={scene} labels={labels} view={view} ruler={ruler} />
-			</Svg>
+			<RunwayStrip plan={plan} site={site} view={view} />
+			<Standby style={StyleSheet.absoluteFill}>
+				{scene.marks.length > 0 && <Marks scene={scene} labels={labels} view={view} ruler={ruler} />}
+			</Standby>
 			{labelOtherRunways(plan, view, [...bars, ...labels]).map((label) => (
 				<PlacedPlate key={label.words} {...label} tone="muted" />
 			))}
 			{labelRunway(plan, scene, view, ruler).map((label, index) => (
 				<PlacedPlate key={index} {...label} tone="text" />
 			))}
-			{labels.map(({ mark, markX: _, ...label }) => (
-				<PlacedPlate
-					key={mark.id}
-					testID={`label-${mark.id}`}
-					{...label}
-					tone={mark.tone}
-					kind={mark.chosen ? "filled" : "outlined"}
-				/>
-			))}
 		</>
 	);
 }
-
-const styles = StyleSheet.create({ drawing: { position: "absolute" } });

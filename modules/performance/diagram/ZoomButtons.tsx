@@ -8,27 +8,17 @@ import { MOST_ZOOM } from "./viewport";
 
 const STEP = 2;
 
-type Props = { factor: number; focusX: number; onZoom: (by: number, x: number) => void; onReset: () => void };
+type Props = { factor: number; onZoom: (by: number) => void; onReset: () => void };
 
-export function ZoomButtons({ factor, focusX, onZoom, onReset }: Props) {
+export function ZoomButtons({ factor, onZoom, onReset }: Props) {
 	const styles = useStyles();
 	const words = text.diagram;
 	return (
 		<Box style={styles.buttons}>
 			<Box style={styles.pill} />
 			{factor > 1 && <IconButton icon="scan-outline" label={words.wholeRunway} onPress={onReset} />}
-			<IconButton
-				icon="remove"
-				label={words.zoomOut}
-				disabled={factor === 1}
-				onPress={() => onZoom(1 / STEP, focusX)}
-			/>
-			<IconButton
-				icon="add"
-				label={words.zoomIn}
-				disabled={factor === MOST_ZOOM}
-				onPress={() => onZoom(STEP, focusX)}
-			/>
+			<IconButton icon="remove" label={words.zoomOut} disabled={factor === 1} onPress={() => onZoom(1 / STEP)} />
+			<IconButton icon="add" label={words.zoomIn} disabled={factor === MOST_ZOOM} onPress={() => onZoom(STEP)} />
 		</Box>
 	);
 }

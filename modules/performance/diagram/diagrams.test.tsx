@@ -14,6 +14,8 @@ import { TakeoffDiagram } from "./TakeoffDiagram";
 const paris = sampleAirport("LFPG");
 const midvale = sampleAirport("XMID");
 
+const on = (airport, ident) => ({ runway: airport.runways.find((runway) => runway.ident === ident) });
+
 async function show(diagram, width = 764) {
 	render(diagram);
 	await layOut(screen.getByTestId("diagram"), width, 280);
@@ -87,12 +89,28 @@ describe("the takeoff diagram", () => {
 	});
 
 	test("draws the airport before there is a result, and the runway alone once the airport is gone", async () => {
-		await show(<TakeoffDiagram airport={paris} runwayIdent="09R" />);
+		await show(<TakeoffDiagram airport={paris} entered={on(paris, "09R")} />);
 		expect(screen.getByTestId("taxiways")).toBeOnTheScreen();
 		screen.rerender(<TakeoffDiagram result={balanced} />);
 		expect(screen.queryByTestId("taxiways")).toBeNull();
 		expect(screen.getAllByText(/^(09R|27L|Drawn from declared distances)$/)).toHaveLength(3);
 		expect(metresAt(shape("mark-tod").x1, 3300)).toBe(balanced.todM);
+	});
+
+	test("draws the intersection and a closed part before there is a result", async () => {
+		const entered = { ...on(paris, "09R"), intersection: "K3", shortening: { startM: 0, endM: 300 } };
+		await show(<TakeoffDiagram airport={paris} entered={entered} />);
+		expect(screen.getAllByText(/^(K3|Last 300 m closed)$/)).toHaveLength(2);
+		const before = shape("runway-strip");
+		screen.rerender(<TakeoffDiagram airport={paris} result={takeoff({ shortening: entered.shortening })} />);
+		expect(shape("runway-strip")).toEqual(before);
+	});
+
+	test("shows none of a result's figures once it is gone", async () => {
+		await show(<TakeoffDiagram airport={paris} result={balanced} />);
+		screen.rerender(<TakeoffDiagram airport={paris} entered={on(paris, "09R")} />);
+		expect(screen.queryByText(/TOD|ASD|V1/)).toBeNull();
+		expect(screen.queryByTestId("roll-line")).toBeNull();
 	});
 
 	test("follows a pinch, a drag and the buttons, and starts afresh on another runway", async () => {
@@ -112,7 +130,7 @@ describe("the takeoff diagram", () => {
 		fireEvent.press(screen.getByRole("button", { name: "Zoom in" }));
 		expect(shape("runway-strip").width).toBeCloseTo(2 * atRest.width);
 
-		screen.rerender(<TakeoffDiagram airport={paris} runwayIdent="27L" />);
+		screen.rerender(<TakeoffDiagram airport={paris} entered={on(paris, "27L")} />);
 		expect(screen.getByRole("button", { name: "Zoom out" })).toBeDisabled();
 	});
 });
@@ -121,11 +139,11 @@ describeShared("with the real taxiways of LFPG", () => {
 	test("no slider step, overrun or emptied field draws them again", async () => {
 		const airport = realLfpg();
 		const takeoff = (changes) => takeoffAt(airport, "09L", changes);
-		await show(<TakeoffDiagram airport={airport} runwayIdent="09L" result={takeoff()} />);
+		await show(<TakeoffDiagram airport={airport} entered={on(airport, "09L")} result={takeoff()} />);
 		const drawn = shape("taxiways");
 		expect(drawn.d.match(/M/g)).toHaveLength(782);
 		for (const result of [takeoff({ v1Sel: 140 }), takeoff({ v1Sel: 110 }), undefined, takeoff({ oatC: 20 })]) {
-			screen.rerender(<TakeoffDiagram airport={airport} runwayIdent="09L" result={result} />);
+			screen.rerender(<TakeoffDiagram airport={airport} entered={on(airport, "09L")} result={result} />);
 			expect(shape("taxiways")).toBe(drawn);
 		}
 	});
@@ -151,10 +169,10 @@ describe("the landing diagram", () => {
 	);
 
 	test("measures from a displaced threshold", async () => {
-		await show(<LandingDiagram airport={paris} runwayIdent="27L" />);
+		await show(<TakeoffDiagram airport={paris} entered={on(paris, "27L")} />);
 		const pavement = shape("runway-strip");
 		const displaced = landingAt(paris, "27L");
-		screen.rerender(<LandingDiagram airport={paris} result={displaced} />);
+		await show(<LandingDiagram airport={paris} result={displaced} />);
 		const alongM = ((shape("mark-2").x1 - pavement.x) / pavement.width) * 4200;
 		expect(alongM).toBeCloseTo(600 + displaced.distances[1].meters);
 	});

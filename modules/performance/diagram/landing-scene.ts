@@ -3,18 +3,24 @@ import type { LengthUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { ABOVE, BELOW, closedAreas, type Mark, type Scene } from "./scene";
+import { ABOVE, BELOW, type Choice, closedAreas, type Mark, type Scene, type Site } from "./scene";
 
 const words = text.diagram.landing;
 
+type LandingRun = Pick<LandingResult, "thresholdM" | "ldaM">;
+
+export const landingSite = (choice: Choice, { thresholdM, ldaM }: LandingRun, unit: LengthUnit): Site => ({
+	run: { fromM: thresholdM, toM: thresholdM + ldaM },
+	areas: closedAreas(choice, unit),
+});
+
 export function landingScene(result: LandingResult, unit: LengthUnit): Scene {
-	const { input, thresholdM, ldaM, distances } = result;
+	const { input, thresholdM, distances } = result;
 	const marks = marksOf(result, unit);
 	const unavailable = distances.filter(({ meters }) => meters === null).map(({ label }) => label);
 	return {
-		run: { fromM: thresholdM, toM: thresholdM + ldaM },
+		...landingSite(input, result, unit),
 		focusM: marks.find(({ chosen }) => chosen)?.atM ?? thresholdM,
-		areas: closedAreas(input, unit),
 		marks,
 		note: unavailable.length > 0 ? words.unavailable(unavailable.join(", ")) : undefined,
 		spoken: marks.map((mark) => [...mark.words, ...(mark.chosen ? [words.chosen] : [])].join(", ")),

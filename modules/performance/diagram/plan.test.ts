@@ -53,8 +53,8 @@ test("without geometry the runway stands alone, as long as its declared distance
 
 test("a saved result keeps its own runway once the published one is gone or changed", () => {
 	const saved = { icao: "XTST", runway: declared };
-	expect(runwayToDraw(airport, undefined, saved)).toBe(northbound);
-	expect(runwayToDraw(undefined, undefined, saved)).toBe(declared);
-	expect(runwayToDraw({ ...airport, icao: "XNEW" }, "36", saved)).toBe(declared);
-	expect(runwayToDraw({ ...airport, runways: [{ ...northbound, toraM: 1900 }] }, "36", saved)).toBe(declared);
+	expect(runwayToDraw(airport, saved)).toBe(northbound);
+	expect(runwayToDraw(undefined, saved)).toBe(declared);
+	expect(runwayToDraw({ ...airport, icao: "XNEW" }, saved)).toBe(declared);
+	expect(runwayToDraw({ ...airport, runways: [{ ...northbound, toraM: 1900 }] }, saved)).toBe(declared);
 });

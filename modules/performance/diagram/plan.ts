@@ -27,13 +27,11 @@ const DECLARED = ["headingDeg", "toraM", "todaM", "asdaM", "ldaM", "thresholdM"]
 /** The runway to draw. A result is never drawn on a runway that has changed since it was calculated. */
 export function runwayToDraw(
 	airport: Airport | null | undefined,
-	ident: string | null | undefined,
-	calculated?: { icao?: string; runway: NamedRunway },
-): NamedRunway | undefined {
-	if (!calculated) return airport?.runways.find((runway) => runway.ident === ident);
+	calculated: { icao?: string; runway: NamedRunway },
+): NamedRunway {
 	const { icao = airport?.icao, runway } = calculated;
 	const unchanged = (published: Runway) =>
-		published.ident === (runway.ident ?? ident) && DECLARED.every((key) => published[key] === runway[key]);
+		published.ident === runway.ident && DECLARED.every((key) => published[key] === runway[key]);
 	return (icao === airport?.icao && airport?.runways.find(unchanged)) || runway;
 }
 

@@ -25,15 +25,19 @@ export type Mark = {
 
 export type Area = Span & { kind: "clearway" | "stopway" | "closed"; caption: string };
 
-/** What a result adds to the airport. */
-export type Scene = {
+/** What is known of the runway before there is a result. */
+export type Site = {
 	/** The part of the runway in use. The thick line starts where it starts. */
 	run: Span;
 	/** The intersection at that start. */
 	entry?: string | null;
+	areas: Area[];
+};
+
+/** The site, and what a result adds to it. */
+export type Scene = Site & {
 	/** What the zoom buttons close in on. */
 	focusM: number;
-	areas: Area[];
 	marks: Mark[];
 	/** Dashed marks to compare with. */
 	references?: { ticks: Pick<Mark, "atM" | "side">[]; caption: string };
@@ -42,15 +46,14 @@ export type Scene = {
 	spoken: string[];
 };
 
-export const bareScene = ({ toraM }: NamedRunway): Scene => ({
-	run: { fromM: 0, toM: toraM },
-	focusM: 0,
-	areas: [],
-	marks: [],
-	spoken: [],
-});
+export const wholeRunway = ({ toraM }: NamedRunway): Site => ({ run: { fromM: 0, toM: toraM }, areas: [] });
 
-export function closedAreas({ runway, shortening }: Conditions, unit: LengthUnit): Area[] {
+export const bareScene = (site: Site): Scene => ({ ...site, focusM: site.run.fromM, marks: [], spoken: [] });
+
+/** The runway, and what is closed or chosen on it. */
+export type Choice = Pick<Conditions, "runway" | "shortening"> & { intersection?: string | null };
+
+export function closedAreas({ runway, shortening }: Choice, unit: LengthUnit): Area[] {
 	const { startM = 0, endM = 0 } = shortening ?? {};
 	const length = (metres: number) => formatQuantity(metres, unit, "up");
 	return withLength([

@@ -3,13 +3,19 @@ import type { LengthUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { ABOVE, BELOW, closedAreas, type Mark, type Scene, withLength } from "./scene";
+import { ABOVE, BELOW, type Choice, closedAreas, type Mark, type Scene, type Site, withLength } from "./scene";
 
 export type LineEnd = "tod" | "asd";
 
 const words = text.diagram.takeoff;
 
 export const longerDistance = ({ todM, asdM }: TakeoffResult): LineEnd => ((asdM ?? 0) > (todM ?? 0) ? "asd" : "tod");
+
+export const takeoffSite = (choice: Choice, declared: TakeoffRun, unit: LengthUnit): Site => ({
+	run: { fromM: declared.startM, toM: declared.startM + declared.toraM },
+	entry: choice.intersection ?? null,
+	areas: [...areasPastTora(declared, unit), ...closedAreas(choice, unit)],
+});
 
 export function takeoffScene(result: TakeoffResult, lineEnd: LineEnd, unit: LengthUnit): Scene {
 	const { input, declared } = result;
@@ -18,10 +24,8 @@ export function takeoffScene(result: TakeoffResult, lineEnd: LineEnd, unit: Leng
 	const spoken = marks.map((mark) => (mark.chosen ? words.rollEnds(mark.words.join(", ")) : mark.words.join(", ")));
 	const whyNoMarks = result.hasDistances ? words.overweight : words.noDistances;
 	return {
-		run: { fromM: declared.startM, toM: declared.startM + declared.toraM },
+		...takeoffSite(input, declared, unit),
 		focusM: declared.startM + (result.balancedTodM ?? 0),
-		entry: input.intersection,
-		areas: [...areasPastTora(declared, unit), ...closedAreas(input, unit)],
 		marks,
 		references,
 		note: marks.length === 0 ? whyNoMarks : undefined,

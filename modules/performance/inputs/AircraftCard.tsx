@@ -42,6 +42,7 @@ export function AircraftCard({ situation, problems, flaps, field, children }: Pr
 
 	return (
 		<Card
+			role="form"
 			title={words.cards.aircraft}
 			action={
 				sheet &&

@@ -36,6 +36,7 @@ export function RunwayCard({ situation, problems, withIntersection }: Props) {
 	const condition = { condition: form.condition, problem: problems.condition, edit };
 	return (
 		<Card
+			role="form"
 			title={airport?.name ?? words.cards.runway}
 			action={
 				runway && (

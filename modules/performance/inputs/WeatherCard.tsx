@@ -5,6 +5,8 @@ import { Field } from "@/components/Field";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { UnitField } from "@/components/UnitField";
+import { LETTERING } from "@/constants/lettering";
+import { GAP } from "@/constants/metrics";
 import type { WindComponents } from "@/contract/conditions";
 import { pressureAltitudeFt, windComponents } from "@/engine";
 import { formatNumber } from "@/formats/figures";
@@ -44,7 +46,7 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 	}
 
 	return (
-		<Card title={words.cards.weather} action={<MetarButton airport={airport} metar={metar} edit={edit} />}>
+		<Card role="form" title={words.cards.weather} action={<MetarButton airport={airport} metar={metar} edit={edit} />}>
 			<Row align="top">
 				<AirField name="wind" typed={form.wind} note={source("wind", form.wind)} problem={problems.wind} edit={edit} />
 				<AirField name="oat" typed={form.oat} note={source("oat", form.oat)} problem={problems.oat} edit={edit} />
@@ -58,7 +60,7 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 					style={styles.qnh}
 				/>
 			</Row>
-			<Column gap="hair">
+			<Column gap="hair" style={styles.air}>
 				{windLine && (
 					<Text look="small" tone={hasTailwind ? "caution" : "muted"}>
 						{windLine}
@@ -92,5 +94,11 @@ function AirField({ name, typed, edit, ...messages }: AirFieldProps) {
 	);
 }
 
-// Each as wide as its longest entry needs.
-const styles = StyleSheet.create({ wind: { flex: 14 }, oat: { flex: 9 }, qnh: { flex: 11 } });
+const styles = StyleSheet.create({
+	// Each as wide as its longest entry needs.
+	wind: { flex: 14 },
+	oat: { flex: 9 },
+	qnh: { flex: 11 },
+	// Both lines keep their room, or the fields below would jump while one above is typed.
+	air: { minHeight: 2 * LETTERING.small.lineHeight + GAP.hair },
+});

@@ -1,3 +1,5 @@
+import { createContext, use } from "react";
+
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import type { BrakingDistance, LandingResult } from "@/contract/landing";
@@ -6,6 +8,7 @@ import { formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
+import { SideTable, WhileCurrent } from "../results/SideTable";
 import { Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
 
 import { lowestThatFits } from "./braking";
@@ -21,32 +24,54 @@ export function distanceFigures(distance: BrakingDistance | undefined, unit: Len
 		: { figure, tone: "landing", note: words.margin(formatQuantity(marginM, unit, "down")) };
 }
 
-/** Without `onChoose` it is read-only. */
-export function EverySetting({ result, onChoose }: { result: LandingResult; onChoose?: (braking: string) => void }) {
-	const { length } = useUnits();
-	const lowest = lowestThatFits(result);
+type Choice = {
+	settings: { id: string; label: string }[];
+	chosen: string | null;
+	/** Without it the table is read-only. */
+	onChoose?: (braking: string) => void;
+};
+
+const Result = createContext<LandingResult | null>(null);
+
+type Props = Choice & { result: LandingResult | null; isSettled?: boolean };
+
+/** With no result the tiles are blank, and can still be chosen. */
+export function EverySetting({ result, isSettled = true, settings, chosen, onChoose }: Props) {
 	return (
 		<Card title={words.everySetting}>
-			<Tiles label={onChoose && words.everySetting}>
-				{result.distances.map((distance) => (
-					<Tile
-						key={distance.setting}
-						title={distance.label}
-						chosen={distance.setting === result.braking}
-						onPress={onChoose && (() => onChoose(distance.setting))}
-					>
-						<TileBody
-							{...distanceFigures(distance, length)}
-							advice={distance === lowest ? words.lowestThatFits : undefined}
-						/>
-					</Tile>
-				))}
-			</Tiles>
-			{!lowest && (
+			<SideTable context={Result} question={result} isSettled={isSettled}>
+				<Settings settings={settings} chosen={chosen} onChoose={onChoose} />
+			</SideTable>
+			{result && !lowestThatFits(result) && (
 				<Text look="strong" tone="danger">
 					{words.noneFits}
 				</Text>
 			)}
 		</Card>
+	);
+}
+
+function Settings({ settings, chosen, onChoose }: Choice) {
+	return (
+		<Tiles label={onChoose && words.everySetting}>
+			{settings.map(({ id, label }) => (
+				<Tile key={id} title={label} chosen={id === chosen} onPress={onChoose && (() => onChoose(id))}>
+					<Distance setting={id} />
+				</Tile>
+			))}
+		</Tiles>
+	);
+}
+
+function Distance({ setting }: { setting: string }) {
+	const result = use(Result);
+	const { length } = useUnits();
+	if (!result) return null;
+	const distance = result.distances.find((each) => each.setting === setting);
+	const isLowest = lowestThatFits(result)?.setting === setting;
+	return (
+		<WhileCurrent>
+			<TileBody {...distanceFigures(distance, length)} advice={isLowest ? words.lowestThatFits : undefined} />
+		</WhileCurrent>
 	);
 }

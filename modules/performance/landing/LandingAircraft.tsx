@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { Chip, ChipChoice } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { Select } from "@/components/Select";
@@ -8,6 +10,7 @@ import { AircraftCard } from "../inputs/AircraftCard";
 import type { Situation } from "../useSituation";
 import type { Problems } from "../words/gaps";
 
+import { manualBraking } from "./braking";
 import { landingDraft, type LandingForm } from "./landing-form";
 
 const words = text.landing;
@@ -18,10 +21,10 @@ const PHASES = landingPhaseSchema.options.map((value) => ({ value, label: words.
 type Props = { form: LandingForm; situation: Situation; problems: Problems };
 
 export function LandingAircraft({ form, situation, problems }: Props) {
-	const tables = situation.basis.database.file.tables?.landing;
-	const flaps = (tables?.flaps ?? []).map((value) => ({ value, label: value }));
-	const brakings = (tables?.brakings ?? []).map(({ id, label }) => ({ value: id, label }));
-	const manual = tables?.brakings.find((braking) => braking.manual)?.id ?? null;
+	const { database } = situation.basis;
+	const tables = database.file.tables?.landing;
+	const flaps = useMemo(() => (tables?.flaps ?? []).map((value) => ({ value, label: value })), [tables]);
+	const brakings = useMemo(() => (tables?.brakings ?? []).map(({ id, label }) => ({ value: id, label })), [tables]);
 	return (
 		<AircraftCard situation={situation} problems={problems} flaps={flaps}>
 			<Row align="bottom">
@@ -29,7 +32,7 @@ export function LandingAircraft({ form, situation, problems }: Props) {
 					grow
 					label={text.performance.fields.braking}
 					options={brakings}
-					value={form.braking ?? manual}
+					value={form.braking ?? manualBraking(database)}
 					onChange={(braking) => edit(() => ({ braking }))}
 				/>
 				<Chip

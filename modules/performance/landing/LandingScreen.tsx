@@ -4,6 +4,7 @@ import { Worksheet } from "@/components/Worksheet";
 import { isRefusal } from "@/contract/refusal";
 import { calculateLanding } from "@/engine";
 import type { Basis } from "@/hooks/useDatabase";
+import { useSettled } from "@/hooks/useSettled";
 import { useUnits } from "@/hooks/useUnits";
 
 import { DataGate } from "../DataGate";
@@ -14,14 +15,15 @@ import { useDraftForm } from "../form/draft";
 import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
+import { Outcome } from "../results/Outcome";
 import { useCalculate } from "../useCalculate";
-import { useDetailed, useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
 
 import { EverySetting } from "./EverySetting";
 import { LandingAircraft } from "./LandingAircraft";
 import { LandingFigures } from "./LandingFigures";
 import { WhatIf } from "./WhatIf";
+import { manualBraking } from "./braking";
 import { landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
 
@@ -43,8 +45,10 @@ function Landing({ basis }: { basis: Basis }) {
 	const input = useMemo(() => conditions && readLanding(form, conditions), [conditions, form]);
 	const answer = input && calculateLanding(database, input);
 	const result = answer && !isRefusal(answer) ? answer : null;
-	const settledInput = useSettled(fingerprint(input)) ? input : null;
-	const detailed = useDetailed(result);
+	const isSettled = useSettled(fingerprint(input));
+	const settledInput = isSettled ? input : null;
+	const settings = database.file.tables?.landing?.brakings ?? [];
+	const braking = form.braking ?? manualBraking(database);
 
 	return (
 		<Worksheet
@@ -61,18 +65,26 @@ function Landing({ basis }: { basis: Basis }) {
 			results={
 				<>
 					<Notices screen="landing" situation={situation} />
-					{result ? (
-						<LandingFigures result={result} remarks={remarks} deferrals={deferrals} />
-					) : (
-						<NoResult situation={situation} gaps={gaps} answer={answer} />
+					<Outcome
+						figures={result && <LandingFigures result={result} remarks={remarks} deferrals={deferrals} />}
+						instead={<NoResult situation={situation} gaps={gaps} answer={answer} />}
+					/>
+					<LandingDiagram airport={airport} entered={situation.reading} result={result} />
+					{runway && (
+						<EverySetting
+							settings={settings}
+							chosen={braking}
+							result={result}
+							isSettled={isSettled}
+							onChoose={chooseBraking}
+						/>
 					)}
-					<LandingDiagram airport={airport} runwayIdent={runway?.ident} result={detailed} />
-					{detailed && <EverySetting result={detailed} onChoose={chooseBraking} />}
 					{runway && (
 						<WhatIf
 							database={database}
-							input={settledInput}
-							braking={form.braking}
+							input={input}
+							isSettled={isSettled}
+							braking={braking}
 							condition={form.condition}
 							contaminant={form.contaminant}
 							depth={form.depth}

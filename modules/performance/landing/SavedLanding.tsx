@@ -29,11 +29,12 @@ export function SavedLanding() {
 
 function AsSaved({ record }: { record: LandingRecord }) {
 	const { result, remarks = {}, deferrals } = record;
+	const settings = result.distances.map(({ setting, label }) => ({ id: setting, label }));
 	return (
 		<>
 			<LandingFigures result={result} remarks={remarks} deferrals={deferrals} />
-			<LandingDiagram airport={useAirport(record.airport)} runwayIdent={record.runway} result={result} />
-			<EverySetting result={result} />
+			<LandingDiagram airport={useAirport(record.airport)} result={result} />
+			<EverySetting settings={settings} chosen={result.braking} result={result} />
 			<SavedDeferrals deferrals={deferrals} />
 		</>
 	);

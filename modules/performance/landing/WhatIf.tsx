@@ -1,4 +1,4 @@
-import { createContext, memo, use } from "react";
+import { createContext, memo, use, useMemo } from "react";
 
 import { Card } from "@/components/Card";
 import type { LandingInput } from "@/contract/landing";
@@ -9,6 +9,7 @@ import { text } from "@/i18n";
 
 import { gapsIn, readDepth } from "../form/read-conditions";
 import { ContaminantFields } from "../inputs/SurfaceFields";
+import { SideTable, WhileCurrent } from "../results/SideTable";
 import { noFigure, Tile, TileBody, Tiles } from "../results/Tile";
 import { describeSurface, type SurfaceInput } from "../words/figures";
 import { problemsOf } from "../words/gaps";
@@ -23,7 +24,6 @@ const words = text.landing;
 const DRY: SurfaceInput = { condition: "dry", contaminant: null, depthMm: null };
 const WET: SurfaceInput = { ...DRY, condition: "wet" };
 
-/** Reaches the figures alone, so that blanking them redraws no tile. `null` while they are blank. */
 const Question = createContext<{ database: Database; input: LandingInput } | null>(null);
 
 function OnSurface({ surface }: { surface: SurfaceInput }) {
@@ -31,29 +31,36 @@ function OnSurface({ surface }: { surface: SurfaceInput }) {
 	const { length } = useUnits();
 	if (!question) return null;
 	const answer = calculateLanding(question.database, { ...question.input, ...surface });
+	const figures = isRefusal(answer)
+		? noFigure(refusalTitle(answer), "danger")
+		: distanceFigures(chosenBraking(answer), length);
 	return (
-		<TileBody
-			{...(isRefusal(answer)
-				? noFigure(refusalTitle(answer), "danger")
-				: distanceFigures(chosenBraking(answer), length))}
-		/>
+		<WhileCurrent>
+			<TileBody {...figures} />
+		</WhileCurrent>
 	);
 }
 
 type WhatIfProps = Pick<LandingForm, "condition" | "contaminant" | "depth" | "braking"> & { database: Database };
 
-/** The chosen braking on each surface. `input` is `null` while the table is blank. */
-export function WhatIf({ input, ...choices }: WhatIfProps & { input: LandingInput | null }) {
+/** The chosen braking on each surface. */
+export function WhatIf({
+	database,
+	input,
+	isSettled,
+	...choices
+}: WhatIfProps & { input: LandingInput | null; isSettled: boolean }) {
+	const question = useMemo(() => input && { database, input }, [database, input]);
 	return (
-		<Question value={input && { database: choices.database, input }}>
-			<Surfaces {...choices} />
-		</Question>
+		<SideTable context={Question} question={question} isSettled={isSettled}>
+			<Surfaces database={database} {...choices} />
+		</SideTable>
 	);
 }
 
 /** On a dry or wet runway, the contaminant to compare with is chosen here. */
 const Surfaces = memo(function Surfaces({ database, braking, condition, contaminant, depth }: WhatIfProps) {
-	const setting = database.file.tables?.landing?.brakings.find(({ id, manual }) => (braking ? id === braking : manual));
+	const setting = database.file.tables?.landing?.brakings.find(({ id }) => id === braking);
 	const depthMm = readDepth({ contaminant, depth });
 	const worst: SurfaceInput | null =
 		contaminant && depthMm.state === "ok" ? { condition: "contaminated", contaminant, depthMm: depthMm.value } : null;

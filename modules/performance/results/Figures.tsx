@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Figure } from "@/components/Figure";
@@ -16,23 +16,25 @@ import { useRoom } from "./useRoom";
 const words = text.performance.result;
 
 /** A row of figures. Given the room, they stand in columns of these relative widths, and a missing one keeps its own. */
-export function Figures({ columns, children }: { columns: number[]; children: ReactNode }) {
+export function Figures({ columns, children }: { columns: number[]; children: ReactNode[] }) {
 	const room = useRoom();
-	if (room === "ample") {
-		return (
-			<Row align="top">
-				{Children.map(children, (figure, index) => (
-					<Box style={{ flex: columns[index] }}>{figure}</Box>
-				))}
-			</Row>
-		);
-	}
 	return (
-		<Row wrap spread={room === "some"} align="top">
-			{Children.map(children, (figure) => figure && <Box style={room === "little" && styles.third}>{figure}</Box>)}
+		<Row wrap={room !== "ample"} spread={room === "some"} align="top">
+			{children.map((figure, at) => (
+				<Cell key={at} room={room} share={columns[at]}>
+					{figure}
+				</Cell>
+			))}
 		</Row>
 	);
 }
+
+type CellProps = { room: ReturnType<typeof useRoom>; share: number | undefined; children: ReactNode };
+
+const Cell = memo(function Cell({ room, share, children }: CellProps) {
+	if (room === "ample") return <Box style={{ flexGrow: share, flexBasis: 0 }}>{children}</Box>;
+	return children && <Box style={room === "little" && styles.third}>{children}</Box>;
+});
 
 export function LimitWeight({ limitKg, code }: { limitKg: number | null; code: string }) {
 	const { mass } = useUnits();

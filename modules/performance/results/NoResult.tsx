@@ -76,8 +76,8 @@ function ThinLayerAdvice({ refusal, edit }: { refusal: Refusal; edit: Edit }) {
 }
 
 const styles = StyleSheet.create({
-	// About as high as a result, so that the diagram holds still while a field is being typed.
-	card: { flexGrow: 1, minHeight: 220, justifyContent: "center", paddingHorizontal: GAP.section },
+	// About as high as the first result will be.
+	card: { flexGrow: 1, minHeight: 218, justifyContent: "center", paddingHorizontal: GAP.section },
 	cause: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 	advice: { flexShrink: 1 },
 });

@@ -1,8 +1,6 @@
-import { createContext, type ReactNode, use, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { createContext, use, useMemo, useState } from "react";
 
 import { Card } from "@/components/Card";
-import { Box } from "@/components/elements";
 import type { Airport, Runway } from "@/contract/airport";
 import { isRefusal, type Refusal } from "@/contract/refusal";
 import type { TakeoffInput, TakeoffResult } from "@/contract/takeoff";
@@ -14,6 +12,7 @@ import { text } from "@/i18n";
 
 import type { Closure, ConditionsForm } from "../form/conditions-form";
 import { readShortening } from "../form/read-conditions";
+import { SideTable, WhileCurrent } from "../results/SideTable";
 import { noFigure, Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
 import { celsius, joined } from "../words/figures";
 import { refusalTitle } from "../words/refusal";
@@ -23,9 +22,7 @@ import { takeoffDraft } from "./takeoff-form";
 const words = text.takeoff;
 const { edit } = takeoffDraft;
 
-// These reach the figures alone, so that a keystroke redraws no tile.
 const Question = createContext<{ database: Database; input: TakeoffInput; units: Units } | null>(null);
-const IsCurrent = createContext(false);
 
 function figuresOf(answer: TakeoffResult | Refusal, { mass }: Units): TileFigures {
 	if (isRefusal(answer)) return noFigure(refusalTitle(answer), "danger");
@@ -50,22 +47,11 @@ function Alternative({ change }: { change: Partial<TakeoffInput> }) {
 	);
 }
 
-/** Hiding dozens of figures for a moment is cheaper than taking them down and putting them up again. */
-function WhileCurrent({ children }: { children: ReactNode }) {
-	const isCurrent = use(IsCurrent);
-	return (
-		<Box aria-hidden={!isCurrent} style={!isCurrent && styles.unseen}>
-			{children}
-		</Box>
-	);
-}
-
 type RunwaysProps = Pick<ConditionsForm, "runway" | "intersection" | "closures"> & { airport: Airport };
 
 type Props = RunwaysProps & {
 	database: Database;
 	input: TakeoffInput | null;
-	/** Until the input has stood still for a moment, the tables are blank. */
 	isSettled: boolean;
 	/** The one in use, also when Auto chose it. */
 	flap: string | null;
@@ -74,15 +60,13 @@ type Props = RunwaysProps & {
 export function RunwayAnalysis({ database, input, isSettled, flap, airport, runway, intersection, closures }: Props) {
 	const units = useUnits();
 	const question = useMemo(() => input && { database, input, units }, [database, input, units]);
-	const [answered, setAnswered] = useState(question);
-	if (isSettled && answered !== question) setAnswered(question);
+	const [marked, setMarked] = useState(flap);
+	if (isSettled && marked !== flap) setMarked(flap);
 	return (
-		<Question value={answered}>
-			<IsCurrent value={answered === question}>
-				<EveryFlap flaps={database.file.tables?.takeoff?.flaps} chosen={flap} />
-				<EveryRunway airport={airport} runway={runway} intersection={intersection} closures={closures} />
-			</IsCurrent>
-		</Question>
+		<SideTable context={Question} question={question} isSettled={isSettled}>
+			<EveryFlap flaps={database.file.tables?.takeoff?.flaps} chosen={marked} />
+			<EveryRunway airport={airport} runway={runway} intersection={intersection} closures={closures} />
+		</SideTable>
 	);
 }
 
@@ -148,5 +132,3 @@ function EntryTile({ runway, intersection, closure, chosen }: EntryProps) {
 		</Tile>
 	);
 }
-
-const styles = StyleSheet.create({ unseen: { opacity: 0 } });

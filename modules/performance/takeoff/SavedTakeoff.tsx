@@ -34,7 +34,7 @@ function AsSaved({ record }: { record: TakeoffRecord }) {
 	return (
 		<>
 			<TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />
-			<TakeoffDiagram airport={useAirport(record.airport)} runwayIdent={record.runway} result={result} />
+			<TakeoffDiagram airport={useAirport(record.airport)} result={result} />
 			<V1Slider result={result} />
 			<SavedDeferrals deferrals={deferrals} />
 		</>

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
@@ -19,11 +20,12 @@ type Props = { form: TakeoffForm; situation: Situation; problems: Problems };
 
 export function TakeoffAircraft({ form, situation, problems }: Props) {
 	const settings = situation.basis.database.file.tables?.takeoff?.flaps;
-	const flaps = [
-		{ value: AUTO_FLAP, label: words.autoFlap },
-		...(settings ?? []).map((value) => ({ value, label: value })),
-	];
+	const flaps = useMemo(
+		() => [{ value: AUTO_FLAP, label: words.autoFlap }, ...(settings ?? []).map((value) => ({ value, label: value }))],
+		[settings],
+	);
 	const assuming = mayAssume(form);
+	const capProblem = problems.maxAssumed;
 	return (
 		<AircraftCard
 			situation={situation}
@@ -37,7 +39,7 @@ export function TakeoffAircraft({ form, situation, problems }: Props) {
 						keypad="signed"
 						suffix="°C"
 						value={form.maxAssumed}
-						problem={problems.maxAssumed}
+						problem={capProblem}
 						onChange={(maxAssumed) => edit(() => ({ maxAssumed }))}
 					/>
 				)

@@ -2,6 +2,7 @@ import { Banner } from "@/components/Banner";
 import { Figure } from "@/components/Figure";
 import { Row } from "@/components/Layout";
 import type { TakeoffResult } from "@/contract/takeoff";
+import type { LengthUnit } from "@/contract/units";
 import { figureIn, formatNumber, formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -62,8 +63,8 @@ function Speeds({ result, trim }: Props & { trim: number | undefined }) {
 			</Figures>
 			<Figures columns={COLUMNS}>
 				{result.hasDistances && <Figure look="heading" label={figures.balanced} value={`${result.v1Bal}`} unit="kt" />}
-				{todM !== null && <Distance label={figures.tod} metres={todM} availableM={declared.todaM} />}
-				{asdM !== null && <Distance label={figures.asd} metres={asdM} availableM={declared.asdaM} />}
+				{todM !== null && <Distance label={figures.tod} metres={todM} availableM={declared.todaM} unit={length} />}
+				{asdM !== null && <Distance label={figures.asd} metres={asdM} availableM={declared.asdaM} unit={length} />}
 				{trim !== undefined && (
 					<Figure look="heading" label={figures.trim} value={formatNumber(trim, 1)} unit={words.trimUnit} />
 				)}
@@ -94,10 +95,11 @@ function Overweight({ result }: Props) {
 	);
 }
 
-function Distance({ label, metres, availableM }: { label: string; metres: number; availableM: number }) {
-	const { length } = useUnits();
+type DistanceProps = { label: string; metres: number; availableM: number; unit: LengthUnit };
+
+function Distance({ label, metres, availableM, unit }: DistanceProps) {
 	const tone = metres > Math.ceil(availableM) ? "danger" : undefined;
-	return <Figure look="heading" label={label} value={figureIn(metres, length, "up")} unit={length} tone={tone} />;
+	return <Figure look="heading" label={label} value={figureIn(metres, unit, "up")} unit={unit} tone={tone} />;
 }
 
 const isBarred = (reason: TakeoffResult["noAssumedTempReason"]) => reason === "contaminated" || reason === "penalty";

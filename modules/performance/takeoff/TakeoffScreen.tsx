@@ -5,6 +5,7 @@ import { isRefusal } from "@/contract/refusal";
 import { calculateTakeoff } from "@/engine";
 import { useScopeKey } from "@/hooks/useAircraft";
 import type { Basis } from "@/hooks/useDatabase";
+import { useSettled } from "@/hooks/useSettled";
 import { useUnits } from "@/hooks/useUnits";
 import { reportTakeoffLimit } from "@/store/useHandoff";
 
@@ -16,8 +17,8 @@ import { useDraftForm } from "../form/draft";
 import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
+import { Outcome } from "../results/Outcome";
 import { useCalculate } from "../useCalculate";
-import { useDetailed, useSettled } from "../useSettled";
 import { useSituation } from "../useSituation";
 
 import { RunwayAnalysis } from "./RunwayAnalysis";
@@ -40,6 +41,7 @@ function Takeoff({ basis }: { basis: Basis }) {
 	const form = useDraftForm(takeoffDraft);
 	const situation = useSituation(basis, form, takeoffDraft, "towKg");
 	const { airport, remarks, deferrals } = situation;
+	const { runway, shortening, wind } = situation.reading;
 	// A step of the slider must leave `input` as it is, or the side tables would be worked out again.
 	const { gaps, input } = useMemo(() => readTakeoff(form, situation.reading), [form, situation.reading]);
 	const { worksheet, problems, calculate } = useCalculate(gaps);
@@ -50,7 +52,6 @@ function Takeoff({ basis }: { basis: Basis }) {
 	const result = answer && !isRefusal(answer) ? answer : null;
 	const isSettled = useSettled(inputsKey);
 	const settledInput = isSettled ? input : null;
-	const detailed = useDetailed(result);
 
 	function onSaved(record: PerformanceRecord) {
 		acceptV1Reset();
@@ -73,15 +74,20 @@ function Takeoff({ basis }: { basis: Basis }) {
 			results={
 				<>
 					<Notices screen="takeoff" situation={situation} />
-					{result ? (
-						<TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />
-					) : (
-						<NoResult situation={situation} gaps={gaps} answer={answer}>
-							{form.condition === "contaminated" && <NotPermitted reason="contaminated" />}
-						</NoResult>
-					)}
-					<TakeoffDiagram airport={airport} runwayIdent={situation.reading.runway?.ident} result={detailed} />
-					{detailed && <V1Slider result={detailed} onChange={v1.choose} wasReset={v1.wasReset} />}
+					<Outcome
+						figures={result && <TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />}
+						instead={
+							<NoResult situation={situation} gaps={gaps} answer={answer}>
+								{form.condition === "contaminated" && <NotPermitted reason="contaminated" />}
+							</NoResult>
+						}
+					/>
+					<TakeoffDiagram
+						airport={airport}
+						entered={{ runway, shortening, wind, intersection: form.intersection }}
+						result={result}
+					/>
+					{runway && <V1Slider result={result} onChange={v1.choose} wasReset={v1.wasReset} />}
 					{airport && (
 						<RunwayAnalysis
 							database={database}

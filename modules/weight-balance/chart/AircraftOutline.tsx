@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect, Text as SvgText } from "react-native-svg";
 
@@ -20,7 +20,7 @@ const GAUGE_HEIGHT = 5;
 export function AircraftOutline({ loading, input }: { loading: Loading; input: LoadsheetInput }) {
 	const palette = usePalette();
 	const [width, setWidth] = useState(0);
-	const boxes = compartments(loading, width);
+	const boxes = useMemo(() => compartments(loading, width), [loading, width]);
 	return (
 		<View
 			accessible

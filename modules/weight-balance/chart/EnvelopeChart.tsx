@@ -1,25 +1,27 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
+import Svg, { Line } from "react-native-svg";
 
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
-import { FONT } from "@/constants/lettering";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
-import { burnPath, type EnvelopeOutline, envelopeOutlines } from "@/engine";
+import { type EnvelopeOutline, envelopeOutlines } from "@/engine";
 import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
 import { EnvelopeOutlines } from "./EnvelopeOutlines";
-import { marksOf, STROKES } from "./marks";
-import { pathThrough, type Scale, scaleFor, type Size } from "./scale";
+import { Points } from "./Points";
+import { STROKES } from "./marks";
+import { scaleFor, type Size } from "./scale";
 
 const words = text.weightBalance.chart;
+
+/** The least, with its title and key. */
+export const CHART_HEIGHT = 434;
 
 type Props = { balance: Balance; result: LoadsheetResult | null; unit: MassUnit };
 
@@ -54,52 +56,6 @@ function Plot({ balance, result, unit, outlines, size }: Props & { outlines: Env
 	);
 }
 
-function Points({
-	balance,
-	result,
-	scale,
-	size,
-}: {
-	balance: Balance;
-	result: LoadsheetResult;
-	scale: Scale;
-	size: Size;
-}) {
-	const palette = usePalette();
-	const marks = marksOf(result, scale);
-	const burn = pathThrough(burnPath({ file: balance }, result).map(scale.place));
-	const burnColour = palette[result.blocks.includes("BURN_CG") ? "danger" : STROKES.burn.colour];
-	return (
-		<Box accessible role="img" aria-label={words.describe(marks.map(({ label }) => label.words))} style={styles.layer}>
-			<Svg {...size}>
-				<Path d={burn} fill="none" stroke={burnColour} strokeWidth={STROKES.burn.width} strokeLinejoin="round" />
-				{marks.map(({ phase, x, y, inside, label }) => {
-					const lettering = { x: label.x, y: label.y, textAnchor: label.anchor, fontFamily: FONT.heavy, fontSize: 12 };
-					return (
-						<G key={phase}>
-							<SvgText {...lettering} stroke={palette.card} strokeWidth={4} strokeLinejoin="round">
-								{label.words}
-							</SvgText>
-							<SvgText {...lettering} fill={inside ? palette.text : palette.danger}>
-								{label.words}
-							</SvgText>
-							<Circle
-								testID={`point-${phase}`}
-								cx={x}
-								cy={y}
-								r={6}
-								fill={inside ? palette.good : palette.danger}
-								stroke={palette.card}
-								strokeWidth={1.5}
-							/>
-						</G>
-					);
-				})}
-			</Svg>
-		</Box>
-	);
-}
-
 function Key({ outlines }: { outlines: EnvelopeOutline[] }) {
 	const palette = usePalette();
 	return (
@@ -126,8 +82,8 @@ function Key({ outlines }: { outlines: EnvelopeOutline[] }) {
 }
 
 const styles = StyleSheet.create({
-	card: { flexGrow: 1, gap: GAP.tight },
-	plot: { flexGrow: 1, minHeight: 370, overflow: "hidden" },
-	layer: { position: "absolute", inset: 0 },
+	// With a basis, a browser need not lay the drawing out once to measure it and again to stretch it.
+	card: { flexGrow: 1, flexBasis: 0, minHeight: CHART_HEIGHT, gap: GAP.tight },
+	plot: { flexGrow: 1, flexBasis: 0, overflow: "hidden" },
 	key: { rowGap: 0, justifyContent: "center" },
 });

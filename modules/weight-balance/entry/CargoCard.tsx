@@ -23,7 +23,7 @@ const words = text.weightBalance;
 export function CargoCard({ entries, input, loading, unit, edit, markingOf }: CardProps) {
 	const totalKg = sum(input.cargoByHoldKg);
 	return (
-		<Card title={`${words.entry.cargo} · ${formatQuantity(totalKg, unit, "nearest")}`}>
+		<Card role="form" title={`${words.entry.cargo} · ${formatQuantity(totalKg, unit, "nearest")}`}>
 			<Grid columns={4}>
 				{loading.holds.map((hold, at) => (
 					<HoldField

@@ -125,8 +125,7 @@ const ZoneRow = memo(function ZoneRow({ counts, categories, isHeaded, edit, mark
 	return (
 		<>
 			{isHeaded && <Headings categories={categories} />}
-			{/* A browser's autofill reads a whole form on each keystroke. One with a single field would submit on Enter. */}
-			<Row role={categories.length > 1 ? "form" : "group"} aria-label={words.zone(zone)} gap="tight" align="top">
+			<Row role="form" aria-label={words.zone(zone)} gap="tight" align="top">
 				<ZoneHead {...fullness} />
 				{categories.map((category) => (
 					<SeatField

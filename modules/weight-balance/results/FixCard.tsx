@@ -14,31 +14,9 @@ const words = text.weightBalance.fix;
 type Load = Pick<Entries, "passengers" | "cargo">;
 export type AppliedFix = { instruction: string; before: Load; after: Load };
 
-type Props = {
-	fix?: Fix;
-	/** Kept by the screen, since turning the tablet builds this card anew. */
-	applied?: AppliedFix;
-	onApplied: (applied: AppliedFix) => void;
-	isBlocked: boolean;
-	entries: Entries;
-	loading: Loading;
-	unit: MassUnit;
-	edit: Edit;
-};
+type Props = { fix?: Fix; loading: Loading; unit: MassUnit; edit: Edit; onApplied: (applied: AppliedFix) => void };
 
-/** Offers the fix. Once applied, it can be undone for as long as the load stays as the fix left it. */
-export function FixCard({ fix, applied, onApplied, isBlocked, entries, loading, unit, edit }: Props) {
-	const { passengers, cargo } = entries;
-
-	if (!isBlocked) {
-		if (applied?.after.passengers !== passengers || applied.after.cargo !== cargo) return null;
-		return (
-			<Card title={words.applied}>
-				<Text look="strong">{applied.instruction}</Text>
-				<Button icon="arrow-undo-outline" label={words.undo} onPress={() => edit(() => applied.before)} />
-			</Card>
-		);
-	}
+export function FixCard({ fix, loading, unit, edit, onApplied }: Props) {
 	if (!fix) {
 		return (
 			<Card title={words.title}>
@@ -48,15 +26,28 @@ export function FixCard({ fix, applied, onApplied, isBlocked, entries, loading, 
 	}
 
 	const instruction = describeFix(fix, unit);
-	const apply = () => {
-		const after = loadEntries(fix.input, loading);
-		onApplied({ instruction, before: { passengers, cargo }, after });
-		edit(() => after);
-	};
+	const apply = () =>
+		edit(({ passengers, cargo }) => {
+			const after = loadEntries(fix.input, loading);
+			onApplied({ instruction, before: { passengers, cargo }, after });
+			return after;
+		});
 	return (
 		<Card title={words.title}>
 			<Text look="strong">{instruction}</Text>
 			<Button kind="soft" label={words.apply} onPress={apply} />
+		</Card>
+	);
+}
+
+/** A fix can be undone for as long as the load stays as it left it. */
+export function UndoCard({ applied, entries, edit }: { applied: AppliedFix; entries: Entries; edit: Edit }) {
+	const { instruction, before, after } = applied;
+	if (after.passengers !== entries.passengers || after.cargo !== entries.cargo) return null;
+	return (
+		<Card title={words.applied}>
+			<Text look="strong">{instruction}</Text>
+			<Button icon="arrow-undo-outline" label={words.undo} onPress={() => edit(() => before)} />
 		</Card>
 	);
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
 import { Column, Row } from "@/components/Layout";
-import { KEYBOARD_AWARE } from "@/components/Page";
+import { Pane } from "@/components/Pane";
 import { Text } from "@/components/Text";
 import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
@@ -15,7 +15,7 @@ import { formatNumber } from "@/formats/figures";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 
-import { EnvelopeChart } from "../chart/EnvelopeChart";
+import { CHART_HEIGHT, EnvelopeChart } from "../chart/EnvelopeChart";
 import { ledgerOf } from "../sheet/ledger";
 import { trimFigure } from "../sheet/summary";
 
@@ -71,27 +71,20 @@ export function SheetResults({ balance, result, soFar, unit, forFlight, caption,
 			{source}
 		</>
 	);
+	const isWide = formFactor === "landscape";
 	// However long the reasons grow, the chart keeps its size.
 	return (
 		<>
 			{tiles}
-			<Row align={formFactor === "landscape" ? "stretch" : "top"} style={styles.below}>
+			<Row align={isWide ? "stretch" : "top"} style={isWide && styles.rest}>
 				<Box style={styles.chart}>{chart}</Box>
-				<Column style={styles.side}>
-					{formFactor === "landscape" ? (
-						<ScrollView
-							{...KEYBOARD_AWARE}
-							nestedScrollEnabled
-							tabIndex={0}
-							style={StyleSheet.absoluteFill}
-							contentContainerStyle={styles.scrolled}
-						>
-							{side}
-						</ScrollView>
-					) : (
-						side
-					)}
-				</Column>
+				{isWide ? (
+					<Pane style={styles.side} contentStyle={styles.scrolled}>
+						{side}
+					</Pane>
+				) : (
+					<Column style={styles.side}>{side}</Column>
+				)}
 			</Row>
 		</>
 	);
@@ -114,11 +107,11 @@ function Margins({ result, unit }: { result: LoadsheetResult; unit: MassUnit }) 
 }
 
 const styles = StyleSheet.create({
-	below: { flexGrow: 1 },
+	rest: { flexGrow: 1, flexBasis: 0, minHeight: CHART_HEIGHT },
 	// The side column is as wide as the tile above it.
 	chart: { flexGrow: 2, flexBasis: GAP.close, minWidth: 0 },
 	side: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
-	scrolled: { flexGrow: 1, gap: GAP.close },
+	scrolled: { gap: GAP.close },
 	margins: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
 	source: { marginTop: "auto", paddingHorizontal: GAP.tight },
 });

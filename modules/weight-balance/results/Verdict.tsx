@@ -9,23 +9,32 @@ import { describeReasons } from "../sheet/reasons";
 
 const words = text.weightBalance.results;
 
+const sentences = (reasons: BlockReason[], unit: MassUnit) =>
+	describeReasons(reasons, unit).map((sentence, at) => (
+		<Text key={at} look="small">
+			{sentence}
+		</Text>
+	));
+
 export function Reasons({ title, reasons, unit }: { title: string; reasons: BlockReason[]; unit: MassUnit }) {
 	return (
 		<Banner signal="danger" title={title}>
-			{describeReasons(reasons, unit).map((sentence, at) => (
-				<Text key={at} look="small">
-					{sentence}
-				</Text>
-			))}
+			{sentences(reasons, unit)}
 		</Banner>
 	);
 }
 
-/** What is still missing, or every reason against finalising, or that there is none. */
+/** What is still missing, or every reason against finalising, or that there is none. One banner is reworded for all. */
 export function Verdict({ calculation, unit }: { calculation: Calculation; unit: MassUnit }) {
 	const { result, faults, strays } = calculation;
 	if (result?.reasons.length === 0) return <Banner signal="good" title={words.within} />;
-	if (result) return <Reasons title={words.blocked} reasons={result.reasons} unit={unit} />;
+	if (result) {
+		return (
+			<Banner signal="danger" title={words.blocked}>
+				{sentences(result.reasons, unit)}
+			</Banner>
+		);
+	}
 	const lines = [
 		...faults.map(({ label, message }) => (message ? words.wrong(label, message) : label)),
 		...(strays.length > 0 ? [words.strays] : []),

@@ -60,6 +60,10 @@ export function Track({ range, width, valid }: Props) {
 	);
 }
 
+export function EmptyRail() {
+	return <Box style={useStyles().empty} />;
+}
+
 const onRail = (height: number) => ({ position: "absolute", top: (TRACK_HEIGHT - height) / 2, height }) as const;
 const caption = { position: "absolute", width: CAPTION_WIDTH, lineHeight: LINE, textAlign: "center" } as const;
 
@@ -68,6 +72,7 @@ const useStyles = paletteStyles((palette) => ({
 	max: { ...onRail(LINE), right: GAP.tight },
 	rail: { ...onRail(3), left: RAIL_INSET, right: RAIL_INSET, backgroundColor: palette.danger },
 	fixed: { backgroundColor: palette.track },
+	empty: { ...onRail(3), left: RAIL_INSET, right: RAIL_INSET, marginTop: GAP.close, backgroundColor: palette.track },
 	band: { ...onRail(10), borderRadius: CORNER.mark, backgroundColor: palette.good },
 	tick: { ...onRail(THUMB), width: 2, backgroundColor: palette.text },
 	above: { ...caption, top: 0 },

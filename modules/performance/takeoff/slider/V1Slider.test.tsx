@@ -104,7 +104,13 @@ test("with no distances in the database it is fixed, and says why", async () => 
 	expect(screen.getByText(/^Fixed: this database gives one V1/)).toBeOnTheScreen();
 });
 
-test("an overweight takeoff has no slider", () => {
-	render(<V1Slider result={takeoffAt(midvale, "06", { weightKg: 78_200 })} />);
-	expect(screen.toJSON()).toBeNull();
+test.each([
+	["V1 comes with the result", null],
+	["No V1: the aircraft is overweight", takeoffAt(midvale, "06", { weightKg: 78_200 })],
+])("nothing of the V1 before is left to see or to move: %s", async (reason, result) => {
+	await show(<V1Slider result={balanced} onChange={jest.fn()} />);
+	screen.rerender(<V1Slider result={result} onChange={jest.fn()} />);
+	expect(screen.getByText(reason)).toBeOnTheScreen();
+	expect(screen.queryByText(/\d{3}/)).toBeNull();
+	expect(screen.queryByRole(/adjustable|button/)).toBeNull();
 });

@@ -1,21 +1,24 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture } from "react-native-gesture-handler";
 
 import { IconButton } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
+import { Standby } from "@/components/Standby";
 import { Text } from "@/components/Text";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { TakeoffResult } from "@/contract/takeoff";
 import { clamp } from "@/engine/numbers";
+import { useSteady } from "@/hooks/useSteady";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 
+import { TouchLayer } from "../../diagram/TouchLayer";
 import { keyPresses } from "../../diagram/key-presses";
 
-import { RAIL_INSET, Track, TRACK_HEIGHT } from "./Track";
+import { EmptyRail, RAIL_INSET, Track, TRACK_HEIGHT } from "./Track";
 import { speedAt, type V1Range, v1RangeOf, verdictOf } from "./v1-range";
 
 const words = text.diagram.slider;
@@ -25,7 +28,8 @@ const PAGE_KT = 5;
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type Props = {
-	result: TakeoffResult;
+	/** Without a V1 the slider is empty. It keeps its place, so that nothing jumps while a field is typed. */
+	result: TakeoffResult | null;
 	/** Without it, the slider only shows the V1. */
 	onChange?: (v1: number) => void;
 	/** A change of input has dropped the V1 that the crew chose. */
@@ -35,13 +39,15 @@ type Props = {
 export function V1Slider({ result, onChange, wasReset = false }: Props) {
 	const unit = useUnits().length;
 	const range = v1RangeOf(result);
-	if (!range) return null;
-
 	const verdict = verdictOf(result, range, wasReset, unit);
-	const choose = result.hasDistances ? onChange : undefined;
+	const valid = verdict.tone !== "danger";
+	const choose = result?.hasDistances ? onChange : undefined;
 	return (
-		<Card signal={result.valid ? undefined : "danger"} style={styles.card}>
-			<Control range={range} valid={result.valid} verdict={verdict.words} onChange={choose} />
+		<Card signal={valid ? undefined : "danger"} style={styles.card}>
+			{!range && <EmptyRail />}
+			<Standby style={styles.control}>
+				{range && <Control range={range} valid={valid} verdict={verdict.words} onChange={choose} />}
+			</Standby>
 			<Text look={verdict.tone === "muted" ? "small" : "smallStrong"} tone={verdict.tone} style={styles.verdict}>
 				{verdict.words}
 			</Text>
@@ -62,12 +68,52 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 		haptics.step();
 		onChange(next);
 	};
-	const follow = ({ x }: { x: number }) => choose(speedAt((x - RAIL_INSET) / (width - 2 * RAIL_INSET), range));
+	const step = useSteady((knots: number) => choose(v1 + knots));
+	const follow = useSteady((x: number) => choose(speedAt((x - RAIL_INSET) / (width - 2 * RAIL_INSET), range)));
 
-	// Each step is a new calculation, so these run on the JavaScript thread. A drag up or down scrolls the page.
+	const keys = keyPresses({
+		ArrowLeft: () => step(-1),
+		ArrowDown: () => step(-1),
+		ArrowRight: () => step(1),
+		ArrowUp: () => step(1),
+		PageDown: () => step(-PAGE_KT),
+		PageUp: () => step(PAGE_KT),
+		Home: () => choose(min),
+		End: () => choose(max),
+	});
+
+	return (
+		<Row gap="hair">
+			<IconButton outlined icon="remove" label={words.down} disabled={fixed || v1 <= min} onPress={() => step(-1)} />
+			<View
+				{...keys}
+				accessible
+				// With role="slider", iOS would not let VoiceOver adjust it. A browser gets that role from this one.
+				accessibilityRole="adjustable"
+				accessibilityActions={ACTIONS}
+				onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === "increment" ? 1 : -1)}
+				aria-label={words.name}
+				aria-disabled={fixed}
+				aria-valuemin={min}
+				aria-valuemax={max}
+				aria-valuenow={v1}
+				aria-valuetext={`${words.speed(v1)}. ${verdict}`}
+				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+				style={styles.track}
+			>
+				{width > 0 && <Track range={range} width={width} valid={valid} />}
+				<Finger onMove={follow} />
+			</View>
+			<IconButton outlined icon="add" label={words.up} disabled={fixed || v1 >= max} onPress={() => step(1)} />
+		</Row>
+	);
+}
+
+/** Each step is a new calculation, so these run on the JavaScript thread. */
+function Finger({ onMove }: { onMove: (x: number) => void }) {
+	const follow = ({ x }: { x: number }) => onMove(x);
 	const drag = Gesture.Pan()
 		.withTestId("v1-drag")
-		.enabled(!fixed)
 		.runOnJS(true)
 		.activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
 		.failOffsetY([-3 * DRAG_SLOP, 3 * DRAG_SLOP])
@@ -75,59 +121,15 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 		.onUpdate(follow);
 	const tap = Gesture.Tap()
 		.withTestId("v1-tap")
-		.enabled(!fixed)
 		.runOnJS(true)
 		.maxDistance(3 * DRAG_SLOP)
 		.onStart(follow);
-
-	const keys = keyPresses({
-		ArrowLeft: () => choose(v1 - 1),
-		ArrowDown: () => choose(v1 - 1),
-		ArrowRight: () => choose(v1 + 1),
-		ArrowUp: () => choose(v1 + 1),
-		PageDown: () => choose(v1 - PAGE_KT),
-		PageUp: () => choose(v1 + PAGE_KT),
-		Home: () => choose(min),
-		End: () => choose(max),
-	});
-
-	return (
-		<Row gap="hair">
-			<IconButton
-				outlined
-				icon="remove"
-				label={words.down}
-				disabled={fixed || v1 <= min}
-				onPress={() => choose(v1 - 1)}
-			/>
-			<GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
-				<View
-					{...keys}
-					accessible
-					// With role="slider", iOS would not let VoiceOver adjust it. A browser gets that role from this one.
-					accessibilityRole="adjustable"
-					accessibilityActions={ACTIONS}
-					onAccessibilityAction={({ nativeEvent }) => choose(nativeEvent.actionName === "increment" ? v1 + 1 : v1 - 1)}
-					aria-label={words.name}
-					aria-disabled={fixed}
-					aria-valuemin={min}
-					aria-valuemax={max}
-					aria-valuenow={v1}
-					aria-valuetext={`${words.speed(v1)}. ${verdict}`}
-					collapsable={false}
-					onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-					style={styles.track}
-				>
-					{width > 0 && <Track range={range} width={width} valid={valid} />}
-				</View>
-			</GestureDetector>
-			<IconButton outlined icon="add" label={words.up} disabled={fixed || v1 >= max} onPress={() => choose(v1 + 1)} />
-		</Row>
-	);
+	return <TouchLayer gesture={Gesture.Race(drag, tap)} />;
 }
 
 const styles = StyleSheet.create({
 	card: { gap: 0, paddingVertical: GAP.tight + GAP.hair },
+	control: { minHeight: TRACK_HEIGHT },
 	track: { flex: 1, height: TRACK_HEIGHT, borderRadius: CORNER.control },
 	verdict: { textAlign: "center" },
 });

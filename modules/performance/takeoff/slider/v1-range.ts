@@ -17,8 +17,9 @@ export type V1Range = {
 	validMax: number;
 };
 
-/** There is none when the aircraft is overweight. */
-export function v1RangeOf(result: TakeoffResult): V1Range | undefined {
+/** There is none without a result, or when the aircraft is overweight. */
+export function v1RangeOf(result: TakeoffResult | null): V1Range | undefined {
+	if (!result) return undefined;
 	const { v1Min: min, v1Max: max, v1Sel: v1, v1Bal, v1Default, v1FitMin, v1FitMax } = result;
 	if (min === null || max === null || v1 === null) return undefined;
 	const hasObstacles = Boolean(result.input.runway.obstacles?.length);
@@ -41,7 +42,13 @@ export const speedAt = (share: number, { min, max }: V1Range) => Math.round(min 
 
 export type Verdict = { words: string; tone: Tone };
 
-export function verdictOf(result: TakeoffResult, range: V1Range, wasReset: boolean, unit: LengthUnit): Verdict {
+export function verdictOf(
+	result: TakeoffResult | null,
+	range: V1Range | undefined,
+	wasReset: boolean,
+	unit: LengthUnit,
+): Verdict {
+	if (!result || !range) return { words: result ? words.overweight : words.waiting, tone: "muted" };
 	const { overrun, invalidReason, hasDistances } = result;
 	if (!hasDistances) return { words: words.fixed, tone: "muted" };
 	if (overrun) {

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Standby } from "@/components/Standby";
+import { Box } from "@/components/elements";
+
+type Props = { figures: ReactNode; /** Shown while there are no figures. */ instead: ReactNode };
+
+/** Gives both the one place, so that the diagram below holds still while a field is being typed. */
+export function Outcome({ figures, instead }: Props) {
+	return (
+		<Box style={styles.stack}>
+			<Standby style={styles.layer}>{figures}</Standby>
+			{!figures && <Box style={[styles.layer, styles.over]}>{instead}</Box>}
+		</Box>
+	);
+}
+
+const styles = StyleSheet.create({
+	stack: { flexDirection: "row" },
+	layer: { width: "100%" },
+	over: { marginLeft: "-100%" },
+});
