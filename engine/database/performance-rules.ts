@@ -2,7 +2,7 @@ import { LOOSE_CONTAMINANTS, type Surface } from "@/contract/conditions";
 import type { DatabaseFile, LandingTables, TakeoffTables, When } from "@/contract/database";
 import { AUTO_FLAP } from "@/contract/takeoff";
 
-import { type Derived, isBase, OBSTACLE_VARIABLES, overlap, reads, withDerived } from "../tables/terms";
+import { type Derived, FOLLOWS_DEPTH, isBase, OBSTACLE_VARIABLES, overlap, reads, withDerived } from "../tables/terms";
 
 import { isTakeoffDistance, type Site } from "./formulas";
 import { type Report, reportRepeats } from "./report";
@@ -60,8 +60,7 @@ function checkCorrections(site: Site, takeoff: TakeoffTables | undefined, derive
 		eachBaseReads(["fieldM"], undefined, "any runway would do");
 	}
 
-	const followsDepth = site.isLimit ? name === "FIELD" : ["todM", "asdM", "distanceM"].includes(name);
-	if (!followsDepth || site.section === "derived") return;
+	if (!FOLLOWS_DEPTH.includes(name) || site.section === "derived") return;
 	for (const contaminant of LOOSE_CONTAMINANTS) {
 		const surface = [contaminant];
 		for (const base of termsFor({ surface }).filter(isBase)) {

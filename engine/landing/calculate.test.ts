@@ -1,4 +1,4 @@
-import { CALM_DAY, runwayOf, smallDatabase } from "@/testing/small-database";
+import { CALM_DAY, runwayOf, smallDatabase, table } from "@/testing/small-database";
 
 import { calculateLanding } from "..";
 
@@ -54,6 +54,19 @@ test.each([
 	[{ oatC: 51 }, { table: "CLIMB", variable: "oatC", max: 50 }],
 	[{ weightKg: 80_001 }, { table: "vrefKt", variable: "weightKg", max: 80_000 }],
 ])("%j is refused", (changes, cause) => expect(land(changes)).toMatchObject(cause));
+
+test("a setting that shares its base, but not its depth term, has no data on slush", () => {
+	const shared = smallDatabase(({ tables: { landing } }) => {
+		const byDepth = table({ depthMm: [3, 13] }, () => 1.5, {
+			op: "times",
+			when: { surface: ["slush"], braking: ["MAN"] },
+		});
+		landing.distanceM = [{ when: { surface: ["dry", "slush"] }, values: 1000 }, byDepth];
+	});
+	const metres = (changes) => land(changes, shared).distances.map(({ meters }) => meters);
+	expect(metres()).toEqual([1150, 1150]);
+	expect(metres({ condition: "contaminated", contaminant: "slush", depthMm: 12 })).toEqual([null, 1725]);
+});
 
 test("a database without the section says so", () => {
 	expect(

@@ -1,10 +1,11 @@
+import { LOOSE_CONTAMINANTS } from "@/contract/conditions";
 import type { Axis as AxisFile, Formula, Term } from "@/contract/database";
 
 import { Axis, Variable } from "./axis";
 import { Grid } from "./grid";
 import { Lookup, type Prerequisite } from "./lookup";
 import { Table } from "./table";
-import { applies, type Choices, type Derived, termsOf } from "./terms";
+import { applies, type Choices, type Derived, FOLLOWS_DEPTH, reads, termsOf } from "./terms";
 
 export function remember<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
 	let value = known.get(key);
@@ -60,7 +61,15 @@ export class TableSet {
 				isOuter && prerequisites.length > 0 ? prerequisites : undefined,
 			);
 		};
-		return prepare(name, formula, true);
+		return prepare(name, this.ignoresDepth(name, formula, choices) ? [] : formula, true);
+	}
+
+	/** A base may be shared by flaps or brakings of which only some have a depth term. The others have no data. */
+	private ignoresDepth(name: string, formula: Formula, choices: Choices) {
+		if (!FOLLOWS_DEPTH.includes(name) || !LOOSE_CONTAMINANTS.some((loose) => loose === choices.surface)) return false;
+		const applying = (source: Formula) => termsOf(source).filter((term) => applies(term, choices));
+		const derived = new Map([...this.derived].map(([key, source]) => [key, applying(source)]));
+		return !reads(applying(formula), derived, ["depthMm"]);
 	}
 
 	private variable(name: string) {

@@ -21,6 +21,9 @@ const SINGLE_CHOICES = ["flap", "surface", "antiIce", "packsOn", "braking", "rev
 
 export const OBSTACLE_VARIABLES = ["obstacleDistanceM", "obstacleHeightFt"];
 
+/** The distances and the limit that the depth of a loose contaminant must have a say in. */
+export const FOLLOWS_DEPTH = ["todM", "asdM", "distanceM", "FIELD"];
+
 export const termsOf = (formula: Formula): Term[] => (typeof formula === "number" ? [{ values: formula }] : formula);
 
 export const isBase = (term: Term) => (term.op ?? "base") === "base";
