@@ -54,14 +54,15 @@ const fingerprint = (items: { number: string; perfPenalty?: string }[]) =>
 		.join();
 
 /** Which of the things that a record was calculated on have changed for its aircraft since. */
-export function useOutdated(record: RecordHeader): { database: boolean; deferrals: boolean } {
+export function useOutdated(record: RecordHeader | undefined): { database: boolean; deferrals: boolean } {
 	const database = usePackage(({ manifest }) => {
+		if (!record) return false;
 		const aircraft = manifest?.aircraft.find(({ id }) => id === record.aircraft.id);
 		return manifest?.files.find(({ id }) => id === aircraft?.perfDbId)?.checksum !== record.database.checksum;
 	});
-	const open = useOpenDeferrals(record.aircraft.id);
+	const open = useOpenDeferrals(record?.aircraft.id);
 	const current =
 		open.status === "ready" ? open.value.map(({ item, melItemNumber }) => item ?? { number: melItemNumber }) : null;
-	const deferrals = current !== null && fingerprint(current) !== fingerprint(record.deferrals);
+	const deferrals = !!record && current !== null && fingerprint(current) !== fingerprint(record.deferrals);
 	return useMemo(() => ({ database, deferrals }), [database, deferrals]);
 }

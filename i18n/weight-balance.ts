@@ -124,6 +124,7 @@ const runwayLimit = {
 	inUse: (source: string) => `In use: ${source}`,
 	newer: (source: string) => `Newer: ${source}`,
 	remove: "Remove limit",
+	outdated: "The deferrals or the database have changed since. Calculate the takeoff again, and save it.",
 	exceeded: (by: string) => `This sheet's TOW is ${by} above the latest takeoff limit`,
 };
 

@@ -10,10 +10,10 @@ import { flushStores } from "@/store/persisted";
 import { syncNow } from "@/store/sync";
 import { scopeKey, setFlight } from "@/store/useCockpit";
 import { reportTakeoffLimit, useHandoff } from "@/store/useHandoff";
-import { removeRecord, useRecords } from "@/store/useRecords";
+import { removeRecord, saveRecord, useRecords } from "@/store/useRecords";
 import { expectFigure, field, finalise, FLIGHT, openWithLoad, shows, tap, type } from "@/testing/loadsheet-screen";
 import { LOADING_FILE, sheetWith } from "@/testing/loadsheets";
-import { loadsheetRecord } from "@/testing/records";
+import { loadsheetRecord, takeoffRecord } from "@/testing/records";
 import { signedIn } from "@/testing/signed-in";
 import { tablet } from "@/testing/tablet/hardware";
 
@@ -41,8 +41,10 @@ async function recordChange(tow) {
 	await waitFor(() => expectFigure("TOW", tow));
 }
 
-function saveTakeoffLimit(server, limitWeightKg) {
-	const limit = { recordId: newId(), limitWeightKg, limitCode: "FIELD", at: "2027-01-06T09:30:00.000Z" };
+async function saveTakeoffLimit(server, limitWeightKg) {
+	const record = takeoffRecord(server);
+	await act(() => saveRecord(record));
+	const limit = { recordId: record.id, limitWeightKg, limitCode: "FIELD", at: "2027-01-06T09:30:00.000Z" };
 	const place = { airport: "LFPG", runway: "09R", intersection: "K3" };
 	act(() => reportTakeoffLimit(scopeKey(server.users.pilot.id, "G-TRNA", null), { ...limit, ...place }));
 }
@@ -147,26 +149,45 @@ test("a later sync leaves a final sheet as it was, and bars last-minute changes"
 
 test("a takeoff's limit is offered to a draft, and only warned of on a final sheet", async () => {
 	const server = await openWithLoad();
-	saveTakeoffLimit(server, 64_300);
-	shows("From Takeoff: 64,300 kg on LFPG 09R from K3, saved 09:30 UTC");
+	await saveTakeoffLimit(server, 64_300);
+	shows("From Takeoff: 64,300 kg on LFPG 09R from K3, saved 6 Jan 2027 09:30 UTC");
+	await screen.findByText("Use as TOW maximum");
 	await tap("Use as TOW maximum");
 	shows("Takeoff weight is 200 kg over its maximum of 64,300 kg.");
 	await tap("Remove limit");
 	await finalise();
-	saveTakeoffLimit(server, 64_000);
+	await saveTakeoffLimit(server, 64_000);
 	shows("This sheet's TOW is 500 kg above the latest takeoff limit");
 	expectFigure("TOW", "of 78,000 kg");
+});
+
+test.each([
+	["a deferral", (server) => server.defer({ melItemNumber: "32-41-01" })],
+	["a new database", (server) => server.publishDatabase({ version: "2" })],
+])("after %s, a takeoff's limit stays in use with a caution, and is no longer offered", async (_, change) => {
+	const server = await openWithLoad();
+	await saveTakeoffLimit(server, 64_600);
+	await screen.findByText("Use as TOW maximum");
+	await tap("Use as TOW maximum");
+	change(server);
+	await act(syncNow);
+	await screen.findByText(/^The deferrals or the database have changed/);
+	expectFigure("TOW", "of 64,600 kg");
+
+	await tap("Remove limit");
+	await screen.findByText(/^The deferrals or the database have changed/);
+	expect(screen.queryByText("Use as TOW maximum")).toBeNull();
 });
 
 test("a takeoff limit that was not accepted is shown again before a signature or a last-minute change", async () => {
 	const inDialog = (words) => within(screen.UNSAFE_getByType(Dialog)).queryByText(words);
 	const server = await openWithLoad();
-	saveTakeoffLimit(server, 64_400);
+	await saveTakeoffLimit(server, 64_400);
 	await tap("Finalise");
 	expect(inDialog(/100 kg above the latest takeoff limit/)).toBeOnTheScreen();
 	await tap("Cancel");
 
-	saveTakeoffLimit(server, 64_600);
+	await saveTakeoffLimit(server, 64_600);
 	await finalise();
 	await proposeChange("zone/A", "On", { Number: 2 });
 	expect(inDialog(/68 kg above the latest takeoff limit/)).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import type { RunwayLimit } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
+import { useOutdated, useRecord } from "@/hooks/useRecord";
 import { text } from "@/i18n";
 
 import type { Edit } from "../sheet/entries";
@@ -18,18 +19,50 @@ export function RunwayLimitCard({ accepted, latest, unit, edit }: Props) {
 	if (!accepted && !offered) return null;
 	return (
 		<Card title={words.title} signal={accepted && offered ? "caution" : undefined}>
-			{accepted && (
-				<>
-					<Text look="small">{words.inUse(describeLimit(accepted, unit))}</Text>
-					<Button label={words.remove} onPress={() => edit(() => ({ runwayLimit: null }))} />
-				</>
-			)}
-			{offered && (
-				<>
-					<Text look="small">{words[accepted ? "newer" : "offered"](describeLimit(offered, unit))}</Text>
-					<Button kind="soft" label={words.accept} onPress={() => edit(() => ({ runwayLimit: offered }))} />
-				</>
-			)}
+			{accepted && <InUse limit={accepted} unit={unit} edit={edit} />}
+			{offered && <OnOffer limit={offered} unit={unit} edit={edit} isNewer={!!accepted} />}
 		</Card>
+	);
+}
+
+/** A deferral or a new database may have lowered a limit since its takeoff was saved. */
+function useStanding({ recordId }: RunwayLimit) {
+	const state = useRecord(recordId, "takeoff");
+	const { database, deferrals } = useOutdated(state.status === "ready" ? state.record : undefined);
+	if (state.status === "loading") return "loading";
+	return database || deferrals ? "outdated" : "current";
+}
+
+type LimitProps = Pick<Props, "unit" | "edit"> & { limit: RunwayLimit };
+
+/** An outdated limit stays in use, since the sheet's maximum would otherwise rise by itself. */
+function InUse({ limit, unit, edit }: LimitProps) {
+	return (
+		<>
+			<Text look="small">{words.inUse(describeLimit(limit, unit))}</Text>
+			{useStanding(limit) === "outdated" && <Outdated />}
+			<Button label={words.remove} onPress={() => edit(() => ({ runwayLimit: null }))} />
+		</>
+	);
+}
+
+function OnOffer({ limit, unit, edit, isNewer }: LimitProps & { isNewer: boolean }) {
+	const standing = useStanding(limit);
+	return (
+		<>
+			<Text look="small">{words[isNewer ? "newer" : "offered"](describeLimit(limit, unit))}</Text>
+			{standing === "outdated" && <Outdated />}
+			{standing === "current" && (
+				<Button kind="soft" label={words.accept} onPress={() => edit(() => ({ runwayLimit: limit }))} />
+			)}
+		</>
+	);
+}
+
+function Outdated() {
+	return (
+		<Text look="smallStrong" tone="caution" role="alert">
+			{words.outdated}
+		</Text>
 	);
 }

@@ -4,7 +4,7 @@ import type { MassUnit } from "@/contract/units";
 import { byCategory } from "@/engine";
 import { sum } from "@/engine/numbers";
 import { formatNumber, formatQuantity } from "@/formats/figures";
-import { formatUtcTime } from "@/formats/utc";
+import { formatUtcDateTime } from "@/formats/utc";
 import { text } from "@/i18n";
 
 import { ledgerOf, LIMITING_PHASE, type Phase } from "./ledger";
@@ -73,7 +73,7 @@ export function describeOverride(used: Operating, standard: Operating, unit: Mas
 
 export function describeLimit({ limitWeightKg, airport, runway, intersection, at }: RunwayLimit, unit: MassUnit) {
 	const start = `${airport} ${runway}${intersection ? words.runwayLimit.from(intersection) : ""}`;
-	return words.runwayLimit.source(formatQuantity(limitWeightKg, unit, "down"), start, formatUtcTime(at));
+	return words.runwayLimit.source(formatQuantity(limitWeightKg, unit, "down"), start, formatUtcDateTime(at));
 }
 
 export const trimFigure = ({ trim }: LoadsheetResult) =>
