@@ -16,7 +16,8 @@ import { listAircraft } from "./queries";
 export function saveAircraft(backend: Backend, operatorId: string, request: AircraftRequest, id?: string) {
 	return changeKeepingDeferrals(backend, operatorId, async (db): Promise<Aircraft> => {
 		const registered = await listAircraft(db, operatorId);
-		if (id && !registered.some((other) => other.id === id)) throw notFound("aircraft");
+		const before = registered.find((other) => other.id === id);
+		if (id && !before) throw notFound("aircraft");
 
 		const aircraft = { ...request, id: id ?? randomUUID(), operatorId };
 		const twin = registered.find((other) => other.id !== id && sameRegistration(other, aircraft));
@@ -24,10 +25,14 @@ export function saveAircraft(backend: Backend, operatorId: string, request: Airc
 		await requireFleets(db, operatorId, [aircraft.fleetId]);
 		await requireDatabaseOfType(db, aircraft);
 
+		// An admin sees no database while it is withdrawn, and an edit meanwhile must not cut the aircraft off from the next.
+		const keepsLink = !request.perfDbId && !before?.perfDbId && before?.typeCode === request.typeCode;
+		const changes = keepsLink ? { ...request, perfDbId: undefined } : request;
+
 		await db
 			.insertInto("aircraft")
 			.values(aircraft)
-			.onConflict((conflict) => conflict.column("id").doUpdateSet(request))
+			.onConflict((conflict) => conflict.column("id").doUpdateSet(changes))
 			.execute();
 		return aircraft;
 	});

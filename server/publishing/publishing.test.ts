@@ -54,6 +54,16 @@ describeApi("publishing", (air) => {
 		expect((await air.pilot.manifest()).aircraft).toEqual([air.aircraft]);
 	});
 
+	test.each([
+		["keeps it for the next version", { dow: 13_100 }, () => air.database.id],
+		["to another type lets go of it", { typeCode: "T200" }, () => null],
+	])("an edit of an aircraft while its database is withdrawn %s", async (_, change, perfDbId) => {
+		await air.admin.call("DELETE", `/admin/publish/${air.database.id}`);
+		await air.editAircraft({ ...change, perfDbId: null });
+		await air.admin.publish(DATABASE, databaseFile({ version: "2" }));
+		expect((await air.pilot.manifest()).aircraft).toEqual([{ ...air.aircraft, ...change, perfDbId: perfDbId() }]);
+	});
+
 	test("a spreadsheet reaches tablets as JSON", async () => {
 		await air.admin.publish({ ...MEL, typeCode: "t100" }, "\uFEFFNumber;Title;Category\r\n21-01-01;Pack;c\r\n");
 		expect(JSON.parse((await air.pilot.get(`/package/${air.mel.id}`)).body)).toMatchObject({
