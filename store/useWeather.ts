@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { z } from "zod";
 
 import { icaoSchema, instantSchema } from "@/contract/common";
@@ -12,9 +13,8 @@ export const MAX_WATCHED_AIRPORTS = 20;
 /** Besides the watched airports. */
 const OTHER_AIRPORTS_KEPT = 10;
 
-const MINUTE_MS = 60_000;
-const AMBER_AFTER_MS = 60 * MINUTE_MS;
-const RED_AFTER_MS = 180 * MINUTE_MS;
+const AMBER_AFTER_MS = 60 * millisecondsInMinute;
+const RED_AFTER_MS = 180 * millisecondsInMinute;
 
 const weatherSchema = z.object({
 	/** The airports listed in Tools. */
@@ -75,6 +75,6 @@ export type Freshness = "fresh" | "amber" | "red";
  */
 export function weatherFreshness(fetchedAt: string, now: Date): Freshness {
 	const ageMs = now.getTime() - Date.parse(fetchedAt);
-	if (ageMs < -MINUTE_MS || ageMs > RED_AFTER_MS) return "red";
+	if (ageMs < -millisecondsInMinute || ageMs > RED_AFTER_MS) return "red";
 	return ageMs > AMBER_AFTER_MS ? "amber" : "fresh";
 }

@@ -1,12 +1,13 @@
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+
 import { accept, quote, type Read, refuse } from "../read";
 
-const HOUR_MS = 60 * 60_000;
 /** Clocks differ, so a report may be stamped a little ahead. */
-const CLOCK_SLACK_MS = HOUR_MS;
+const CLOCK_SLACK_MS = millisecondsInHour;
 
 /** A report gives only its day and time. This is the last time that they come round, up to a day from now. */
 function lastOccurrence(day: number, hour: number, minute: number, now: Date) {
-	const latest = new Date(now.getTime() + 24 * HOUR_MS);
+	const latest = new Date(now.getTime() + millisecondsInDay);
 	return [0, 1, 2]
 		.map((back) => new Date(Date.UTC(latest.getUTCFullYear(), latest.getUTCMonth() - back, day, hour, minute)))
 		.find((time) => time.getUTCDate() === day && time <= latest);

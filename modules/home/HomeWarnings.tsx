@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { router } from "expo-router";
 
 import { Banner } from "@/components/Banner";
@@ -12,9 +13,8 @@ import { useLastSync } from "@/store/useSync";
 
 const words = text.home.warnings;
 
-const MINUTE_MS = 60_000;
-const EXPIRY_NOTICE_MS = 3 * 24 * 60 * MINUTE_MS;
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+const EXPIRY_NOTICE_MS = 3 * millisecondsInDay;
+const CLOCK_TOLERANCE_MS = 5 * millisecondsInMinute;
 
 export function HomeWarnings() {
 	return (
@@ -50,7 +50,7 @@ function ExpiredDeferrals() {
 
 function SessionExpiry() {
 	const expiresAt = useSession(({ session }) => session?.expiresAt);
-	const now = useNow(MINUTE_MS);
+	const now = useNow(millisecondsInMinute);
 	if (!expiresAt || Date.parse(expiresAt) - now.getTime() > EXPIRY_NOTICE_MS) return null;
 	return (
 		<Banner
@@ -64,5 +64,5 @@ function SessionExpiry() {
 function WrongClock() {
 	const offsetMs = useLastSync((last) => last.clockOffsetMs);
 	if (Math.abs(offsetMs) <= CLOCK_TOLERANCE_MS) return null;
-	return <Banner signal="caution" {...words.clock(Math.round(offsetMs / MINUTE_MS))} />;
+	return <Banner signal="caution" {...words.clock(Math.round(offsetMs / millisecondsInMinute))} />;
 }

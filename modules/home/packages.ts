@@ -1,7 +1,7 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { Aircraft } from "@/contract/aircraft";
 import type { PackageFile, PackageKind } from "@/contract/package";
-
-const DAY_MS = 86_400_000;
 
 /** One cycle of aeronautical data. */
 const CURRENT_FOR_DAYS = 28;
@@ -9,7 +9,7 @@ const CURRENT_FOR_DAYS = 28;
 const KIND_ORDER: PackageKind[] = ["database", "airports", "mel", "checklists", "document"];
 
 export const isOld = (file: PackageFile, now: Date) =>
-	now.getTime() - Date.parse(file.publishedAt) > CURRENT_FOR_DAYS * DAY_MS;
+	now.getTime() - Date.parse(file.publishedAt) > CURRENT_FOR_DAYS * millisecondsInDay;
 
 function servesAnother(file: PackageFile, aircraft: Aircraft | null): boolean {
 	if (!aircraft || file.kind === "airports" || file.kind === "document") return false;
