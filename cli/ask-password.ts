@@ -1,8 +1,10 @@
 import { createInterface } from "node:readline";
 import { Writable } from "node:stream";
 
+import { valid } from "./valid";
+
 /** Reads a new password from a pipe or, twice and unseen, from a terminal. An argument would show in `ps`. */
-export async function askPassword(): Promise<string> {
+export async function askPassword(username: string): Promise<string> {
 	const terminal = Boolean(process.stdin.isTTY);
 	const noEcho = new Writable({ write: (_chunk, _encoding, done) => done() });
 	const reader = createInterface({ input: process.stdin, output: noEcho, terminal, historySize: 0 });
@@ -17,9 +19,10 @@ export async function askPassword(): Promise<string> {
 	}
 
 	try {
-		const password = await ask("Password for the admin: ");
+		const password = await ask(`Password for ${username}: `);
 		if (terminal && (await ask("The same again: ")) !== password) throw new Error("The two passwords differ");
-		return password;
+		const { newUserSchema } = await import("@/contract/admin");
+		return (await valid(newUserSchema.pick({ password: true }), { password })).password;
 	} finally {
 		reader.close();
 	}

@@ -1,10 +1,10 @@
 import path from "node:path";
 
 import { Command, Option } from "commander";
-import type { ZodType } from "zod";
 
 import { askPassword } from "./ask-password";
 import { databaseUrlOption, dataDirOption } from "./server-options";
+import { valid } from "./valid";
 
 interface Options {
 	name?: string;
@@ -26,7 +26,7 @@ export const createOperatorCommand = new Command("create-operator")
 		const { newOperatorSchema, newUserSchema } = await import("@/contract/admin");
 		const details = await valid(newOperatorSchema, { code, name, units });
 		const { username } = await valid(newUserSchema.pick({ username: true }), { username: admin });
-		const { password } = await valid(newUserSchema.pick({ password: true }), { password: await askPassword() });
+		const password = await askPassword(username);
 
 		const { createOperator, openBackend } = await import("@/server");
 		const backend = await openBackend(storage);
@@ -34,10 +34,3 @@ export const createOperatorCommand = new Command("create-operator")
 		const place = storage.databaseUrl ? "PostgreSQL" : path.resolve(storage.dataDir);
 		console.log(`Created in ${place}. Sign in with the operator code ${details.code} and the username ${username}.`);
 	});
-
-async function valid<T>(schema: ZodType<T>, value: unknown): Promise<T> {
-	const { readWith } = await import("@/formats/read");
-	const read = readWith(schema, value);
-	if (!read.ok) throw new Error(read.problems.join("\n"));
-	return read.value;
-}

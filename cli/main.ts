@@ -7,6 +7,7 @@ import { demoCommand } from "./demo";
 import { describeFailure } from "./failure";
 import { importAirportsCommand } from "./import-airports";
 import { serveCommand } from "./serve";
+import { setPasswordCommand } from "./set-password";
 import { verifyCommand } from "./verify";
 
 const program = new Command("flight-crew-performance")
@@ -14,7 +15,14 @@ const program = new Command("flight-crew-performance")
 	.showHelpAfterError("Add --help to see the usage.");
 
 // Each command imports its heavy code inside its action, so that the others start quickly.
-const commands: Command[] = [serveCommand, createOperatorCommand, importAirportsCommand, calcCommand, verifyCommand];
+const commands: Command[] = [
+	serveCommand,
+	createOperatorCommand,
+	setPasswordCommand,
+	importAirportsCommand,
+	calcCommand,
+	verifyCommand,
+];
 // A mistyped command is reported as one, not handed to the default as an argument.
 const namesCommand = /^\w/.test(process.argv[2] ?? "");
 program.addCommand(demoCommand.copyInheritedSettings(program), { isDefault: !namesCommand });

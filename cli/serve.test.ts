@@ -47,6 +47,25 @@ describeOnBothDatabases("serve and create-operator", (kind) => {
 		expect(await stop()).toBe(0);
 	});
 
+	test("set-password lets the only admin in again, and ends their sessions", async () => {
+		await createOperator("ACME");
+		const { url } = await serve();
+		const { token } = (await signIn(url)).body;
+		const setPassword = (code, username, password) => run(["set-password", code, username], `${password}\n`);
+
+		expect(await setPassword("ACME", "admin", "short")).toEqual({
+			status: 1,
+			output: expect.stringMatching(/at least 8/),
+		});
+		expect(await setPassword("ACME", "amos", "another-one")).toEqual({
+			status: 1,
+			output: expect.stringMatching(/user amos/),
+		});
+		expect((await setPassword("acme", "Admin", "another-one")).status).toBe(0);
+		expect((await clientOf(url, token).get("/package")).status).toBe(401);
+		expect([(await signIn(url)).status, (await signIn(url, "ACME", "another-one")).status]).toEqual([401, 200]);
+	});
+
 	test("serve keeps the sample accounts to this machine", async () => {
 		await run(["create-operator", DEMO_OPERATOR.code, "--name", DEMO_OPERATOR.name], PASSWORD);
 		for (const reach of ["--host=0.0.0.0", "--trust-proxy=127.0.0.1"]) {

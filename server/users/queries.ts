@@ -6,7 +6,7 @@ import type { NewUser, UserChange } from "@/contract/admin";
 import type { Backend } from "../backend";
 import { setMemberships } from "../fleets/queries";
 import { nameKey, sortedBy } from "../names";
-import { changeOperator } from "../operators/queries";
+import { changeOperator, findOperator } from "../operators/queries";
 import { notFound, Refusal } from "../refusal";
 import { hashPassword } from "../sessions/passwords";
 import { type Db, flag } from "../storage/tables";
@@ -80,6 +80,15 @@ export async function changeUser(backend: Backend, operatorId: string, id: strin
 		await requireAnAdmin(db, operatorId);
 		return getUser(db, operatorId, id);
 	});
+}
+
+/** For whoever runs the server, who needs no account. */
+export async function setPassword(backend: Backend, operatorCode: string, username: string, password: string) {
+	const operator = await findOperator(backend, operatorCode);
+	if (!operator) throw notFound(`operator ${operatorCode}`);
+	const user = (await listUsers(backend.db, operator.id)).find((each) => nameKey(each.username) === nameKey(username));
+	if (!user) throw notFound(`user ${username} at ${operator.code}`);
+	await changeUser(backend, operator.id, user.id, { password });
 }
 
 function requireAnAdmin(db: Db, operatorId: string) {
