@@ -4,7 +4,6 @@ import { Dialog } from "@/components/Dialog";
 import { Select } from "@/components/Select";
 import { useScopeKey } from "@/hooks/useAircraft";
 import { useRecordRows } from "@/hooks/useRecordRows";
-import { newId } from "@/services/device";
 import { startApp } from "@/store/account";
 import { flushStores } from "@/store/persisted";
 import { syncNow } from "@/store/sync";
