@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { CORNER, GAP } from "@/constants/metrics";
 import { paletteStyles } from "@/hooks/usePalette";
@@ -25,7 +24,7 @@ type Props = {
 
 export function ListRow({ title, detail, icon, badges, actions, selected, onPress, children }: Props) {
 	const styles = useStyles();
-	const Main = onPress ? Touchable : View;
+	const Main = onPress ? Touchable : Box;
 	return (
 		<Box style={[styles.row, selected && styles.selected]}>
 			<Main {...(onPress && { onPress })} style={styles.main}>

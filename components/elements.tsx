@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import { Text, type TextProps, View, type ViewProps } from "react-native";
+import { Pressable, type PressableProps, Text, type TextProps, View, type ViewProps } from "react-native";
 
 type Common = "children" | "style" | "testID" | "role" | "aria-label" | "aria-hidden";
 
@@ -10,8 +10,19 @@ export type SpanProps = Pick<
 	Common | "numberOfLines" | "selectable" | "allowFontScaling" | "maxFontSizeMultiplier"
 > & { "aria-level"?: number };
 
+type States = "disabled" | "aria-busy" | "aria-checked" | "aria-expanded" | "aria-selected" | "aria-valuetext";
+
+export type TappableProps = Pick<ViewProps, Common> & Pick<PressableProps, States> & { onPress?: () => void };
+
 /** A view that only holds others: it takes no touch, and is not measured. */
 export const Box: ComponentType<BoxProps> = View;
 
 /** What `Text` is drawn with. */
 export const Span: ComponentType<SpanProps> = Text;
+
+/** What `Touchable` is drawn with. It fades while it is pressed. */
+export function Tappable({ style, ...props }: TappableProps) {
+	return <Pressable {...props} style={({ pressed }) => [style, pressed && PRESSED]} />;
+}
+
+const PRESSED = { opacity: 0.6 };

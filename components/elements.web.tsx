@@ -1,9 +1,9 @@
 import type { SyntheticEvent } from "react";
 import { StyleSheet } from "react-native-web";
 
-import type { BoxProps, SpanProps } from "./elements";
+import type { BoxProps, SpanProps, TappableProps } from "./elements";
 
-// The library's View and Text get ready for touches, measuring and a hundred attributes each time they are drawn.
+// The library's View, Text and Pressable get ready for touches, measuring and a hundred attributes each time they are drawn.
 // A keystroke redraws dozens that need none of it, so these go straight to the page, with the library's styles.
 
 const stay = (event: SyntheticEvent) => event.preventDefault();
@@ -20,6 +20,13 @@ export function Span({ style, testID, numberOfLines: lines, ...props }: SpanProp
 	const cut = lines === 1 ? styles.oneLine : lines && [styles.someLines, { WebkitLineClamp: lines }];
 	const [className, inline] = resolve([styles.span$raw, cut, style]);
 	return <span {...attributes} data-testid={testID} className={className} style={inline} />;
+}
+
+/** The page's own style sheet fades it while it is pressed. */
+export function Tappable({ style, testID, disabled, onPress, ...props }: TappableProps) {
+	const [className, inline] = resolve([styles.box$raw, styles.button$raw, style]);
+	const attributes = { ...props, className, style: inline, disabled: !!disabled, "data-testid": testID };
+	return <button type="button" {...attributes} onClick={() => onPress?.()} />;
 }
 
 type Merged = { classes?: ReturnType<typeof StyleSheet>; next: WeakMap<object, Merged> };
@@ -50,6 +57,14 @@ const styles = StyleSheet.create({
 		minWidth: 0,
 		minHeight: 0,
 		zIndex: 0,
+	},
+	button$raw: {
+		margin: 0,
+		padding: 0,
+		alignItems: "stretch",
+		backgroundColor: "transparent",
+		cursor: "pointer",
+		touchAction: "manipulation",
 	},
 	span$raw: { ...reset, textAlign: "start", whiteSpace: "pre-wrap", wordWrap: "break-word" },
 	oneLine: { maxWidth: "100%", overflow: "hidden", textOverflow: "ellipsis", whiteSpace: "nowrap" },

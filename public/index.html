@@ -18,6 +18,12 @@
 			#root {
 				display: flex;
 			}
+			button:enabled:active {
+				opacity: 0.6;
+			}
+			button:disabled {
+				cursor: default;
+			}
 		</style>
 	</head>
 	<body>
