@@ -6,6 +6,9 @@ import { paletteStyles } from "@/hooks/usePalette";
 
 import { Span, type SpanProps } from "./elements";
 
+/** Keeps a line's height while it has nothing to say, so that what lies below does not move. */
+export const EMPTY_LINE = "\u00a0";
+
 type Props = SpanProps & { look?: Lettering; tone?: Tone };
 
 export function Text({ look = "body", tone, style, ...props }: Props) {

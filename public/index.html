@@ -18,6 +18,9 @@
 			#root {
 				display: flex;
 			}
+			[data-veils] [data-in-group] {
+				visibility: hidden;
+			}
 			button:enabled:active {
 				opacity: 0.6;
 			}

@@ -22,7 +22,7 @@ export type Wind = Pick<Conditions, "windDir" | "windKt" | "gustKt">;
 
 type Props = Partial<Wind> & { northDeg: number; northIsTrue: boolean; headingDeg: number; pxPerM: number };
 
-/** North, the wind and the scale. */
+/** North, the scale and the wind, which stands last because it comes and goes as it is typed. */
 export const Compass = memo(function Compass(props: Props) {
 	const { northDeg, northIsTrue, headingDeg, pxPerM, windDir = null, windKt, gustKt } = props;
 	const styles = useStyles();
@@ -34,6 +34,12 @@ export const Compass = memo(function Compass(props: Props) {
 				<Arrow testID="north-arrow" shape={NEEDLE} turnDeg={northDeg} colour={palette.muted} />
 				<Text look="smallStrong" tone="muted" allowFontScaling={false}>
 					{northIsTrue ? text.diagram.north : text.diagram.magneticNorth}
+				</Text>
+			</Row>
+			<Row gap="tight">
+				<Box style={[styles.scale, { width: scale.width }]} />
+				<Text look="small" tone="muted" allowFontScaling={false}>
+					{scale.label}
 				</Text>
 			</Row>
 			{windKt !== undefined && (
@@ -51,12 +57,6 @@ export const Compass = memo(function Compass(props: Props) {
 					</Text>
 				</Row>
 			)}
-			<Row gap="tight">
-				<Box style={[styles.scale, { width: scale.width }]} />
-				<Text look="small" tone="muted" allowFontScaling={false}>
-					{scale.label}
-				</Text>
-			</Row>
 		</Row>
 	);
 });

@@ -3,10 +3,8 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/Card";
 import { Field } from "@/components/Field";
 import { Column, Row } from "@/components/Layout";
-import { Text } from "@/components/Text";
+import { EMPTY_LINE, Text } from "@/components/Text";
 import { UnitField } from "@/components/UnitField";
-import { LETTERING } from "@/constants/lettering";
-import { GAP } from "@/constants/metrics";
 import type { WindComponents } from "@/contract/conditions";
 import { pressureAltitudeFt, windComponents } from "@/engine";
 import { formatNumber } from "@/formats/figures";
@@ -60,17 +58,13 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 					style={styles.qnh}
 				/>
 			</Row>
-			<Column gap="hair" style={styles.air}>
-				{windLine && (
-					<Text look="small" tone={hasTailwind ? "caution" : "muted"}>
-						{windLine}
-					</Text>
-				)}
-				{altitudeFt !== null && (
-					<Text look="small" tone="muted">
-						{words.air.pressureAltitude(`${formatNumber(altitudeFt)} ft`)}
-					</Text>
-				)}
+			<Column gap="hair">
+				<Text look="small" tone={hasTailwind ? "caution" : "muted"}>
+					{windLine ?? EMPTY_LINE}
+				</Text>
+				<Text look="small" tone="muted">
+					{altitudeFt === null ? EMPTY_LINE : words.air.pressureAltitude(`${formatNumber(altitudeFt)} ft`)}
+				</Text>
 				{form.filledFrom && <MetarNotes filledFrom={form.filledFrom} metar={metar} />}
 			</Column>
 		</Card>
@@ -94,11 +88,5 @@ function AirField({ name, typed, edit, ...messages }: AirFieldProps) {
 	);
 }
 
-const styles = StyleSheet.create({
-	// Each as wide as its longest entry needs.
-	wind: { flex: 14 },
-	oat: { flex: 9 },
-	qnh: { flex: 11 },
-	// Both lines keep their room, or the fields below would jump while one above is typed.
-	air: { minHeight: 2 * LETTERING.small.lineHeight + GAP.hair },
-});
+// Each as wide as its longest entry needs.
+const styles = StyleSheet.create({ wind: { flex: 14 }, oat: { flex: 9 }, qnh: { flex: 11 } });

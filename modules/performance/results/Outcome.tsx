@@ -17,7 +17,7 @@ export function Outcome({ figures, instead }: Props) {
 }
 
 const styles = StyleSheet.create({
-	stack: { flexDirection: "row" },
+	stack: { flexDirection: "row", alignItems: "flex-start" },
 	layer: { width: "100%" },
-	over: { marginLeft: "-100%" },
+	over: { marginLeft: "-100%", alignSelf: "stretch" },
 });

@@ -1,8 +1,6 @@
-import { type Context, createContext, type ReactNode, use, useState } from "react";
+import { type Context, type ReactNode, useState } from "react";
 
-import { Veil } from "@/components/Standby";
-
-const IsCurrent = createContext(false);
+import { InGroup, VeilGroup } from "@/components/VeilGroup";
 
 type Props<Question> = {
 	/** Takes the question straight to the figures, so that a keystroke redraws no tile. */
@@ -19,12 +17,10 @@ export function SideTable<Question>({ context: Answered, question, isSettled, ch
 	if (isSettled && question && answered !== question) setAnswered(question);
 	return (
 		<Answered value={answered}>
-			<IsCurrent value={answered === question}>{children}</IsCurrent>
+			<VeilGroup hides={answered !== question}>{children}</VeilGroup>
 		</Answered>
 	);
 }
 
 /** Goes round each figure of a side table. */
-export function WhileCurrent({ children }: { children: ReactNode }) {
-	return <Veil hides={!use(IsCurrent)}>{children}</Veil>;
-}
+export const WhileCurrent = InGroup;

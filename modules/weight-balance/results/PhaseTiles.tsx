@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Column, Row } from "@/components/Layout";
-import { Text } from "@/components/Text";
+import { EMPTY_LINE, Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
@@ -50,9 +50,6 @@ function describe({ phases, input }: LoadsheetResult, phase: Phase, isLimiting: 
 	};
 }
 
-/** An empty line keeps its height, so that the chart below does not move as figures come and go. */
-const NOTHING = "\u00a0";
-
 function Tile(props: { phase: Phase } & Partial<ReturnType<typeof describe>>) {
 	const { phase, weight, maximum, remark, isOver, isOutside, cg, limits, index } = props;
 	const name = words.phases[phase];
@@ -61,7 +58,7 @@ function Tile(props: { phase: Phase } & Partial<ReturnType<typeof describe>>) {
 			<Row spread>
 				<Text look="eyebrow">{name}</Text>
 				<Text look={isOver ? "smallStrong" : "small"} tone={isOver ? "danger" : "muted"} style={styles.remark}>
-					{remark || NOTHING}
+					{remark || EMPTY_LINE}
 				</Text>
 			</Row>
 			<Row wrap align="baseline" gap="tight" style={styles.weight}>
@@ -73,10 +70,10 @@ function Tile(props: { phase: Phase } & Partial<ReturnType<typeof describe>>) {
 				</Text>
 			</Row>
 			<Text look="strong" tone={isOutside ? "danger" : "text"}>
-				{cg ?? NOTHING}
+				{cg ?? EMPTY_LINE}
 			</Text>
 			<Text look="small" tone="muted">
-				{`${limits ?? NOTHING}\n${index ?? NOTHING}`}
+				{`${limits ?? EMPTY_LINE}\n${index ?? EMPTY_LINE}`}
 			</Text>
 		</Card>
 	);
