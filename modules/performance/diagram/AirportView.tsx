@@ -33,17 +33,16 @@ export type DiagramProps<Result> = {
 
 type Props = {
 	airport?: Airport | null;
-	icao?: string;
 	runway: NamedRunway;
-	wind?: Wind;
+	conditions?: Wind & { icao?: string };
 	scene: Scene;
 	/** Stands in the top left corner. */
 	children?: ReactNode;
 };
 
-export function AirportView({ airport, icao, runway, wind, scene, children }: Props) {
+export function AirportView({ airport, runway, conditions, scene, children }: Props) {
 	const [frame, setFrame] = useState({ width: 0, height: LEAST_HEIGHT });
-	const place = [icao ?? airport?.icao, runway.ident].filter(Boolean).join(" ");
+	const place = [conditions?.icao ?? airport?.icao, runway.ident].filter(Boolean).join(" ");
 	const { zoom, zoomBy, reset, gesture, keys } = useZoom(place, frame);
 
 	// `Ground` is left alone only while these two keep their identity.
@@ -81,9 +80,9 @@ export function AirportView({ airport, icao, runway, wind, scene, children }: Pr
 						northIsTrue={plan.northIsTrue}
 						headingDeg={runway.headingDeg}
 						pxPerM={view.pxPerM}
-						windDir={wind?.windDir}
-						windKt={wind?.windKt}
-						gustKt={wind?.gustKt}
+						windDir={conditions?.windDir}
+						windKt={conditions?.windKt}
+						gustKt={conditions?.gustKt}
 					/>
 				)}
 			</View>

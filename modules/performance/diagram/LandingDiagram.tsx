@@ -20,13 +20,7 @@ export function LandingDiagram({ airport, entered, result }: DiagramProps<Landin
 
 	const scene = result ? landingScene(result, unit) : bareScene(siteOf({ ...entered, runway }, unit));
 	return (
-		<AirportView
-			airport={airport}
-			icao={result?.input.icao}
-			runway={runway}
-			wind={result?.input ?? entered?.wind}
-			scene={scene}
-		>
+		<AirportView airport={airport} runway={runway} conditions={result?.input ?? entered?.wind} scene={scene}>
 			<Standby>
 				{result && <Badge label={text.diagram.landing.lda(formatQuantity(result.ldaM, unit, "down"))} />}
 			</Standby>

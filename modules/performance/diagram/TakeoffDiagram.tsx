@@ -27,13 +27,7 @@ export function TakeoffDiagram({ airport, entered, result }: DiagramProps<Takeof
 	const lineEnd = picked ?? (result ? longerDistance(result) : "tod");
 	const scene = result ? takeoffScene(result, lineEnd, unit) : bareScene(siteOf({ ...entered, runway }, unit));
 	return (
-		<AirportView
-			airport={airport}
-			icao={result?.input.icao}
-			runway={runway}
-			wind={result?.input ?? entered?.wind}
-			scene={scene}
-		>
+		<AirportView airport={airport} runway={runway} conditions={result?.input ?? entered?.wind} scene={scene}>
 			<Standby>
 				{scene.marks.length > 0 && (
 					<ChipChoice label={words.lineEnd} options={LINE_ENDS} value={lineEnd} onChange={setPicked} />
