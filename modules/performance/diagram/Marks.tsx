@@ -33,6 +33,9 @@ export function Marks({ scene, labels, view: { width, height, y, half }, ruler: 
 		return `M${markX} ${y + mark.side * reach}L${labelX} ${mark.side === ABOVE ? top + size.height : top}`;
 	}
 
+	const leadersIn = (tone: Mark["tone"]) =>
+		labels.map((label) => (label.mark.tone === tone ? leader(label) : "")).join("");
+
 	return (
 		<>
 			<Svg width={width} height={height}>
@@ -70,15 +73,7 @@ export function Marks({ scene, labels, view: { width, height, y, half }, ruler: 
 					/>
 				))}
 				{[...new Set(labels.map(({ mark }) => mark.tone))].map((tone) => (
-					<Path
-						key={tone}
-						d={labels
-							.filter(({ mark }) => mark.tone === tone)
-							.map(leader)
-							.join("")}
-						stroke={inkOf(tone)}
-						strokeWidth={1.25}
-					/>
+					<Path key={tone} d={leadersIn(tone)} stroke={inkOf(tone)} strokeWidth={1.25} />
 				))}
 			</Svg>
 			{labels.map(({ mark, markX: _, ...label }) => (

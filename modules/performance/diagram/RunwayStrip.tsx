@@ -8,7 +8,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { AreaShape } from "./AreaShape";
 import type { Plan } from "./plan";
 import type { Site } from "./scene";
-import type { Viewport } from "./viewport";
+import { rulerOf, type Viewport } from "./viewport";
 
 type Props = { plan: Plan; site: Site; view: Viewport };
 
@@ -16,7 +16,7 @@ type Props = { plan: Plan; site: Site; view: Viewport };
 export const RunwayStrip = memo(function RunwayStrip({ plan, site: { areas, run }, view }: Props) {
 	const palette = usePalette();
 	const { x, y, half, pxPerM, overrunRoom } = view;
-	const xAt = (alongM: number) => x + alongM * pxPerM;
+	const { xAt } = rulerOf(plan, view, plan.endM);
 	const [start, end] = [xAt(run.fromM), xAt(run.toM)];
 	const bar = (at: number) => `M${at} ${y - half - GAP.hair}V${y + half + GAP.hair}`;
 	return (

@@ -2,13 +2,14 @@ import { createContext, use } from "react";
 
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
+import { InGroup } from "@/components/VeilGroup";
 import type { BrakingDistance, LandingResult } from "@/contract/landing";
 import type { LengthUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { SideTable, WhileCurrent } from "../results/SideTable";
+import { SideTable } from "../results/SideTable";
 import { Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
 
 import { lowestThatFits } from "./braking";
@@ -70,8 +71,8 @@ function Distance({ setting }: { setting: string }) {
 	const distance = result.distances.find((each) => each.setting === setting);
 	const isLowest = lowestThatFits(result)?.setting === setting;
 	return (
-		<WhileCurrent>
+		<InGroup>
 			<TileBody {...distanceFigures(distance, length)} advice={isLowest ? words.lowestThatFits : undefined} />
-		</WhileCurrent>
+		</InGroup>
 	);
 }

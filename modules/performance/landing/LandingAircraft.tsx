@@ -10,19 +10,17 @@ import { AircraftCard } from "../inputs/AircraftCard";
 import type { Situation } from "../useSituation";
 import type { Problems } from "../words/gaps";
 
-import { manualBraking } from "./braking";
-import { landingDraft, type LandingForm } from "./landing-form";
+import { chooseBraking, landingDraft, type LandingForm } from "./landing-form";
 
 const words = text.landing;
 const { edit } = landingDraft;
 
 const PHASES = landingPhaseSchema.options.map((value) => ({ value, label: words.phases[value] }));
 
-type Props = { form: LandingForm; situation: Situation; problems: Problems };
+type Props = { form: LandingForm; braking: string | null; situation: Situation; problems: Problems };
 
-export function LandingAircraft({ form, situation, problems }: Props) {
-	const { database } = situation.basis;
-	const tables = database.file.tables?.landing;
+export function LandingAircraft({ form, braking, situation, problems }: Props) {
+	const tables = situation.basis.database.file.tables?.landing;
 	const flaps = useMemo(() => (tables?.flaps ?? []).map((value) => ({ value, label: value })), [tables]);
 	const brakings = useMemo(() => (tables?.brakings ?? []).map(({ id, label }) => ({ value: id, label })), [tables]);
 	return (
@@ -32,8 +30,8 @@ export function LandingAircraft({ form, situation, problems }: Props) {
 					grow
 					label={text.performance.fields.braking}
 					options={brakings}
-					value={form.braking ?? manualBraking(database)}
-					onChange={(braking) => edit(() => ({ braking }))}
+					value={braking}
+					onChange={chooseBraking}
 				/>
 				<Chip
 					label={words.reversers(form.reversers)}

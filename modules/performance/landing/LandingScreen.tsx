@@ -24,10 +24,8 @@ import { LandingAircraft } from "./LandingAircraft";
 import { LandingFigures } from "./LandingFigures";
 import { WhatIf } from "./WhatIf";
 import { manualBraking } from "./braking";
-import { landingDraft, readLanding } from "./landing-form";
+import { chooseBraking, landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
-
-const chooseBraking = (braking: string) => landingDraft.edit(() => ({ braking }));
 
 export function LandingScreen() {
 	return <DataGate needs="landing">{(basis) => <Landing basis={basis} />}</DataGate>;
@@ -59,7 +57,7 @@ function Landing({ basis }: { basis: Basis }) {
 					problems={problems}
 					costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
 				>
-					<LandingAircraft form={form} situation={situation} problems={problems} />
+					<LandingAircraft form={form} braking={braking} situation={situation} problems={problems} />
 				</InputCards>
 			}
 			results={

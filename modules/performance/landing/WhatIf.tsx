@@ -1,6 +1,7 @@
 import { createContext, memo, use, useMemo } from "react";
 
 import { Card } from "@/components/Card";
+import { InGroup } from "@/components/VeilGroup";
 import type { LandingInput } from "@/contract/landing";
 import { isRefusal } from "@/contract/refusal";
 import { calculateLanding, type Database } from "@/engine";
@@ -9,7 +10,7 @@ import { text } from "@/i18n";
 
 import { gapsIn, readDepth } from "../form/read-conditions";
 import { ContaminantFields } from "../inputs/SurfaceFields";
-import { SideTable, WhileCurrent } from "../results/SideTable";
+import { SideTable } from "../results/SideTable";
 import { noFigure, Tile, TileBody, Tiles } from "../results/Tile";
 import { describeSurface, type SurfaceInput } from "../words/figures";
 import { problemsOf } from "../words/gaps";
@@ -35,9 +36,9 @@ function OnSurface({ surface }: { surface: SurfaceInput }) {
 		? noFigure(refusalTitle(answer), "danger")
 		: distanceFigures(chosenBraking(answer), length);
 	return (
-		<WhileCurrent>
+		<InGroup>
 			<TileBody {...figures} />
-		</WhileCurrent>
+		</InGroup>
 	);
 }
 

@@ -36,3 +36,5 @@ export function landingFormOf(record: LandingRecord, units: Units): LandingForm 
 	const { braking, phase, input } = record.result;
 	return { ...conditionsFormOf(record, units), braking, phase, reversers: input.reversers };
 }
+
+export const chooseBraking = (braking: string) => landingDraft.edit(() => ({ braking }));

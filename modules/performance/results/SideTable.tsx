@@ -1,6 +1,6 @@
 import { type Context, type ReactNode, useState } from "react";
 
-import { InGroup, VeilGroup } from "@/components/VeilGroup";
+import { VeilGroup } from "@/components/VeilGroup";
 
 type Props<Question> = {
 	/** Takes the question straight to the figures, so that a keystroke redraws no tile. */
@@ -11,7 +11,7 @@ type Props<Question> = {
 	children: ReactNode;
 };
 
-/** Figures that follow the main result by a moment, and are blank meanwhile. */
+/** Figures that follow the main result by a moment, and are blank meanwhile. Each goes in an `InGroup`. */
 export function SideTable<Question>({ context: Answered, question, isSettled, children }: Props<Question>) {
 	const [answered, setAnswered] = useState(question);
 	if (isSettled && question && answered !== question) setAnswered(question);
@@ -21,6 +21,3 @@ export function SideTable<Question>({ context: Answered, question, isSettled, ch
 		</Answered>
 	);
 }
-
-/** Goes round each figure of a side table. */
-export const WhileCurrent = InGroup;

@@ -1,6 +1,7 @@
 import { createContext, use, useMemo, useState } from "react";
 
 import { Card } from "@/components/Card";
+import { InGroup } from "@/components/VeilGroup";
 import type { Airport, Runway } from "@/contract/airport";
 import { isRefusal, type Refusal } from "@/contract/refusal";
 import type { TakeoffInput, TakeoffResult } from "@/contract/takeoff";
@@ -12,7 +13,7 @@ import { text } from "@/i18n";
 
 import type { Closure, ConditionsForm } from "../form/conditions-form";
 import { readShortening } from "../form/read-conditions";
-import { SideTable, WhileCurrent } from "../results/SideTable";
+import { SideTable } from "../results/SideTable";
 import { noFigure, Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
 import { celsius, joined } from "../words/figures";
 import { refusalTitle } from "../words/refusal";
@@ -41,9 +42,9 @@ function Alternative({ change }: { change: Partial<TakeoffInput> }) {
 	if (!question) return null;
 	const { database, input, units } = question;
 	return (
-		<WhileCurrent>
+		<InGroup>
 			<TileBody {...figuresOf(calculateTakeoff(database, { ...input, ...change }), units)} />
-		</WhileCurrent>
+		</InGroup>
 	);
 }
 

@@ -25,6 +25,7 @@ export function TakeoffAircraft({ form, situation, problems }: Props) {
 		[settings],
 	);
 	const assuming = mayAssume(form);
+	// Read apart, or the field would be drawn again with every other field's problem.
 	const capProblem = problems.maxAssumed;
 	return (
 		<AircraftCard
