@@ -1,3 +1,6 @@
+// Their props are new whenever they are drawn, so React Compiler's cache would only cost.
+"use no memo";
+
 import { StyleSheet } from "react-native";
 
 import { GAP } from "@/constants/metrics";

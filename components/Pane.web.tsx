@@ -12,6 +12,7 @@ const SCROLLER: CSSProperties = {
 	position: "absolute",
 	inset: 0,
 	overflow: "hidden auto",
+	contain: "strict",
 	willChange: "scroll-position",
 };
 

@@ -1,3 +1,6 @@
+// Their props are new whenever they are drawn, so React Compiler's cache would only cost.
+"use no memo";
+
 import { StyleSheet } from "react-native";
 
 import { LETTERING, type Lettering } from "@/constants/lettering";
@@ -24,7 +27,7 @@ const looks = StyleSheet.create(LETTERING);
 
 const styles = StyleSheet.create({ figures: { fontVariant: ["tabular-nums"] } });
 
-const useTones = paletteStyles((palette) => ({
+export const useTones = paletteStyles((palette) => ({
 	text: { color: palette.text },
 	muted: { color: palette.muted },
 	accent: { color: palette.accent },

@@ -14,7 +14,7 @@ export function VeilGroup({ hides, children }: VeilGroupProps) {
 
 export function InGroup({ children }: { children: ReactNode }) {
 	return (
-		<div data-in-group style={{ display: "flex", flexDirection: "column" }}>
+		<div data-in-group style={{ display: "contents" }}>
 			{children}
 		</div>
 	);

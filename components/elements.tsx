@@ -3,7 +3,11 @@ import { Pressable, type PressableProps, Text, type TextProps, View, type ViewPr
 
 type Common = "children" | "style" | "testID" | "role" | "aria-label" | "aria-hidden";
 
-export type BoxProps = Pick<ViewProps, Common | "accessible" | "aria-valuenow"> & { "aria-level"?: number };
+type Value = `aria-value${"now" | "min" | "max" | "text"}`;
+
+export type BoxProps = Pick<ViewProps, Common | Value | "accessible" | "aria-disabled" | "tabIndex"> & {
+	"aria-level"?: number;
+};
 
 export type SpanProps = Pick<
 	TextProps,

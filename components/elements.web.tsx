@@ -1,3 +1,6 @@
+// Their props are new whenever they are drawn, so React Compiler's cache would only cost.
+"use no memo";
+
 import type { SyntheticEvent } from "react";
 import { StyleSheet } from "react-native-web";
 
@@ -44,12 +47,13 @@ function mergedWith(before: Merged, style: unknown): Merged {
 /** The library merges a list of styles anew each time. Most lists have been met before. */
 const resolve = (list: unknown[]) => (mergedWith(UNSTYLED, list).classes ??= StyleSheet(list));
 
-const reset = { position: "relative", boxSizing: "border-box", border: "0 solid black" };
+const reset = { boxSizing: "border-box", border: "0 solid black" };
 
 // A name that ends in $raw becomes one class, which every other style overrides.
 const styles = StyleSheet.create({
 	box$raw: {
 		...reset,
+		position: "relative",
 		display: "flex",
 		flexDirection: "column",
 		flexShrink: 0,

@@ -14,6 +14,8 @@
 			body {
 				overflow: hidden;
 				text-rendering: geometricPrecision;
+				/* Inter would search each changed line for them. */
+				font-variant-ligatures: none;
 			}
 			#root {
 				display: flex;
