@@ -3,13 +3,18 @@ import { Platform, StyleSheet } from "react-native";
 
 import { Box, type BoxProps } from "./elements";
 
-const IS_WEB = Platform.OS === "web";
+type Props = BoxProps & {
+	/** Nothing in it takes the focus. A browser can then clip it away, and need not restyle all that it holds. */
+	readOnly?: boolean;
+};
 
 /** Takes its children out of sight and out of reach, while they keep their room. */
-export function Veil({ hides, style, children }: BoxProps & { hides: boolean }) {
-	// In a browser, the style alone hides it from a screen reader too.
+export function Veil({ hides, readOnly, style, children }: Props & { hides: boolean }) {
 	return (
-		<Box aria-hidden={IS_WEB ? undefined : hides} style={[style, hides && styles.unseen]}>
+		<Box
+			aria-hidden={hides}
+			style={[style, readOnly && styles.readOnly, hides && styles[readOnly ? "clipped" : "unseen"]]}
+		>
 			{children}
 		</Box>
 	);
@@ -19,16 +24,20 @@ export function Veil({ hides, style, children }: BoxProps & { hides: boolean }) 
  * For a part that comes and goes as a field is typed. When it goes, it is veiled as it last stood: nothing around
  * it moves, and bringing it back with new figures costs far less than building it anew.
  */
-export function Standby({ style, children }: BoxProps) {
+export function Standby({ children, ...props }: Props) {
 	const [last, setLast] = useState<ReactNode>();
 	if (children && children !== last) setLast(children);
 	return (
-		<Veil hides={!children} style={style}>
+		<Veil {...props} hides={!children}>
 			{children || last}
 		</Veil>
 	);
 }
 
-const UNSEEN: object = IS_WEB ? { visibility: "hidden" } : { opacity: 0, pointerEvents: "none" };
+const CLEAR = { opacity: 0, pointerEvents: "none" } as const;
 
-const styles = StyleSheet.create({ unseen: UNSEEN });
+const styles = StyleSheet.create({
+	unseen: Platform.select<object>({ web: { visibility: "hidden" }, default: CLEAR }),
+	clipped: Platform.select<object>({ web: { clipPath: "inset(50%)" }, default: CLEAR }),
+	readOnly: Platform.select<object>({ web: { userSelect: "none" }, default: {} }),
+});

@@ -7,6 +7,18 @@ test.beforeEach(async ({ page }) => {
 	await chooseAircraft(page, "F-DEMA");
 });
 
+/** The words that are drawn on the page, then those that a screen reader finds. */
+async function wordsOn(page) {
+	const drawn = await page.evaluate(() => {
+		const isClipped = (part) =>
+			part && (getComputedStyle(part).clipPath === "inset(50%)" || isClipped(part.parentElement));
+		return [...document.querySelectorAll("span")]
+			.filter((span) => span.checkVisibility({ visibilityProperty: true }) && !isClipped(span))
+			.map((span) => span.textContent);
+	});
+	return [...drawn, await page.locator("body").ariaSnapshot()].join("\n");
+}
+
 const SCREENS = [
 	["Takeoff", fillTakeoff, "Flaps 5", /\bV1 \d|TOD \d|ASD \d|STRUCT|Valid\b/i],
 	["Landing", fillLanding, "Autobrake 3", /VREF|Margin|Lowest|Valid\b/i],
@@ -15,7 +27,7 @@ const SCREENS = [
 for (const [name, fill, option, figures] of SCREENS) {
 	test(`${name}: an emptied field takes every figure away, and moves nothing`, async ({ page }) => {
 		const places = () => Promise.all([field(page, "Weight"), tile(page, option)].map((part) => part.boundingBox()));
-		const words = () => page.locator("body").innerText();
+		const words = () => wordsOn(page);
 		await fill(page, { Weight: "61200" });
 		await expect(tile(page, option)).toContainText(/\d,\d{3}/);
 		expect(await words()).toMatch(figures);

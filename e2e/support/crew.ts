@@ -9,7 +9,9 @@ export const field = (page, name) => page.getByRole("textbox", { name, exact: tr
 export const picker = (page, name) => page.getByRole("combobox", { name, exact: true });
 export const button = (page, name) => page.getByRole("button", { name, exact: true });
 export const figure = (page, name) => page.getByRole("group", { name, exact: true });
-export const shown = (page, words) => page.getByText(words).filter({ visible: true }).first();
+/** Playwright takes a result that is clipped away for visible. */
+export const shown = (page, words) =>
+	page.getByText(words).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }).first();
 
 export async function fillIn(page, entries) {
 	for (const [name, typed] of Object.entries(entries)) await field(page, name).fill(String(typed));

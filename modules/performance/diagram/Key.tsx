@@ -28,7 +28,9 @@ export function Key({ scene: { marks, references, areas, note }, legend, source 
 				{areas.map(({ kind, caption }) => (
 					<AreaEntry key={caption} kind={kind} caption={caption} />
 				))}
-				<Standby style={styles.words}>{references && <ReferenceEntry caption={references.caption} />}</Standby>
+				<Standby readOnly style={styles.words}>
+					{references && <ReferenceEntry caption={references.caption} />}
+				</Standby>
 				{note && (
 					<Text look="small" style={styles.words}>
 						{note}

@@ -26,7 +26,7 @@ export function Overlay({ plan, scene, view, ruler }: Props) {
 	return (
 		<>
 			<RunwayStrip plan={plan} site={site} view={view} />
-			<Standby style={StyleSheet.absoluteFill}>
+			<Standby readOnly style={StyleSheet.absoluteFill}>
 				{scene.marks.length > 0 && <Marks scene={scene} labels={labels} view={view} ruler={ruler} />}
 			</Standby>
 			{labelOtherRunways(plan, view, [...bars, ...labels]).map((label) => (

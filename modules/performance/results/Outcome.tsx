@@ -10,7 +10,9 @@ type Props = { figures: ReactNode; /** Shown while there are no figures. */ inst
 export function Outcome({ figures, instead }: Props) {
 	return (
 		<Box style={styles.stack}>
-			<Standby style={styles.layer}>{figures}</Standby>
+			<Standby readOnly style={styles.layer}>
+				{figures}
+			</Standby>
 			{!figures && <Box style={[styles.layer, styles.over]}>{instead}</Box>}
 		</Box>
 	);
