@@ -16,6 +16,7 @@ import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { Outcome } from "../results/Outcome";
+import { isTooLight } from "../results/SideTable";
 import { useCalculate } from "../useCalculate";
 import { useSituation } from "../useSituation";
 
@@ -80,7 +81,7 @@ function Landing({ basis }: { basis: Basis }) {
 					{runway && (
 						<WhatIf
 							database={database}
-							input={input}
+							input={isTooLight(answer) ? null : input}
 							isSettled={isSettled}
 							braking={braking}
 							condition={form.condition}

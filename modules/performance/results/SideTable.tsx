@@ -1,6 +1,13 @@
 import { type Context, type ReactNode, useState } from "react";
 
 import { VeilGroup } from "@/components/VeilGroup";
+import { isRefusal } from "@/contract/refusal";
+
+/** A weight under the tables, as every half-typed one is. A side table could only repeat that refusal in each tile. */
+export function isTooLight(answer: object | null) {
+	if (!answer || !isRefusal(answer) || answer.refused !== "OUTSIDE_DATA" || answer.reason !== "range") return false;
+	return answer.variable === "weightKg" && answer.min !== null && answer.value < answer.min;
+}
 
 type Props<Question> = {
 	/** Takes the question straight to the figures, so that a keystroke redraws no tile. */

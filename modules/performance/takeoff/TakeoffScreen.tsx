@@ -18,6 +18,7 @@ import { InputCards } from "../inputs/InputCards";
 import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { Outcome } from "../results/Outcome";
+import { isTooLight } from "../results/SideTable";
 import { useCalculate } from "../useCalculate";
 import { useSituation } from "../useSituation";
 
@@ -91,7 +92,7 @@ function Takeoff({ basis }: { basis: Basis }) {
 					{airport && (
 						<RunwayAnalysis
 							database={database}
-							input={input}
+							input={isTooLight(answer) ? null : input}
 							isSettled={isSettled}
 							airport={airport}
 							flap={result?.flap ?? form.flap}
