@@ -22,6 +22,11 @@ import { expect, test } from "./support/test";
 
 const pageCount = async (context, html) => (await PDFDocument.load(await toPdf(context, html))).getPageCount();
 
+function expectPoint(page, phase, hex) {
+	const channels = hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
+	return expect(page.getByTestId(`point-${phase}`)).toHaveCSS("background-color", `rgb(${channels.join(", ")})`);
+}
+
 /** Whether the takeoff point lies within the outline that the chart library drew, as the browser has laid them out. */
 const takeoffIsDrawnInside = (page) =>
 	page.evaluate((stroke) => {
@@ -42,13 +47,13 @@ test("acceptance 6: a CG outside the envelope blocks finalising, and its point i
 	await expect(page.getByText("Cannot finalise")).toHaveCount(2);
 	await expect(shown(page, "Zero-fuel CG is 4.7 %MAC aft of its limit of 31.8.")).toBeVisible();
 	await expect(page.getByRole("dialog")).toHaveCount(0);
-	await expect(page.getByTestId("point-zeroFuel")).toHaveAttribute("fill", lightPalette.danger);
+	await expectPoint(page, "zeroFuel", lightPalette.danger);
 	await expect(page.getByRole("img", { name: /ZFW outside/ })).toBeVisible();
 	await expectAccessible(page);
 
 	await expect(shown(page, "Move 600 kg from hold 4 to hold 1.")).toBeVisible();
 	await button(page, "Apply").click();
-	await expect(page.getByTestId("point-zeroFuel")).toHaveAttribute("fill", lightPalette.good);
+	await expectPoint(page, "zeroFuel", lightPalette.good);
 	await finalise(page);
 });
 
@@ -69,7 +74,7 @@ test("the chart agrees with the figures on each side of an edge", async ({ page 
 	];
 	for (const [entries, inside] of nearEdges) {
 		await fillIn(page, entries);
-		await expect(page.getByTestId("point-takeoff")).toHaveAttribute("fill", lightPalette[inside ? "good" : "danger"]);
+		await expectPoint(page, "takeoff", lightPalette[inside ? "good" : "danger"]);
 		await expect.poll(() => takeoffIsDrawnInside(page), JSON.stringify(entries)).toBe(inside);
 	}
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Loading } from "@/components/EmptyState";
 import { GAP, WIDTH } from "@/constants/metrics";
+import { type Size, useSize } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
 import { PdfSheet } from "./PdfSheet";
@@ -14,7 +15,7 @@ const SPARE_PAGES = 1;
 
 export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPagesProps) {
 	const [pdf, setPdf] = useState<OpenPdf>();
-	const [frame, setFrame] = useState<Size>();
+	const { size: frame, gauge } = useSize("pdf-frame");
 
 	const onOpened = useEffectEvent((opened: Awaited<ReturnType<typeof openPdf>>) => {
 		if (typeof opened === "string") return onFailure(opened);
@@ -29,14 +30,13 @@ export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPages
 	}, [source]);
 
 	return (
-		// A screen that lies under another has no size, and must keep its place.
-		<View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}>
+		<View style={styles.fill}>
+			{gauge}
 			{pdf && frame ? <Scroller {...{ pdf, frame, target, onPage }} /> : <Loading />}
 		</View>
 	);
 }
 
-type Size = { width: number; height: number };
 type ScrollerProps = Pick<PdfPagesProps, "target" | "onPage"> & { pdf: OpenPdf; frame: Size };
 
 /** Every page has a slot of the first page's shape, so that the place of each is known without reading it. */

@@ -1,11 +1,12 @@
-import { type ReactNode, useMemo, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { type ReactNode, useMemo } from "react";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { Airport } from "@/contract/airport";
 import { clamp } from "@/engine/numbers";
+import { useSize } from "@/hooks/useSize";
 import { useSteady } from "@/hooks/useSteady";
 import { text } from "@/i18n";
 
@@ -24,6 +25,8 @@ import { rulerOf, viewportOf } from "./viewport";
 /** The runway, a row of two-line labels on each side, and the bars. */
 export const LEAST_HEIGHT = 152 + 2 * BAR;
 
+const UNMEASURED = { width: 0, height: LEAST_HEIGHT };
+
 export type DiagramProps<Result> = {
 	airport?: Airport | null;
 	/** What is drawn until there is a result, which names its own. */
@@ -41,7 +44,7 @@ type Props = {
 };
 
 export function AirportView({ airport, runway, conditions, scene, children }: Props) {
-	const [frame, setFrame] = useState({ width: 0, height: LEAST_HEIGHT });
+	const { size: frame = UNMEASURED, gauge } = useSize("diagram");
 	const place = [conditions?.icao ?? airport?.icao, runway.ident].filter(Boolean).join(" ");
 	const { zoom, zoomBy, reset, gesture, keys } = useZoom(place, frame);
 
@@ -53,15 +56,11 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 	const zoomOnFocus = useSteady((by: number) => zoomBy(by, clamp(ruler.xAt(scene.focusM), 0, frame.width)));
 	const measured = frame.width > 0;
 
-	function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
-		// A hidden tab measures nothing in a browser.
-		if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
-	}
-
 	return (
 		<Card style={styles.card}>
-			<View testID="diagram" style={styles.frame} onLayout={measure}>
-				<View
+			<Box style={styles.frame}>
+				{gauge}
+				<Box
 					{...keys}
 					accessible
 					role="img"
@@ -71,7 +70,7 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 					{measured && plan.surroundings && <Ground surroundings={plan.surroundings} view={view} />}
 					{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
 					<TouchLayer gesture={gesture} />
-				</View>
+				</Box>
 				<Box style={styles.corner}>{children}</Box>
 				<ZoomButtons factor={zoom.factor} onZoom={zoomOnFocus} onReset={reset} />
 				{measured && (
@@ -85,7 +84,7 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 						gustKt={conditions?.gustKt}
 					/>
 				)}
-			</View>
+			</Box>
 			<Key
 				scene={scene}
 				legend={measured && !fitBeside(scene.marks, frame.width)}

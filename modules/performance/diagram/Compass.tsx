@@ -1,9 +1,9 @@
 import { memo } from "react";
-import Svg, { Path } from "react-native-svg";
 
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { Box } from "@/components/elements";
+import { Path, Svg } from "@/components/shapes";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Conditions } from "@/contract/conditions";
 import { writeWind } from "@/formats/fields";

@@ -1,5 +1,4 @@
-import Svg, { Line, Path } from "react-native-svg";
-
+import { Line, Path, Svg } from "@/components/shapes";
 import { GAP } from "@/constants/metrics";
 import { clamp } from "@/engine/numbers";
 import { usePalette } from "@/hooks/usePalette";

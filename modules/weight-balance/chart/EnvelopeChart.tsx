@@ -1,22 +1,23 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { type EnvelopeOutline, envelopeOutlines } from "@/engine";
 import { usePalette } from "@/hooks/usePalette";
+import { type Size, useSize } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
 import { EnvelopeOutlines } from "./EnvelopeOutlines";
 import { Points } from "./Points";
 import { STROKES } from "./marks";
-import { scaleFor, type Size } from "./scale";
+import { scaleFor } from "./scale";
 
 const words = text.weightBalance.chart;
 
@@ -26,20 +27,14 @@ export const CHART_HEIGHT = 434;
 type Props = { balance: Balance; result: LoadsheetResult | null; unit: MassUnit };
 
 export function EnvelopeChart({ balance, result, unit }: Props) {
-	const [size, setSize] = useState<Size>();
+	const { size, gauge } = useSize("envelope-chart");
 	const outlines = envelopeOutlines({ file: balance });
 	return (
 		<Card title={words.title} style={styles.card}>
-			<View
-				testID="envelope-chart"
-				style={styles.plot}
-				onLayout={({ nativeEvent: { layout } }) => {
-					// A tab that is out of view has no size.
-					if (layout.width > 0) setSize({ width: Math.floor(layout.width), height: Math.floor(layout.height) });
-				}}
-			>
+			<Box style={styles.plot}>
+				{gauge}
 				{size && <Plot {...{ balance, result, unit, outlines, size }} />}
-			</View>
+			</Box>
 			<Key outlines={outlines} />
 		</Card>
 	);

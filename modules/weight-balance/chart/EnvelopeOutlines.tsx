@@ -8,10 +8,11 @@ import type { ChartPoint } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import type { EnvelopeOutline } from "@/engine";
 import { usePalette } from "@/hooks/usePalette";
+import type { Size } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
 import { STROKES } from "./marks";
-import { MARGIN, pathThrough, type Scale, type Size } from "./scale";
+import { MARGIN, pathThrough, type Scale } from "./scale";
 
 const words = text.weightBalance.chart;
 

@@ -1,24 +1,30 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
-import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 
+import { Text } from "@/components/Text";
 import { Box } from "@/components/elements";
+import { Path, Svg } from "@/components/shapes";
 import { FONT } from "@/constants/lettering";
+import { CORNER, GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
 import { burnPath } from "@/engine";
-import { usePalette } from "@/hooks/usePalette";
+import { paletteStyles, usePalette } from "@/hooks/usePalette";
+import type { Size } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
 import { marksOf, STROKES } from "./marks";
-import { pathThrough, type Scale, type Size } from "./scale";
+import { pathThrough, type Scale } from "./scale";
 
 const words = text.weightBalance.chart;
+
+const POINT = 13;
+const LABEL_ASCENT = 11;
 
 type Props = { balance: Balance; result: LoadsheetResult; scale: Scale; size: Size };
 
 /** The three points, and the path of the fuel burn. */
 export function Points({ balance, result, scale, size }: Props) {
+	const styles = useStyles();
 	const palette = usePalette();
 	const marks = marksOf(result, scale);
 	const burn = pathThrough(burnPath({ file: balance }, result).map(scale.place));
@@ -27,39 +33,60 @@ export function Points({ balance, result, scale, size }: Props) {
 		<Box accessible role="img" aria-label={words.describe(marks.map(({ label }) => label.words))} style={styles.layer}>
 			<Svg {...size}>
 				<Path d={burn} fill="none" stroke={burnColour} strokeWidth={STROKES.burn.width} strokeLinejoin="round" />
-				{marks.map(({ phase, x, y, inside, label }) => (
-					<G key={phase} transform={`translate(${x} ${y})`}>
-						<Point {...label} x={Math.round(label.x - x)} y={Math.round(label.y - y)} phase={phase} inside={inside} />
-					</G>
-				))}
 			</Svg>
+			{marks.map(({ phase, inside, label: { words, x, y, anchor } }) => (
+				<Label
+					key={phase}
+					{...{ words, inside, anchor }}
+					inset={Math.round(anchor === "start" ? x : size.width - x)}
+					baseline={Math.round(y)}
+				/>
+			))}
+			{marks.map(({ phase, x, y, inside }) => (
+				<Box
+					key={phase}
+					testID={`point-${phase}`}
+					style={[styles.point, !inside && styles.outside, { transform: [{ translateX: x }, { translateY: y }] }]}
+				/>
+			))}
 		</Box>
 	);
 }
 
-type Mark = ReturnType<typeof marksOf>[number];
+type LabelProps = { words: string; inside: boolean; anchor: "start" | "end"; inset: number; baseline: number };
 
-/** A point at the origin with its label beside it, so that one that only moves is not drawn again. */
-const Point = memo(function Point({ phase, inside, ...label }: Pick<Mark, "phase" | "inside"> & Mark["label"]) {
-	const palette = usePalette();
-	const lettering = { x: label.x, y: label.y, textAnchor: label.anchor, fontFamily: FONT.heavy, fontSize: 12 };
+const Label = memo(function Label({ words, inside, anchor, inset, baseline }: LabelProps) {
+	const place = { [anchor === "start" ? "left" : "right"]: inset, top: baseline - LABEL_ASCENT };
 	return (
-		<>
-			<SvgText {...lettering} stroke={palette.card} strokeWidth={4} strokeLinejoin="round">
-				{label.words}
-			</SvgText>
-			<SvgText {...lettering} fill={inside ? palette.text : palette.danger}>
-				{label.words}
-			</SvgText>
-			<Circle
-				testID={`point-${phase}`}
-				r={6}
-				fill={inside ? palette.good : palette.danger}
-				stroke={palette.card}
-				strokeWidth={1.5}
-			/>
-		</>
+		<Text tone={inside ? "text" : "danger"} allowFontScaling={false} style={[useStyles().label, place]}>
+			{words}
+		</Text>
 	);
 });
 
-const styles = StyleSheet.create({ layer: { position: "absolute", inset: 0 } });
+const useStyles = paletteStyles((palette) => ({
+	layer: { position: "absolute", inset: 0 },
+	label: {
+		position: "absolute",
+		marginHorizontal: -GAP.hair,
+		paddingHorizontal: GAP.hair,
+		borderRadius: CORNER.mark,
+		// A limit that runs under it still shows.
+		backgroundColor: `${palette.card}b3`,
+		fontFamily: FONT.heavy,
+		fontSize: 12,
+		lineHeight: 14,
+	},
+	point: {
+		position: "absolute",
+		top: -POINT / 2,
+		left: -POINT / 2,
+		width: POINT,
+		height: POINT,
+		borderRadius: CORNER.pill,
+		borderWidth: 1,
+		borderColor: palette.card,
+		backgroundColor: palette.good,
+	},
+	outside: { backgroundColor: palette.danger },
+}));

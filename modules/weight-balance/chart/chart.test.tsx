@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import fc from "fast-check";
-import { processColor } from "react-native";
 import { Path } from "react-native-svg";
 
 import { lightPalette } from "@/constants/palettes";
@@ -86,8 +85,8 @@ test("the chart library draws each outline on the points' scale, and a point out
 	render(<EnvelopeChart balance={file} result={sheetWith({ doi: 62 })} unit="kg" />);
 	fireEvent(screen.getByTestId("envelope-chart"), "layout", { nativeEvent: { layout: SIZE } });
 	await screen.findByLabelText("CG envelope chart. ZFW outside. LW. TOW");
-	const colours = ["zeroFuel", "takeoff"].map((phase) => screen.getByTestId(`point-${phase}`).props.fill.payload);
-	expect(colours).toEqual([lightPalette.danger, lightPalette.good].map(processColor));
+	expect(screen.getByTestId("point-zeroFuel")).toHaveStyle({ backgroundColor: lightPalette.danger });
+	expect(screen.getByTestId("point-takeoff")).toHaveStyle({ backgroundColor: lightPalette.good });
 
 	const outlines = envelopeOutlines({ file });
 	const scale = scaleFor(outlines, SIZE, "kg");

@@ -2,8 +2,8 @@ import type { ChartPoint } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import type { EnvelopeOutline } from "@/engine";
 import { toUnit } from "@/formats/units";
+import type { Size } from "@/hooks/useSize";
 
-export type Size = { width: number; height: number };
 type Pixel = { x: number; y: number };
 type Axis = { least: number; most: number; step: number; ticks: number[] };
 

@@ -33,7 +33,7 @@ const touch = (gesture, ...xs) =>
 
 async function show(element) {
 	render(element);
-	await layOut(slider(), WIDTH, TRACK_HEIGHT);
+	await layOut(screen.getByTestId("v1-rail"), WIDTH, TRACK_HEIGHT);
 }
 
 beforeEach(() => tick.mockClear());

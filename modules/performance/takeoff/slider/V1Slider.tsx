@@ -1,5 +1,4 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type AccessibilityProps, Platform, StyleSheet } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 
 import { IconButton } from "@/components/Button";
@@ -7,9 +6,11 @@ import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Standby } from "@/components/Standby";
 import { Text } from "@/components/Text";
+import { Box } from "@/components/elements";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { TakeoffResult } from "@/contract/takeoff";
 import { clamp } from "@/engine/numbers";
+import { useSize } from "@/hooks/useSize";
 import { useSteady } from "@/hooks/useSteady";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -25,7 +26,6 @@ const words = text.diagram.slider;
 
 const DRAG_SLOP = 4;
 const PAGE_KT = 5;
-const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type Props = {
 	/** Without a V1 the slider is empty. It keeps its place, so that nothing jumps while a field is typed. */
@@ -58,7 +58,8 @@ export function V1Slider({ result, onChange, wasReset = false }: Props) {
 type ControlProps = Pick<Props, "onChange"> & { range: V1Range; valid: boolean; verdict: string };
 
 function Control({ range, valid, verdict, onChange }: ControlProps) {
-	const [width, setWidth] = useState(0);
+	const { size, gauge } = useSize("v1-rail");
+	const width = size?.width ?? 0;
 	const { min, max, v1 } = range;
 	const fixed = !onChange;
 
@@ -85,28 +86,35 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 	return (
 		<Row gap="hair">
 			<IconButton outlined icon="remove" label={words.down} disabled={fixed || v1 <= min} onPress={() => step(-1)} />
-			<View
+			<Box
 				{...keys}
-				accessible
-				// With role="slider", iOS would not let VoiceOver adjust it. A browser gets that role from this one.
-				accessibilityRole="adjustable"
-				accessibilityActions={ACTIONS}
-				onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === "increment" ? 1 : -1)}
+				{...adjustable(step)}
 				aria-label={words.name}
 				aria-disabled={fixed}
 				aria-valuemin={min}
 				aria-valuemax={max}
 				aria-valuenow={v1}
 				aria-valuetext={`${words.speed(v1)}. ${verdict}`}
-				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 				style={styles.track}
 			>
+				{gauge}
 				{width > 0 && <Track range={range} width={width} valid={valid} />}
 				<Finger onMove={follow} />
-			</View>
+			</Box>
 			<IconButton outlined icon="add" label={words.up} disabled={fixed || v1 >= max} onPress={() => step(1)} />
 		</Row>
 	);
+}
+
+/** With the role of a slider, iOS would not let VoiceOver adjust it. */
+function adjustable(step: (knots: number) => void): AccessibilityProps {
+	if (Platform.OS === "web") return { role: "slider" };
+	return {
+		accessible: true,
+		accessibilityRole: "adjustable",
+		accessibilityActions: [{ name: "increment" }, { name: "decrement" }],
+		onAccessibilityAction: ({ nativeEvent }) => step(nativeEvent.actionName === "increment" ? 1 : -1),
+	};
 }
 
 /** Each step is a new calculation, so these run on the JavaScript thread. */
