@@ -29,9 +29,6 @@ export function Page({ wide, ...props }: PageProps) {
 	);
 }
 
-/** Keys for rows with no state of their own: a search then rewords those in view, which is cheaper than new ones. */
-export const byPosition = (_: unknown, position: number) => String(position);
-
 type ListPageProps<Item> = FlatListProps<Item> & {
 	/** Stays in view above the list. */
 	toolbar?: ReactNode;
@@ -49,7 +46,7 @@ export function ListPage<Item>({ toolbar, topOn, ...props }: ListPageProps<Item>
 			<FlatList
 				{...KEYBOARD_AWARE}
 				ref={list}
-				// Each keystroke of a search redraws every row that is mounted, so few are kept beyond those in view.
+				// A change redraws every row that is mounted, so few are kept beyond those in view.
 				initialNumToRender={10}
 				maxToRenderPerBatch={3}
 				windowSize={2}

@@ -155,6 +155,21 @@ test("a new search starts at the top of the list", async ({ page }) => {
 	await expect(page.getByRole("button", { name: "21-31-01" })).toBeInViewport();
 });
 
+test("after a narrow search, a wide one lists each item once and in order", async ({ page }) => {
+	await board(page);
+	await openTab(page, "MEL");
+	const rows = page.getByRole("button", { name: /^\d\d-\d\d-\d\d/ });
+	await melSearch(page).fill("78-31-02");
+	await expect(rows).toHaveCount(1);
+	await expect(page.getByText("21-31-01")).toBeHidden();
+
+	await melSearch(page).fill("0");
+	await expect.poll(() => rows.count()).toBeGreaterThan(12);
+	const listed = (await rows.allInnerTexts()).map((words) => words.slice(0, 8));
+	const numbers = buildSampleMel().items.map(({ number }) => number);
+	expect(listed).toEqual(numbers.slice(0, listed.length));
+});
+
 test("two items with one penalty get a warning, and Takeoff refuses them", async ({ page }) => {
 	await board(page);
 	await deferItem(page, "78-31-01");

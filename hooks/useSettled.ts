@@ -4,11 +4,11 @@ import { useEffect, useState } from "react";
 const PAUSE_MS = 60;
 
 /** Whether `key` has stood still for a moment. Side figures wait for that, so that they cost a keystroke nothing. */
-export function useSettled(key: string | object | null): boolean {
+export function useSettled(key: string | object | null, pauseMs = PAUSE_MS): boolean {
 	const [settledKey, setSettledKey] = useState(key);
 	useEffect(() => {
-		const timer = setTimeout(() => setSettledKey(key), PAUSE_MS);
+		const timer = setTimeout(() => setSettledKey(key), pauseMs);
 		return () => clearTimeout(timer);
-	}, [key]);
+	}, [key, pauseMs]);
 	return settledKey === key;
 }

@@ -1,8 +1,7 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 
-import { EmptyState } from "@/components/EmptyState";
-import { byPosition, ListPage } from "@/components/Page";
 import { SearchField } from "@/components/SearchField";
+import { SearchList } from "@/components/SearchList";
 import { Unavailable } from "@/components/cockpit/Unavailable";
 import { useDocuments } from "@/hooks/useDocuments";
 import { text } from "@/i18n";
@@ -29,7 +28,7 @@ export function DocumentsScreen() {
 function Library({ tree, startsUnfolded }: { tree: ManualNode[]; startsUnfolded: boolean }) {
 	const [query, setQuery] = useState("");
 	const [unfolded, setUnfolded] = useState<Map<string, boolean>>(new Map());
-	const sought = useDeferredValue(query.trim());
+	const sought = query.trim();
 
 	const isUnfolded = ({ name }: ManualNode) => unfolded.get(name) ?? startsUnfolded;
 	const toggle = (manual: ManualNode) => setUnfolded(new Map(unfolded).set(manual.name, !isUnfolded(manual)));
@@ -38,19 +37,17 @@ function Library({ tree, startsUnfolded }: { tree: ManualNode[]; startsUnfolded:
 		: tree.flatMap((manual) => [manual, ...(isUnfolded(manual) ? manual.documents : [])]);
 
 	return (
-		<ListPage
+		<SearchList
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
-			topOn={sought}
-			data={rows}
-			keyExtractor={byPosition}
-			renderItem={({ item }) =>
+			sought={sought}
+			found={rows}
+			row={(item) =>
 				"file" in item ? (
 					<DocumentRow node={item} isNested={!sought} />
 				) : (
 					<ManualRow node={item} isUnfolded={isUnfolded(item)} onPress={() => toggle(item)} />
 				)
 			}
-			ListEmptyComponent={<EmptyState icon="search-outline" title={text.common.noMatch} />}
 		/>
 	);
 }

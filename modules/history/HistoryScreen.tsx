@@ -1,10 +1,10 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 
 import { Button } from "@/components/Button";
 import { ChipChoice } from "@/components/Chip";
 import { EmptyState, Loading } from "@/components/EmptyState";
-import { byPosition, ListPage } from "@/components/Page";
 import { SearchField } from "@/components/SearchField";
+import { SearchList } from "@/components/SearchList";
 import { DeleteRecordDialog } from "@/components/cockpit/DeleteRecordDialog";
 import { type RecordRow, useRecordRows } from "@/hooks/useRecordRows";
 import { useSearch } from "@/hooks/useSearch";
@@ -27,8 +27,7 @@ export function HistoryScreen() {
 	const { status, rows, unreadable } = useRecordRows();
 	const [kind, setKind] = useState<(typeof FILTERS)[number]["value"]>("all");
 	const [query, setQuery] = useState("");
-	const settledQuery = useDeferredValue(query);
-	const found = useSearch(rows, describe, settledQuery);
+	const found = useSearch(rows, describe, query);
 	const [deleting, setDeleting] = useState<Deletion | null>(null);
 
 	if (status === "loading") return <Loading />;
@@ -43,25 +42,23 @@ export function HistoryScreen() {
 
 	return (
 		<>
-			<ListPage
+			<SearchList
 				toolbar={
 					<>
 						<SearchField label={words.search} value={query} onChange={setQuery} />
 						<ChipChoice label={words.filter} options={FILTERS} value={kind} onChange={setKind} />
 					</>
 				}
-				topOn={`${kind} ${settledQuery}`}
-				data={kind === "all" ? found : found.filter((row) => row.kind === kind)}
-				keyExtractor={byPosition}
-				renderItem={({ item }) => <HistoryRow row={item} onDelete={setDeleting} />}
-				ListHeaderComponent={
+				sought={`${kind} ${query}`}
+				found={kind === "all" ? found : found.filter((row) => row.kind === kind)}
+				row={(item) => <HistoryRow row={item} onDelete={setDeleting} />}
+				header={
 					<>
 						{unreadable.map((entry) => (
 							<UnreadableRow key={entry.id} {...entry} onDelete={setDeleting} />
 						))}
 					</>
 				}
-				ListEmptyComponent={<EmptyState icon="search-outline" title={text.common.noMatch} />}
 			/>
 			{deleting && <DeleteRecordDialog {...deleting} onClose={() => setDeleting(null)} />}
 		</>

@@ -1,9 +1,8 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 
-import { EmptyState } from "@/components/EmptyState";
 import { Column } from "@/components/Layout";
-import { byPosition, ListPage } from "@/components/Page";
 import { SearchField } from "@/components/SearchField";
+import { SearchList } from "@/components/SearchList";
 import { Text } from "@/components/Text";
 import type { MelItem } from "@/contract/mel";
 import { useSearch } from "@/hooks/useSearch";
@@ -24,20 +23,19 @@ export function MelScreen() {
 
 function MelList({ aircraft, items, deferrals, unavailable }: AircraftMel) {
 	const [query, setQuery] = useState("");
-	const settledQuery = useDeferredValue(query.trim());
-	const found = useSearch(items, describe, settledQuery);
+	const sought = query.trim();
+	const found = useSearch(items, describe, sought);
 	const deferralOf = ({ number }: MelItem) => deferrals.find(({ melItemNumber }) => melItemNumber === number);
 
 	if (unavailable && deferrals.length === 0) return unavailable;
 	return (
-		<ListPage
-			keyExtractor={byPosition}
-			topOn={settledQuery}
+		<SearchList
+			sought={sought}
 			toolbar={<SearchField label={words.search} value={query} onChange={setQuery} />}
-			data={found}
-			renderItem={({ item }) => <ItemRow item={item} deferral={deferralOf(item)} />}
-			ListHeaderComponent={settledQuery === "" ? <OpenDeferrals {...{ aircraft, deferrals }} /> : null}
-			ListEmptyComponent={<>{unavailable || <EmptyState icon="search-outline" title={text.common.noMatch} />}</>}
+			found={found}
+			row={(item) => <ItemRow item={item} deferral={deferralOf(item)} />}
+			header={sought === "" && <OpenDeferrals {...{ aircraft, deferrals }} />}
+			nothing={unavailable}
 		/>
 	);
 }
