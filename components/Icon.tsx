@@ -8,7 +8,7 @@ import { Span } from "./elements";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-/** Decoration only: the words beside it, or its button's label, carry the meaning. The app loads its font at the start. */
+/** Decoration only: the words beside it, or its button's label, carry the meaning. `AppRoot` loads its font. */
 export function Icon({ name, size = 20, tone = "text" }: { name: IconName; size?: number; tone?: Tone }) {
 	return (
 		<Span aria-hidden allowFontScaling={false} style={[styles.glyph, useTones()[tone], { fontSize: size }]}>

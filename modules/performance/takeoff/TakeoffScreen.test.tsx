@@ -100,6 +100,16 @@ describe("the figures", () => {
 });
 
 describe("the runway analysis", () => {
+	test("stays blank for a weight under the tables, and answers beside a refusal of one runway", async () => {
+		await enter(DEPARTURE);
+		await enter({ Weight: "6420" });
+		expect(within(tile("Flaps 15")).queryByText(/kg|°C|Outside/)).toBeNull();
+
+		await enter({ ...DEPARTURE, "Wind °M": "265/20" });
+		expect(within(tile("09L Z2")).getByText(/Tailwind/)).toBeVisible();
+		expect(within(tile("27R full")).getByText(/kg/)).toBeVisible();
+	});
+
 	test("is blank until it has caught up, and a tap selects", async () => {
 		await enter(DEPARTURE);
 		expect(tile("Flaps 15")).toHaveTextContent(/°C/);
