@@ -1,4 +1,4 @@
-// Their props are new whenever they are drawn, so React Compiler's cache would only cost.
+// Its props are new whenever it is drawn, so React Compiler's cache would only cost.
 "use no memo";
 
 import { StyleSheet } from "react-native";

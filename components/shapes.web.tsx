@@ -1,3 +1,4 @@
+// Their props are new whenever they are drawn, so React Compiler's cache would only cost.
 "use no memo";
 
 import type { SVGProps } from "react";

@@ -34,12 +34,14 @@ export function Points({ balance, result, scale, size }: Props) {
 			<Svg {...size}>
 				<Path d={burn} fill="none" stroke={burnColour} strokeWidth={STROKES.burn.width} strokeLinejoin="round" />
 			</Svg>
-			{marks.map(({ phase, inside, label: { words, x, y, anchor } }) => (
+			{marks.map(({ phase, inside, label }) => (
 				<Label
 					key={phase}
-					{...{ words, inside, anchor }}
-					inset={Math.round(anchor === "start" ? x : size.width - x)}
-					baseline={Math.round(y)}
+					name={label.words}
+					inside={inside}
+					anchor={label.anchor}
+					inset={Math.round(label.anchor === "start" ? label.x : size.width - label.x)}
+					baseline={Math.round(label.y)}
 				/>
 			))}
 			{marks.map(({ phase, x, y, inside }) => (
@@ -53,13 +55,14 @@ export function Points({ balance, result, scale, size }: Props) {
 	);
 }
 
-type LabelProps = { words: string; inside: boolean; anchor: "start" | "end"; inset: number; baseline: number };
+type LabelProps = { name: string; inside: boolean; anchor: "start" | "end"; inset: number; baseline: number };
 
-const Label = memo(function Label({ words, inside, anchor, inset, baseline }: LabelProps) {
+/** It takes whole points, so that one that has hardly moved is not drawn again. */
+const Label = memo(function Label({ name, inside, anchor, inset, baseline }: LabelProps) {
 	const place = { [anchor === "start" ? "left" : "right"]: inset, top: baseline - LABEL_ASCENT };
 	return (
 		<Text tone={inside ? "text" : "danger"} allowFontScaling={false} style={[useStyles().label, place]}>
-			{words}
+			{name}
 		</Text>
 	);
 });
