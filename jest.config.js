@@ -16,6 +16,13 @@ const tablet = (platform) => ({
 	preset: `jest-expo/${platform}`,
 	testMatch: under(["components", "hooks", "modules", "services", "store"]),
 	setupFilesAfterEnv: ["<rootDir>/testing/tablet-setup.ts"],
+	transform: {
+		// With React Compiler on, as the app ships.
+		"\\.[jt]sx?$": [
+			"babel-jest",
+			{ caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+		],
+	},
 	transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
 		pattern.replace("(?!(", `(?!(${UNTRANSPILED.join("|")}|`),
 	),

@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { andThen, type Read, readText } from "@/formats/read";
+import { andThen, type ParseResult, readText } from "@/formats/read";
 
 const CAUSES: Partial<Record<string, string>> = { ENOENT: "does not exist", EISDIR: "is a folder" };
 
@@ -10,7 +10,7 @@ const explain = (file: string) => (error: NodeJS.ErrnoException) => {
 };
 
 /** What `reader` makes of a text file. A refusal is thrown, with its problems. */
-export async function readFileWith<T>(file: string, reader: (text: string) => Read<T>): Promise<T> {
+export async function readFileWith<T>(file: string, reader: (text: string) => ParseResult<T>): Promise<T> {
 	const read = andThen(readText(await readFile(file).catch(explain(file))), reader);
 	if (read.ok) return read.value;
 	throw Object.assign(new Error(`${file} was refused:`), { problems: read.problems });

@@ -1,21 +1,20 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Signal } from "@/constants/palettes";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Text } from "./Text";
-import { Box } from "./elements";
 
 /** A word of status, such as "New" or "Expired". */
 export function Badge({ label, signal }: { label: string; signal?: Signal }) {
 	const palette = usePalette();
 	return (
-		<Box style={[styles.badge, { backgroundColor: signal ? palette[`${signal}Soft`] : palette.track }]}>
+		<View style={[styles.badge, { backgroundColor: signal ? palette[`${signal}Soft`] : palette.track }]}>
 			<Text look="smallStrong" tone={signal}>
 				{label}
 			</Text>
-		</Box>
+		</View>
 	);
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewProps } from "react-native";
 
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Signal } from "@/constants/palettes";
@@ -8,7 +8,6 @@ import { usePalette } from "@/hooks/usePalette";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
-import type { BoxProps } from "./elements";
 
 export const SIGNAL_ICONS: Record<Signal, IconName> = {
 	accent: "information-circle",
@@ -17,7 +16,7 @@ export const SIGNAL_ICONS: Record<Signal, IconName> = {
 	danger: "close-circle",
 };
 
-type Props = BoxProps & { signal: Signal; title: string; detail?: string; action?: ReactNode };
+type Props = ViewProps & { signal: Signal; title: string; detail?: string; action?: ReactNode };
 
 export function Banner({ signal, title, detail, action, children, style, ...props }: Props) {
 	const palette = usePalette();

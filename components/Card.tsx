@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
 
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Signal } from "@/constants/palettes";
@@ -6,9 +7,8 @@ import { paletteStyles, usePalette } from "@/hooks/usePalette";
 
 import { Row } from "./Layout";
 import { Text } from "./Text";
-import { Box, type BoxProps } from "./elements";
 
-type Props = BoxProps & {
+type Props = ViewProps & {
 	title?: string;
 	/** A chip or link at the title's right. */
 	action?: ReactNode;
@@ -19,7 +19,7 @@ export function Card({ title, action, signal, style, children, ...props }: Props
 	const styles = useStyles();
 	const palette = usePalette();
 	return (
-		<Box {...props} style={[styles.card, signal && { borderColor: palette[signal] }, style]}>
+		<View {...props} style={[styles.card, signal && { borderColor: palette[signal] }, style]}>
 			{title && (
 				<Row spread>
 					<Text look="eyebrow" tone={signal} role="heading" aria-level={2} style={styles.title}>
@@ -29,7 +29,7 @@ export function Card({ title, action, signal, style, children, ...props }: Props
 				</Row>
 			)}
 			{children}
-		</Box>
+		</View>
 	);
 }
 

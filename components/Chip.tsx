@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
@@ -6,7 +8,6 @@ import { Icon, type IconName } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { Box } from "./elements";
 
 type Props = TouchableProps & {
 	label: string;
@@ -26,12 +27,12 @@ export function Chip({ label, icon, on, tone: ownTone, style, ...props }: Props)
 			{...props}
 			style={[styles.target, style]}
 		>
-			<Box style={[styles.pill, on && styles.on]}>
+			<View style={[styles.pill, on && styles.on]}>
 				{icon && <Icon name={icon} size={16} tone={tone} />}
 				<Text look="smallStrong" tone={tone} numberOfLines={1} style={styles.label}>
 					{label}
 				</Text>
-			</Box>
+			</View>
 		</Touchable>
 	);
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
+import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 
 import { CORNER, GAP, WIDTH } from "@/constants/metrics";
 import { paletteStyles } from "@/hooks/usePalette";
@@ -8,7 +8,6 @@ import { text } from "@/i18n";
 import { Button } from "./Button";
 import { Row } from "./Layout";
 import { Text } from "./Text";
-import { Box } from "./elements";
 
 type Props = { title: string; onClose: () => void; actions: ReactNode; children?: ReactNode };
 
@@ -18,7 +17,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
 	return (
 		<Modal transparent aria-label={title} supportedOrientations={["portrait", "landscape"]} onRequestClose={onClose}>
 			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-				<Box style={styles.dialog}>
+				<View style={styles.dialog}>
 					<Text look="title" role="heading" aria-level={2}>
 						{title}
 					</Text>
@@ -28,7 +27,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
 					<Row wrap style={styles.actions}>
 						{actions}
 					</Row>
-				</Box>
+				</View>
 			</KeyboardAvoidingView>
 		</Modal>
 	);

@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, hint, children }: Props) {
 	);
 }
 
-export function Loading() {
+export function Spinner() {
 	return <ActivityIndicator aria-label={text.common.loading} color={usePalette().muted} style={styles.centre} />;
 }
 

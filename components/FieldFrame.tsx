@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, type ViewStyle } from "react-native";
+import { type StyleProp, type ViewStyle, View } from "react-native";
 
 import { LETTERING } from "@/constants/lettering";
 import { CORNER, GAP, TOUCH_TARGET } from "@/constants/metrics";
@@ -7,7 +7,6 @@ import { paletteStyles } from "@/hooks/usePalette";
 
 import { Column } from "./Layout";
 import { Text } from "./Text";
-import { Box } from "./elements";
 
 export type FieldFrameProps = {
 	label: string;
@@ -37,7 +36,7 @@ export function FieldFrame({ label, hideLabel, note, problem, atFault, grow, sty
 					{label}
 				</Text>
 			)}
-			<Box style={[styles.box, focused && styles.focused, (atFault || !!problem) && styles.atFault]}>{children}</Box>
+			<View style={[styles.box, focused && styles.focused, (atFault || !!problem) && styles.atFault]}>{children}</View>
 			{message && (
 				<Text look="small" tone={problem ? "danger" : "muted"} role={problem ? "alert" : undefined}>
 					{message}

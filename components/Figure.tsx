@@ -1,10 +1,11 @@
+import { type ViewProps } from "react-native";
+
 import type { Tone } from "@/constants/palettes";
 
 import { Column } from "./Layout";
 import { Text } from "./Text";
-import type { BoxProps } from "./elements";
 
-type Props = BoxProps & {
+type Props = ViewProps & {
 	label: string;
 	value: string;
 	unit?: string;

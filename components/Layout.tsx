@@ -1,27 +1,22 @@
-// Their props are new whenever they are drawn, so React Compiler's cache would only cost.
-"use no memo";
-
-import { StyleSheet } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { GAP } from "@/constants/metrics";
 
-import { Box, type BoxProps } from "./elements";
-
-type ColumnProps = BoxProps & {
+type ColumnProps = ViewProps & {
 	gap?: keyof typeof GAP;
 	/** Takes the room that is left in its parent. */
 	grow?: boolean;
 };
 
 export function Column({ gap = "close", grow, style, ...props }: ColumnProps) {
-	return <Box {...props} style={[gaps[gap], grow && styles.grow, style]} />;
+	return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 type RowProps = ColumnProps & { align?: keyof typeof aligns; wrap?: boolean; spread?: boolean };
 
 export function Row({ gap = "close", align = "centre", grow, wrap, spread, style, ...props }: RowProps) {
 	const shape = [grow && styles.grow, wrap && styles.wrap, spread && styles.spread];
-	return <Box {...props} style={[styles.row, gaps[gap], aligns[align], shape, style]} />;
+	return <View {...props} style={[styles.row, gaps[gap], aligns[align], shape, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { CORNER, GAP } from "@/constants/metrics";
 import { paletteStyles } from "@/hooks/usePalette";
@@ -7,7 +8,6 @@ import { Icon, type IconName } from "./Icon";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import { Box } from "./elements";
 
 type Props = {
 	title: string;
@@ -24,9 +24,9 @@ type Props = {
 
 export function ListRow({ title, detail, icon, badges, actions, selected, onPress, children }: Props) {
 	const styles = useStyles();
-	const Main = onPress ? Touchable : Box;
+	const Main = onPress ? Touchable : View;
 	return (
-		<Box style={[styles.row, selected && styles.selected]}>
+		<View style={[styles.row, selected && styles.selected]}>
 			<Main {...(onPress && { onPress })} style={styles.main}>
 				{icon && <Icon name={icon} size={22} tone="accent" />}
 				<Column grow gap="hair">
@@ -38,11 +38,11 @@ export function ListRow({ title, detail, icon, badges, actions, selected, onPres
 					)}
 					{children}
 				</Column>
-				{badges && <Box style={styles.badges}>{badges}</Box>}
+				{badges && <View style={styles.badges}>{badges}</View>}
 				{onPress && !actions && <Icon name={selected ? "checkmark" : "chevron-forward"} size={18} tone="muted" />}
 			</Main>
-			{actions && <Box style={styles.actions}>{actions}</Box>}
-		</Box>
+			{actions && <View style={styles.actions}>{actions}</View>}
+		</View>
 	);
 }
 

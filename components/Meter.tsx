@@ -1,8 +1,8 @@
+import { View } from "react-native";
+
 import { CORNER } from "@/constants/metrics";
 import type { Signal } from "@/constants/palettes";
 import { paletteStyles, usePalette } from "@/hooks/usePalette";
-
-import { Box } from "./elements";
 
 type Props = { label: string; /** From 0 to 1. */ share: number; signal?: Signal };
 
@@ -12,9 +12,9 @@ export function Meter({ label, share, signal = "accent" }: Props) {
 	const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
 	const fill = { width: `${percent}%`, backgroundColor: usePalette()[signal] } as const;
 	return (
-		<Box role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
-			<Box style={[styles.fill, fill]} />
-		</Box>
+		<View role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
+			<View style={[styles.fill, fill]} />
+		</View>
 	);
 }
 

@@ -1,9 +1,7 @@
 import { type ReactNode, type Ref, useEffect, useRef } from "react";
-import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 
 import { GAP, WIDTH } from "@/constants/metrics";
-
-import { Box } from "./elements";
 
 /** Keeps the field being typed in above the keyboard, and lets the first tap reach a button. */
 export const KEYBOARD_AWARE = {
@@ -41,8 +39,8 @@ export function ListPage<Item>({ toolbar, topOn, ...props }: ListPageProps<Item>
 	const list = useRef<FlatList<Item>>(null);
 	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topOn]);
 	return (
-		<Box style={styles.fill}>
-			{toolbar && <Box style={[styles.toolbar, styles.narrow]}>{toolbar}</Box>}
+		<View style={styles.fill}>
+			{toolbar && <View style={[styles.toolbar, styles.narrow]}>{toolbar}</View>}
 			<FlatList
 				{...KEYBOARD_AWARE}
 				ref={list}
@@ -53,7 +51,7 @@ export function ListPage<Item>({ toolbar, topOn, ...props }: ListPageProps<Item>
 				{...props}
 				contentContainerStyle={[styles.content, styles.narrow, styles.list]}
 			/>
-		</Box>
+		</View>
 	);
 }
 

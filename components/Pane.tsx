@@ -1,8 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
-import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { ScrollView, type StyleProp, StyleSheet, type ViewStyle, View } from "react-native";
 
 import { KEYBOARD_AWARE } from "./Page";
-import { Box } from "./elements";
 
 export type PaneHandle = { scrollTo: (y: number) => void };
 
@@ -19,7 +18,7 @@ export function Pane({ style, contentStyle, ref, children }: PaneProps) {
 	const scroller = useRef<ScrollView>(null);
 	useImperativeHandle(ref, () => ({ scrollTo: (y) => scroller.current?.scrollTo({ y }) }), []);
 	return (
-		<Box style={style}>
+		<View style={style}>
 			<ScrollView
 				{...KEYBOARD_AWARE}
 				nestedScrollEnabled
@@ -29,7 +28,7 @@ export function Pane({ style, contentStyle, ref, children }: PaneProps) {
 			>
 				{children}
 			</ScrollView>
-		</Box>
+		</View>
 	);
 }
 

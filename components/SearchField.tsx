@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { GAP } from "@/constants/metrics";
 import { text } from "@/i18n";
@@ -6,7 +6,6 @@ import { text } from "@/i18n";
 import { IconButton } from "./Button";
 import { Field } from "./Field";
 import { Icon } from "./Icon";
-import { Box } from "./elements";
 
 type Props = { label: string; value: string; onChange: (query: string) => void };
 
@@ -19,9 +18,9 @@ export function SearchField({ label, value, onChange }: Props) {
 			placeholder={label}
 			returnKeyType="search"
 			before={
-				<Box style={styles.icon}>
+				<View style={styles.icon}>
 					<Icon name="search-outline" tone="muted" />
-				</Box>
+				</View>
 			}
 			after={
 				value !== "" && (

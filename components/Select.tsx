@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { GAP } from "@/constants/metrics";
 import { usePalette } from "@/hooks/usePalette";
@@ -13,7 +13,6 @@ import { FieldFrame, type FieldFrameProps, useFieldStyles } from "./FieldFrame";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import { Box } from "./elements";
 
 type Props<Value> = FieldFrameProps & {
 	options: readonly Option<Value>[];
@@ -58,7 +57,7 @@ export function Select<Value extends string>({ options, value, onChange, disable
 
 	return (
 		<FieldFrame {...frame} focused={focused}>
-			<Box aria-hidden style={styles.face}>
+			<View aria-hidden style={styles.face}>
 				<Text
 					look={chosen ? "heading" : "body"}
 					tone={chosen ? "text" : "muted"}
@@ -68,7 +67,7 @@ export function Select<Value extends string>({ options, value, onChange, disable
 					{shown}
 				</Text>
 				{!disabled && <Icon name="chevron-down" size={16} tone="muted" />}
-			</Box>
+			</View>
 			{wheel ? (
 				<Touchable
 					aria-label={frame.label}

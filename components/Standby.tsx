@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
-import { Box, type BoxProps } from "./elements";
-
-type Props = BoxProps & {
+type Props = ViewProps & {
 	/** Nothing in it takes the focus. A browser can then clip it away, and need not restyle all that it holds. */
 	readOnly?: boolean;
 };
@@ -11,12 +9,12 @@ type Props = BoxProps & {
 /** Takes its children out of sight and out of reach, while they keep their room. */
 export function Veil({ hides, readOnly, style, children }: Props & { hides: boolean }) {
 	return (
-		<Box
+		<View
 			aria-hidden={hides}
 			style={[style, readOnly && styles.readOnly, hides && styles[readOnly ? "clipped" : "unseen"]]}
 		>
 			{children}
-		</Box>
+		</View>
 	);
 }
 

@@ -1,25 +1,24 @@
-// Its props are new whenever it is drawn, so React Compiler's cache would only cost.
-"use no memo";
-
-import { StyleSheet } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 
 import { LETTERING, type Lettering } from "@/constants/lettering";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
 
-import { Span, type SpanProps } from "./elements";
-
 /** Keeps a line's height while it has nothing to say, so that what lies below does not move. */
 export const EMPTY_LINE = "\u00a0";
 
-type Props = SpanProps & { look?: Lettering; tone?: Tone };
+type Props = TextProps & { "aria-level"?: number } & { look?: Lettering; tone?: Tone };
 
 export function Text({ look = "body", tone, style, ...props }: Props) {
 	const ink = useTones()[tone ?? (look === "eyebrow" ? "muted" : "text")];
 	// Inter's tabular figures widen the hyphen too, which pulls a registration apart.
 	const hyphenated = typeof props.children === "string" && props.children.includes("-");
 	return (
-		<Span maxFontSizeMultiplier={1.6} {...props} style={[!hyphenated && styles.figures, looks[look], ink, style]} />
+		<NativeText
+			maxFontSizeMultiplier={1.6}
+			{...props}
+			style={[!hyphenated && styles.figures, looks[look], ink, style]}
+		/>
 	);
 }
 
@@ -27,7 +26,7 @@ const looks = StyleSheet.create(LETTERING);
 
 const styles = StyleSheet.create({ figures: { fontVariant: ["tabular-nums"] } });
 
-export const useTones = paletteStyles((palette) => ({
+const useTones = paletteStyles((palette) => ({
 	text: { color: palette.text },
 	muted: { color: palette.muted },
 	accent: { color: palette.accent },

@@ -6,7 +6,6 @@ import { useFormFactor } from "@/hooks/useFormFactor";
 import { paletteStyles } from "@/hooks/usePalette";
 
 import { Pane, type PaneHandle } from "./Pane";
-import { Box } from "./elements";
 
 export type WorksheetHandle = { showInputs: () => void; showResults: () => void };
 
@@ -40,7 +39,7 @@ export function Worksheet({ inputs, results, actions, ref }: Props) {
 
 	// The inputs keep their place in the tree, so that turning the tablet keeps the focus.
 	return (
-		<Box style={[styles.fill, sideBySide && styles.sideBySide]}>
+		<View style={[styles.fill, sideBySide && styles.sideBySide]}>
 			<Pane
 				ref={inputsPane}
 				style={sideBySide ? styles.inputsPane : styles.fill}
@@ -54,15 +53,15 @@ export function Worksheet({ inputs, results, actions, ref }: Props) {
 					</>
 				)}
 			</Pane>
-			<Box style={sideBySide && styles.fill}>
+			<View style={sideBySide && styles.fill}>
 				{sideBySide && (
 					<Pane ref={resultsPane} style={styles.fill} contentStyle={[styles.cards, styles.right, styles.flush]}>
 						{results}
 					</Pane>
 				)}
-				<Box style={[styles.actions, sideBySide ? styles.right : styles.ruled]}>{actions}</Box>
-			</Box>
-		</Box>
+				<View style={[styles.actions, sideBySide ? styles.right : styles.ruled]}>{actions}</View>
+			</View>
+		</View>
 	);
 }
 

@@ -1,7 +1,7 @@
 import { type Checklist, type ChecklistFile, checklistFileSchema, checklistSchema } from "@/contract/checklist";
 
 import { duplicatesIn, entriesOf, type Entry, nameKey, valuesOf } from "./entries";
-import { accept, andThen, looksLikeJson, quote, type Read, readWith, refuse } from "./read";
+import { accept, andThen, looksLikeJson, quote, type ParseResult, readWith, refuse } from "./read";
 import type { Column, Layout } from "./sheet/header";
 import type { Row } from "./sheet/row";
 import { readSheet } from "./sheet/sheet";
@@ -37,7 +37,7 @@ function readStep(row: Row<Key>, typeCode: string) {
 	};
 }
 
-function gather(steps: Entry<ReturnType<typeof readStep>>[]): Read<Entry<Checklist>[]> {
+function gather(steps: Entry<ReturnType<typeof readStep>>[]): ParseResult<Entry<Checklist>[]> {
 	const checklists: Entry<Checklist>[] = [];
 	for (const { place, value } of steps) {
 		const { title, kind, items } = value;
@@ -53,7 +53,7 @@ function gather(steps: Entry<ReturnType<typeof readStep>>[]): Read<Entry<Checkli
 }
 
 /** Reads a type's checklists from JSON, or from CSV with one row for each item. */
-export function readChecklistFile(text: string, typeCode: string): Read<ChecklistFile> {
+export function readChecklistFile(text: string, typeCode: string): ParseResult<ChecklistFile> {
 	const read = looksLikeJson(text)
 		? andThen(readTypedJson(checklistFileSchema, text, typeCode), (file) =>
 				accept(entriesOf("checklists", file.checklists)),

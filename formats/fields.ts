@@ -3,7 +3,7 @@ import { QNH_RANGE_HPA } from "@/contract/conditions";
 import type { LengthUnit, MassUnit, PressureUnit } from "@/contract/units";
 
 import { formatNumber } from "./figures";
-import { EMPTY, type NumberProblem, ok, readDecimal, type Reading, readWholeNumber, tidy, wrong } from "./numbers";
+import { EMPTY, type NumberProblem, ok, readDecimal, type FieldResult, readWholeNumber, tidy, wrong } from "./numbers";
 import { fromUnit, KT_PER_MPS, toUnit, type Unit } from "./units";
 
 export type FieldProblem =
@@ -20,7 +20,7 @@ export type FieldProblem =
 	| "qnhRangeInHg"
 	| "notIcao";
 
-export type FieldReading<Value> = Reading<Value, FieldProblem>;
+export type ParsedField<Value> = FieldResult<Value, FieldProblem>;
 
 /** Text with the unit in which it was typed, so that a change of units can never alter what it means. */
 export type Typed<Of extends Unit> = { text: string; unit: Of };
@@ -28,7 +28,7 @@ export type Typed<Of extends Unit> = { text: string; unit: Of };
 export type Wind = { windDir: number | null; windKt: number; gustKt?: number };
 
 /** A mass as kg, or a length as m. The unit may be typed after it. */
-export function readQuantity({ text, unit }: Typed<MassUnit | LengthUnit>): FieldReading<number> {
+export function readQuantity({ text, unit }: Typed<MassUnit | LengthUnit>): ParsedField<number> {
 	const [, figure = text, suffix] = /^(.*\d) ?(KG|LB|T|M|FT)S?$/.exec(tidy(text)) ?? [];
 	if (suffix && suffix !== unit.toUpperCase()) return wrong("otherUnit");
 	const reading = readWholeNumber(figure);
@@ -39,7 +39,7 @@ const WIND_APART = /^(VRB|\d{1,3})°? ?[/ ] ?(\d{1,3})(?: ?(?:KT)? ?[G/] ?(\d{1,
 const WIND_JOINED = /^(VRB(?=\d)|\d{3}(?=\d\d))(\d{1,3})(?: ?G ?(\d{1,3}))? ?(KTS?|MPS)?$/;
 
 /** `270/15`, `27015G25`, `27015KT`, `27008MPS`, `VRB05` or `calm`. */
-export function readWind(text: string): FieldReading<Wind> {
+export function readWind(text: string): ParsedField<Wind> {
 	const typed = tidy(text);
 	if (typed === "") return EMPTY;
 	if (typed === "CALM" || typed === "0") return ok({ windDir: 0, windKt: 0 });
@@ -64,7 +64,7 @@ export function writeWind({ windDir, windKt, gustKt }: Wind) {
 }
 
 /** °C: `14`, `-5` or `M05`. */
-export function readTemperature(text: string): FieldReading<number> {
+export function readTemperature(text: string): ParsedField<number> {
 	const reading = readDecimal(
 		tidy(text)
 			.replace(/^M/, "-")
@@ -74,7 +74,7 @@ export function readTemperature(text: string): FieldReading<number> {
 }
 
 /** QNH as hPa. A figure that belongs to the other unit is never converted silently. */
-export function readQnh({ text, unit }: Typed<PressureUnit>): FieldReading<number> {
+export function readQnh({ text, unit }: Typed<PressureUnit>): ParsedField<number> {
 	const [, figure = text] = /^(?:QNH|Q|A)? ?(\d.*?) ?(?:HPA|MB|INHG)?$/.exec(tidy(text)) ?? [];
 	const reading = readDecimal(figure.replace(/^1[, ](\d{3})/, "1$1"));
 	if (reading.state !== "ok") return reading;
@@ -86,7 +86,7 @@ export function readQnh({ text, unit }: Typed<PressureUnit>): FieldReading<numbe
 	return possible(asInHg) ? ok(asInHg) : wrong(possible(asHpa) ? "looksLikeHpa" : "qnhRangeInHg");
 }
 
-export function readIcao(text: string): FieldReading<string> {
+export function readIcao(text: string): ParsedField<string> {
 	const code = tidy(text);
 	if (code === "") return EMPTY;
 	return icaoSchema.safeParse(code).success ? ok(code) : wrong("notIcao");

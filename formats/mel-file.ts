@@ -1,7 +1,7 @@
 import { type MelFile, melFileSchema, type MelItem, melItemSchema } from "@/contract/mel";
 
 import { duplicatesIn, entriesOf, problemsOf, valuesOf } from "./entries";
-import { accept, andThen, looksLikeJson, type Read, readWith, refuse } from "./read";
+import { accept, andThen, looksLikeJson, type ParseResult, readWith, refuse } from "./read";
 import { CATEGORY_DAYS } from "./repair-interval";
 import type { Column, Layout } from "./sheet/header";
 import type { Row } from "./sheet/row";
@@ -61,7 +61,7 @@ function intervalCauses({ category, intervalDays = 0 }: MelItem) {
 }
 
 /** Reads a type's MEL and CDL items from JSON or CSV. */
-export function readMelFile(text: string, typeCode: string): Read<MelFile> {
+export function readMelFile(text: string, typeCode: string): ParseResult<MelFile> {
 	const read = looksLikeJson(text)
 		? andThen(readTypedJson(melFileSchema, text, typeCode), (file) => accept(entriesOf("items", file.items)))
 		: readSheet(text, LAYOUT, (row) => readItem(row, typeCode));

@@ -1,6 +1,6 @@
 export type NumberProblem = "notNumber" | "ambiguousSeparator" | "notWhole" | "negative" | "tooLong";
 
-export type Reading<Value, Problem = NumberProblem> =
+export type FieldResult<Value, Problem = NumberProblem> =
 	{ state: "empty" } | { state: "ok"; value: Value } | { state: "wrong"; problem: Problem };
 
 export const EMPTY = { state: "empty" } as const;
@@ -18,7 +18,7 @@ export const tidy = (text: string) => text.trim().replace(/\s+/g, " ").replace(/
  * A count or a mass: `62500`, `62,500` or `62 500`.
  * `62.500` is 62,500 to some and 62.5 to others, so it is never guessed.
  */
-export function readWholeNumber(text: string): Reading<number> {
+export function readWholeNumber(text: string): FieldResult<number> {
 	const typed = tidy(text);
 	if (typed === "") return EMPTY;
 	if (/^- ?\d/.test(typed)) return wrong("negative");
@@ -31,7 +31,7 @@ export function readWholeNumber(text: string): Reading<number> {
 }
 
 /** A small signed figure, such as an index or a depth, in which a comma can only be a decimal mark. */
-export function readDecimal(text: string): Reading<number> {
+export function readDecimal(text: string): FieldResult<number> {
 	const typed = tidy(text);
 	if (typed === "") return EMPTY;
 	const digits = typed.replace(/^[+-] ?/, "");

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** What a reader makes of its input: the whole value, or "place: cause" lines for whoever must mend it. */
-export type Read<T> = { ok: true; value: T } | { ok: false; problems: string[] };
+export type ParseResult<T> = { ok: true; value: T } | { ok: false; problems: string[] };
 
 export const MOST_PROBLEMS = 20;
 const LARGE_FILE_CHARACTERS = 1_000_000;
@@ -13,9 +13,9 @@ const shorten = (text: string, length: number) => (text.length > length ? `${tex
 /** A piece of the input, fit for a one-line message. */
 export const quote = (text: string) => JSON.stringify(shorten(text, LONGEST_QUOTE));
 
-export const accept = <T>(value: T): Read<T> => ({ ok: true, value });
+export const accept = <T>(value: T): ParseResult<T> => ({ ok: true, value });
 
-export function refuse(problems: string | string[]): Read<never> {
+export function refuse(problems: string | string[]): ParseResult<never> {
 	const all = [problems].flat();
 	const shown = all.slice(0, MOST_PROBLEMS).map((problem) => shorten(problem, LONGEST_PROBLEM));
 	if (all.length > MOST_PROBLEMS) shown.push(`Only the first ${MOST_PROBLEMS} problems are listed.`);
@@ -25,10 +25,10 @@ export function refuse(problems: string | string[]): Read<never> {
 export const acceptUnless = <T>(problems: string[], value: T) => (problems.length ? refuse(problems) : accept(value));
 
 /** Takes a reading through its next step, unless it has already failed. */
-export const andThen = <From, To>(read: Read<From>, next: (value: From) => Read<To>) =>
+export const andThen = <From, To>(read: ParseResult<From>, next: (value: From) => ParseResult<To>) =>
 	read.ok ? next(read.value) : read;
 
-export function readText(bytes: Uint8Array): Read<string> {
+export function readText(bytes: Uint8Array): ParseResult<string> {
 	try {
 		return accept(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
 	} catch {
@@ -36,7 +36,7 @@ export function readText(bytes: Uint8Array): Read<string> {
 	}
 }
 
-export function readJson(text: string): Read<unknown> {
+export function readJson(text: string): ParseResult<unknown> {
 	if (text.trim() === "") return refuse("The file is empty.");
 	try {
 		return accept(JSON.parse(text));
@@ -62,7 +62,7 @@ export function readWith<Schema extends z.ZodType>(
 	schema: Schema,
 	value: unknown,
 	context?: z.core.ParseContextInternal<z.core.$ZodIssue>,
-): Read<z.output<Schema>> {
+): ParseResult<z.output<Schema>> {
 	const parsed = schema.safeParse(value, context);
 	return parsed.success ? accept(parsed.data) : refuse(describeIssues(parsed.error.issues));
 }

@@ -3,10 +3,10 @@ import { APP_VERSION, newId } from "@/services/device";
 import { useCockpit } from "@/store/useCockpit";
 import { signedInUser } from "@/store/useSession";
 
-import type { Basis } from "./useDatabase";
+import type { AircraftData } from "./useDatabase";
 
 /** The header of a record saved now, from the basis that its result was calculated on. Call it in a handler. */
-export function newRecordHeader({ aircraft, entry, deferrals }: Basis, valid: boolean): RecordHeader {
+export function newRecordHeader({ aircraft, entry, deferrals }: AircraftData, valid: boolean): RecordHeader {
 	const user = signedInUser();
 	return {
 		format: RECORD_FORMAT,

@@ -7,12 +7,12 @@ import type { Database } from "@/engine";
 import { CONTENT } from "@/store/package-content";
 
 import { useAircraft } from "./useAircraft";
+import { useDeepMemo } from "./useDeepMemo";
 import { type OpenDeferral, useOpenDeferrals } from "./useOpenDeferrals";
 import { useContent, usePackageFiles } from "./usePublished";
-import { useStable } from "./useStable";
 
 /** All that a calculation on the current aircraft rests on. */
-export interface Basis {
+export interface AircraftData {
 	aircraft: Aircraft;
 	database: Database;
 	/** The database's entry in the package: its version, checksum and date. */
@@ -26,7 +26,7 @@ export type BasisState =
 	| { status: "noAircraft" | "loading" | "missing" | "damaged" }
 	/** The MEL or the database on this device cannot say what these deferred items do to performance. */
 	| { status: "unknownDeferral"; itemNumbers: string[] }
-	| { status: "ready"; value: Basis };
+	| { status: "ready"; value: AircraftData };
 
 /**
  * The only way to a database. It is handed out together with the aircraft's penalties, and only once every one of
@@ -34,7 +34,7 @@ export type BasisState =
  */
 export function useDatabase(): BasisState {
 	const aircraft = useAircraft();
-	const entries = useStable(usePackageFiles("database").filter(({ id }) => id === aircraft?.perfDbId));
+	const entries = useDeepMemo(usePackageFiles("database").filter(({ id }) => id === aircraft?.perfDbId));
 	const loaded = useContent(CONTENT.database, entries);
 	const open = useOpenDeferrals(aircraft?.id);
 
@@ -46,7 +46,7 @@ export function useDatabase(): BasisState {
 		if (open.status !== "ready") return open;
 
 		const database = loaded.value;
-		const isKnown = (deferral: OpenDeferral): deferral is Basis["deferrals"][number] => {
+		const isKnown = (deferral: OpenDeferral): deferral is AircraftData["deferrals"][number] => {
 			const code = deferral.item?.perfPenalty;
 			return deferral.item !== null && (code === undefined || Object.hasOwn(database.file.penalties ?? {}, code));
 		};

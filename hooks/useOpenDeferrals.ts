@@ -6,9 +6,9 @@ import type { Loadable } from "@/store/package-content";
 import { type KnownDeferral, openDeferrals, useDeferrals } from "@/store/useDeferrals";
 import { usePackage } from "@/store/usePackage";
 
+import { useDeepMemo } from "./useDeepMemo";
 import { everyInterval } from "./useNow";
 import { useMelItems } from "./usePublished";
-import { useStable } from "./useStable";
 
 export type OpenDeferral = KnownDeferral & {
 	/** `null` when the MEL on this device has no such item, so that its effect is unknown. */
@@ -29,7 +29,7 @@ export function useOpenDeferrals(
 	const manifest = usePackage((installed) => installed.manifest);
 	const known = useDeferrals();
 	const today = useSyncExternalStore(watchDay, currentDay);
-	const open = useStable(aircraftId ? openDeferrals(aircraftId, known, manifest) : []);
+	const open = useDeepMemo(aircraftId ? openDeferrals(aircraftId, known, manifest) : []);
 	const typeCode = manifest?.aircraft.find(({ id }) => id === aircraftId)?.typeCode;
 	const mel = useMelItems(open.length > 0 ? typeCode : null);
 

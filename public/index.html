@@ -14,20 +14,9 @@
 			body {
 				overflow: hidden;
 				text-rendering: geometricPrecision;
-				/* Inter would search each changed line for them. */
-				font-variant-ligatures: none;
 			}
 			#root {
 				display: flex;
-			}
-			[data-veils] [data-in-group] {
-				visibility: hidden;
-			}
-			button:enabled:active {
-				opacity: 0.6;
-			}
-			button:disabled {
-				cursor: default;
 			}
 		</style>
 	</head>

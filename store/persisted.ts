@@ -25,7 +25,7 @@ export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & {
 };
 
 /** The keys under one prefix, and the stores that live in them. */
-interface Shelf {
+interface StorageArea {
 	/** `null` while closed: its stores then hold their initial state and write nothing. */
 	prefix: string | null;
 	/** Read in one go on opening, so that a store whose module loads later still starts filled. */
@@ -33,10 +33,13 @@ interface Shelf {
 	stores: { load: () => void; flush: () => Promise<void>; close: () => Promise<void> }[];
 }
 
-const deviceShelf: Shelf = { prefix: null, texts: new Map(), stores: [] };
-const userShelf: Shelf = { prefix: null, texts: new Map(), stores: [] };
+const deviceArea: StorageArea = { prefix: null, texts: new Map(), stores: [] };
+const userArea: StorageArea = { prefix: null, texts: new Map(), stores: [] };
 
-function createPersisted<State extends object>(shelf: Shelf, options: PersistedOptions<State>): PersistedStore<State> {
+function createPersisted<State extends object>(
+	area: StorageArea,
+	options: PersistedOptions<State>,
+): PersistedStore<State> {
 	const { name, initial } = options;
 	const store = create<State>()(() => initial);
 	let key: string | null = null;
@@ -45,9 +48,9 @@ function createPersisted<State extends object>(shelf: Shelf, options: PersistedO
 	const inTurn = createQueue();
 
 	function load(): void {
-		const text = shelf.texts.get(name);
+		const text = area.texts.get(name);
 		const found = text === undefined ? null : unpack(options, text);
-		key = shelf.prefix === null ? null : shelf.prefix + name;
+		key = area.prefix === null ? null : area.prefix + name;
 		isNewer = found?.status === "newer";
 		written = found?.status === "ready" ? found.value : initial;
 		reportStorageFault(name, found && found.status !== "ready" ? found.status : null);
@@ -58,9 +61,9 @@ function createPersisted<State extends object>(shelf: Shelf, options: PersistedO
 		if (key === null || state === written) return;
 		if (isNewer) throw new Error(`"${name}" belongs to a later version of the app`);
 		const text = pack(options, state);
-		if (text !== shelf.texts.get(name)) await keyValues.write(key, text);
+		if (text !== area.texts.get(name)) await keyValues.write(key, text);
 		written = state;
-		shelf.texts.set(name, text);
+		area.texts.set(name, text);
 		reportStorageFault(name, null);
 	}
 
@@ -75,7 +78,7 @@ function createPersisted<State extends object>(shelf: Shelf, options: PersistedO
 
 	function follow(writtenKey: string, text: string): void {
 		if (writtenKey !== key) return;
-		shelf.texts.set(name, text);
+		area.texts.set(name, text);
 		load();
 	}
 
@@ -87,7 +90,7 @@ function createPersisted<State extends object>(shelf: Shelf, options: PersistedO
 	load();
 	store.subscribe(() => void flush());
 	if (options.followsOtherTabs) onOtherTabWrite(follow);
-	shelf.stores.push({ load, flush, close });
+	area.stores.push({ load, flush, close });
 	return Object.assign(store, { flush, commit });
 }
 
@@ -96,31 +99,31 @@ function createPersisted<State extends object>(shelf: Shelf, options: PersistedO
  * and wiped with that user's data. Keep its actions beside it, as functions that call `setState`.
  */
 export const createUserStore = <State extends object>(options: PersistedOptions<State>) =>
-	createPersisted(userShelf, options);
+	createPersisted(userArea, options);
 
 /** A store that all users of the device share. */
 export const createDeviceStore = <State extends object>(options: PersistedOptions<State>) =>
-	createPersisted(deviceShelf, options);
+	createPersisted(deviceArea, options);
 
 /** Tries again whatever could not be written. What still fails is listed in `useStorageFaults`. */
 export async function flushStores(): Promise<void> {
-	await Promise.allSettled([...deviceShelf.stores, ...userShelf.stores].map((store) => store.flush()));
+	await Promise.allSettled([...deviceArea.stores, ...userArea.stores].map((store) => store.flush()));
 }
 
-async function open(shelf: Shelf, prefix: string | null): Promise<void> {
+async function open(area: StorageArea, prefix: string | null): Promise<void> {
 	// Closed first, so that no late write can cross from one user to the next.
-	await Promise.allSettled(shelf.stores.map((store) => store.close()));
-	shelf.texts = prefix === null ? new Map() : await keyValues.readUnder(prefix);
-	shelf.prefix = prefix;
-	for (const store of shelf.stores) store.load();
+	await Promise.allSettled(area.stores.map((store) => store.close()));
+	area.texts = prefix === null ? new Map() : await keyValues.readUnder(prefix);
+	area.prefix = prefix;
+	for (const store of area.stores) store.load();
 }
 
-export const openDeviceStores = () => open(deviceShelf, "device/");
+export const openDeviceStores = () => open(deviceArea, "device/");
 
 /** After a start that could not read them. Closed, they would hide the unsent deferrals and keep no new one. */
 export async function openDeviceStoresIfClosed(): Promise<void> {
-	if (deviceShelf.prefix === null) await openDeviceStores();
+	if (deviceArea.prefix === null) await openDeviceStores();
 }
 
 /** With `null`, empties the stores and leaves what they wrote. */
-export const openUserStores = (userId: string | null) => open(userShelf, userId && `${userRoot(userId)}/stores/`);
+export const openUserStores = (userId: string | null) => open(userArea, userId && `${userRoot(userId)}/stores/`);

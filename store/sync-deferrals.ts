@@ -15,7 +15,7 @@ function isOurs({ deferral }: DeferralChange): boolean {
 /** These say no to the change itself. Any other failure leaves it waiting. */
 const REFUSALS: ApiErrorCode[] = ["INVALID", "FORBIDDEN", "NOT_FOUND", "CONFLICT"];
 
-const isRefusal = (outcome: ApiOutcome<unknown>): outcome is Extract<ApiFailure, { status: "refused" }> =>
+const isRejected = (outcome: ApiOutcome<unknown>): outcome is Extract<ApiFailure, { status: "refused" }> =>
 	outcome.status === "refused" && REFUSALS.includes(outcome.code);
 
 /** A refused deferral is offered again. A refused clear is not: by then it could clear a later deferral. */
@@ -32,7 +32,7 @@ export async function sendDeferralChanges(signal: AbortSignal): Promise<void> {
 async function sendDeferral(change: DeferralChange, signal: AbortSignal): Promise<void> {
 	const { id } = change.deferral;
 	const outcome = await crewApi.defer(deferralRequestSchema.parse(change.deferral), signal);
-	if (isRefusal(outcome)) return mark(change, "refused", outcome.message);
+	if (isRejected(outcome)) return mark(change, "refused", outcome.message);
 	// Another crew had deferred the item too. Taking back this entry must not clear theirs, which no one here has seen.
 	if (demand(outcome).value.id !== id) dropChanges(({ action, deferral }) => action === "clear" && deferral.id === id);
 	mark(change, "sent");
@@ -40,7 +40,7 @@ async function sendDeferral(change: DeferralChange, signal: AbortSignal): Promis
 
 async function sendClear(change: DeferralChange, signal: AbortSignal): Promise<void> {
 	const outcome = await crewApi.clearDeferral(change.deferral.id, change.madeAt, signal);
-	if (!isRefusal(outcome)) demand(outcome);
+	if (!isRejected(outcome)) demand(outcome);
 	else if (outcome.code !== "NOT_FOUND") return mark(change, "refused", outcome.message);
 	dropChanges(({ action, deferral }) => action === "defer" && deferral.id === change.deferral.id);
 	mark(change, "sent");

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { type Basis, useDatabase } from "@/hooks/useDatabase";
+import { type AircraftData, useDatabase } from "@/hooks/useDatabase";
 import { text } from "@/i18n";
 
 import { Button } from "../Button";
@@ -14,7 +14,7 @@ const words = text.cockpit;
 type Props = {
 	/** The part of the database that the screen works from. */
 	needs: "loading" | "takeoff" | "landing";
-	children: (basis: Basis) => ReactNode;
+	children: (aircraftData: AircraftData) => ReactNode;
 };
 
 /** Shows a calculation's screen only once all that it rests on is at hand. */

@@ -8,7 +8,7 @@ import { text } from "@/i18n";
 
 import { Banner } from "../Banner";
 import { Button } from "../Button";
-import { EmptyState, Loading } from "../EmptyState";
+import { EmptyState, Spinner } from "../EmptyState";
 import { Column, Row } from "../Layout";
 import { Page } from "../Page";
 import { Text } from "../Text";
@@ -33,7 +33,7 @@ type Props<Kind extends RecordKind> = {
 export function RecordPage<Kind extends RecordKind>({ kind, onDuplicate, actions, children }: Props<Kind>) {
 	const state = useRecord(useLocalSearchParams<{ id: string }>().id, kind);
 	const [deleting, setDeleting] = useState(false);
-	if (state.status === "loading") return <Loading />;
+	if (state.status === "loading") return <Spinner />;
 	if (state.status !== "ready") return <EmptyState icon="document-outline" {...words[state.status]} />;
 
 	const { record, senderName, superseded } = state;

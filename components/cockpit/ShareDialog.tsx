@@ -9,7 +9,7 @@ import { crewApi } from "@/services/crew-api";
 import { Banner } from "../Banner";
 import { Chip } from "../Chip";
 import { ConfirmDialog } from "../Dialog";
-import { Loading } from "../EmptyState";
+import { Spinner } from "../EmptyState";
 import { Row } from "../Layout";
 import { SearchField } from "../SearchField";
 import { Text } from "../Text";
@@ -56,7 +56,7 @@ export function ShareDialog({ record, onClose }: { record: SavedRecord; onClose:
 
 	return (
 		<ConfirmDialog title={words.action} confirmLabel={words.send} busy={busy} onConfirm={share} onClose={onClose}>
-			{!pilots && !problem && <Loading />}
+			{!pilots && !problem && <Spinner />}
 			{pilots && <Text>{(pilots.length > 0 ? words.pick : words.noPilots)(record.aircraft.registration)}</Text>}
 			{pilots && pilots.length > PILOTS_IN_VIEW && (
 				<SearchField label={words.search} value={query} onChange={setQuery} />

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import type { MassUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
-import type { Basis } from "@/hooks/useDatabase";
+import type { AircraftData } from "@/hooks/useDatabase";
 import { text } from "@/i18n";
 import { type Fact, noteFacts, useSeenFacts } from "@/store/useSeenFacts";
 
@@ -12,18 +12,18 @@ import { Text } from "../Text";
 
 const words = text.cockpit.changes;
 
-export const databaseFact = ({ entry }: Basis): Fact => ({
+export const databaseFact = ({ entry }: AircraftData): Fact => ({
 	name: words.database,
 	stamp: entry.checksum,
 	shown: words.version(entry.version),
 });
 
-export const operatingFacts = ({ aircraft: { dow, doi } }: Basis, unit: MassUnit): Fact[] => [
+export const operatingFacts = ({ aircraft: { dow, doi } }: AircraftData, unit: MassUnit): Fact[] => [
 	{ name: words.dow, stamp: String(dow), shown: formatQuantity(dow, unit, "up") },
 	{ name: words.doi, stamp: String(doi), shown: String(doi) },
 ];
 
-export const deferralsFact = ({ deferrals, melPenalties }: Basis): Fact => ({
+export const deferralsFact = ({ deferrals, melPenalties }: AircraftData): Fact => ({
 	name: words.deferrals,
 	stamp: [...deferrals.map(({ item }) => item.number), ...melPenalties].sort().join(),
 	shown: deferrals.map(({ item }) => item.number).join(", ") || words.none,

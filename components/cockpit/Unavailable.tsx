@@ -6,7 +6,7 @@ import { syncNow } from "@/store/sync";
 import { usePackage } from "@/store/usePackage";
 
 import { Button } from "../Button";
-import { EmptyState, Loading } from "../EmptyState";
+import { EmptyState, Spinner } from "../EmptyState";
 
 const words = text.cockpit;
 
@@ -18,7 +18,7 @@ export function Unavailable({ status, hint }: Props) {
 	// Until a sync has installed all that the server offers, a missing file may simply not have arrived.
 	const isWhole = usePackage(({ etag }) => etag !== null);
 
-	if (status === "loading") return <Loading />;
+	if (status === "loading") return <Spinner />;
 	if (status === "noAircraft" && hasAircraft) {
 		return (
 			<EmptyState icon="airplane-outline" {...words.noAircraft}>

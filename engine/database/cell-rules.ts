@@ -3,7 +3,7 @@ import type { Axis, Term } from "@/contract/database";
 import { stridesOf } from "../tables/grid";
 import { isBase } from "../tables/terms";
 
-import { isTakeoffDistance, type Site } from "./formulas";
+import { isTakeoffDistance, type PlacedFormula } from "./formulas";
 import type { Report } from "./report";
 
 const RISES_WITH = ["weightKg", "tempC", "oatC", "isaDevC"];
@@ -63,16 +63,16 @@ function checkTrends(name: string, axes: Axis[], cells: number[], place: string,
 }
 
 /** Checks every table's shape and cells, and returns them flat. */
-export function readCells(sites: Site[], report: Report): Map<Term, number[]> {
+export function readCells(formulas: PlacedFormula[], report: Report): Map<Term, number[]> {
 	const tables = new Map<Term, number[]>();
-	for (const site of sites) {
-		site.terms.forEach((term, at) => {
-			const place = `${site.place}[${at}].values`;
+	for (const placed of formulas) {
+		placed.terms.forEach((term, at) => {
+			const place = `${placed.place}[${at}].values`;
 			const cells: number[] = [];
 			const fault = flatten(term.values, term.axes ?? [], 0, cells);
 			if (fault) return report(place + fault[0], fault[1]);
 			if (term.op === "times" && cells.some((cell) => cell <= 0)) report(place, "a multiplier must be above 0");
-			if (isTakeoffDistance(site) && isBase(term)) checkTrends(site.name, term.axes ?? [], cells, place, report);
+			if (isTakeoffDistance(placed) && isBase(term)) checkTrends(placed.name, term.axes ?? [], cells, place, report);
 			tables.set(term, cells);
 		});
 	}

@@ -3,7 +3,7 @@ import type { DatabaseFile, Formula, RunwayTables, Term } from "@/contract/datab
 import { OBSTACLE_VARIABLES, termsOf } from "../tables/terms";
 
 /** A formula with its place in the file. */
-export type Site = {
+export type PlacedFormula = {
 	place: string;
 	/** Its key, or for a weight limit its code. */
 	name: string;
@@ -39,33 +39,33 @@ const WIND_LIMITS = ["maxTailwindKt", "maxCrosswindKt"] as const;
 const TAKEOFF_FIGURES = ["vrKt", "v2Kt", "v1MinKt", "v1MaxKt", "v1Kt", "assumedMinC", "assumedMaxC"] as const;
 const LANDING_FIGURES = ["vrefKt", "distanceM", "factor"] as const;
 
-export const isTakeoffDistance = (site: Site) =>
-	site.section === "takeoff" && !site.isLimit && TAKEOFF_DISTANCES.some((name) => name === site.name);
+export const isTakeoffDistance = (placed: PlacedFormula) =>
+	placed.section === "takeoff" && !placed.isLimit && TAKEOFF_DISTANCES.some((name) => name === placed.name);
 
 const without = (names: string[], barred: string) => names.filter((name) => name !== barred);
 
-function siteOf(section: Site["section"], parent: string, name: string, formula: Formula): Site {
+function siteOf(section: PlacedFormula["section"], parent: string, name: string, formula: Formula): PlacedFormula {
 	return { place: `${parent}.${name}`, name, section, isLimit: false, terms: termsOf(formula), ...SECTIONS[section] };
 }
 
 /** Narrows or widens what a formula may read, by its job. */
-function fitted(site: Site): Site {
-	const { name, section, variables, choices } = site;
-	if (site.isLimit) {
+function fitted(placed: PlacedFormula): PlacedFormula {
+	const { name, section, variables, choices } = placed;
+	if (placed.isLimit) {
 		const obstacles = section === "takeoff" ? OBSTACLE_VARIABLES : [];
-		return { ...site, variables: [...without(variables, "weightKg"), ...obstacles] };
+		return { ...placed, variables: [...without(variables, "weightKg"), ...obstacles] };
 	}
-	if (isTakeoffDistance(site)) return { ...site, variables: [...variables, "v1Ratio"] };
+	if (isTakeoffDistance(placed)) return { ...placed, variables: [...variables, "v1Ratio"] };
 	// The control speed is that of full thrust, which the crew can always select.
-	if (name === "v1MinKt") return { ...site, variables: without(variables, "tempC") };
-	return WIND_LIMITS.some((limit) => limit === name) ? { ...site, choices: without(choices, "flap") } : site;
+	if (name === "v1MinKt") return { ...placed, variables: without(variables, "tempC") };
+	return WIND_LIMITS.some((limit) => limit === name) ? { ...placed, choices: without(choices, "flap") } : placed;
 }
 
 function runwaySites<Key extends string>(
 	section: "takeoff" | "landing",
 	tables: (RunwayTables & { [key in NoInfer<Key>]?: Formula }) | undefined,
 	keys: readonly Key[],
-): Site[] {
+): PlacedFormula[] {
 	if (!tables) return [];
 	const figures = [...WIND_LIMITS, ...keys].flatMap((key) => {
 		const formula: Formula | undefined = tables[key];
@@ -79,7 +79,7 @@ function runwaySites<Key extends string>(
 }
 
 /** Every formula in the file. */
-export function listFormulas({ tables = {}, loading }: DatabaseFile): Site[] {
+export function listFormulas({ tables = {}, loading }: DatabaseFile): PlacedFormula[] {
 	return [
 		...Object.entries(tables.derived ?? {}).map(([name, formula]) =>
 			siteOf("derived", "tables.derived", name, formula),

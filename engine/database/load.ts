@@ -41,11 +41,11 @@ export function loadDatabase(json: unknown): LoadedDatabase {
 	}
 
 	const file = parsed.data;
-	const sites = listFormulas(file);
+	const formulas = listFormulas(file);
 	const derived = new Map(Object.entries(file.tables?.derived ?? {}));
-	const cells = readCells(sites, report);
-	for (const site of sites) checkTerms(site, file, derived, report);
-	checkPerformance(file, sites, derived, report);
+	const cells = readCells(formulas, report);
+	for (const placed of formulas) checkTerms(placed, file, derived, report);
+	checkPerformance(file, formulas, derived, report);
 	checkLoading(file, report);
 	if (file.forFlight && !file.checks?.length) report("checks", "a database for flight needs at least one");
 	if (problems.size > 0) return refuse();

@@ -1,4 +1,4 @@
-import type { CgLimits, Curve, DatabaseFile, Loading } from "@/contract/database";
+import type { CgLimits, Curve, DatabaseFile, LoadingData } from "@/contract/database";
 import { ADULT } from "@/contract/loadsheet";
 
 import { cornersKg, ENVELOPE_PHASES, valueAt } from "../loadsheet/curve";
@@ -12,7 +12,7 @@ function checkCurve(place: string, curve: Curve, report: Report): boolean {
 	return isSound;
 }
 
-function checkStations(loading: Loading, report: Report) {
+function checkStations(loading: LoadingData, report: Report) {
 	const holds = loading.holds.map(({ id }) => id);
 	reportRepeats("loading.holds", holds, report);
 	reportRepeats(

@@ -4,7 +4,7 @@ import { AUTO_FLAP } from "@/contract/takeoff";
 
 import { type Derived, FOLLOWS_DEPTH, isBase, OBSTACLE_VARIABLES, overlap, reads, withDerived } from "../tables/terms";
 
-import { isTakeoffDistance, type Site } from "./formulas";
+import { isTakeoffDistance, type PlacedFormula } from "./formulas";
 import { type Report, reportRepeats } from "./report";
 
 const THRUST_LIMITS = ["FIELD", "CLIMB", "OBSTACLE"];
@@ -37,8 +37,8 @@ function checkLanding({ flaps, brakings, vapp }: LandingTables, report: Report) 
 }
 
 /** Finds the corrections whose absence no result would show. */
-function checkCorrections(site: Site, takeoff: TakeoffTables | undefined, derived: Derived, report: Report) {
-	const { name, place, terms } = site;
+function checkCorrections(placed: PlacedFormula, takeoff: TakeoffTables | undefined, derived: Derived, report: Report) {
+	const { name, place, terms } = placed;
 	const termsFor = (when: When) => terms.filter((term) => overlap(term.when, when));
 	const eachBaseReads = (variables: string[], surface: Surface[] | undefined, why: string) => {
 		for (const base of termsFor({ surface }).filter(isBase)) {
@@ -47,8 +47,8 @@ function checkCorrections(site: Site, takeoff: TakeoffTables | undefined, derive
 		}
 	};
 
-	const isTakeoffLimit = site.section === "takeoff" && site.isLimit;
-	const followsThrust = isTakeoffDistance(site) || (isTakeoffLimit && THRUST_LIMITS.includes(name));
+	const isTakeoffLimit = placed.section === "takeoff" && placed.isLimit;
+	const followsThrust = isTakeoffDistance(placed) || (isTakeoffLimit && THRUST_LIMITS.includes(name));
 	if (followsThrust && takeoff?.assumedMaxC !== undefined) {
 		eachBaseReads(["tempC"], REDUCED_THRUST_SURFACES, "an assumed temperature would cost nothing");
 	}
@@ -60,7 +60,7 @@ function checkCorrections(site: Site, takeoff: TakeoffTables | undefined, derive
 		eachBaseReads(["fieldM"], undefined, "any runway would do");
 	}
 
-	if (!FOLLOWS_DEPTH.includes(name) || site.section === "derived") return;
+	if (!FOLLOWS_DEPTH.includes(name) || placed.section === "derived") return;
 	for (const contaminant of LOOSE_CONTAMINANTS) {
 		const surface = [contaminant];
 		for (const base of termsFor({ surface }).filter(isBase)) {
@@ -70,8 +70,8 @@ function checkCorrections(site: Site, takeoff: TakeoffTables | undefined, derive
 	}
 }
 
-function checkPenalties({ penalties = {} }: DatabaseFile, sites: Site[], derived: Derived, report: Report) {
-	const own = sites.flatMap((site) => (site.section === "derived" ? [] : site.terms));
+function checkPenalties({ penalties = {} }: DatabaseFile, formulas: PlacedFormula[], derived: Derived, report: Report) {
+	const own = formulas.flatMap((placed) => (placed.section === "derived" ? [] : placed.terms));
 	const read = new Set(withDerived(own, derived).flatMap((term) => term.when?.penalty ?? []));
 	for (const [code, { noAssumedTemp, surfaces }] of Object.entries(penalties)) {
 		if (!read.has(code) && !noAssumedTemp && !surfaces)
@@ -79,10 +79,10 @@ function checkPenalties({ penalties = {} }: DatabaseFile, sites: Site[], derived
 	}
 }
 
-export function checkPerformance(file: DatabaseFile, sites: Site[], derived: Derived, report: Report) {
+export function checkPerformance(file: DatabaseFile, formulas: PlacedFormula[], derived: Derived, report: Report) {
 	const { takeoff, landing } = file.tables ?? {};
 	if (takeoff) checkTakeoff(takeoff, report);
 	if (landing) checkLanding(landing, report);
-	for (const site of sites) checkCorrections(site, takeoff, derived, report);
-	checkPenalties(file, sites, derived, report);
+	for (const placed of formulas) checkCorrections(placed, takeoff, derived, report);
+	checkPenalties(file, formulas, derived, report);
 }

@@ -2,7 +2,7 @@ import type { Axis, DatabaseFile, When } from "@/contract/database";
 
 import { type Derived, isBase, overlap, withDerived } from "../tables/terms";
 
-import { type Site, VARIABLES } from "./formulas";
+import { type PlacedFormula, VARIABLES } from "./formulas";
 import { type Report, reportRepeats, rises } from "./report";
 
 /** The side on which holding the end row would flatter the aircraft. */
@@ -22,9 +22,10 @@ function checkAxis({ of, points, open }: Axis, place: string, derived: Derived, 
 	}
 }
 
-function checkChoiceValues(when: When, place: string, site: Site, file: DatabaseFile, report: Report) {
+function checkChoiceValues(when: When, place: string, placed: PlacedFormula, file: DatabaseFile, report: Report) {
 	const { takeoff, landing } = file.tables ?? {};
-	const sections = site.section === "takeoff" ? [takeoff] : site.section === "landing" ? [landing] : [takeoff, landing];
+	const sections =
+		placed.section === "takeoff" ? [takeoff] : placed.section === "landing" ? [landing] : [takeoff, landing];
 	const check = (key: "flap" | "braking" | "penalty", isKnown: (value: string) => boolean | undefined) => {
 		for (const value of when[key] ?? []) if (!isKnown(value)) report(`${place}.${key}`, `unknown ${key} "${value}"`);
 	};
@@ -33,7 +34,7 @@ function checkChoiceValues(when: When, place: string, site: Site, file: Database
 	check("penalty", (code) => Object.hasOwn(file.penalties ?? {}, code));
 }
 
-function checkBases({ place, terms }: Site, report: Report) {
+function checkBases({ place, terms }: PlacedFormula, report: Report) {
 	const bases = terms.filter(isBase);
 	if (bases.length === 0) report(place, "has no base term");
 	bases.forEach((base, at) => {
@@ -42,20 +43,23 @@ function checkBases({ place, terms }: Site, report: Report) {
 	});
 }
 
-function checkReach(site: Site, derived: Derived, report: Report) {
-	site.terms.forEach((own, at) => {
+function checkReach(placed: PlacedFormula, derived: Derived, report: Report) {
+	placed.terms.forEach((own, at) => {
 		for (const term of withDerived([own], derived)) {
 			const barred = [
-				...(term.axes ?? []).map(({ of }) => of).filter((of) => !site.variables.includes(of) && VARIABLES.includes(of)),
-				...Object.keys(term.when ?? {}).filter((key) => !site.choices.includes(key)),
+				...(term.axes ?? [])
+					.map(({ of }) => of)
+					.filter((of) => !placed.variables.includes(of) && VARIABLES.includes(of)),
+				...Object.keys(term.when ?? {}).filter((key) => !placed.choices.includes(key)),
 			];
 			const route = term === own ? "" : " through a derived formula";
-			for (const name of barred) report(`${site.place}[${at}]`, `reads ${name}${route}, which ${site.name} cannot use`);
+			for (const name of barred)
+				report(`${placed.place}[${at}]`, `reads ${name}${route}, which ${placed.name} cannot use`);
 		}
 	});
 }
 
-function checkDerived({ name, place, terms }: Site, derived: Derived, report: Report) {
+function checkDerived({ name, place, terms }: PlacedFormula, derived: Derived, report: Report) {
 	if (VARIABLES.includes(name)) report(place, "has the name of a variable");
 	if (withDerived(terms, derived).some((term) => term.axes?.some(({ of }) => of === name))) {
 		report(place, "is part of a cycle: it reads itself");
@@ -63,9 +67,9 @@ function checkDerived({ name, place, terms }: Site, derived: Derived, report: Re
 }
 
 /** Checks that every name in a formula exists, and is allowed where it stands. */
-export function checkTerms(site: Site, file: DatabaseFile, derived: Derived, report: Report) {
-	site.terms.forEach(({ axes = [], when }, at) => {
-		const place = `${site.place}[${at}]`;
+export function checkTerms(placed: PlacedFormula, file: DatabaseFile, derived: Derived, report: Report) {
+	placed.terms.forEach(({ axes = [], when }, at) => {
+		const place = `${placed.place}[${at}]`;
 		axes.forEach((axis, i) => checkAxis(axis, `${place}.axes[${i}]`, derived, report));
 		if (axes.length > 1)
 			reportRepeats(
@@ -73,9 +77,9 @@ export function checkTerms(site: Site, file: DatabaseFile, derived: Derived, rep
 				axes.map(({ of }) => of),
 				report,
 			);
-		if (when) checkChoiceValues(when, `${place}.when`, site, file, report);
+		if (when) checkChoiceValues(when, `${place}.when`, placed, file, report);
 	});
-	checkBases(site, report);
-	if (site.section === "derived") checkDerived(site, derived, report);
-	else checkReach(site, derived, report);
+	checkBases(placed, report);
+	if (placed.section === "derived") checkDerived(placed, derived, report);
+	else checkReach(placed, derived, report);
 }

@@ -1,4 +1,4 @@
-import type { CgLimits, Envelope, Loading } from "@/contract/database";
+import type { CgLimits, Envelope, LoadingData } from "@/contract/database";
 import type { BlockReason, Cg, LoadPhase } from "@/contract/loadsheet";
 
 import { exceeds, NOISE } from "../numbers";
@@ -6,7 +6,7 @@ import { exceeds, NOISE } from "../numbers";
 import { heaviestKg, lightestKg, valueAt } from "./curve";
 
 /** The two parts of a database that a loadsheet needs. */
-export type Balance = { loading: Loading; envelope: Envelope };
+export type Balance = { loading: LoadingData; envelope: Envelope };
 
 export type CgBreach = Extract<BlockReason, { side: string }>;
 
@@ -14,16 +14,16 @@ export type CgBreach = Extract<BlockReason, { side: string }>;
 export type Moment = { weightKg: number; index: number; fuelKg: number };
 
 /** How far a mass at an arm moves the index. */
-export const indexChange = ({ index }: Loading, massKg: number, armM: number) =>
+export const indexChange = ({ index }: LoadingData, massKg: number, armM: number) =>
 	(massKg * (armM - index.referenceArmM)) / index.constant;
 
-export function macPctOf({ index: scale, mac }: Loading, weightKg: number, index: number): number {
+export function macPctOf({ index: scale, mac }: LoadingData, weightKg: number, index: number): number {
 	const armM = (scale.constant * (index - scale.offset)) / weightKg + scale.referenceArmM;
 	return ((armM - mac.leadingEdgeM) / mac.lengthM) * 100;
 }
 
 /** The table gives the index of the fuel on board, and is not monotonic: a difference of fuel means nothing in it. */
-export function withFuel(loading: Loading, zeroFuel: Moment, fuelKg: number): Moment {
+export function withFuel(loading: LoadingData, zeroFuel: Moment, fuelKg: number): Moment {
 	return { weightKg: zeroFuel.weightKg + fuelKg, index: zeroFuel.index + valueAt(loading.fuelIndex, fuelKg), fuelKg };
 }
 

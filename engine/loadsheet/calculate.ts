@@ -1,4 +1,4 @@
-import type { CgLimits, Loading } from "@/contract/database";
+import type { CgLimits, LoadingData } from "@/contract/database";
 import {
 	type BlockReason,
 	type LoadPhase,
@@ -23,7 +23,7 @@ type MaximumCode = "ZFW_MAX" | "RAMP_MAX" | "TOW_MAX" | "LW_MAX" | "FUEL_MAX";
 const overMaximum = (code: MaximumCode, kg: number, maxKg: number): BlockReason[] =>
 	exceeds(kg, maxKg) ? [{ code, maxKg, overKg: kg - maxKg }] : [];
 
-function fuelReasons(loading: Loading, blockFuelKg: number, landingFuelKg: number): BlockReason[] {
+function fuelReasons(loading: LoadingData, blockFuelKg: number, landingFuelKg: number): BlockReason[] {
 	const reasons = overMaximum("FUEL_MAX", blockFuelKg, lastKg(loading.fuelIndex));
 	if (!exceeds(landingFuelKg, 0)) reasons.push({ code: "FUEL_PLAN", shortKg: Math.max(0, -landingFuelKg) });
 	return reasons;

@@ -1,4 +1,4 @@
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import type { LoadsheetInput } from "@/contract/loadsheet";
 import type { LoadChange } from "@/contract/records/loadsheet";
 
@@ -7,7 +7,11 @@ import { NOISE } from "../numbers";
 import { byCategory } from "./payload";
 
 /** The input with load put on and taken off. Taking off more than is there leaves a figure that is refused. */
-export function changeLoad({ zones, holds }: Loading, input: LoadsheetInput, changes: LoadChange[]): LoadsheetInput {
+export function changeLoad(
+	{ zones, holds }: LoadingData,
+	input: LoadsheetInput,
+	changes: LoadChange[],
+): LoadsheetInput {
 	const paxByZone = [...input.paxByZone];
 	const cargoByHoldKg = [...input.cargoByHoldKg];
 	for (const change of changes) {

@@ -1,4 +1,4 @@
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import {
 	ADULT,
 	type BlockReason,
@@ -24,7 +24,7 @@ export const byCategory = (passengers: ZonePassengers): Record<string, number> =
 
 /** Whether the input describes this aircraft's zones, holds and categories. */
 export function checkStations(
-	loading: Loading,
+	loading: LoadingData,
 	{ paxByZone, cargoByHoldKg }: LoadsheetInput,
 ): InputRefusal | undefined {
 	const wrongLength = (field: string, value: number, count: number) =>
@@ -42,7 +42,7 @@ export function checkStations(
 	);
 }
 
-export function weighPayload(loading: Loading, input: LoadsheetInput): Payload {
+export function weighPayload(loading: LoadingData, input: LoadsheetInput): Payload {
 	const crewChangeKg = (input.crew - loading.crew.inDow) * loading.crew.massKg;
 	let index = indexChange(loading, crewChangeKg, loading.crew.armM);
 	const zones = loading.zones.map(({ id, seats, armM }, at) => {
@@ -68,7 +68,7 @@ export function weighPayload(loading: Loading, input: LoadsheetInput): Payload {
 }
 
 /** Each zone, hold and group of holds that is over its capacity. */
-export function capacityReasons(loading: Loading, { zones, holds }: Payload): BlockReason[] {
+export function capacityReasons(loading: LoadingData, { zones, holds }: Payload): BlockReason[] {
 	const reasons: BlockReason[] = [];
 	for (const { id, seats, seatsTaken } of zones) {
 		if (seatsTaken > seats) reasons.push({ code: "ZONE_SEATS", zone: id, seats, overSeats: seatsTaken - seats });

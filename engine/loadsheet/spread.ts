@@ -1,4 +1,4 @@
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import { INFANT } from "@/contract/loadsheet";
 
 import { sum } from "../numbers";
@@ -16,7 +16,7 @@ function shareOut(total: number, room: number[]): number[] {
 }
 
 /** Each zone's passengers, in proportion to its seats. `undefined` when the cabin cannot seat them. */
-export function spreadPassengers({ zones }: Loading, totals: Record<string, number>) {
+export function spreadPassengers({ zones }: LoadingData, totals: Record<string, number>) {
 	const seats = zones.map((zone) => zone.seats);
 	const seated: Record<string, number>[] = zones.map(() => ({}));
 	let free = seats;

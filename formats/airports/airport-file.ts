@@ -1,7 +1,7 @@
 import { type Airport, type AirportFile, airportFileSchema } from "@/contract/airport";
 
 import { duplicatesIn, entriesOf, type Entry, groupBy } from "../entries";
-import { accept, acceptUnless, andThen, looksLikeJson, quote, type Read, readJsonWith } from "../read";
+import { accept, acceptUnless, andThen, looksLikeJson, quote, type ParseResult, readJsonWith } from "../read";
 
 import { assembleAirport, type Findings } from "./assemble";
 import { contradictions } from "./contradictions";
@@ -12,7 +12,10 @@ import type { Survey } from "./survey";
 type ImportOptions = SheetOptions & { surveyOf?: (icao: string) => Survey | undefined };
 
 /** Builds the airport file from the operator's runway spreadsheet, with notes on what to check. */
-export function importAirports(text: string, options: ImportOptions): Read<{ file: AirportFile; notes: string[] }> {
+export function importAirports(
+	text: string,
+	options: ImportOptions,
+): ParseResult<{ file: AirportFile; notes: string[] }> {
 	return andThen(readRunwaySheet(text, options), (lines) => {
 		const findings: Findings = { problems: [], notes: [] };
 		const airports = [...groupBy(lines, ({ value }) => value.icao)].flatMap(([icao, own]) => {
@@ -38,7 +41,7 @@ function jsonAirportProblems(airport: Entry<Airport>) {
 }
 
 /** Reads the airport file, or a runway spreadsheet that holds every figure itself. */
-export function readAirportFile(text: string): Read<AirportFile> {
+export function readAirportFile(text: string): ParseResult<AirportFile> {
 	if (!looksLikeJson(text)) return andThen(importAirports(text, {}), ({ file }) => accept(file));
 	return andThen(readJsonWith(airportFileSchema, text), (file) => {
 		const airports = entriesOf("airports", file.airports);

@@ -13,7 +13,7 @@ import type { Survey, SurveyedRunway } from "./survey";
 export type Findings = { problems: string[]; notes: string[] };
 
 type Lines = Entry<SheetLine>[];
-type Site = { icao: string; magVarDeg: number; survey?: Survey; findings: Findings };
+type AirportContext = { icao: string; magVarDeg: number; survey?: Survey; findings: Findings };
 
 /** A chart's magnetic heading can be some years older than its variation. */
 const TRUE_AND_MAGNETIC_AGREE_DEG = 5;
@@ -28,18 +28,23 @@ function agreed<Key extends keyof SheetLine["airport"]>(lines: Lines, key: Key, 
 }
 
 /** Public data that does not match the declared distances is out of date or wrong, and none of it is used. */
-function trustedSurvey(ident: string, stated: SheetRunway, { icao, survey, findings }: Site): SurveyedRunway {
+function trustedSurvey(ident: string, stated: SheetRunway, { icao, survey, findings }: AirportContext): SurveyedRunway {
 	const surveyed = survey?.runways.get(ident);
 	const cause = surveyed?.geometry ? geometryLengthCause(surveyed.geometry, stated) : !surveyed && "it is not listed";
 	if (survey && cause) findings.notes.push(`${icao} ${ident}: nothing was taken from OurAirports, where ${cause}`);
 	return surveyed && !cause ? surveyed : {};
 }
 
-function assembleRunway(place: string, ident: string, stated: SheetRunway, site: Site): Runway | undefined {
-	const { icao, magVarDeg, findings } = site;
+function assembleRunway(
+	place: string,
+	ident: string,
+	stated: SheetRunway,
+	context: AirportContext,
+): Runway | undefined {
+	const { icao, magVarDeg, findings } = context;
 	const fail = (cause: string) => void findings.problems.push(`${place}: ${icao} ${ident}: ${cause}`);
 	const { toraM, todaM, asdaM, ldaM, lengthM } = stated;
-	const surveyed = trustedSurvey(ident, stated, site);
+	const surveyed = trustedSurvey(ident, stated, context);
 	const trueDeg = stated.trueDeg ?? surveyed.trueDeg;
 	const headingDeg = stated.headingDeg ?? (trueDeg === undefined ? undefined : toMagnetic(trueDeg, magVarDeg));
 	const slopePct = stated.slopePct ?? surveyed.slopePct;
@@ -59,7 +64,7 @@ function assembleRunway(place: string, ident: string, stated: SheetRunway, site:
 	return { ident, headingDeg, toraM, todaM, asdaM, ldaM, slopePct, thresholdM, widthM, geometry: surveyed.geometry };
 }
 
-function intersectionsOf(runway: Runway, lines: Lines, { findings }: Site) {
+function intersectionsOf(runway: Runway, lines: Lines, { findings }: AirportContext) {
 	return lines.flatMap(({ place, value: { intersection } }) => {
 		if (!intersection) return [];
 		const placed = intersectionOffsetM(intersection, runway);
@@ -72,11 +77,11 @@ function intersectionsOf(runway: Runway, lines: Lines, { findings }: Site) {
 }
 
 /** Adds the intersections and obstacles on a runway's rows. */
-function withDetails(place: string, runway: Runway, lines: Lines, site: Site) {
-	const intersections = intersectionsOf(runway, lines, site);
+function withDetails(place: string, runway: Runway, lines: Lines, context: AirportContext) {
+	const intersections = intersectionsOf(runway, lines, context);
 	const obstacles = lines.flatMap((line) => line.value.obstacles?.map((value) => ({ ...line, value })) ?? []);
 	const clear = lines.find((line) => line.value.obstacles?.length === 0);
-	if (clear && obstacles.length) site.findings.problems.push(`${clear.place}: marked clear, but it has obstacles`);
+	if (clear && obstacles.length) context.findings.problems.push(`${clear.place}: marked clear, but it has obstacles`);
 	const value = {
 		...runway,
 		intersections: intersections.length ? valuesOf(intersections).sort((a, b) => a.offsetM - b.offsetM) : undefined,
@@ -85,16 +90,16 @@ function withDetails(place: string, runway: Runway, lines: Lines, site: Site) {
 	return { place, value, intersections, obstacles } satisfies RunwayEntry;
 }
 
-function assembleRunways(lines: Lines, site: Site) {
+function assembleRunways(lines: Lines, context: AirportContext) {
 	return [...groupBy(lines, ({ value }) => value.ident).values()].flatMap((own) => {
 		const [{ place: firstPlace, value: first }] = own;
 		const [full, repeat] = own.filter(({ value }) => value.runway);
-		const subject = `${site.icao} runway ${first.ident}`;
-		if (!full) site.findings.problems.push(`${firstPlace}: ${subject} has no row for its full length`);
+		const subject = `${context.icao} runway ${first.ident}`;
+		if (!full) context.findings.problems.push(`${firstPlace}: ${subject} has no row for its full length`);
 		else if (repeat)
-			site.findings.problems.push(`${repeat.place}: ${subject} is already in ${full.place.toLowerCase()}`);
-		const runway = full?.value.runway && assembleRunway(full.place, first.ident, full.value.runway, site);
-		return runway ? [withDetails(full.place, runway, own, site)] : [];
+			context.findings.problems.push(`${repeat.place}: ${subject} is already in ${full.place.toLowerCase()}`);
+		const runway = full?.value.runway && assembleRunway(full.place, first.ident, full.value.runway, context);
+		return runway ? [withDetails(full.place, runway, own, context)] : [];
 	});
 }
 

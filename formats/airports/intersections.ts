@@ -1,6 +1,6 @@
 import type { Runway } from "@/contract/airport";
 
-import { accept, quote, type Read, refuse } from "../read";
+import { accept, quote, type ParseResult, refuse } from "../read";
 
 import { ROUNDING_M } from "./contradictions";
 import type { SheetIntersection } from "./runway-sheet";
@@ -15,7 +15,7 @@ function statedOffsetsM(intersection: SheetIntersection, runway: Runway) {
 }
 
 /** Only the sheet places an intersection: what remains from it is a declared distance, which no map can give. */
-export function intersectionOffsetM(intersection: SheetIntersection, runway: Runway): Read<number> {
+export function intersectionOffsetM(intersection: SheetIntersection, runway: Runway): ParseResult<number> {
 	const subject = `intersection ${quote(intersection.name)}`;
 	const stated = statedOffsetsM(intersection, runway);
 	if (stated.length === 0) return refuse(`${subject} needs its offset (0 at the start) or its remaining TORA`);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { accept, andThen, type Read, readJsonWith, refuse } from "../read";
+import { accept, andThen, type ParseResult, readJsonWith, refuse } from "../read";
 
 import type { Position } from "./geometry";
 
@@ -18,7 +18,7 @@ const exportSchema = z.object({
 });
 
 /** The taxiways of an OpenStreetMap export in Overpass JSON. */
-export const readOverpass = (text: string): Read<MappedTaxiway[]> =>
+export const readOverpass = (text: string): ParseResult<MappedTaxiway[]> =>
 	andThen(readJsonWith(exportSchema, text), ({ elements }) => {
 		const taxiways = elements.flatMap(({ type, id, tags, geometry }) =>
 			type === "way" && tags?.aeroway === "taxiway" && geometry ? [{ id, positions: geometry }] : [],

@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 
 import type { Entry } from "../entries";
-import { accept, acceptUnless, andThen, MOST_PROBLEMS, quote, type Read, refuse } from "../read";
+import { accept, acceptUnless, andThen, MOST_PROBLEMS, quote, type ParseResult, refuse } from "../read";
 
 import { type Layout, matchHeader, missingColumns, unreadColumnCause } from "./header";
 import { type Frame, Row, RowProblem } from "./row";
@@ -37,7 +37,7 @@ function findHeader<Key extends string>(text: string, layout: Layout<Key>) {
 }
 
 /** The rows below the header that hold anything, numbered as a spreadsheet numbers them. */
-function readLines(text: string, separator: string, headerRow: number): Read<Line[]> {
+function readLines(text: string, separator: string, headerRow: number): ParseResult<Line[]> {
 	const lines: Line[] = [];
 	let rowNumber = 0;
 	let problem: string | undefined;
@@ -77,7 +77,7 @@ function strayCells(lines: Line[], headings: string[]) {
 	});
 }
 
-function readRows<Key extends string>(file: string, layout: Layout<Key>): Read<Row<Key>[]> {
+function readRows<Key extends string>(file: string, layout: Layout<Key>): ParseResult<Row<Key>[]> {
 	if (file.includes("\0")) return refuse('The file is not UTF-8 text. Save it as "CSV UTF-8".');
 	// A spreadsheet shows no row for a `sep=;` line.
 	const text = file.replace(/\r\n?/g, "\n").replace(/^"?sep=."?\n/i, "");

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
-import { accept, quote, type Read, refuse } from "../read";
+import { accept, quote, type ParseResult, refuse } from "../read";
 
 /** Clocks differ, so a report may be stamped a little ahead. */
 const CLOCK_SLACK_MS = millisecondsInHour;
@@ -20,7 +20,7 @@ export function readHeading(
 	raw: string,
 	kind: keyof typeof PREFIXES,
 	now: Date,
-): Read<{ station: string; time: string; groups: string[] }> {
+): ParseResult<{ station: string; time: string; groups: string[] }> {
 	const report = (raw.split("=", 1)[0] ?? "").trim().replace(/\s+/g, " ").toUpperCase();
 	const pattern = `^(?:(?:${PREFIXES[kind]}) ){0,3}([A-Z][A-Z0-9]{3}) (?:(?:AMD|COR) )?(\\d\\d)([01]\\d|2[0-3])([0-5]\\d)Z`;
 	const [heading = "", station, day, hour, minute] = new RegExp(pattern).exec(report) ?? [];

@@ -1,9 +1,9 @@
 import { icaoSchema } from "@/contract/common";
 
-import { acceptUnless, quote, type Read } from "../read";
+import { acceptUnless, quote, type ParseResult } from "../read";
 
 /** Codes typed in any case with any separator, each once and in the order typed. */
-export function readIcaoList(text: string): Read<string[]> {
+export function readIcaoList(text: string): ParseResult<string[]> {
 	const codes = [...new Set(text.toUpperCase().match(/[A-Z0-9À-ÖØ-ӿ]+/g))];
 	const problems = codes
 		.filter((code) => !icaoSchema.safeParse(code).success)

@@ -1,7 +1,7 @@
 import type { PressureUnit } from "@/contract/units";
 
 import { toMagnetic } from "../angles";
-import { accept, andThen, type Read, refuse } from "../read";
+import { accept, andThen, type ParseResult, refuse } from "../read";
 import { fromUnit, KT_PER_MPS } from "../units";
 
 import { isForecast, readHeading } from "./heading";
@@ -88,7 +88,7 @@ function readPressure(groups: string[]) {
 }
 
 /** Reads what a performance calculation needs. The report is dated as the latest that it can be at `now`. */
-export function readMetar(raw: string, now: Date): Read<Metar> {
+export function readMetar(raw: string, now: Date): ParseResult<Metar> {
 	return andThen(readHeading(raw, "METAR", now), ({ station, time, groups }) => {
 		if (isForecast(groups)) return refuse(`The report for ${station} is a TAF, not a METAR`);
 		const end = groups.findIndex((group) => END_OF_OBSERVATION.test(group));

@@ -1,9 +1,9 @@
 import { icaoSchema, instantSchema } from "@/contract/common";
 import type { Notam } from "@/contract/weather";
 
-import { accept, quote, type Read, refuse } from "../read";
+import { accept, quote, type ParseResult, refuse } from "../read";
 
-export type NotamReading = Pick<Notam, "start" | "end" | "endKind"> & {
+export type ParsedNotam = Pick<Notam, "start" | "end" | "endKind"> & {
 	airports: string[];
 	/** Some feeds leave the number out. */
 	id: string | null;
@@ -35,7 +35,7 @@ function readEnd(text: string, start: string | null): Pick<Notam, "end" | "endKi
 }
 
 /** Reads a NOTAM in the ICAO layout. */
-export function readNotam(raw: string): Read<NotamReading> {
+export function readNotam(raw: string): ParseResult<ParsedNotam> {
 	const text = raw.trim().replace(/\s+/g, " ").toUpperCase();
 	// Item E) is free text, which may hold lettered lists and other NOTAMs' numbers.
 	const head = text.split(/ E\)/, 1)[0] ?? "";

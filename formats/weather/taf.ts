@@ -1,8 +1,8 @@
-import { accept, andThen, type Read, refuse } from "../read";
+import { accept, andThen, type ParseResult, refuse } from "../read";
 
 import { isForecast, readHeading } from "./heading";
 
-export function readTaf(raw: string, now: Date): Read<{ station: string; issuedAt: string }> {
+export function readTaf(raw: string, now: Date): ParseResult<{ station: string; issuedAt: string }> {
 	return andThen(readHeading(raw, "TAF", now), ({ station, time, groups }) =>
 		isForecast(groups) || groups[0] === "NIL"
 			? accept({ station, issuedAt: time })

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { Button } from "@/components/Button";
 import { ChipChoice } from "@/components/Chip";
-import { EmptyState, Loading } from "@/components/EmptyState";
+import { EmptyState, Spinner } from "@/components/EmptyState";
 import { describeApiFailure } from "@/components/api-failure";
 import { text } from "@/i18n";
 import { useSession } from "@/store/useSession";
@@ -33,7 +33,7 @@ function Sections() {
 	const { data, failure, refresh } = useOperatorData();
 	const [section, setSection] = useState<keyof typeof SECTIONS>("publish");
 	if (!data) {
-		if (!failure) return <Loading />;
+		if (!failure) return <Spinner />;
 		return (
 			<EmptyState icon="cloud-offline-outline" title={describeApiFailure(failure)}>
 				<Button label={text.common.tryAgain} onPress={refresh} />

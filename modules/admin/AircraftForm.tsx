@@ -5,7 +5,7 @@ import { UnitField } from "@/components/UnitField";
 import { aircraftRequestSchema } from "@/contract/admin";
 import type { Aircraft } from "@/contract/aircraft";
 import type { MassUnit } from "@/contract/units";
-import { type FieldReading, readQuantity, type Typed, writeTyped } from "@/formats/fields";
+import { type ParsedField, readQuantity, type Typed, writeTyped } from "@/formats/fields";
 import { EMPTY, ok, readDecimal } from "@/formats/numbers";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -27,8 +27,8 @@ type Entry = Pick<Aircraft, "registration" | "typeCode" | "engine" | "notes"> & 
 	doi: string;
 };
 
-const valueOf = (reading: FieldReading<number>) => (reading.state === "ok" ? reading.value : undefined);
-const problemOf = (reading: FieldReading<number>) =>
+const valueOf = (reading: ParsedField<number>) => (reading.state === "ok" ? reading.value : undefined);
+const problemOf = (reading: ParsedField<number>) =>
 	reading.state === "wrong" && { problem: text.fields[reading.problem] };
 
 type Props = FormProps & { aircraft: Aircraft | undefined; data: OperatorData };

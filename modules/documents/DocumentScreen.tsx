@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { EmptyState, Loading } from "@/components/EmptyState";
+import { EmptyState, Spinner } from "@/components/EmptyState";
 import { Unavailable } from "@/components/cockpit/Unavailable";
 import { GAP } from "@/constants/metrics";
 import { type DocumentFile, useDocumentContent, useDocuments } from "@/hooks/useDocuments";
@@ -41,7 +41,7 @@ export function DocumentScreen() {
 			{firstVersion && firstVersion !== file.version && (
 				<Banner signal="caution" title={words.revisedWhileOpen(file.version)} style={styles.notice} />
 			)}
-			<Suspense fallback={<Loading />}>
+			<Suspense fallback={<Spinner />}>
 				<Viewer key={file.version} file={file} />
 			</Suspense>
 		</>

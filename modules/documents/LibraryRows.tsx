@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
@@ -7,7 +7,6 @@ import { Column } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import { formatUtcDate } from "@/formats/utc";
 import type { DocumentFile } from "@/hooks/useDocuments";
@@ -40,7 +39,7 @@ export function ManualRow({ node, isUnfolded, onPress }: ManualProps) {
 /** Outside the tree, as a search result, it names its manual. */
 export function DocumentRow({ node: { file, isNew }, isNested }: { node: DocumentNode; isNested: boolean }) {
 	return (
-		<Box style={isNested && styles.nested}>
+		<View style={isNested && styles.nested}>
 			<ListRow
 				icon="document-text-outline"
 				title={file.title}
@@ -48,7 +47,7 @@ export function DocumentRow({ node: { file, isNew }, isNested }: { node: Documen
 				badges={isNew && <Badge signal="accent" label={words.isNew} />}
 				onPress={() => router.push(`/documents/${file.id}`)}
 			/>
-		</Box>
+		</View>
 	);
 }
 

@@ -1,12 +1,11 @@
 import { router } from "expo-router";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button, IconButton } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
 import { goBack } from "@/components/go-back";
 import { GAP } from "@/constants/metrics";
 import { useAircraft, useFlight } from "@/hooks/useAircraft";
@@ -27,7 +26,7 @@ export function Header({ title, canGoBack }: { title: string; canGoBack?: boolea
 	const { top } = useSafeAreaInsets();
 	const oneRow = formFactor === "landscape";
 	return (
-		<Box style={[styles.bar, { paddingTop: top + GAP.hair }]}>
+		<View style={[styles.bar, { paddingTop: top + GAP.hair }]}>
 			<Row gap="tight">
 				{canGoBack && <IconButton label={frame.back} icon="chevron-back" onPress={goBack} style={styles.back} />}
 				<Row grow gap="normal">
@@ -45,7 +44,7 @@ export function Header({ title, canGoBack }: { title: string; canGoBack?: boolea
 			</Row>
 			{!oneRow && <FlightChips />}
 			<StorageWarning />
-		</Box>
+		</View>
 	);
 }
 

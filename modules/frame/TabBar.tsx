@@ -1,9 +1,9 @@
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import { MODULES } from "@/data/modules";
 import { useFormFactor } from "@/hooks/useFormFactor";
@@ -24,7 +24,7 @@ export function TabBar({ current, onOpen }: { current: string | undefined; onOpe
 	const { bottom } = useSafeAreaInsets();
 	const tabs = formFactor === "phone" ? TABS.slice(0, TABS_ON_A_PHONE) : TABS;
 	return (
-		<Box role="tablist" aria-label={text.frame.tabs} style={[styles.bar, { paddingBottom: bottom }]}>
+		<View role="tablist" aria-label={text.frame.tabs} style={[styles.bar, { paddingBottom: bottom }]}>
 			{tabs.map(({ id, icon, label }) => {
 				const tone = id === current ? "accent" : "muted";
 				return (
@@ -42,7 +42,7 @@ export function TabBar({ current, onOpen }: { current: string | undefined; onOpe
 					</Touchable>
 				);
 			})}
-		</Box>
+		</View>
 	);
 }
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { Button } from "@/components/Button";
 import { ChipChoice } from "@/components/Chip";
-import { EmptyState, Loading } from "@/components/EmptyState";
+import { EmptyState, Spinner } from "@/components/EmptyState";
 import { SearchField } from "@/components/SearchField";
 import { SearchList } from "@/components/SearchList";
 import { DeleteRecordDialog } from "@/components/cockpit/DeleteRecordDialog";
@@ -30,7 +30,7 @@ export function HistoryScreen() {
 	const found = useSearch(rows, describe, query);
 	const [deleting, setDeleting] = useState<Deletion | null>(null);
 
-	if (status === "loading") return <Loading />;
+	if (status === "loading") return <Spinner />;
 	if (status === "failed") {
 		return (
 			<EmptyState icon="alert-circle-outline" title={words.failed}>

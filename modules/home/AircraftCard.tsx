@@ -1,11 +1,11 @@
 import { router } from "expo-router";
+import { type ViewProps } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ChipChoice } from "@/components/Chip";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import type { BoxProps } from "@/components/elements";
 import { useAircraft, useFleetAircraft } from "@/hooks/useAircraft";
 import { useOpenDeferrals } from "@/hooks/useOpenDeferrals";
 import { text } from "@/i18n";
@@ -16,7 +16,7 @@ const words = text.home.aircraft;
 /** A larger fleet is chosen from in Aircraft Select. */
 const AIRCRAFT_IN_VIEW = 6;
 
-export function AircraftCard({ style }: BoxProps) {
+export function AircraftCard({ style }: ViewProps) {
 	const fleet = useFleetAircraft();
 	const aircraft = useAircraft();
 	const open = useOpenDeferrals(aircraft?.id);

@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { type ViewProps } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import type { BoxProps } from "@/components/elements";
 import { formatUtcDate } from "@/formats/utc";
 import { useFlight } from "@/hooks/useAircraft";
 import { text } from "@/i18n";
@@ -14,7 +14,7 @@ import { FlightDialog } from "./FlightDialog";
 
 const words = text.home.flight;
 
-export function FlightCard({ style }: BoxProps) {
+export function FlightCard({ style }: ViewProps) {
 	const flight = useFlight();
 	const [entering, setEntering] = useState(false);
 	return (

@@ -16,10 +16,10 @@ export function PerformanceEffect({ code }: { code: string | undefined }) {
 }
 
 function Penalty({ code }: { code: string }) {
-	const basis = useDatabase();
-	if (basis.status !== "ready") return <Text look="strong">{words.penalty(code)}</Text>;
+	const aircraftData = useDatabase();
+	if (aircraftData.status !== "ready") return <Text look="strong">{words.penalty(code)}</Text>;
 
-	const penalty = basis.value.database.file.penalties?.[code];
+	const penalty = aircraftData.value.database.file.penalties?.[code];
 	return (
 		<>
 			<Text look="strong">{penalty?.label ?? words.penalty(code)}</Text>

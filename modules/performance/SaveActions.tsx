@@ -9,20 +9,20 @@ import type { LandingRecord } from "@/contract/records/landing";
 import type { TakeoffRecord } from "@/contract/records/takeoff";
 import { newRecordHeader } from "@/hooks/record-header";
 import { useScopeKey } from "@/hooks/useAircraft";
-import { useSteady } from "@/hooks/useSteady";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 import { saveRecord, useRecords } from "@/store/useRecords";
 
 import { fingerprint } from "./fingerprint";
-import type { Situation } from "./useSituation";
+import type { CheckedForm } from "./useCheckedForm";
 
 const words = text.performance.actions;
 
 export type PerformanceRecord = TakeoffRecord | LandingRecord;
 
 type Props = {
-	situation: Situation;
+	checkedForm: CheckedForm;
 	/** `null` while there is no result. */
 	content: Pick<TakeoffRecord, "kind" | "result"> | Pick<LandingRecord, "kind" | "result"> | null;
 	onCalculate: () => void;
@@ -32,12 +32,12 @@ type Props = {
 };
 
 /** Calculate, Share and Save. Save stays tappable when it cannot save, and shows why. */
-export function SaveActions({ situation, content, onCalculate, onSaved, children }: Props) {
-	const { basis, airport, reading, remarks, cautions } = situation;
+export function SaveActions({ checkedForm, content, onCalculate, onSaved, children }: Props) {
+	const { aircraftData, airport, parsed, remarks, cautions } = checkedForm;
 	const [last, setLast] = useState<{ key: string; record: PerformanceRecord }>();
 	const [step, setStep] = useState<"idle" | "confirming" | "saving">("idle");
-	const deferralIds = basis.deferrals.map(({ id }) => id);
-	const subject = [useScopeKey(), basis.entry.checksum, deferralIds, content, remarks, cautions];
+	const deferralIds = aircraftData.deferrals.map(({ id }) => id);
+	const subject = [useScopeKey(), aircraftData.entry.checksum, deferralIds, content, remarks, cautions];
 	const stillKept = useRecords(({ summaries }) => !!last && summaries.some(({ id }) => id === last.record.id));
 	const saved = stillKept && last?.key === fingerprint(subject) ? last.record : null;
 
@@ -48,14 +48,14 @@ export function SaveActions({ situation, content, onCalculate, onSaved, children
 		onCalculate();
 	}
 
-	const save = useSteady(async (confirmed: boolean) => {
-		if (!content || !airport || !reading.runway) return refuse(words.nothingToSave);
+	const save = useStableCallback(async (confirmed: boolean) => {
+		if (!content || !airport || !parsed.runway) return refuse(words.nothingToSave);
 		if (cautions.length > 0) return refuse(text.performance.cautions.first);
 		if (!content.result.valid && !confirmed) return setStep("confirming");
 
 		setStep("saving");
-		const header = newRecordHeader(basis, content.result.valid);
-		const record = { ...header, ...content, airport: airport.icao, runway: reading.runway.ident, remarks };
+		const header = newRecordHeader(aircraftData, content.result.valid);
+		const record = { ...header, ...content, airport: airport.icao, runway: parsed.runway.ident, remarks };
 		await saveRecord(record).then(
 			() => {
 				setLast({ key: fingerprint(subject), record });

@@ -3,7 +3,7 @@ import type { SheetState } from "@/store/useHandoff";
 
 import type { SheetWeight } from "./form/changes";
 import { type ConditionsForm, sourceSheet } from "./form/conditions-form";
-import type { ConditionsReading } from "./form/read-conditions";
+import type { ParsedConditions } from "./form/read-conditions";
 import type { LatestMetar } from "./latest-metar";
 
 /** From these differences on, a figure is more likely mistyped than newer than its source. */
@@ -49,7 +49,7 @@ export function checkWeight(
 	};
 }
 
-export function checkWeather({ oatC, qnhHpa }: ConditionsReading, metar: LatestMetar | undefined): Caution[] {
+export function checkWeather({ oatC, qnhHpa }: ParsedConditions, metar: LatestMetar | undefined): Caution[] {
 	const compare = (kind: Caution["kind"], gross: number, entered?: number, expected?: number): Caution[] =>
 		entered !== undefined && expected !== undefined && Math.abs(entered - expected) >= gross
 			? [{ kind, entered, expected }]

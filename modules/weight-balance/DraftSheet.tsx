@@ -7,9 +7,9 @@ import { toast } from "@/components/Toasts";
 import { Worksheet, type WorksheetHandle } from "@/components/Worksheet";
 import { databaseFact, operatingFacts, SyncChanges } from "@/components/cockpit/SyncChanges";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
-import type { Basis } from "@/hooks/useDatabase";
+import type { AircraftData } from "@/hooks/useDatabase";
 import { useFormFactor } from "@/hooks/useFormFactor";
-import { useSteady } from "@/hooks/useSteady";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
@@ -43,7 +43,7 @@ import { type Draft, editDraft, type Leg } from "./sheet/useDraft";
 const words = text.weightBalance;
 
 /** `draft` is absent until the first keystroke. */
-export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draft?: Draft }) {
+export function DraftSheet({ aircraftData, leg, draft }: { aircraftData: AircraftData; leg: Leg; draft?: Draft }) {
 	const unit = useUnits().mass;
 	const isPhone = useFormFactor() === "phone";
 	const takeoffLimit = useTakeoffLimit(leg.scope);
@@ -53,10 +53,10 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 	// Kept here, since turning the tablet builds the cards anew.
 	const [applied, setApplied] = useState<AppliedFix>();
 
-	const { aircraft, database } = basis;
+	const { aircraft, database } = aircraftData;
 	const entries = draft?.entries ?? BLANK;
 	const balance = useMemo(() => balanceOf(database), [database]);
-	const calculation = useMemo(() => calculateDraft(entries, basis), [entries, basis]);
+	const calculation = useMemo(() => calculateDraft(entries, aircraftData), [entries, aircraftData]);
 	const { input, result, faults, strays } = calculation;
 	const offer = useFix(database, result, unit);
 	const sheet = useMemo(() => (draft && result ? sheetState(draft, result, false) : null), [draft, result]);
@@ -67,8 +67,8 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 	const cards = { entries, input, loading, unit, edit, markingOf: markings(faults, blamed, pointer) };
 
 	/** The sheet as it stands. Without one, it takes the user to what is missing. */
-	const demandRecord = useSteady(() => {
-		if (draft && result) return draftRecord(basis, draft, result);
+	const demandRecord = useStableCallback(() => {
+		if (draft && result) return draftRecord(aircraftData, draft, result);
 		if (faults[0]) setPointer({ ...faults[0] });
 		else worksheet.current?.showInputs();
 	});
@@ -78,7 +78,7 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 		worksheet.current?.showResults();
 	}
 
-	const tryToFinalise = useSteady(() => {
+	const tryToFinalise = useStableCallback(() => {
 		const record = demandRecord();
 		if (!record || record.valid) return setSigning(record);
 		haptics.refused();
@@ -86,19 +86,19 @@ export function DraftSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draf
 		toast("danger", words.results.blocked, describeReasons(record.result.reasons, unit).join("\n"));
 	});
 
-	const send = useSteady((to: Destination) => {
+	const send = useStableCallback((to: Destination) => {
 		if (sheet) sendSheet(leg.scope, sheet, to);
 		else demandRecord();
 		return sheet !== null;
 	});
 
-	const facts = [databaseFact(basis), ...operatingFacts(basis, unit)];
+	const facts = [databaseFact(aircraftData), ...operatingFacts(aircraftData, unit)];
 	const edition = draft?.edition ?? 1;
 	const clear = <ClearButton leg={leg} label={words.entry.clear} />;
 	const sendButtons = <SendButtons send={send} />;
 
 	// A sync that changes the figures under the dialog closes it, so that nothing is signed unseen.
-	if (signing && !isCurrent(signing, basis)) setSigning(undefined);
+	if (signing && !isCurrent(signing, aircraftData)) setSigning(undefined);
 
 	return (
 		<>

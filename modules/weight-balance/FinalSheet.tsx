@@ -2,12 +2,12 @@ import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { EmptyState, Loading } from "@/components/EmptyState";
+import { EmptyState, Spinner } from "@/components/EmptyState";
 import { toast } from "@/components/Toasts";
 import { Worksheet } from "@/components/Worksheet";
 import { ShareButton } from "@/components/cockpit/ShareButton";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
-import type { Basis } from "@/hooks/useDatabase";
+import type { AircraftData } from "@/hooks/useDatabase";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { useRecord } from "@/hooks/useRecord";
 import { useUnits } from "@/hooks/useUnits";
@@ -26,11 +26,11 @@ import { type Draft, type Leg, startAfresh, startDraft } from "./sheet/useDraft"
 
 const words = text.weightBalance;
 
-export function FinalSheet({ basis, leg, draft }: { basis: Basis; leg: Leg; draft: Draft }) {
+export function FinalSheet({ aircraftData, leg, draft }: { aircraftData: AircraftData; leg: Leg; draft: Draft }) {
 	const state = useRecord(draft.recordId, "loadsheet");
-	if (state.status === "loading") return <Loading />;
+	if (state.status === "loading") return <Spinner />;
 	if (state.status !== "ready") return <LostSheet leg={leg} edition={draft.edition} />;
-	return <SignedSheet basis={basis} leg={leg} record={state.record} />;
+	return <SignedSheet aircraftData={aircraftData} leg={leg} record={state.record} />;
 }
 
 function LostSheet({ leg, edition }: { leg: Leg; edition: number }) {
@@ -41,13 +41,13 @@ function LostSheet({ leg, edition }: { leg: Leg; edition: number }) {
 	);
 }
 
-function SignedSheet({ basis, leg, record }: { basis: Basis; leg: Leg; record: LoadsheetRecord }) {
+function SignedSheet({ aircraftData, leg, record }: { aircraftData: AircraftData; leg: Leg; record: LoadsheetRecord }) {
 	const unit = useUnits().mass;
 	const formFactor = useFormFactor();
 	const takeoffLimit = useTakeoffLimit(leg.scope);
 	const [changing, setChanging] = useState(false);
 
-	const current = isCurrent(record, basis);
+	const current = isCurrent(record, aircraftData);
 
 	function send(to: Destination) {
 		sendSheet(leg.scope, sheetState(record, record.result, true), to);
@@ -97,7 +97,11 @@ function SignedSheet({ basis, leg, record }: { basis: Basis; leg: Leg; record: L
 				}
 			/>
 			{changing && current && (
-				<LastMinuteDialog {...{ leg, record, unit }} database={basis.database} onClose={() => setChanging(false)} />
+				<LastMinuteDialog
+					{...{ leg, record, unit }}
+					database={aircraftData.database}
+					onClose={() => setChanging(false)}
+				/>
 			)}
 		</>
 	);

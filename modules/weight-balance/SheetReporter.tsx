@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { useScopeKey } from "@/hooks/useAircraft";
-import { type Basis, useDatabase } from "@/hooks/useDatabase";
+import { type AircraftData, useDatabase } from "@/hooks/useDatabase";
 import { useRecord } from "@/hooks/useRecord";
 import { reportSheet } from "@/store/useHandoff";
 
@@ -38,8 +38,8 @@ function FinalReporter({ scope, recordId }: { scope: string; recordId: string })
 	return null;
 }
 
-function draftState(draft: Draft | undefined, basis: Basis) {
-	const result = draft && basis.database.file.loading && calculateDraft(draft.entries, basis).result;
+function draftState(draft: Draft | undefined, aircraftData: AircraftData) {
+	const result = draft && aircraftData.database.file.loading && calculateDraft(draft.entries, aircraftData).result;
 	return result ? sheetState(draft, result, false) : null;
 }
 

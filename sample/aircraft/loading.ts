@@ -1,4 +1,4 @@
-import type { Curve, Envelope, Loading } from "@/contract/database";
+import type { Curve, Envelope, LoadingData } from "@/contract/database";
 
 import { LIMITS } from "./airframe";
 import { roundTo } from "./tabulate";
@@ -46,7 +46,7 @@ export const LOADING = {
 		},
 	],
 	lastMinuteChangeMaxKg: 500,
-} satisfies Loading;
+} satisfies LoadingData;
 
 function indexAt(weightKg: number, macPct: number): number {
 	const { index, mac } = LOADING;

@@ -6,8 +6,8 @@ import type { Aircraft } from "@/contract/aircraft";
 import type { Backend } from "../backend";
 import { changeKeepingDeferrals } from "../deferrals/protection";
 import { requireFleets } from "../fleets/queries";
+import { notFound, HttpError } from "../http-error";
 import { listFiles } from "../packages/queries";
-import { notFound, Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
 
 import { listAircraft } from "./queries";
@@ -21,7 +21,7 @@ export function saveAircraft(backend: Backend, operatorId: string, request: Airc
 
 		const aircraft = { ...request, id: id ?? randomUUID(), operatorId };
 		const twin = registered.find((other) => other.id !== id && sameRegistration(other, aircraft));
-		if (twin) throw new Refusal("CONFLICT", `${twin.registration} is already registered`);
+		if (twin) throw new HttpError("CONFLICT", `${twin.registration} is already registered`);
 		await requireFleets(db, operatorId, [aircraft.fleetId]);
 		await requireDatabaseOfType(db, aircraft);
 
@@ -59,6 +59,6 @@ async function requireDatabaseOfType(db: Db, { operatorId, perfDbId, typeCode }:
 	const [file] = await listFiles(db, operatorId, perfDbId);
 	if (file?.kind !== "database") throw notFound("performance database");
 	if (file.typeCode !== typeCode) {
-		throw new Refusal("INVALID", `${file.title} is a database for the type ${file.typeCode}, not ${typeCode}`);
+		throw new HttpError("INVALID", `${file.title} is a database for the type ${file.typeCode}, not ${typeCode}`);
 	}
 }

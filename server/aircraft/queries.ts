@@ -1,8 +1,8 @@
 import type { Aircraft } from "@/contract/aircraft";
 
 import { fleetIdsOf } from "../fleets/queries";
+import { notFound } from "../http-error";
 import { sortedBy } from "../names";
-import { notFound } from "../refusal";
 import type { Db } from "../storage/tables";
 
 /** An aircraft has no database while its own is withdrawn, and has it again with the next version. */

@@ -1,8 +1,8 @@
 import { listAircraft } from "../aircraft/queries";
 import type { Backend } from "../backend";
+import { HttpError } from "../http-error";
 import { changeOperator } from "../operators/queries";
 import { currentPenalties } from "../packages/penalty-index";
-import { Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
 
 import { listOpenDeferrals } from "./queries";
@@ -28,7 +28,7 @@ export async function keepingDeferrals<T>(db: Db, operatorId: string, change: ()
 		const loss = describeLoss(trail, after.get(id));
 		return loss ? [`${trail.name}: ${loss}`] : [];
 	});
-	if (problems.length > 0) throw new Refusal("CONFLICT", "Clear these open deferrals first", problems);
+	if (problems.length > 0) throw new HttpError("CONFLICT", "Clear these open deferrals first", problems);
 	return result;
 }
 

@@ -2,9 +2,9 @@ import type { Deferral, DeferralRequest } from "@/contract/mel";
 
 import { getFleetAircraft } from "../aircraft/queries";
 import type { Backend } from "../backend";
+import { notFound, HttpError } from "../http-error";
 import { changeOperator } from "../operators/queries";
 import { melEverListed } from "../packages/penalty-index";
-import { notFound, Refusal } from "../refusal";
 import type { Caller } from "../sessions/queries";
 import type { Db } from "../storage/tables";
 
@@ -33,7 +33,7 @@ export function defer(backend: Backend, { operatorId, userId, username }: Caller
 		const isSameItem = (other: Deferral) => other.aircraftId === aircraftId && other.melItemNumber === melItemNumber;
 
 		const replayed = await findByAlias(db, operatorId, id);
-		if (replayed && !isSameItem(replayed)) throw new Refusal("CONFLICT", "Another deferral has this id");
+		if (replayed && !isSameItem(replayed)) throw new HttpError("CONFLICT", "Another deferral has this id");
 		if (replayed) return replayed;
 
 		const open = (await listOpenDeferrals(db, operatorId)).find(isSameItem);
@@ -44,7 +44,7 @@ export function defer(backend: Backend, { operatorId, userId, username }: Caller
 		if (open) return keepEarlierExpiry(db, operatorId, open, request.expiresAt);
 
 		if (!(await melEverListed(db, operatorId, typeCode, melItemNumber))) {
-			throw new Refusal("INVALID", `The ${typeCode} MEL has no item ${melItemNumber}`);
+			throw new HttpError("INVALID", `The ${typeCode} MEL has no item ${melItemNumber}`);
 		}
 		await db
 			.insertInto("deferrals")
@@ -62,7 +62,7 @@ export function clearDeferral(backend: Backend, { operatorId, userId }: Caller, 
 		await getFleetAircraft(db, userId, deferral.aircraftId);
 		if (deferral.cleared) return;
 		if (at && (await wasEnteredAgain(db, operatorId, deferral, at))) {
-			throw new Refusal("CONFLICT", "Another crew deferred this item again after it was cleared");
+			throw new HttpError("CONFLICT", "Another crew deferred this item again after it was cleared");
 		}
 		await updateDeferral(db, operatorId, deferral)
 			.set({ clearedBy: userId, clearedAt: new Date().toISOString() })

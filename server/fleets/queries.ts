@@ -4,9 +4,9 @@ import type { Fleet } from "@/contract/account";
 import type { FleetRequest } from "@/contract/admin";
 
 import type { Backend } from "../backend";
+import { notFound, HttpError } from "../http-error";
 import { nameKey, sortedBy } from "../names";
 import { changeOperator } from "../operators/queries";
-import { notFound, Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
 
 export async function listFleets(db: Db, operatorId: string): Promise<Fleet[]> {
@@ -52,5 +52,5 @@ export function renameFleet(backend: Backend, operatorId: string, fleet: Fleet) 
 async function requireFreeName(db: Db, operatorId: string, { id, name }: Fleet) {
 	const fleets = await listFleets(db, operatorId);
 	const other = fleets.find((fleet) => fleet.id !== id && nameKey(fleet.name) === nameKey(name));
-	if (other) throw new Refusal("CONFLICT", `There is already a fleet named ${other.name}`);
+	if (other) throw new HttpError("CONFLICT", `There is already a fleet named ${other.name}`);
 }

@@ -2,7 +2,7 @@ import type { FastifyRequest } from "fastify";
 
 import type { Role } from "@/contract/account";
 
-import { Refusal } from "../refusal";
+import { HttpError } from "../http-error";
 import { type Caller, identify } from "../sessions/queries";
 import type { Db } from "../storage/tables";
 
@@ -19,5 +19,5 @@ export const requireSession = (db: Db) => async (request: FastifyRequest) => {
 };
 
 export const requireRole = (role: Role) => async (request: FastifyRequest) => {
-	if (request.caller.role !== role) throw new Refusal("FORBIDDEN", `This needs the ${role} role`);
+	if (request.caller.role !== role) throw new HttpError("FORBIDDEN", `This needs the ${role} role`);
 };

@@ -4,10 +4,10 @@ import type { ZodType } from "zod";
 import { API_ERROR_STATUS, type ApiErrorBody } from "@/contract/api-error";
 import { readWith } from "@/formats/read";
 
-import { Refusal } from "../refusal";
+import { HttpError } from "../http-error";
 import { TooManyAttempts } from "../sessions/attempts";
 
-const invalid = (problems: string[]) => ({ error: new Refusal("INVALID", "The request is not valid", problems) });
+const invalid = (problems: string[]) => ({ error: new HttpError("INVALID", "The request is not valid", problems) });
 
 /** Checks each part of a request, and names its faults in the same words as a file's. */
 export const validateWithSchema: FastifySchemaCompiler<ZodType> =
@@ -21,8 +21,8 @@ export const validateWithSchema: FastifySchemaCompiler<ZodType> =
 	};
 
 /** Every failure leaves as an `ApiErrorBody`. The cause of a fault goes to the log, never to the client. */
-export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
-	const { code, message, problems } = asRefusal(error);
+export function sendError(error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply) {
+	const { code, message, problems } = asHttpError(error);
 	if (code === "SERVER_FAULT") request.log.error(error);
 	if (error instanceof TooManyAttempts) reply.header("retry-after", error.waitSeconds);
 	const body: ApiErrorBody = { code, message, problems };
@@ -30,10 +30,10 @@ export function sendError(error: FastifyError | Refusal, request: FastifyRequest
 	return reply.send(JSON.stringify(body));
 }
 
-function asRefusal(error: FastifyError | Refusal): Refusal {
-	if (error instanceof Refusal) return error;
+function asHttpError(error: FastifyError | HttpError): HttpError {
+	if (error instanceof HttpError) return error;
 	const status = error.statusCode ?? 500;
-	if (status === 413) return new Refusal("TOO_LARGE", "The request is too large");
-	if (status < 500) return new Refusal("INVALID", error.message);
-	return new Refusal("SERVER_FAULT", "The server could not finish this. Try again");
+	if (status === 413) return new HttpError("TOO_LARGE", "The request is too large");
+	if (status < 500) return new HttpError("INVALID", error.message);
+	return new HttpError("SERVER_FAULT", "The server could not finish this. Try again");
 }

@@ -3,7 +3,7 @@ import path from "node:path";
 import staticFiles from "@fastify/static";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
-import { notFound } from "../refusal";
+import { notFound } from "../http-error";
 
 const API_PATH = /^\/(auth|package|calculations|shared|crew|deferrals|weather|admin|openapi\.json)(\/|$)/;
 

@@ -4,7 +4,7 @@ import type { Operator, User } from "@/contract/account";
 import type { NewOperator, NewUser } from "@/contract/admin";
 
 import type { Backend } from "../backend";
-import { Refusal } from "../refusal";
+import { HttpError } from "../http-error";
 import { hashPassword } from "../sessions/passwords";
 import { insertUser } from "../users/queries";
 
@@ -23,7 +23,7 @@ export async function createOperator(
 			.values({ ...operator, revision: randomUUID() })
 			.onConflict((conflict) => conflict.column("code").doNothing())
 			.returning("id")
-			.executeTakeFirstOrThrow(() => new Refusal("CONFLICT", `The operator ${operator.code} already exists`));
+			.executeTakeFirstOrThrow(() => new HttpError("CONFLICT", `The operator ${operator.code} already exists`));
 		const admin = await insertUser(transaction, operator.id, { username, passwordHash, role: "admin", fleetIds: [] });
 		return { operator, admin };
 	});

@@ -3,14 +3,14 @@ import { loadDatabase } from "@/engine";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
 import { readMelFile } from "@/formats/mel-file";
-import { accept, type Read, readJson, readText, refuse } from "@/formats/read";
+import { accept, type ParseResult, readJson, readText, refuse } from "@/formats/read";
 
 import type { Edition } from "./queries";
 import { unfit } from "./upload";
 
 type DataRequest = Exclude<PublishRequest, { kind: "document" }>;
 
-function orRefuse<T>(read: Read<T>): T {
+function orRefuse<T>(read: ParseResult<T>): T {
 	if (!read.ok) throw unfit(read.problems);
 	return read.value;
 }

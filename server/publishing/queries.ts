@@ -4,10 +4,10 @@ import type { PackageFile } from "@/contract/package";
 
 import type { Backend } from "../backend";
 import { changeKeepingDeferrals } from "../deferrals/protection";
+import { notFound, HttpError } from "../http-error";
 import { nameKey } from "../names";
 import type { PenaltyIndex } from "../packages/penalty-index";
 import { readListing } from "../packages/queries";
-import { notFound, Refusal } from "../refusal";
 import type { StagedFile } from "../storage/file-store";
 import type { Db } from "../storage/tables";
 
@@ -36,7 +36,7 @@ export async function makeCurrent(db: Db, operatorId: string, edition: Edition, 
 	if (earlier?.checksum === checksum) return readListing(earlier.listing);
 	// Saved records name the version that they were calculated with, so a version means one content for ever.
 	if (earlier) {
-		throw new Refusal(
+		throw new HttpError(
 			"CONFLICT",
 			`Version ${version} was already published with other content. Give this a new version`,
 		);

@@ -1,7 +1,7 @@
 import { maxUploadBytes, maxUploadMb } from "@/contract/admin";
 import type { PackageKind } from "@/contract/package";
 
-import { Refusal } from "../refusal";
+import { HttpError } from "../http-error";
 import type { Chunks } from "../storage/file-store";
 
 export interface Upload {
@@ -11,9 +11,9 @@ export interface Upload {
 }
 
 export const tooLarge = (kind: PackageKind) =>
-	new Refusal("TOO_LARGE", `The file is over the limit of ${maxUploadMb(kind)} MB`);
+	new HttpError("TOO_LARGE", `The file is over the limit of ${maxUploadMb(kind)} MB`);
 
-export const unfit = (problems: string[]) => new Refusal("INVALID", "The file was not published", problems);
+export const unfit = (problems: string[]) => new HttpError("INVALID", "The file was not published", problems);
 
 /** The upload's bytes. It is refused as soon as they pass the limit for its kind. */
 export async function* withinLimit({ content }: Upload, kind: PackageKind) {

@@ -4,8 +4,8 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 import type { SignInRequest } from "@/contract/account";
 
+import { HttpError } from "../http-error";
 import { nameKey } from "../names";
-import { Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
 
 const FREE_FROM_ONE_ADDRESS = 5;
@@ -19,7 +19,7 @@ interface Counter {
 	free: number;
 }
 
-export class TooManyAttempts extends Refusal {
+export class TooManyAttempts extends HttpError {
 	constructor(readonly waitSeconds: number) {
 		const wait = waitSeconds < 120 ? `${waitSeconds} s` : `${Math.ceil(waitSeconds / 60)} min`;
 		super("TOO_MANY_ATTEMPTS", `Too many attempts. Try again in ${wait}`);

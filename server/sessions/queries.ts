@@ -4,9 +4,9 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import type { Role, SignInReply, SignInRequest } from "@/contract/account";
 
+import { HttpError } from "../http-error";
 import { nameKey } from "../names";
 import { getOperator } from "../operators/queries";
-import { Refusal } from "../refusal";
 import type { Db } from "../storage/tables";
 import { getUser } from "../users/queries";
 
@@ -27,8 +27,8 @@ export interface Caller {
 }
 
 const hashToken = (token: string) => createHash("sha256").update(token).digest("hex");
-const accountDisabled = () => new Refusal("ACCOUNT_DISABLED", "Account disabled");
-const sessionEnded = () => new Refusal("SESSION_ENDED", "Your session has ended. Sign in again");
+const accountDisabled = () => new HttpError("ACCOUNT_DISABLED", "Account disabled");
+const sessionEnded = () => new HttpError("SESSION_ENDED", "Your session has ended. Sign in again");
 
 export async function signIn(db: Db, credentials: SignInRequest, address: string): Promise<SignInReply> {
 	const counters = attemptCounters(credentials, address);
@@ -42,7 +42,7 @@ export async function signIn(db: Db, credentials: SignInRequest, address: string
 		.where("usernameKey", "=", nameKey(credentials.username))
 		.executeTakeFirst();
 	const matches = await passwordMatches(account?.passwordHash, credentials.password);
-	if (!account || !matches) throw new Refusal("INVALID_CREDENTIALS", "Invalid credentials");
+	if (!account || !matches) throw new HttpError("INVALID_CREDENTIALS", "Invalid credentials");
 	await forgetAttempts(db, counters);
 	if (account.disabled) throw accountDisabled();
 

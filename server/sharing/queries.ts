@@ -6,8 +6,8 @@ import { readJsonWith } from "@/formats/read";
 
 import { getFleetAircraft } from "../aircraft/queries";
 import { fleetIdsOf } from "../fleets/queries";
+import { HttpError } from "../http-error";
 import { sortedBy } from "../names";
-import { Refusal } from "../refusal";
 import type { Caller } from "../sessions/queries";
 import type { Db, Tables } from "../storage/tables";
 
@@ -27,13 +27,13 @@ export async function listCrew(db: Db, { userId }: Caller, aircraftId: string): 
 export async function share(database: Db, caller: Caller, { record, recipientIds }: ShareRequest) {
 	const { operatorId, userId, username } = caller;
 	const { fleetId, registration, typeCode } = await getFleetAircraft(database, userId, record.aircraft.id);
-	if (!record.valid) throw new Refusal("INVALID", "Only a valid result can be shared");
+	if (!record.valid) throw new HttpError("INVALID", "Only a valid result can be shared");
 	if (record.aircraft.registration !== registration || record.aircraft.typeCode !== typeCode) {
-		throw new Refusal("CONFLICT", `This aircraft is now ${registration}, type ${typeCode}. Calculate again`);
+		throw new HttpError("CONFLICT", `This aircraft is now ${registration}, type ${typeCode}. Calculate again`);
 	}
 	const crewIds = new Set((await listCrew(database, caller, record.aircraft.id)).map(({ id }) => id));
 	if (!recipientIds.every((id) => crewIds.has(id))) {
-		throw new Refusal("INVALID", `Only the pilots of ${registration}'s fleet can receive this`);
+		throw new HttpError("INVALID", `Only the pilots of ${registration}'s fleet can receive this`);
 	}
 
 	const signed = JSON.stringify({ ...record, userId, username });
@@ -51,7 +51,7 @@ async function keepRecord(db: Db, row: Tables["sharedRecords"]) {
 		.onConflict((conflict) => conflict.columns(["operatorId", "id"]).doUpdateSet({ fleetId: row.fleetId }))
 		.returning("record")
 		.executeTakeFirstOrThrow();
-	if (kept.record !== row.record) throw new Refusal("CONFLICT", "Another record was already shared with this id");
+	if (kept.record !== row.record) throw new HttpError("CONFLICT", "Another record was already shared with this id");
 }
 
 async function deliver(db: Db, recipientId: string, recordId: string) {

@@ -5,7 +5,7 @@ import { crewMemberSchema, sharedRecordSchema, shareRequestSchema } from "@/cont
 
 import { isUnchanged, notModified } from "../http/etag";
 import { idParams, noContent, type Routes } from "../http/routes";
-import { Refusal } from "../refusal";
+import { HttpError } from "../http-error";
 
 import { deleteShared, listCrew, listShared, share } from "./queries";
 
@@ -34,7 +34,7 @@ export const sendingRoutes: Routes = async (api, { db }) => {
 			},
 		},
 		async ({ caller, params, body }, reply) => {
-			if (body.record.id !== params.id) throw new Refusal("INVALID", "The record's id is not the one in the address");
+			if (body.record.id !== params.id) throw new HttpError("INVALID", "The record's id is not the one in the address");
 			await share(db, caller, body);
 			return reply.code(204).send();
 		},

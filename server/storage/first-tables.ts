@@ -1,9 +1,6 @@
-import type { ColumnDefinitionBuilder, Kysely } from "kysely";
+import type { Kysely } from "kysely";
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
-const idOf = (table: string) => (column: ColumnDefinitionBuilder) => column.notNull().references(`${table}.id`);
-const partOf = (table: string) => (column: ColumnDefinitionBuilder) => idOf(table)(column).onDelete("cascade");
+import { idOf, key, partOf, required } from "./columns";
 
 export async function createFirstTables({ schema }: Kysely<unknown>) {
 	const operatorTable = (name: string) => schema.createTable(name).addColumn("operatorId", "text", idOf("operators"));

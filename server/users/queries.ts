@@ -5,9 +5,9 @@ import type { NewUser, UserChange } from "@/contract/admin";
 
 import type { Backend } from "../backend";
 import { setMemberships } from "../fleets/queries";
+import { notFound, HttpError } from "../http-error";
 import { nameKey, sortedBy } from "../names";
 import { changeOperator, findOperator } from "../operators/queries";
-import { notFound, Refusal } from "../refusal";
 import { hashPassword } from "../sessions/passwords";
 import { type Db, flag } from "../storage/tables";
 
@@ -54,7 +54,7 @@ export async function insertUser(
 		})
 		.onConflict((conflict) => conflict.columns(["operatorId", "usernameKey"]).doNothing())
 		.returning("id")
-		.executeTakeFirstOrThrow(() => new Refusal("CONFLICT", `The username ${account.username} is taken`));
+		.executeTakeFirstOrThrow(() => new HttpError("CONFLICT", `The username ${account.username} is taken`));
 	await setMemberships(db, operatorId, id, fleetIds);
 	return getUser(db, operatorId, id);
 }
@@ -96,5 +96,7 @@ function requireAnAdmin(db: Db, operatorId: string) {
 		.selectFrom("users")
 		.select("id")
 		.where((eb) => eb.and({ operatorId, role: "admin", disabled: 0 }))
-		.executeTakeFirstOrThrow(() => new Refusal("CONFLICT", "This is the last admin. Make another user an admin first"));
+		.executeTakeFirstOrThrow(
+			() => new HttpError("CONFLICT", "This is the last admin. Make another user an admin first"),
+		);
 }

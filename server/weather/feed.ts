@@ -1,9 +1,9 @@
 import { createHash } from "node:crypto";
 
 import type { WeatherFeed, WeatherFeedReply } from "@/contract/admin";
-import type { Read } from "@/formats/read";
+import type { ParseResult } from "@/formats/read";
 import { readMetar } from "@/formats/weather/metar";
-import { type NotamReading, readNotam } from "@/formats/weather/notam";
+import { type ParsedNotam, readNotam } from "@/formats/weather/notam";
 import { readTaf } from "@/formats/weather/taf";
 
 import type { Backend } from "../backend";
@@ -55,7 +55,7 @@ export async function storeWeather(
 	};
 }
 
-function readEach<T>(list: keyof WeatherFeed, feed: WeatherFeed, reader: (raw: string) => Read<T>) {
+function readEach<T>(list: keyof WeatherFeed, feed: WeatherFeed, reader: (raw: string) => ParseResult<T>) {
 	const read: (T & { raw: string })[] = [];
 	const problems: string[] = [];
 	feed[list]?.forEach((raw, index) => {
@@ -66,7 +66,7 @@ function readEach<T>(list: keyof WeatherFeed, feed: WeatherFeed, reader: (raw: s
 	return { read, problems };
 }
 
-type PostedNotam = NotamReading & { raw: string };
+type PostedNotam = ParsedNotam & { raw: string };
 
 const idOf = ({ id, raw }: PostedNotam) =>
 	id ?? `Unnumbered ${createHash("sha256").update(raw).digest("hex").slice(0, 8)}`;

@@ -5,7 +5,7 @@ import { airportWeatherSchema } from "@/contract/weather";
 import { readIcaoList } from "@/formats/weather/icao-list";
 
 import type { Routes } from "../http/routes";
-import { Refusal } from "../refusal";
+import { HttpError } from "../http-error";
 
 import { storeWeather } from "./feed";
 import { readWeather } from "./queries";
@@ -25,9 +25,9 @@ export const weatherRoutes: Routes = async (api, { db }) => {
 		},
 		async ({ caller, query }) => {
 			const icaos = readIcaoList(query.icao);
-			if (!icaos.ok) throw new Refusal("INVALID", "The list of airports is not valid", icaos.problems);
+			if (!icaos.ok) throw new HttpError("INVALID", "The list of airports is not valid", icaos.problems);
 			if (icaos.value.length === 0 || icaos.value.length > MOST_AIRPORTS) {
-				throw new Refusal("INVALID", `Ask for 1 to ${MOST_AIRPORTS} airports at a time`);
+				throw new HttpError("INVALID", `Ask for 1 to ${MOST_AIRPORTS} airports at a time`);
 			}
 			return readWeather(db, caller.operatorId, icaos.value);
 		},

@@ -1,10 +1,9 @@
-import { Image, ScrollView, StyleSheet } from "react-native";
+import { Image, ScrollView, StyleSheet, View } from "react-native";
 import { type ASTNode, type RenderFunction, type RenderRules, renderRules } from "react-native-markdown-display";
 
 import { Banner } from "@/components/Banner";
 import { ListPage } from "@/components/Page";
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
 import { lightPalette } from "@/constants/palettes";
 import { text } from "@/i18n";
 
@@ -19,9 +18,9 @@ const heading =
 	(level: number): RenderFunction =>
 	// eslint-disable-next-line react/display-name -- A rule is not a component.
 	(node, children, _parents, sheet) => (
-		<Box key={node.key} role="heading" aria-level={level} style={sheet[`_VIEW_SAFE_${node.type}`]}>
+		<View key={node.key} role="heading" aria-level={level} style={sheet[`_VIEW_SAFE_${node.type}`]}>
 			{children}
-		</Box>
+		</View>
 	);
 
 /** Where a document is drawn otherwise than the library would draw it. */
@@ -42,12 +41,12 @@ export const RULES: RenderRules = {
 
 	// The library puts bullets on numbered steps that lie within a bulleted list.
 	list_item: (node, children, [list], sheet) => (
-		<Box key={node.key} style={sheet._VIEW_SAFE_list_item}>
+		<View key={node.key} style={sheet._VIEW_SAFE_list_item}>
 			<Text style={styles.marker}>
 				{list?.type === "ordered_list" ? `${Number(list.attributes.start ?? 1) + node.index}${node.markup}` : "•"}
 			</Text>
-			<Box style={styles.fill}>{children}</Box>
-		</Box>
+			<View style={styles.fill}>{children}</View>
+		</View>
 	),
 
 	table: (node, children, _parents, sheet) => (
@@ -57,7 +56,7 @@ export const RULES: RenderRules = {
 			tabIndex={0}
 			contentContainerStyle={{ flexGrow: 1, width: columnCount(node) * LEAST_COLUMN_WIDTH }}
 		>
-			<Box style={sheet._VIEW_SAFE_table}>{children}</Box>
+			<View style={sheet._VIEW_SAFE_table}>{children}</View>
 		</ScrollView>
 	),
 

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
 
-import { Loading } from "@/components/EmptyState";
+import { Spinner } from "@/components/EmptyState";
 
 import { type PdfPagesProps, ZOOMS } from "./pages-props";
 
@@ -30,7 +30,7 @@ export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPages
 			scale={target.zoom}
 			minScale={ZOOMS.least}
 			maxScale={ZOOMS.most}
-			renderActivityIndicator={() => <Loading />}
+			renderActivityIndicator={() => <Spinner />}
 			onLoadComplete={onLoad}
 			onPageChanged={onPage}
 			// The library tells its errors apart only by their words.

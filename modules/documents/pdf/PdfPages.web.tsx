@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Loading } from "@/components/EmptyState";
+import { Spinner } from "@/components/EmptyState";
 import { GAP, WIDTH } from "@/constants/metrics";
 import { type Size, useSize } from "@/hooks/useSize";
 import { text } from "@/i18n";
@@ -32,7 +32,7 @@ export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPages
 	return (
 		<View style={styles.fill}>
 			{gauge}
-			{pdf && frame ? <Scroller {...{ pdf, frame, target, onPage }} /> : <Loading />}
+			{pdf && frame ? <Scroller {...{ pdf, frame, target, onPage }} /> : <Spinner />}
 		</View>
 	);
 }

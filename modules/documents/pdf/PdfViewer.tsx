@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/Button";
 import { Field } from "@/components/Field";
 import { Row } from "@/components/Layout";
 import { toast } from "@/components/Toasts";
-import { Box } from "@/components/elements";
 import type { DocumentFile } from "@/hooks/useDocuments";
 import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
@@ -73,9 +72,9 @@ export function PdfViewer({ file, source, onShown }: Props) {
 			{failure ? (
 				<ViewerFailure reason={failure} />
 			) : (
-				<Box style={[styles.desk, { backgroundColor: palette.track }]}>
+				<View style={[styles.desk, { backgroundColor: palette.track }]}>
 					<PdfPages source={source} target={target} onLoad={onLoad} onPage={setPage} onFailure={setFailure} />
-				</Box>
+				</View>
 			)}
 		</>
 	);

@@ -1,13 +1,12 @@
 import { type ReactNode, useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
-import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { Airport } from "@/contract/airport";
 import { clamp } from "@/engine/numbers";
 import { useSize } from "@/hooks/useSize";
-import { useSteady } from "@/hooks/useSteady";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { text } from "@/i18n";
 
 import { Compass, type Wind } from "./Compass";
@@ -53,14 +52,14 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 	const view = useMemo(() => viewportOf(plan, frame, zoom), [plan, frame, zoom]);
 
 	const ruler = rulerOf(plan, view, Math.max(0, ...scene.marks.map(({ atM }) => atM)));
-	const zoomOnFocus = useSteady((by: number) => zoomBy(by, clamp(ruler.xAt(scene.focusM), 0, frame.width)));
+	const zoomOnFocus = useStableCallback((by: number) => zoomBy(by, clamp(ruler.xAt(scene.focusM), 0, frame.width)));
 	const measured = frame.width > 0;
 
 	return (
 		<Card style={styles.card}>
-			<Box style={styles.frame}>
+			<View style={styles.frame}>
 				{gauge}
-				<Box
+				<View
 					{...keys}
 					accessible
 					role="img"
@@ -70,8 +69,8 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 					{measured && plan.surroundings && <Ground surroundings={plan.surroundings} view={view} />}
 					{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
 					<TouchLayer gesture={gesture} />
-				</Box>
-				<Box style={styles.corner}>{children}</Box>
+				</View>
+				<View style={styles.corner}>{children}</View>
 				<ZoomButtons factor={zoom.factor} onZoom={zoomOnFocus} onReset={reset} />
 				{measured && (
 					<Compass
@@ -84,7 +83,7 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 						gustKt={conditions?.gustKt}
 					/>
 				)}
-			</Box>
+			</View>
 			<Key
 				scene={scene}
 				legend={measured && !fitBeside(scene.marks, frame.width)}

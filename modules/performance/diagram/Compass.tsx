@@ -1,9 +1,9 @@
 import { memo } from "react";
+import { View } from "react-native";
+import { Path, Svg } from "react-native-svg";
 
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
-import { Path, Svg } from "@/components/shapes";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Conditions } from "@/contract/conditions";
 import { writeWind } from "@/formats/fields";
@@ -37,7 +37,7 @@ export const Compass = memo(function Compass(props: Props) {
 				</Text>
 			</Row>
 			<Row gap="tight">
-				<Box style={[styles.scale, { width: scale.width }]} />
+				<View style={[styles.scale, { width: scale.width }]} />
 				<Text look="small" tone="muted" allowFontScaling={false}>
 					{scale.label}
 				</Text>
@@ -63,11 +63,11 @@ export const Compass = memo(function Compass(props: Props) {
 
 function Arrow({ shape, turnDeg, colour, testID }: { shape: string; turnDeg: number; colour: string; testID: string }) {
 	return (
-		<Box aria-hidden testID={testID} style={{ transform: [{ rotate: `${turnDeg}deg` }] }}>
+		<View aria-hidden testID={testID} style={{ transform: [{ rotate: `${turnDeg}deg` }] }}>
 			<Svg width={ARROW_SIZE} height={ARROW_SIZE}>
 				<Path d={shape} fill={colour} />
 			</Svg>
-		</Box>
+		</View>
 	);
 }
 

@@ -1,8 +1,7 @@
 import { memo, useMemo } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
-import { Box } from "@/components/elements";
 import type { Polyline } from "@/contract/airport";
 import { clamp } from "@/engine/numbers";
 import { usePalette } from "@/hooks/usePalette";
@@ -24,7 +23,7 @@ export const Ground = memo(function Ground({ surroundings, view }: Props) {
 	const { width, height, x, y, pxPerM } = view;
 	const taxiways = useMemo(() => pathOf(surroundings.taxiways), [surroundings]);
 	return (
-		<Box style={[StyleSheet.absoluteFill, ownLayer]}>
+		<View style={[StyleSheet.absoluteFill, ownLayer]}>
 			<Svg width={width} height={height}>
 				<G fill="none" transform={`translate(${x} ${y}) scale(${pxPerM})`}>
 					<Path
@@ -45,7 +44,7 @@ export const Ground = memo(function Ground({ surroundings, view }: Props) {
 					))}
 				</G>
 			</Svg>
-		</Box>
+		</View>
 	);
 });
 

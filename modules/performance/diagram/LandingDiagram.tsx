@@ -9,7 +9,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import { AirportView, type DiagramProps } from "./AirportView";
-import { landingScene, landingSite } from "./landing-scene";
+import { landingScene, landingLayout } from "./landing-scene";
 import { runwayToDraw } from "./plan";
 import { bareScene, type Choice, wholeRunway } from "./scene";
 
@@ -30,5 +30,5 @@ export function LandingDiagram({ airport, entered, result }: DiagramProps<Landin
 
 function siteOf(choice: Choice, unit: LengthUnit) {
 	const run = landingRun(choice.runway, choice.shortening);
-	return isRefusal(run) ? wholeRunway(choice.runway) : landingSite(choice, run, unit);
+	return isRefusal(run) ? wholeRunway(choice.runway) : landingLayout(choice, run, unit);
 }

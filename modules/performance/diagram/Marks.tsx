@@ -1,4 +1,5 @@
-import { Line, Path, Svg } from "@/components/shapes";
+import { Line, Path, Svg } from "react-native-svg";
+
 import { GAP } from "@/constants/metrics";
 import { clamp } from "@/engine/numbers";
 import { usePalette } from "@/hooks/usePalette";

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { Standby } from "@/components/Standby";
 import { TOUCH_TARGET } from "@/constants/metrics";
-import { useStable } from "@/hooks/useStable";
+import { useDeepMemo } from "@/hooks/useDeepMemo";
 
 import { Marks } from "./Marks";
 import { PlacedPlate } from "./Plate";
@@ -20,12 +20,12 @@ type Props = { plan: Plan; scene: Scene; view: Viewport; ruler: Ruler };
 /** The runway in use, the runways' numbers, and over them all that a result adds. */
 export function Overlay({ plan, scene, view, ruler }: Props) {
 	const { width, height } = view;
-	const site = useStable({ run: scene.run, areas: scene.areas });
+	const layout = useDeepMemo({ run: scene.run, areas: scene.areas });
 	const labels = labelMarks(scene.marks, view, ruler);
 	const bars = [0, height - BAR].map((top) => ({ left: 0, top, width, height: BAR }));
 	return (
 		<>
-			<RunwayStrip plan={plan} site={site} view={view} />
+			<RunwayStrip plan={plan} layout={layout} view={view} />
 			<Standby readOnly style={StyleSheet.absoluteFill}>
 				{scene.marks.length > 0 && <Marks scene={scene} labels={labels} view={view} ruler={ruler} />}
 			</Standby>

@@ -1,15 +1,14 @@
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { Text } from "@/components/Text";
-import { Box, type BoxProps } from "@/components/elements";
 import { CORNER } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { usePalette } from "@/hooks/usePalette";
 
 import type { Place } from "./labels";
 
-type Props = BoxProps & { words: string; tone: Tone; kind?: "bare" | "outlined" | "filled" };
+type Props = ViewProps & { words: string; tone: Tone; kind?: "bare" | "outlined" | "filled" };
 
 /** Words on a ground of their own, so that no taxiway runs through them. */
 export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
@@ -17,7 +16,7 @@ export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
 	const ground = tone === "danger" ? "dangerSoft" : "card";
 	const colours = { backgroundColor: palette[kind === "filled" ? tone : ground], borderColor: palette[tone] };
 	return (
-		<Box {...props} style={[styles.plate, kind !== "bare" && styles.framed, colours, style]}>
+		<View {...props} style={[styles.plate, kind !== "bare" && styles.framed, colours, style]}>
 			<Text
 				look="smallStrong"
 				tone={kind === "filled" ? "onAccent" : tone}
@@ -26,7 +25,7 @@ export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
 			>
 				{words}
 			</Text>
-		</Box>
+		</View>
 	);
 }
 

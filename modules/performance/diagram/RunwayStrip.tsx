@@ -7,13 +7,13 @@ import { usePalette } from "@/hooks/usePalette";
 
 import { AreaShape } from "./AreaShape";
 import type { Plan } from "./plan";
-import type { Site } from "./scene";
+import type { RunwayLayout } from "./scene";
 import { rulerOf, type Viewport } from "./viewport";
 
-type Props = { plan: Plan; site: Site; view: Viewport };
+type Props = { plan: Plan; layout: RunwayLayout; view: Viewport };
 
 /** The chosen runway, with its centre line dotted on towards the far number. The part in use is darker, between two bars. */
-export const RunwayStrip = memo(function RunwayStrip({ plan, site: { areas, run }, view }: Props) {
+export const RunwayStrip = memo(function RunwayStrip({ plan, layout: { areas, run }, view }: Props) {
 	const palette = usePalette();
 	const { x, y, half, pxPerM, overrunRoom } = view;
 	const { xAt } = rulerOf(plan, view, plan.endM);

@@ -12,7 +12,7 @@ import { text } from "@/i18n";
 import { AirportView, type DiagramProps } from "./AirportView";
 import { runwayToDraw } from "./plan";
 import { bareScene, type Choice, wholeRunway } from "./scene";
-import { type LineEnd, longerDistance, takeoffScene, takeoffSite } from "./takeoff-scene";
+import { type LineEnd, longerDistance, takeoffScene, takeoffLayout } from "./takeoff-scene";
 
 const words = text.diagram.takeoff;
 
@@ -39,5 +39,5 @@ export function TakeoffDiagram({ airport, entered, result }: DiagramProps<Takeof
 
 function siteOf(choice: Choice, unit: LengthUnit) {
 	const run = takeoffRun(choice.runway, choice.shortening, choice.intersection);
-	return isRefusal(run) ? wholeRunway(choice.runway) : takeoffSite(choice, run, unit);
+	return isRefusal(run) ? wholeRunway(choice.runway) : takeoffLayout(choice, run, unit);
 }

@@ -1,5 +1,6 @@
+import { View } from "react-native";
+
 import { IconButton } from "@/components/Button";
-import { Box } from "@/components/elements";
 import { CORNER, GAP } from "@/constants/metrics";
 import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
@@ -14,12 +15,12 @@ export function ZoomButtons({ factor, onZoom, onReset }: Props) {
 	const styles = useStyles();
 	const words = text.diagram;
 	return (
-		<Box style={styles.buttons}>
-			<Box style={styles.pill} />
+		<View style={styles.buttons}>
+			<View style={styles.pill} />
 			{factor > 1 && <IconButton icon="scan-outline" label={words.wholeRunway} onPress={onReset} />}
 			<IconButton icon="remove" label={words.zoomOut} disabled={factor === 1} onPress={() => onZoom(1 / STEP)} />
 			<IconButton icon="add" label={words.zoomIn} disabled={factor === MOST_ZOOM} onPress={() => onZoom(STEP)} />
-		</Box>
+		</View>
 	);
 }
 

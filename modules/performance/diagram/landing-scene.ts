@@ -3,13 +3,13 @@ import type { LengthUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { ABOVE, BELOW, type Choice, closedAreas, type Mark, type Scene, type Site } from "./scene";
+import { ABOVE, BELOW, type Choice, closedAreas, type Mark, type Scene, type RunwayLayout } from "./scene";
 
 const words = text.diagram.landing;
 
 type LandingRun = Pick<LandingResult, "thresholdM" | "ldaM">;
 
-export const landingSite = (choice: Choice, { thresholdM, ldaM }: LandingRun, unit: LengthUnit): Site => ({
+export const landingLayout = (choice: Choice, { thresholdM, ldaM }: LandingRun, unit: LengthUnit): RunwayLayout => ({
 	run: { fromM: thresholdM, toM: thresholdM + ldaM },
 	areas: closedAreas(choice, unit),
 });
@@ -19,7 +19,7 @@ export function landingScene(result: LandingResult, unit: LengthUnit): Scene {
 	const marks = marksOf(result, unit);
 	const unavailable = distances.filter(({ meters }) => meters === null).map(({ label }) => label);
 	return {
-		...landingSite(input, result, unit),
+		...landingLayout(input, result, unit),
 		focusM: marks.find(({ chosen }) => chosen)?.atM ?? thresholdM,
 		marks,
 		note: unavailable.length > 0 ? words.unavailable(unavailable.join(", ")) : undefined,

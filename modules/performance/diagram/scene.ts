@@ -26,7 +26,7 @@ export type Mark = {
 export type Area = Span & { kind: "clearway" | "stopway" | "closed"; caption: string };
 
 /** What is known of the runway before there is a result. */
-export type Site = {
+export type RunwayLayout = {
 	/** The part of the runway in use. The thick line starts where it starts. */
 	run: Span;
 	/** The intersection at that start. */
@@ -34,8 +34,8 @@ export type Site = {
 	areas: Area[];
 };
 
-/** The site, and what a result adds to it. */
-export type Scene = Site & {
+/** The layout, and what a result adds to it. */
+export type Scene = RunwayLayout & {
 	/** What the zoom buttons close in on. */
 	focusM: number;
 	marks: Mark[];
@@ -46,9 +46,14 @@ export type Scene = Site & {
 	spoken: string[];
 };
 
-export const wholeRunway = ({ toraM }: NamedRunway): Site => ({ run: { fromM: 0, toM: toraM }, areas: [] });
+export const wholeRunway = ({ toraM }: NamedRunway): RunwayLayout => ({ run: { fromM: 0, toM: toraM }, areas: [] });
 
-export const bareScene = (site: Site): Scene => ({ ...site, focusM: site.run.fromM, marks: [], spoken: [] });
+export const bareScene = (layout: RunwayLayout): Scene => ({
+	...layout,
+	focusM: layout.run.fromM,
+	marks: [],
+	spoken: [],
+});
 
 /** The runway, and what is closed or chosen on it. */
 export type Choice = Pick<Conditions, "runway" | "shortening"> & { intersection?: string | null };

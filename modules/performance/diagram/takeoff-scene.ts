@@ -3,7 +3,7 @@ import type { LengthUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { ABOVE, BELOW, type Choice, closedAreas, type Mark, type Scene, type Site, withLength } from "./scene";
+import { ABOVE, BELOW, type Choice, closedAreas, type Mark, type Scene, type RunwayLayout, withLength } from "./scene";
 
 export type LineEnd = "tod" | "asd";
 
@@ -11,7 +11,7 @@ const words = text.diagram.takeoff;
 
 export const longerDistance = ({ todM, asdM }: TakeoffResult): LineEnd => ((asdM ?? 0) > (todM ?? 0) ? "asd" : "tod");
 
-export const takeoffSite = (choice: Choice, declared: TakeoffRun, unit: LengthUnit): Site => ({
+export const takeoffLayout = (choice: Choice, declared: TakeoffRun, unit: LengthUnit): RunwayLayout => ({
 	run: { fromM: declared.startM, toM: declared.startM + declared.toraM },
 	entry: choice.intersection ?? null,
 	areas: [...areasPastTora(declared, unit), ...closedAreas(choice, unit)],
@@ -24,7 +24,7 @@ export function takeoffScene(result: TakeoffResult, lineEnd: LineEnd, unit: Leng
 	const spoken = marks.map((mark) => (mark.chosen ? words.rollEnds(mark.words.join(", ")) : mark.words.join(", ")));
 	const whyNoMarks = result.hasDistances ? words.overweight : words.noDistances;
 	return {
-		...takeoffSite(input, declared, unit),
+		...takeoffLayout(input, declared, unit),
 		focusM: declared.startM + (result.balancedTodM ?? 0),
 		marks,
 		references,

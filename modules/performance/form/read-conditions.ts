@@ -9,7 +9,7 @@ import {
 	readWind,
 	type Wind,
 } from "@/formats/fields";
-import { EMPTY, ok, readDecimal, type Reading, wrong } from "@/formats/numbers";
+import { EMPTY, ok, readDecimal, type FieldResult, wrong } from "@/formats/numbers";
 import type { text } from "@/i18n";
 
 import type { Closure, ConditionsForm } from "./conditions-form";
@@ -19,10 +19,10 @@ export type FieldName = keyof typeof text.performance.fields;
 /** A field that stands between the form and a result. */
 export type Gap = { field: FieldName; problem: FieldProblem | "empty" | "unknownAirport" };
 
-type AnyReading<Value> = Reading<Value, Exclude<Gap["problem"], "empty">>;
+type AnyParsedField<Value> = FieldResult<Value, Exclude<Gap["problem"], "empty">>;
 
 /** What could be read. `conditions` is there only when there is no gap. */
-export type ConditionsReading = {
+export type ParsedConditions = {
 	gaps: Gap[];
 	conditions: Conditions | null;
 	runway?: Runway;
@@ -33,19 +33,19 @@ export type ConditionsReading = {
 	weightKg?: number;
 };
 
-export const valueOf = <Value>(reading: AnyReading<Value>) => (reading.state === "ok" ? reading.value : undefined);
+export const valueOf = <Value>(parsed: AnyParsedField<Value>) => (parsed.state === "ok" ? parsed.value : undefined);
 
 const chosen = <Value>(value: Value | null | undefined) => (value === null || value === undefined ? EMPTY : ok(value));
 
-export function gapsIn(readings: [FieldName, AnyReading<unknown>][]): Gap[] {
-	return readings.flatMap(([field, reading]) =>
-		reading.state === "ok" ? [] : { field, problem: reading.state === "wrong" ? reading.problem : "empty" },
+export function gapsIn(readings: [FieldName, AnyParsedField<unknown>][]): Gap[] {
+	return readings.flatMap(([field, parsed]) =>
+		parsed.state === "ok" ? [] : { field, problem: parsed.state === "wrong" ? parsed.problem : "empty" },
 	);
 }
 
 function readClosed(typed: Closure["start"] | undefined) {
-	const reading = typed ? readQuantity(typed) : EMPTY;
-	return reading.state === "empty" ? ok(0) : reading;
+	const parsed = typed ? readQuantity(typed) : EMPTY;
+	return parsed.state === "empty" ? ok(0) : parsed;
 }
 
 /** `null` where nothing is closed, and `undefined` where the text cannot be read. */
@@ -58,11 +58,11 @@ export function readShortening(closure: Closure | undefined): Shortening | null 
 
 export function readDepth({ contaminant, depth }: Pick<ConditionsForm, "contaminant" | "depth">) {
 	if (!contaminant || !isLoose(contaminant)) return ok(null);
-	const reading = readDecimal(depth.replace(/(\d) ?mm\s*$/i, "$1"));
-	return reading.state === "ok" && reading.value < 0 ? wrong("negative") : reading;
+	const parsed = readDecimal(depth.replace(/(\d) ?mm\s*$/i, "$1"));
+	return parsed.state === "ok" && parsed.value < 0 ? wrong("negative") : parsed;
 }
 
-function readAirport(typed: string, airport: Airport | undefined): AnyReading<Airport> {
+function readAirport(typed: string, airport: Airport | undefined): AnyParsedField<Airport> {
 	if (airport) return ok(airport);
 	const code = readIcao(typed);
 	return code.state === "ok" ? wrong("unknownAirport") : code;
@@ -75,7 +75,7 @@ export function readConditions(
 	form: ConditionsForm,
 	airport: Airport | undefined,
 	deferredPenalties: string[],
-): ConditionsReading {
+): ParsedConditions {
 	const runway = airport?.runways.find(({ ident }) => ident === form.runway);
 	const closure = runway && form.closures[runway.ident];
 	const contaminated = form.condition === "contaminated";

@@ -14,7 +14,7 @@ import { text } from "@/i18n";
 
 import { setWeight, takeSheetWeight, writeWeight } from "../form/changes";
 import { sourceSheet } from "../form/conditions-form";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import { joined } from "../words/figures";
 import type { Problems } from "../words/gaps";
 
@@ -23,7 +23,7 @@ const words = text.performance;
 export const STANDING_SIGNALS = { preliminary: "caution", blocked: "danger", final: undefined } as const;
 
 type Props = {
-	situation: Situation;
+	checkedForm: CheckedForm;
 	problems: Problems;
 	flaps: Option<string>[];
 	/** The screen's own field, beside the weight and the flaps. */
@@ -31,9 +31,9 @@ type Props = {
 	children: ReactNode;
 };
 
-export function AircraftCard({ situation, problems, flaps, field, children }: Props) {
-	const { form, edit, sheet, sheetWeight, remarks } = situation;
-	const { weightKg } = situation.reading;
+export function AircraftCard({ checkedForm, problems, flaps, field, children }: Props) {
+	const { form, edit, sheet, sheetWeight, remarks } = checkedForm;
+	const { weightKg } = checkedForm.parsed;
 	const { mass } = useUnits();
 	const source = sourceSheet(form);
 	const origin = source && remarks.sheet;
@@ -42,7 +42,6 @@ export function AircraftCard({ situation, problems, flaps, field, children }: Pr
 
 	return (
 		<Card
-			role="form"
 			title={words.cards.aircraft}
 			action={
 				sheet &&

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Column } from "@/components/Layout";
 import { useFormFactor } from "@/hooks/useFormFactor";
 
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import type { Problems } from "../words/gaps";
 
 import { PenaltiesCard } from "./PenaltiesCard";
@@ -12,7 +12,7 @@ import { RunwayCard } from "./RunwayCard";
 import { WeatherCard } from "./WeatherCard";
 
 type Props = Pick<ComponentProps<typeof PenaltiesCard>, "costOf"> & {
-	situation: Situation;
+	checkedForm: CheckedForm;
 	problems: Problems;
 	withIntersection?: boolean;
 	/** The screen's own aircraft card. */
@@ -20,21 +20,21 @@ type Props = Pick<ComponentProps<typeof PenaltiesCard>, "costOf"> & {
 };
 
 /** In portrait they stand two abreast, which leaves the result in view below them. */
-export function InputCards({ situation, problems, withIntersection, costOf, children }: Props) {
-	const { basis, form, edit } = situation;
+export function InputCards({ checkedForm, problems, withIntersection, costOf, children }: Props) {
+	const { aircraftData, form, edit } = checkedForm;
 	const abreast = useFormFactor() === "portrait";
 	// With nothing to cost, the card need not follow the keystrokes.
-	const penalised = basis.melPenalties.length + form.addedPenalties.length > 0;
+	const penalised = aircraftData.melPenalties.length + form.addedPenalties.length > 0;
 	return (
 		<Column style={abreast && styles.abreast}>
 			<Column grow={abreast}>
-				<RunwayCard situation={situation} problems={problems} withIntersection={withIntersection} />
-				<WeatherCard situation={situation} problems={problems} />
+				<RunwayCard checkedForm={checkedForm} problems={problems} withIntersection={withIntersection} />
+				<WeatherCard checkedForm={checkedForm} problems={problems} />
 			</Column>
 			<Column grow={abreast}>
 				{children}
 				<PenaltiesCard
-					basis={basis}
+					aircraftData={aircraftData}
 					addedPenalties={form.addedPenalties}
 					edit={edit}
 					costOf={penalised ? costOf : null}

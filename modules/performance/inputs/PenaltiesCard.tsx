@@ -9,7 +9,7 @@ import { Column, Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { LETTERING } from "@/constants/lettering";
-import type { Basis } from "@/hooks/useDatabase";
+import type { AircraftData } from "@/hooks/useDatabase";
 import { text } from "@/i18n";
 
 import type { Edit } from "../form/conditions-form";
@@ -20,7 +20,7 @@ import { penaltyLabel } from "../words/penalty-label";
 const words = text.performance.penalties;
 
 type Props = {
-	basis: Basis;
+	aircraftData: AircraftData;
 	addedPenalties: string[];
 	edit: Edit;
 	/** What a penalty takes from the result on screen, where there is one. */
@@ -28,8 +28,8 @@ type Props = {
 };
 
 /** The deferred items, which only MEL / CDL can clear, and those that the crew has added here. */
-export function PenaltiesCard({ basis, addedPenalties, edit, costOf }: Props) {
-	const { database, deferrals, melPenalties } = basis;
+export function PenaltiesCard({ aircraftData, addedPenalties, edit, costOf }: Props) {
+	const { database, deferrals, melPenalties } = aircraftData;
 	const [adding, setAdding] = useState(false);
 	const added = addedTo(melPenalties, addedPenalties);
 	const applied = [...melPenalties, ...added];

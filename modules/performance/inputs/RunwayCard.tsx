@@ -13,7 +13,7 @@ import { text } from "@/i18n";
 
 import { chooseRunway, closeRunway } from "../form/changes";
 import type { Closure, Edit } from "../form/conditions-form";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import type { Problems } from "../words/gaps";
 
 import { AirportField, AirportSuggestions } from "./AirportField";
@@ -26,17 +26,16 @@ const NOTHING_CLOSED: Closure = { start: { text: "", unit: "m" }, end: { text: "
 /** No intersection has an empty name. */
 const FULL_LENGTH = "";
 
-type Props = { situation: Situation; problems: Problems; withIntersection?: boolean };
+type Props = { checkedForm: CheckedForm; problems: Problems; withIntersection?: boolean };
 
-export function RunwayCard({ situation, problems, withIntersection }: Props) {
-	const { form, edit, airport } = situation;
-	const { runway } = situation.reading;
+export function RunwayCard({ checkedForm, problems, withIntersection }: Props) {
+	const { form, edit, airport } = checkedForm;
+	const { runway } = checkedForm.parsed;
 	const closure = runway && form.closures[runway.ident];
 	const conditionFits = useFormFactor() !== "phone" && !withIntersection;
 	const condition = { condition: form.condition, problem: problems.condition, edit };
 	return (
 		<Card
-			role="form"
 			title={airport?.name ?? words.cards.runway}
 			action={
 				runway && (

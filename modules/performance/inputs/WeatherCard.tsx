@@ -13,7 +13,7 @@ import { text } from "@/i18n";
 
 import { typeWeather } from "../form/changes";
 import type { Edit, WeatherField } from "../form/conditions-form";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import { joined } from "../words/figures";
 import type { Problems } from "../words/gaps";
 
@@ -29,9 +29,9 @@ function describeWind({ headwindKt, tailwindKt, crosswindKt, crosswindFrom }: Wi
 	]);
 }
 
-export function WeatherCard({ situation, problems }: { situation: Situation; problems: Problems }) {
-	const { form, edit, airport, metar } = situation;
-	const { runway, wind, qnhHpa } = situation.reading;
+export function WeatherCard({ checkedForm, problems }: { checkedForm: CheckedForm; problems: Problems }) {
+	const { form, edit, airport, metar } = checkedForm;
+	const { runway, wind, qnhHpa } = checkedForm.parsed;
 	const { pressure } = useUnits();
 	const components = runway && wind && windComponents(wind, runway.headingDeg);
 	const windLine = components && describeWind(components);
@@ -44,7 +44,7 @@ export function WeatherCard({ situation, problems }: { situation: Situation; pro
 	}
 
 	return (
-		<Card role="form" title={words.cards.weather} action={<MetarButton airport={airport} metar={metar} edit={edit} />}>
+		<Card title={words.cards.weather} action={<MetarButton airport={airport} metar={metar} edit={edit} />}>
 			<Row align="top">
 				<AirField name="wind" typed={form.wind} note={source("wind", form.wind)} problem={problems.wind} edit={edit} />
 				<AirField name="oat" typed={form.oat} note={source("oat", form.oat)} problem={problems.oat} edit={edit} />

@@ -7,7 +7,7 @@ import { landingPhaseSchema } from "@/contract/landing";
 import { text } from "@/i18n";
 
 import { AircraftCard } from "../inputs/AircraftCard";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import type { Problems } from "../words/gaps";
 
 import { chooseBraking, landingDraft, type LandingForm } from "./landing-form";
@@ -17,14 +17,14 @@ const { edit } = landingDraft;
 
 const PHASES = landingPhaseSchema.options.map((value) => ({ value, label: words.phases[value] }));
 
-type Props = { form: LandingForm; braking: string | null; situation: Situation; problems: Problems };
+type Props = { form: LandingForm; braking: string | null; checkedForm: CheckedForm; problems: Problems };
 
-export function LandingAircraft({ form, braking, situation, problems }: Props) {
-	const tables = situation.basis.database.file.tables?.landing;
+export function LandingAircraft({ form, braking, checkedForm, problems }: Props) {
+	const tables = checkedForm.aircraftData.database.file.tables?.landing;
 	const flaps = useMemo(() => (tables?.flaps ?? []).map((value) => ({ value, label: value })), [tables]);
 	const brakings = useMemo(() => (tables?.brakings ?? []).map(({ id, label }) => ({ value: id, label })), [tables]);
 	return (
-		<AircraftCard situation={situation} problems={problems} flaps={flaps}>
+		<AircraftCard checkedForm={checkedForm} problems={problems} flaps={flaps}>
 			<Row align="bottom">
 				<Select
 					grow

@@ -3,8 +3,8 @@ import { useMemo } from "react";
 import { Worksheet } from "@/components/Worksheet";
 import { isRefusal } from "@/contract/refusal";
 import { calculateLanding } from "@/engine";
-import type { Basis } from "@/hooks/useDatabase";
-import { useSettled } from "@/hooks/useSettled";
+import type { AircraftData } from "@/hooks/useDatabase";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useUnits } from "@/hooks/useUnits";
 
 import { DataGate } from "../DataGate";
@@ -17,8 +17,8 @@ import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { Outcome } from "../results/Outcome";
 import { isTooLight } from "../results/SideTable";
-import { useCalculate } from "../useCalculate";
-import { useSituation } from "../useSituation";
+import { useCalculateButton } from "../useCalculateButton";
+import { useCheckedForm } from "../useCheckedForm";
 
 import { EverySetting } from "./EverySetting";
 import { LandingAircraft } from "./LandingAircraft";
@@ -29,22 +29,22 @@ import { chooseBraking, landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
 
 export function LandingScreen() {
-	return <DataGate needs="landing">{(basis) => <Landing basis={basis} />}</DataGate>;
+	return <DataGate needs="landing">{(aircraftData) => <Landing aircraftData={aircraftData} />}</DataGate>;
 }
 
-function Landing({ basis }: { basis: Basis }) {
-	const { database } = basis;
+function Landing({ aircraftData }: { aircraftData: AircraftData }) {
+	const { database } = aircraftData;
 	const units = useUnits();
 	const form = useDraftForm(landingDraft);
-	const situation = useSituation(basis, form, landingDraft, "lwKg");
-	const { airport, remarks, deferrals } = situation;
-	const { gaps, conditions, runway } = situation.reading;
-	const { worksheet, problems, calculate } = useCalculate(gaps);
+	const checkedForm = useCheckedForm(aircraftData, form, landingDraft, "lwKg");
+	const { airport, remarks, deferrals } = checkedForm;
+	const { gaps, conditions, runway } = checkedForm.parsed;
+	const { worksheet, problems, calculate } = useCalculateButton(gaps);
 
 	const input = useMemo(() => conditions && readLanding(form, conditions), [conditions, form]);
 	const answer = input && calculateLanding(database, input);
 	const result = answer && !isRefusal(answer) ? answer : null;
-	const isSettled = useSettled(fingerprint(input));
+	const isSettled = useDebouncedValue(fingerprint(input)) === fingerprint(input);
 	const settledInput = isSettled ? input : null;
 	const settings = database.file.tables?.landing?.brakings ?? [];
 	const braking = form.braking ?? manualBraking(database);
@@ -54,21 +54,21 @@ function Landing({ basis }: { basis: Basis }) {
 			ref={worksheet}
 			inputs={
 				<InputCards
-					situation={situation}
+					checkedForm={checkedForm}
 					problems={problems}
 					costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
 				>
-					<LandingAircraft form={form} braking={braking} situation={situation} problems={problems} />
+					<LandingAircraft form={form} braking={braking} checkedForm={checkedForm} problems={problems} />
 				</InputCards>
 			}
 			results={
 				<>
-					<Notices screen="landing" situation={situation} />
+					<Notices screen="landing" checkedForm={checkedForm} />
 					<Outcome
 						figures={result && <LandingFigures result={result} remarks={remarks} deferrals={deferrals} />}
-						instead={<NoResult situation={situation} gaps={gaps} answer={answer} />}
+						instead={<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer} />}
 					/>
-					<LandingDiagram airport={airport} entered={situation.reading} result={result} />
+					<LandingDiagram airport={airport} entered={checkedForm.parsed} result={result} />
 					{runway && (
 						<EverySetting
 							settings={settings}
@@ -92,7 +92,11 @@ function Landing({ basis }: { basis: Basis }) {
 				</>
 			}
 			actions={
-				<SaveActions situation={situation} content={result && { kind: "landing", result }} onCalculate={calculate} />
+				<SaveActions
+					checkedForm={checkedForm}
+					content={result && { kind: "landing", result }}
+					onCalculate={calculate}
+				/>
 			}
 		/>
 	);

@@ -6,7 +6,7 @@ import { useUnits } from "@/hooks/useUnits";
 
 import { LandingDiagram } from "../diagram/LandingDiagram";
 import { SavedDeferrals } from "../results/SavedDeferrals";
-import { useAirport } from "../useSituation";
+import { useAirport } from "../useCheckedForm";
 
 import { EverySetting } from "./EverySetting";
 import { LandingFigures } from "./LandingFigures";

@@ -1,9 +1,8 @@
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Figure } from "@/components/Figure";
 import { Row } from "@/components/Layout";
-import { Box } from "@/components/elements";
 import type { LengthUnit, MassUnit } from "@/contract/units";
 import { figureIn } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
@@ -32,8 +31,8 @@ export function Figures({ columns, children }: { columns: number[]; children: Re
 type CellProps = { room: ReturnType<typeof useRoom>; share: number | undefined; children: ReactNode };
 
 const Cell = memo(function Cell({ room, share, children }: CellProps) {
-	if (room === "ample") return <Box style={{ flexGrow: share, flexBasis: 0 }}>{children}</Box>;
-	return children && <Box style={room === "little" && styles.third}>{children}</Box>;
+	if (room === "ample") return <View style={{ flexGrow: share, flexBasis: 0 }}>{children}</View>;
+	return children && <View style={room === "little" && styles.third}>{children}</View>;
 });
 
 export function LimitWeight({ limitKg, code }: { limitKg: number | null; code: string }) {

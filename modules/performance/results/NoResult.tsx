@@ -13,7 +13,7 @@ import { text } from "@/i18n";
 
 import type { Edit } from "../form/conditions-form";
 import type { Gap } from "../form/read-conditions";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import { describeGaps } from "../words/gaps";
 import { refusalDetail, refusalTitle } from "../words/refusal";
 
@@ -24,14 +24,14 @@ const words = text.performance;
 /** A deeper layer is no longer a wet runway. */
 const WET_MAX_DEPTH_MM = 3;
 
-type Props = { situation: Situation; gaps: Gap[]; answer: object | null; children?: ReactNode };
+type Props = { checkedForm: CheckedForm; gaps: Gap[]; answer: object | null; children?: ReactNode };
 
 /** Stands in the result's place, and says what is missing or why there is no answer. */
-export function NoResult({ situation, gaps, answer, children }: Props) {
-	const { basis, edit, remarks, deferrals } = situation;
+export function NoResult({ checkedForm, gaps, answer, children }: Props) {
+	const { aircraftData, edit, remarks, deferrals } = checkedForm;
 	const refusal = answer && isRefusal(answer) ? answer : null;
 	const units = useUnits();
-	const lines = refusal ? [refusalDetail(refusal, basis.database, units)] : describeGaps(gaps);
+	const lines = refusal ? [refusalDetail(refusal, aircraftData.database, units)] : describeGaps(gaps);
 	return (
 		<Card role="region" aria-label={words.result.title} signal={refusal ? "danger" : undefined} style={styles.card}>
 			<Row wrap gap="wide">

@@ -12,7 +12,7 @@ import type { Fact } from "@/store/useSeenFacts";
 
 import { fingerprint } from "../fingerprint";
 import { acknowledge, takeSheetWeight } from "../form/changes";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import { describeCaution } from "../words/caution";
 
 const words = text.performance;
@@ -25,19 +25,19 @@ function runwayFact({ icao, elevationFt, magVarDeg }: Airport, runway: Runway, u
 	};
 }
 
-type Props = { screen: "takeoff" | "landing"; situation: Situation };
+type Props = { screen: "takeoff" | "landing"; checkedForm: CheckedForm };
 
 /** What the crew must see before the figures: what a sync changed, and what looks like a gross error. */
-export function Notices({ screen, situation }: Props) {
-	const { basis, airport, cautions, edit, sheet, sheetWeight } = situation;
-	const { runway, conditions } = situation.reading;
-	const isReturn = situation.form.weightFrom === "takeoff";
+export function Notices({ screen, checkedForm }: Props) {
+	const { aircraftData, airport, cautions, edit, sheet, sheetWeight } = checkedForm;
+	const { runway, conditions } = checkedForm.parsed;
+	const isReturn = checkedForm.form.weightFrom === "takeoff";
 	const units = useUnits();
 	const scope = useScopeKey();
 	const facts = [
-		databaseFact(basis),
-		deferralsFact(basis),
-		...operatingFacts(basis, units.mass),
+		databaseFact(aircraftData),
+		deferralsFact(aircraftData),
+		...operatingFacts(aircraftData, units.mass),
 		...(airport && runway ? [runwayFact(airport, runway, units.length)] : []),
 	];
 	return (

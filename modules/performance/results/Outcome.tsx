@@ -1,20 +1,19 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Standby } from "@/components/Standby";
-import { Box } from "@/components/elements";
 
 type Props = { figures: ReactNode; /** Shown while there are no figures. */ instead: ReactNode };
 
 /** Gives both the one place, so that the diagram below holds still while a field is being typed. */
 export function Outcome({ figures, instead }: Props) {
 	return (
-		<Box style={styles.stack}>
+		<View style={styles.stack}>
 			<Standby readOnly style={styles.layer}>
 				{figures}
 			</Standby>
-			{!figures && <Box style={[styles.layer, styles.over]}>{instead}</Box>}
-		</Box>
+			{!figures && <View style={[styles.layer, styles.over]}>{instead}</View>}
+		</View>
 	);
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { Box } from "@/components/elements";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
 import { paletteStyles } from "@/hooks/usePalette";
@@ -64,9 +64,9 @@ export function Tile({ title, detail, chosen, inGrid, onPress, children }: Props
 			{content}
 		</Touchable>
 	) : (
-		<Box role="group" aria-label={title} style={style}>
+		<View role="group" aria-label={title} style={style}>
 			{content}
-		</Box>
+		</View>
 	);
 }
 

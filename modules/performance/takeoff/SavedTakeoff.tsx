@@ -6,7 +6,7 @@ import { useUnits } from "@/hooks/useUnits";
 
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
 import { SavedDeferrals } from "../results/SavedDeferrals";
-import { useAirport } from "../useSituation";
+import { useAirport } from "../useCheckedForm";
 
 import { TakeoffFigures } from "./TakeoffFigures";
 import { V1Slider } from "./slider/V1Slider";

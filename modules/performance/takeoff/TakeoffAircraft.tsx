@@ -8,7 +8,7 @@ import { AUTO_FLAP } from "@/contract/takeoff";
 import { text } from "@/i18n";
 
 import { AircraftCard } from "../inputs/AircraftCard";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 import type { Problems } from "../words/gaps";
 
 import { mayAssume, takeoffDraft, type TakeoffForm } from "./takeoff-form";
@@ -16,10 +16,10 @@ import { mayAssume, takeoffDraft, type TakeoffForm } from "./takeoff-form";
 const words = text.takeoff;
 const { edit } = takeoffDraft;
 
-type Props = { form: TakeoffForm; situation: Situation; problems: Problems };
+type Props = { form: TakeoffForm; checkedForm: CheckedForm; problems: Problems };
 
-export function TakeoffAircraft({ form, situation, problems }: Props) {
-	const settings = situation.basis.database.file.tables?.takeoff?.flaps;
+export function TakeoffAircraft({ form, checkedForm, problems }: Props) {
+	const settings = checkedForm.aircraftData.database.file.tables?.takeoff?.flaps;
 	const flaps = useMemo(
 		() => [{ value: AUTO_FLAP, label: words.autoFlap }, ...(settings ?? []).map((value) => ({ value, label: value }))],
 		[settings],
@@ -29,7 +29,7 @@ export function TakeoffAircraft({ form, situation, problems }: Props) {
 	const capProblem = problems.maxAssumed;
 	return (
 		<AircraftCard
-			situation={situation}
+			checkedForm={checkedForm}
 			problems={problems}
 			flaps={flaps}
 			field={

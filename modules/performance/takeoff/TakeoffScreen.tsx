@@ -4,8 +4,8 @@ import { Worksheet } from "@/components/Worksheet";
 import { isRefusal } from "@/contract/refusal";
 import { calculateTakeoff } from "@/engine";
 import { useScopeKey } from "@/hooks/useAircraft";
-import type { Basis } from "@/hooks/useDatabase";
-import { useSettled } from "@/hooks/useSettled";
+import type { AircraftData } from "@/hooks/useDatabase";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useUnits } from "@/hooks/useUnits";
 import { reportTakeoffLimit } from "@/store/useHandoff";
 
@@ -19,8 +19,8 @@ import { NoResult } from "../results/NoResult";
 import { Notices } from "../results/Notices";
 import { Outcome } from "../results/Outcome";
 import { isTooLight } from "../results/SideTable";
-import { useCalculate } from "../useCalculate";
-import { useSituation } from "../useSituation";
+import { useCalculateButton } from "../useCalculateButton";
+import { useCheckedForm } from "../useCheckedForm";
 
 import { RunwayAnalysis } from "./RunwayAnalysis";
 import { TakeoffAircraft } from "./TakeoffAircraft";
@@ -32,26 +32,26 @@ import { readTakeoff, takeoffDraft } from "./takeoff-form";
 import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 
 export function TakeoffScreen() {
-	return <DataGate needs="takeoff">{(basis) => <Takeoff basis={basis} />}</DataGate>;
+	return <DataGate needs="takeoff">{(aircraftData) => <Takeoff aircraftData={aircraftData} />}</DataGate>;
 }
 
-function Takeoff({ basis }: { basis: Basis }) {
-	const { database } = basis;
+function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
+	const { database } = aircraftData;
 	const scope = useScopeKey();
 	const { mass } = useUnits();
 	const form = useDraftForm(takeoffDraft);
-	const situation = useSituation(basis, form, takeoffDraft, "towKg");
-	const { airport, remarks, deferrals } = situation;
-	const { runway, shortening, wind } = situation.reading;
+	const checkedForm = useCheckedForm(aircraftData, form, takeoffDraft, "towKg");
+	const { airport, remarks, deferrals } = checkedForm;
+	const { runway, shortening, wind } = checkedForm.parsed;
 	// A step of the slider must leave `input` as it is, or the side tables would be worked out again.
-	const { gaps, input } = useMemo(() => readTakeoff(form, situation.reading), [form, situation.reading]);
-	const { worksheet, problems, calculate } = useCalculate(gaps);
+	const { gaps, input } = useMemo(() => readTakeoff(form, checkedForm.parsed), [form, checkedForm.parsed]);
+	const { worksheet, problems, calculate } = useCalculateButton(gaps);
 
-	const inputsKey = fingerprint([basis.entry.checksum, input]);
+	const inputsKey = fingerprint([aircraftData.entry.checksum, input]);
 	const v1 = useChosenV1(inputsKey);
 	const answer = input && calculateTakeoff(database, { ...input, v1Sel: v1.knots });
 	const result = answer && !isRefusal(answer) ? answer : null;
-	const isSettled = useSettled(inputsKey);
+	const isSettled = useDebouncedValue(inputsKey) === inputsKey;
 	const settledInput = isSettled ? input : null;
 
 	function onSaved(record: PerformanceRecord) {
@@ -65,20 +65,20 @@ function Takeoff({ basis }: { basis: Basis }) {
 			inputs={
 				<InputCards
 					withIntersection
-					situation={situation}
+					checkedForm={checkedForm}
 					problems={problems}
 					costOf={settledInput && ((code) => takeoffPenaltyCost(database, settledInput, code, mass))}
 				>
-					<TakeoffAircraft form={form} situation={situation} problems={problems} />
+					<TakeoffAircraft form={form} checkedForm={checkedForm} problems={problems} />
 				</InputCards>
 			}
 			results={
 				<>
-					<Notices screen="takeoff" situation={situation} />
+					<Notices screen="takeoff" checkedForm={checkedForm} />
 					<Outcome
 						figures={result && <TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />}
 						instead={
-							<NoResult situation={situation} gaps={gaps} answer={answer}>
+							<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer}>
 								{form.condition === "contaminated" && <NotPermitted reason="contaminated" />}
 							</NoResult>
 						}
@@ -105,12 +105,12 @@ function Takeoff({ basis }: { basis: Basis }) {
 			}
 			actions={
 				<SaveActions
-					situation={situation}
+					checkedForm={checkedForm}
 					content={result && { kind: "takeoff", result }}
 					onCalculate={calculate}
 					onSaved={onSaved}
 				>
-					<ToLanding situation={situation} />
+					<ToLanding checkedForm={checkedForm} />
 				</SaveActions>
 			}
 		/>

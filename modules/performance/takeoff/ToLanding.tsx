@@ -12,27 +12,27 @@ import { text } from "@/i18n";
 import type { Change } from "../form/conditions-form";
 import { toDestination, toImmediateReturn } from "../landing/from-takeoff";
 import { landingDraft, type LandingForm } from "../landing/landing-form";
-import type { Situation } from "../useSituation";
+import type { CheckedForm } from "../useCheckedForm";
 
 const words = text.takeoff.toLanding;
 
-export function ToLanding({ situation }: { situation: Situation }) {
+export function ToLanding({ checkedForm }: { checkedForm: CheckedForm }) {
 	const [asking, setAsking] = useState(false);
 	return (
 		<>
 			<Button label={words.open} onPress={() => setAsking(true)} />
-			{asking && <Choice situation={situation} onClose={() => setAsking(false)} />}
+			{asking && <Choice checkedForm={checkedForm} onClose={() => setAsking(false)} />}
 		</>
 	);
 }
 
-function Choice({ situation, onClose }: { situation: Situation; onClose: () => void }) {
-	const { form, airport, sheet, reading } = situation;
+function Choice({ checkedForm, onClose }: { checkedForm: CheckedForm; onClose: () => void }) {
+	const { form, airport, sheet, parsed } = checkedForm;
 	const destination = useFlight()?.destination;
 	const { mass } = useUnits();
 	const weight = (kg: number) => formatQuantity(kg, mass, "up");
 	const returning =
-		airport && reading.weightKg !== undefined && words.returnDetail(airport.icao, weight(reading.weightKg));
+		airport && parsed.weightKg !== undefined && words.returnDetail(airport.icao, weight(parsed.weightKg));
 
 	function go(change: Change<LandingForm>) {
 		landingDraft.edit(change);

@@ -9,7 +9,7 @@ import { ok } from "@/formats/numbers";
 import { blankConditions, conditionsFormSchema } from "../form/conditions-form";
 import { createDraft } from "../form/draft";
 import { conditionsFormOf } from "../form/from-record";
-import { type ConditionsReading, type Gap, gapsIn, valueOf } from "../form/read-conditions";
+import { type ParsedConditions, type Gap, gapsIn, valueOf } from "../form/read-conditions";
 
 const takeoffFormSchema = conditionsFormSchema.extend({
 	antiIce: z.boolean(),
@@ -32,18 +32,15 @@ export const takeoffDraft = createDraft<TakeoffForm>("takeoff", takeoffFormSchem
 export const mayAssume = (form: TakeoffForm) => !form.fullThrust && form.condition !== "contaminated";
 
 /** The engine's input at the default V1, or the gaps that stand in its way. */
-export function readTakeoff(
-	form: TakeoffForm,
-	reading: ConditionsReading,
-): { gaps: Gap[]; input: TakeoffInput | null } {
+export function readTakeoff(form: TakeoffForm, parsed: ParsedConditions): { gaps: Gap[]; input: TakeoffInput | null } {
 	const cap = mayAssume(form) && form.maxAssumed.trim() !== "" ? readTemperature(form.maxAssumed) : ok(null);
-	const gaps = [...reading.gaps, ...gapsIn([["maxAssumed", cap]])];
-	if (gaps.length > 0 || !reading.conditions) return { gaps, input: null };
+	const gaps = [...parsed.gaps, ...gapsIn([["maxAssumed", cap]])];
+	if (gaps.length > 0 || !parsed.conditions) return { gaps, input: null };
 	const { intersection, antiIce, packsOn, fullThrust } = form;
 	return {
 		gaps,
 		input: {
-			...reading.conditions,
+			...parsed.conditions,
 			intersection,
 			antiIce,
 			packsOn,

@@ -1,10 +1,10 @@
 import { memo, useMemo } from "react";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
 import { FONT } from "@/constants/lettering";
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import type { LoadsheetInput } from "@/contract/loadsheet";
 import { paletteStyles, usePalette } from "@/hooks/usePalette";
 import { useSize } from "@/hooks/useSize";
@@ -18,17 +18,17 @@ import { compartments, DECK, fuselagePath, SHAPE_HEIGHT } from "./aircraft-shape
 const LETTER_WIDTH = 6.5;
 const LEVEL_HEIGHT = 5;
 
-type Props = { loading: Loading; input: LoadsheetInput };
+type Props = { loading: LoadingData; input: LoadsheetInput };
 
 /** How full each zone and hold is, where it lies in the aircraft. */
 export function AircraftOutline({ loading, input }: Props) {
 	const { size, gauge } = useSize("aircraft-outline");
 	return (
-		<Box accessible role="img" aria-label={text.weightBalance.chart.aircraft} style={useStyles().frame}>
+		<View accessible role="img" aria-label={text.weightBalance.chart.aircraft} style={useStyles().frame}>
 			{gauge}
 			{size && <Fuselage width={size.width} />}
 			{size && <Decks loading={loading} input={input} width={size.width} />}
-		</Box>
+		</View>
 	);
 }
 
@@ -69,14 +69,14 @@ const Compartment = memo(function Compartment({ id, x, y, width, share, isOver }
 	const isNarrow = width < DECK.height;
 	const level = isNarrow ? { width, height: DECK.height * full } : { width: width * full, height: LEVEL_HEIGHT };
 	return (
-		<Box style={[styles.compartment, isOver && styles.overfull, { left: x, top: y, width }]}>
-			<Box style={[styles.level, isOver && styles.overLevel, level]} />
+		<View style={[styles.compartment, isOver && styles.overfull, { left: x, top: y, width }]}>
+			<View style={[styles.level, isOver && styles.overLevel, level]} />
 			{!isNarrow && (
 				<Text tone={isOver ? "danger" : "text"} allowFontScaling={false} numberOfLines={1} style={styles.name}>
 					{name}
 				</Text>
 			)}
-		</Box>
+		</View>
 	);
 });
 

@@ -1,10 +1,9 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
@@ -31,10 +30,10 @@ export function EnvelopeChart({ balance, result, unit }: Props) {
 	const outlines = envelopeOutlines({ file: balance });
 	return (
 		<Card title={words.title} style={styles.card}>
-			<Box style={styles.plot}>
+			<View style={styles.plot}>
 				{gauge}
 				{size && <Plot {...{ balance, result, unit, outlines, size }} />}
-			</Box>
+			</View>
 			<Key outlines={outlines} />
 		</Card>
 	);

@@ -1,8 +1,7 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 
-import { Box } from "@/components/elements";
 import { FONT } from "@/constants/lettering";
 import type { ChartPoint } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
@@ -55,7 +54,7 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 	];
 
 	return (
-		<Box aria-hidden testID="envelope-outlines" style={styles.layer}>
+		<View aria-hidden testID="envelope-outlines" style={styles.layer}>
 			<Svg {...size}>
 				<Path d={pathThrough(takeoff.map(scale.place))} fill={palette.accentSoft} />
 				<SvgText {...caption} x={0} y={10}>
@@ -78,7 +77,7 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 					</SvgText>
 				))}
 			</Svg>
-			<Box style={styles.chart}>
+			<View style={styles.chart}>
 				<LineChart
 					// The library works its lines out again only for some of its props.
 					key={`${size.width}/${size.height}/${unit}`}
@@ -108,8 +107,8 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 					// It runs its animation's timers even when nothing is animated.
 					animationDuration={0}
 				/>
-			</Box>
-		</Box>
+			</View>
+		</View>
 	);
 }
 

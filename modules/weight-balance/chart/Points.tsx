@@ -1,8 +1,8 @@
 import { memo } from "react";
+import { View } from "react-native";
+import { Path, Svg } from "react-native-svg";
 
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
-import { Path, Svg } from "@/components/shapes";
 import { FONT } from "@/constants/lettering";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
@@ -30,7 +30,7 @@ export function Points({ balance, result, scale, size }: Props) {
 	const burn = pathThrough(burnPath({ file: balance }, result).map(scale.place));
 	const burnColour = palette[result.blocks.includes("BURN_CG") ? "danger" : STROKES.burn.colour];
 	return (
-		<Box accessible role="img" aria-label={words.describe(marks.map(({ label }) => label.words))} style={styles.layer}>
+		<View accessible role="img" aria-label={words.describe(marks.map(({ label }) => label.words))} style={styles.layer}>
 			<Svg {...size}>
 				<Path d={burn} fill="none" stroke={burnColour} strokeWidth={STROKES.burn.width} strokeLinejoin="round" />
 			</Svg>
@@ -45,13 +45,13 @@ export function Points({ balance, result, scale, size }: Props) {
 				/>
 			))}
 			{marks.map(({ phase, x, y, inside }) => (
-				<Box
+				<View
 					key={phase}
 					testID={`point-${phase}`}
 					style={[styles.point, !inside && styles.outside, { transform: [{ translateX: x }, { translateY: y }] }]}
 				/>
 			))}
-		</Box>
+		</View>
 	);
 }
 

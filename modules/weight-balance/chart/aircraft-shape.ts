@@ -1,4 +1,4 @@
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 
 /** Shares of the drawing's width. */
 const CABIN = { from: 0.1, to: 0.86 };
@@ -28,7 +28,7 @@ function extents<Station extends { armM: number }>(stations: Station[], mostM: n
 }
 
 /** Each zone and hold as a box centred on its arm. A database gives no lengths, so they come from the spacing. */
-export function compartments({ zones, holds, mac }: Loading, width: number) {
+export function compartments({ zones, holds, mac }: LoadingData, width: number) {
 	const armsM = [...zones, ...holds].map(({ armM }) => armM);
 	const spanM = Math.max(mac.lengthM, Math.max(...armsM) - Math.min(...armsM));
 	const cabin = extents(zones, spanM);

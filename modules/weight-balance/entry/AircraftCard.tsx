@@ -40,7 +40,7 @@ const AircraftFields = memo(function AircraftFields(props: FieldsProps) {
 	const { aircraft, flight, action, loading, unit, edit, markingOf, override, extraCrew, ...entries } = props;
 	const extraCrewMass = formatQuantity(extraCrew * loading.crew.massKg, unit, "nearest");
 	return (
-		<Card role="form" title={words.aircraft} action={action}>
+		<Card title={words.aircraft} action={action}>
 			<Row align="top" gap="tight">
 				<Field
 					label={words.flight}

@@ -4,7 +4,7 @@ import { Card } from "@/components/Card";
 import { Column } from "@/components/Layout";
 import { Meter } from "@/components/Meter";
 import { Text } from "@/components/Text";
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import type { MassUnit } from "@/contract/units";
 import { sum } from "@/engine/numbers";
 import { formatQuantity } from "@/formats/figures";
@@ -23,7 +23,7 @@ const words = text.weightBalance;
 export function CargoCard({ entries, input, loading, unit, edit, markingOf }: CardProps) {
 	const totalKg = sum(input.cargoByHoldKg);
 	return (
-		<Card role="form" title={`${words.entry.cargo} · ${formatQuantity(totalKg, unit, "nearest")}`}>
+		<Card title={`${words.entry.cargo} · ${formatQuantity(totalKg, unit, "nearest")}`}>
 			<Grid columns={4}>
 				{loading.holds.map((hold, at) => (
 					<HoldField
@@ -42,7 +42,7 @@ export function CargoCard({ entries, input, loading, unit, edit, markingOf }: Ca
 }
 
 type HoldProps = Marking & {
-	hold: Loading["holds"][number];
+	hold: LoadingData["holds"][number];
 	value: MassEntry;
 	massKg: number;
 	unit: MassUnit;

@@ -23,7 +23,7 @@ export function FuelCard({ entries, result, unit, edit, markingOf }: CardProps &
 		</Text>
 	);
 	return (
-		<Card role="form" title={words.fuel} action={onBoard}>
+		<Card title={words.fuel} action={onBoard}>
 			<Row align="top" gap="tight">
 				{FUELS.map((fuel) => (
 					<FuelField key={fuel} fuel={fuel} value={entries[fuel]} unit={unit} edit={edit} {...markingOf(fuel)} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 
 /** Cells of equal width, in rows of at most `columns`. */
@@ -9,13 +8,13 @@ export function Grid({ columns, children }: { columns: number; children: ReactEl
 	const perRow = Math.ceil(children.length / Math.ceil(children.length / columns));
 	const width = { width: `${Math.floor(10_000 / perRow) / 100}%` } as const;
 	return (
-		<Box style={styles.grid}>
+		<View style={styles.grid}>
 			{children.map((cell) => (
-				<Box key={cell.key} style={[styles.cell, width]}>
+				<View key={cell.key} style={[styles.cell, width]}>
 					{cell}
-				</Box>
+				</View>
 			))}
-		</Box>
+		</View>
 	);
 }
 

@@ -9,8 +9,8 @@ import { Text } from "@/components/Text";
 import { toast } from "@/components/Toasts";
 import { GAP } from "@/constants/metrics";
 import { ADULT, type ZonePassengers } from "@/contract/loadsheet";
+import { useDeepMemo } from "@/hooks/useDeepMemo";
 import { useFormFactor } from "@/hooks/useFormFactor";
-import { useStable } from "@/hooks/useStable";
 import { text } from "@/i18n";
 
 import { type Edit, type Entries, usesCategories } from "../sheet/entries";
@@ -34,7 +34,7 @@ type CabinProps = Pick<CardProps, "loading" | "edit" | "markingOf"> & {
 
 /** Typing in another card leaves the cabin's props as they were, so it is not drawn again. */
 export function PassengersCard({ entries: { passengers }, input, loading, edit, markingOf }: CardProps) {
-	const paxByZone = useStable(input.paxByZone);
+	const paxByZone = useDeepMemo(input.paxByZone);
 	const fields = loading.zones.flatMap(({ id }) => fieldsOf(id, Object.keys(passengers[id] ?? {})));
 	return <Cabin {...{ passengers, paxByZone, loading, edit }} markingOf={markingsOver(fields, markingOf)} />;
 }
@@ -125,7 +125,7 @@ const ZoneRow = memo(function ZoneRow({ counts, categories, isHeaded, edit, mark
 	return (
 		<>
 			{isHeaded && <Headings categories={categories} />}
-			<Row role="form" aria-label={words.zone(zone)} gap="tight" align="top">
+			<Row role="group" aria-label={words.zone(zone)} gap="tight" align="top">
 				<ZoneHead {...fullness} />
 				{categories.map((category) => (
 					<SeatField

@@ -4,7 +4,7 @@ import { Button } from "@/components/Button";
 import { Field } from "@/components/Field";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import { spreadPassengers } from "@/engine";
 import { readWholeNumber } from "@/formats/numbers";
 import { text } from "@/i18n";
@@ -16,7 +16,7 @@ const words = text.weightBalance.entry;
 /** The first column of the table of categories. */
 export const ROW_HEAD = { width: 58 };
 
-type Props = { loading: Loading; categories: string[]; edit: Edit };
+type Props = { loading: LoadingData; categories: string[]; edit: Edit };
 
 /** Seats the totals evenly, in place of whoever was seated. */
 export function SpreadTotals({ loading, categories, edit }: Props) {
@@ -26,9 +26,9 @@ export function SpreadTotals({ loading, categories, edit }: Props) {
 	function spread() {
 		const totals: Record<string, number> = {};
 		for (const category of categories) {
-			const reading = readWholeNumber(typed[category] ?? "");
-			if (reading.state === "wrong") return setProblem(text.fields[reading.problem]);
-			if (reading.state === "ok") totals[category] = reading.value;
+			const parsed = readWholeNumber(typed[category] ?? "");
+			if (parsed.state === "wrong") return setProblem(text.fields[parsed.problem]);
+			if (parsed.state === "ok") totals[category] = parsed.value;
 		}
 		if (Object.keys(totals).length === 0) return setProblem(words.spreadNothing);
 		const seated = spreadPassengers(loading, totals);

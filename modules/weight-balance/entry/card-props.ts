@@ -1,4 +1,4 @@
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import type { LoadsheetInput } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 
@@ -10,7 +10,7 @@ import type { MarkingOf } from "./fields";
 export type CardProps = {
 	entries: Entries;
 	input: LoadsheetInput;
-	loading: Loading;
+	loading: LoadingData;
 	unit: MassUnit;
 	edit: Edit;
 	markingOf: MarkingOf;

@@ -8,7 +8,7 @@ import { Field } from "@/components/Field";
 import { Column, Row } from "@/components/Layout";
 import { Select } from "@/components/Select";
 import { Text } from "@/components/Text";
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import type { Database } from "@/engine";
@@ -111,7 +111,7 @@ function Outcome({ scope, verdict, unit }: { scope: string; verdict: ChangeVerdi
 
 type LineProps = {
 	line: ChangeLine;
-	loading: Loading;
+	loading: LoadingData;
 	unit: MassUnit;
 	asked: boolean;
 	onChange: (part: Partial<ChangeLine>) => void;
@@ -126,8 +126,8 @@ function LineFields({ line, loading, unit, asked, onChange, onRemove }: LineProp
 	];
 	const categories = Object.keys(loading.passengerMassKg).map((value) => ({ value, label: category(value) }));
 	const isZone = zoneOf(line, loading) !== undefined;
-	const reading = readLine(line, loading, unit);
-	const missing = asked && reading.state === "empty" ? text.fields.empty : undefined;
+	const parsed = readLine(line, loading, unit);
+	const missing = asked && parsed.state === "empty" ? text.fields.empty : undefined;
 	return (
 		<Column gap="tight">
 			<Row align="top">
@@ -157,7 +157,7 @@ function LineFields({ line, loading, unit, asked, onChange, onRemove }: LineProp
 					keypad="whole"
 					suffix={line.place && !isZone ? unit : undefined}
 					value={line.amount}
-					problem={reading.state === "wrong" ? text.fields[reading.problem] : line.place ? missing : undefined}
+					problem={parsed.state === "wrong" ? text.fields[parsed.problem] : line.place ? missing : undefined}
 					onChange={(amount) => onChange({ amount })}
 				/>
 				<ChipChoice

@@ -1,7 +1,7 @@
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import type { MassUnit } from "@/contract/units";
 import type { Fix } from "@/engine";
 import { text } from "@/i18n";
@@ -14,7 +14,7 @@ const words = text.weightBalance.fix;
 type Load = Pick<Entries, "passengers" | "cargo">;
 export type AppliedFix = { instruction: string; before: Load; after: Load };
 
-type Props = { fix?: Fix; loading: Loading; unit: MassUnit; edit: Edit; onApplied: (applied: AppliedFix) => void };
+type Props = { fix?: Fix; loading: LoadingData; unit: MassUnit; edit: Edit; onApplied: (applied: AppliedFix) => void };
 
 export function FixCard({ fix, loading, unit, edit, onApplied }: Props) {
 	if (!fix) {

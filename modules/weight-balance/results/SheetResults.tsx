@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
 import { Column, Row } from "@/components/Layout";
 import { Pane } from "@/components/Pane";
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
@@ -77,7 +76,7 @@ export function SheetResults({ balance, result, soFar, unit, forFlight, caption,
 		<>
 			{tiles}
 			<Row align={isWide ? "stretch" : "top"} style={isWide && styles.rest}>
-				<Box style={styles.chart}>{chart}</Box>
+				<View style={styles.chart}>{chart}</View>
 				{isWide ? (
 					<Pane style={styles.side} contentStyle={styles.scrolled}>
 						{side}

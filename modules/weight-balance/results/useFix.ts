@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import type { Database, Fix } from "@/engine";
-import { useSettled } from "@/hooks/useSettled";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 
 import { fixFor } from "../sheet/fix";
 
@@ -13,7 +13,7 @@ export type Offer = { fix: Fix | undefined; isCurrent: boolean };
 /** The smallest fix of a blocked sheet. It follows the result by a moment. */
 export function useFix(database: Database, result: LoadsheetResult | null, unit: MassUnit): Offer | undefined {
 	const blocked = result?.reasons.length ? result : null;
-	const isSettled = useSettled(blocked);
+	const isSettled = useDebouncedValue(blocked) === blocked;
 	const [found, setFound] = useState<{ blocked: LoadsheetResult; unit: MassUnit; fix: Fix | undefined }>();
 	const isCurrent = found?.blocked === blocked && found.unit === unit;
 

@@ -2,7 +2,7 @@ import type { LoadsheetInput, LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
 import { isRefusal } from "@/contract/refusal";
 import { calculateLoadsheet, type Database } from "@/engine";
-import type { Basis } from "@/hooks/useDatabase";
+import type { AircraftData } from "@/hooks/useDatabase";
 import { text } from "@/i18n";
 
 import type { Entries } from "./entries";
@@ -26,7 +26,7 @@ export function balanceOf({ file: { loading, envelope } }: Database): Balance {
 /** The one input that the fields let through and the engine refuses. */
 const TOO_LIGHT = { field: "dow", label: text.weightBalance.entry.dow, message: text.weightBalance.results.tooLight };
 
-export function calculateDraft(entries: Entries, { aircraft, database }: Basis): Calculation {
+export function calculateDraft(entries: Entries, { aircraft, database }: AircraftData): Calculation {
 	const { loading } = balanceOf(database);
 	const { input, faults } = readEntries(entries, aircraft, loading);
 	const strays = strayLoad(entries, loading);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import { ADULT, type LoadsheetInput, type ZonePassengers } from "@/contract/loadsheet";
 import { type LoadsheetRecord, runwayLimitSchema } from "@/contract/records/loadsheet";
 import { type MassUnit, unitsSchema } from "@/contract/units";
@@ -56,10 +56,10 @@ export const asTyped = (entry: MassEntry, unit: MassUnit): Typed<MassUnit> =>
 const countTexts = (zone: ZonePassengers = 0) =>
 	Object.fromEntries(Object.entries(byCategory(zone)).map(([name, count]) => [name, count ? String(count) : ""]));
 
-export const passengerEntries = (paxByZone: ZonePassengers[], { zones }: Loading): Entries["passengers"] =>
+export const passengerEntries = (paxByZone: ZonePassengers[], { zones }: LoadingData): Entries["passengers"] =>
 	Object.fromEntries(zones.map(({ id }, at) => [id, countTexts(paxByZone[at])]));
 
-export function loadEntries({ paxByZone, cargoByHoldKg }: LoadsheetInput, loading: Loading) {
+export function loadEntries({ paxByZone, cargoByHoldKg }: LoadsheetInput, loading: LoadingData) {
 	const masses = loading.holds.map(
 		({ id }, at) => [id, cargoByHoldKg[at] ? { kg: cargoByHoldKg[at] } : NO_MASS] as const,
 	);

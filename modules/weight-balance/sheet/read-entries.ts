@@ -1,7 +1,7 @@
 import type { Aircraft } from "@/contract/aircraft";
-import type { Loading } from "@/contract/database";
+import type { LoadingData } from "@/contract/database";
 import type { LoadsheetInput } from "@/contract/loadsheet";
-import { type FieldReading, readQuantity } from "@/formats/fields";
+import { type ParsedField, readQuantity } from "@/formats/fields";
 import { ok, readDecimal, readWholeNumber } from "@/formats/numbers";
 import { text } from "@/i18n";
 
@@ -12,7 +12,7 @@ const words = text.weightBalance;
 /** A field that keeps the sheet from being calculated. With no `message`, it is only empty. */
 export type FieldFault = { field: string; label: string; message?: string };
 
-export type SheetReading = {
+export type ParsedSheet = {
 	/** A field at fault counts as nothing here, so only a reading with no faults gives the sheet. */
 	input: LoadsheetInput;
 	faults: FieldFault[];
@@ -25,19 +25,19 @@ export const seatLabel = (zone: string, category: string) => `${words.zone(zone)
 const readMass = (entry: MassEntry) => ("kg" in entry ? ok(entry.kg) : readQuantity(entry));
 
 /** An empty passenger or cargo field means none. Fuel has no default. */
-export function readEntries(entries: Entries, aircraft: Aircraft, loading: Loading): SheetReading {
+export function readEntries(entries: Entries, aircraft: Aircraft, loading: LoadingData): ParsedSheet {
 	const faults: FieldFault[] = [];
 
-	function optional(field: string, label: string, reading: FieldReading<number>) {
-		if (reading.state === "wrong") faults.push({ field, label, message: text.fields[reading.problem] });
-		return reading.state === "ok" ? reading.value : 0;
+	function optional(field: string, label: string, parsed: ParsedField<number>) {
+		if (parsed.state === "wrong") faults.push({ field, label, message: text.fields[parsed.problem] });
+		return parsed.state === "ok" ? parsed.value : 0;
 	}
-	function required(field: "dow" | "doi" | "crew" | (typeof FUELS)[number], reading: FieldReading<number>) {
+	function required(field: "dow" | "doi" | "crew" | (typeof FUELS)[number], parsed: ParsedField<number>) {
 		const label = words.entry[field];
-		const isZero = reading.state === "ok" && reading.value === 0;
-		if (reading.state === "empty") faults.push({ field, label });
+		const isZero = parsed.state === "ok" && parsed.value === 0;
+		if (parsed.state === "empty") faults.push({ field, label });
 		if (isZero && (field === "dow" || field === "crew")) faults.push({ field, label, message: words.entry.aboveZero });
-		return optional(field, label, reading);
+		return optional(field, label, parsed);
 	}
 	function seated(zone: string) {
 		const typed = Object.entries(entries.passengers[zone] ?? {});
@@ -69,11 +69,10 @@ export function readEntries(entries: Entries, aircraft: Aircraft, loading: Loadi
 export const onlyFuelIsEmpty = (faults: FieldFault[]) =>
 	faults.every(({ field, message }) => !message && FUELS.some((fuel) => fuel === field));
 
-const isLoad = (reading: FieldReading<number>) =>
-	reading.state === "wrong" || (reading.state === "ok" && reading.value > 0);
+const isLoad = (parsed: ParsedField<number>) => parsed.state === "wrong" || (parsed.state === "ok" && parsed.value > 0);
 
 /** Load under a zone, category or hold that a new database has dropped. It must never vanish unseen. */
-export function strayLoad({ passengers, cargo }: Entries, loading: Loading) {
+export function strayLoad({ passengers, cargo }: Entries, loading: LoadingData) {
 	const hasSeats = (zone: string, category: string) =>
 		category in loading.passengerMassKg && loading.zones.some(({ id }) => id === zone);
 	const seats = Object.entries(passengers).flatMap(([zone, counts]) =>

@@ -1,7 +1,7 @@
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import { type LoadChange, type LoadsheetRecord, loadsheetRecordSchema } from "@/contract/records/loadsheet";
 import { newRecordHeader } from "@/hooks/record-header";
-import type { Basis } from "@/hooks/useDatabase";
+import type { AircraftData } from "@/hooks/useDatabase";
 import { newId } from "@/services/device";
 import { removeRecord, saveRecord } from "@/store/useRecords";
 import { signedInUser } from "@/store/useSession";
@@ -10,10 +10,10 @@ import { balanceOf } from "./calculate-draft";
 import { type Draft, type Leg, markFinal } from "./useDraft";
 
 /** A draft in the shape of a record, to be printed or finalised. */
-export function draftRecord(basis: Basis, draft: Draft, result: LoadsheetResult): LoadsheetRecord {
+export function draftRecord(aircraftData: AircraftData, draft: Draft, result: LoadsheetResult): LoadsheetRecord {
 	const { sheetId, edition, entries } = draft;
 	return {
-		...newRecordHeader(basis, result.reasons.length === 0),
+		...newRecordHeader(aircraftData, result.reasons.length === 0),
 		id: draft.recordId,
 		kind: "loadsheet",
 		sheetId,
@@ -21,9 +21,9 @@ export function draftRecord(basis: Basis, draft: Draft, result: LoadsheetResult)
 		status: "draft",
 		flightNo: draft.flight?.number ?? entries.flightNo.trim().toUpperCase(),
 		commander: "",
-		standard: { dow: basis.aircraft.dow, doi: basis.aircraft.doi },
+		standard: { dow: aircraftData.aircraft.dow, doi: aircraftData.aircraft.doi },
 		runwayLimit: entries.runwayLimit,
-		balance: balanceOf(basis.database),
+		balance: balanceOf(aircraftData.database),
 		result,
 		lastMinute: null,
 	};
@@ -48,5 +48,5 @@ export async function recordChange(leg: Leg, record: LoadsheetRecord, lines: Loa
 }
 
 /** Whether the aircraft still has the database, DOW and DOI that the sheet was made with. */
-export const isCurrent = ({ database, standard }: LoadsheetRecord, { entry, aircraft }: Basis) =>
+export const isCurrent = ({ database, standard }: LoadsheetRecord, { entry, aircraft }: AircraftData) =>
 	database.checksum === entry.checksum && standard.dow === aircraft.dow && standard.doi === aircraft.doi;

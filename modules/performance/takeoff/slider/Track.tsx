@@ -1,5 +1,6 @@
+import { View } from "react-native";
+
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
 import { LETTERING } from "@/constants/lettering";
 import { CORNER, GAP } from "@/constants/metrics";
 import { clamp } from "@/engine/numbers";
@@ -37,17 +38,17 @@ export function Track({ range, width, valid }: Props) {
 			<Text {...small} style={styles.max}>
 				{range.max}
 			</Text>
-			<Box style={[styles.rail, range.min === range.max && styles.fixed]} />
-			<Box testID="v1-band" style={[styles.band, { left: bandLeft, width: bandRight - bandLeft }]} />
+			<View style={[styles.rail, range.min === range.max && styles.fixed]} />
+			<View testID="v1-band" style={[styles.band, { left: bandLeft, width: bandRight - bandLeft }]} />
 			{range.balanced !== null && (
 				<>
-					<Box testID="v1-balanced" style={[styles.tick, { left: xAt(range.balanced) - 1 }]} />
+					<View testID="v1-balanced" style={[styles.tick, { left: xAt(range.balanced) - 1 }]} />
 					<Text {...small} style={[styles.below, captionAt(range.balanced)]}>
 						{words.balanced(range.balanced)}
 					</Text>
 				</>
 			)}
-			<Box testID="v1-thumb" style={[styles.thumb, !valid && styles.invalid, { left: xAt(range.v1) - THUMB / 2 }]} />
+			<View testID="v1-thumb" style={[styles.thumb, !valid && styles.invalid, { left: xAt(range.v1) - THUMB / 2 }]} />
 			<Text
 				look="strong"
 				tone={valid ? "text" : "danger"}
@@ -61,7 +62,7 @@ export function Track({ range, width, valid }: Props) {
 }
 
 export function EmptyRail() {
-	return <Box style={useStyles().empty} />;
+	return <View style={useStyles().empty} />;
 }
 
 const onRail = (height: number) => ({ position: "absolute", top: (TRACK_HEIGHT - height) / 2, height }) as const;

@@ -1,4 +1,4 @@
-import { type AccessibilityProps, Platform, StyleSheet } from "react-native";
+import { type AccessibilityProps, Platform, StyleSheet, View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 
 import { IconButton } from "@/components/Button";
@@ -6,12 +6,11 @@ import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Standby } from "@/components/Standby";
 import { Text } from "@/components/Text";
-import { Box } from "@/components/elements";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { TakeoffResult } from "@/contract/takeoff";
 import { clamp } from "@/engine/numbers";
 import { useSize } from "@/hooks/useSize";
-import { useSteady } from "@/hooks/useSteady";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
@@ -69,8 +68,8 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 		haptics.step();
 		onChange(next);
 	};
-	const step = useSteady((knots: number) => choose(v1 + knots));
-	const follow = useSteady((x: number) => choose(speedAt((x - RAIL_INSET) / (width - 2 * RAIL_INSET), range)));
+	const step = useStableCallback((knots: number) => choose(v1 + knots));
+	const follow = useStableCallback((x: number) => choose(speedAt((x - RAIL_INSET) / (width - 2 * RAIL_INSET), range)));
 
 	const keys = keyPresses({
 		ArrowLeft: () => step(-1),
@@ -86,7 +85,7 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 	return (
 		<Row gap="hair">
 			<IconButton outlined icon="remove" label={words.down} disabled={fixed || v1 <= min} onPress={() => step(-1)} />
-			<Box
+			<View
 				{...keys}
 				{...adjustable(step)}
 				aria-label={words.name}
@@ -100,7 +99,7 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 				{gauge}
 				{width > 0 && <Track range={range} width={width} valid={valid} />}
 				<Finger onMove={follow} />
-			</Box>
+			</View>
 			<IconButton outlined icon="add" label={words.up} disabled={fixed || v1 >= max} onPress={() => step(1)} />
 		</Row>
 	);

@@ -1,7 +1,7 @@
 import type { ApiErrorCode } from "@/contract/api-error";
 
 /** A request that is turned down, with words for whoever made it. Thrown in a transaction, it undoes the change. */
-export class Refusal extends Error {
+export class HttpError extends Error {
 	constructor(
 		readonly code: ApiErrorCode,
 		message: string,
@@ -12,4 +12,4 @@ export class Refusal extends Error {
 }
 
 /** Also the answer for what belongs to another fleet or operator, so that its existence is not given away. */
-export const notFound = (what: string) => new Refusal("NOT_FOUND", `There is no such ${what}`);
+export const notFound = (what: string) => new HttpError("NOT_FOUND", `There is no such ${what}`);

@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from "react";
 
 /** A handler that stays the same function as the figures change, so that its button is not drawn on each keystroke. */
-export function useSteady<Args extends unknown[], Result>(handler: (...args: Args) => Result) {
+export function useStableCallback<Args extends unknown[], Result>(handler: (...args: Args) => Result) {
 	const latest = useRef(handler);
 	useLayoutEffect(() => {
 		latest.current = handler;

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 /** The same object for as long as this small piece of plain data stays equal, though a sync rebuilds its source. */
-export function useStable<Data>(data: Data): Data {
+export function useDeepMemo<Data>(data: Data): Data {
 	const json = JSON.stringify(data);
 	return useMemo(() => JSON.parse(json), [json]);
 }

@@ -4,7 +4,7 @@ import type { Airport } from "@/contract/airport";
 import type { MelItem } from "@/contract/mel";
 import type { Caution, Remarks } from "@/contract/records/remarks";
 import { readIcao } from "@/formats/fields";
-import type { Basis } from "@/hooks/useDatabase";
+import type { AircraftData } from "@/hooks/useDatabase";
 import { useAirports } from "@/hooks/usePublished";
 import { useUnits } from "@/hooks/useUnits";
 import type { SheetState } from "@/store/useHandoff";
@@ -13,13 +13,13 @@ import { useWeather } from "@/store/useWeather";
 import { checkWeather, checkWeight, isAcknowledged } from "./cross-check";
 import { type SheetWeight, takeSheetWeight, typeAirport } from "./form/changes";
 import type { Change, ConditionsForm, Edit } from "./form/conditions-form";
-import { addedTo, type ConditionsReading, readConditions, valueOf } from "./form/read-conditions";
+import { addedTo, type ParsedConditions, readConditions, valueOf } from "./form/read-conditions";
 import { type LatestMetar, latestMetar } from "./latest-metar";
 import { useHandoffInView } from "./useHandoffInView";
 import { penaltyLabel } from "./words/penalty-label";
 
-type Known = {
-	basis: Basis;
+type FormContext = {
+	aircraftData: AircraftData;
 	form: ConditionsForm;
 	edit: Edit;
 	airport: Airport | undefined;
@@ -29,8 +29,8 @@ type Known = {
 };
 
 /** A form, read and held against everything else that the device knows. */
-export type Situation = Known & {
-	reading: ConditionsReading;
+export type CheckedForm = FormContext & {
+	parsed: ParsedConditions;
 	deferrals: MelItem[];
 	/** Those not yet acknowledged. */
 	cautions: Caution[];
@@ -39,7 +39,12 @@ export type Situation = Known & {
 
 type Editor = { edit: Edit; take: (sendId: string, change: Change) => void };
 
-export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, sheetWeight: SheetWeight): Situation {
+export function useCheckedForm(
+	aircraftData: AircraftData,
+	form: ConditionsForm,
+	draft: Editor,
+	sheetWeight: SheetWeight,
+): CheckedForm {
 	const { edit, take } = draft;
 	const airport = useAirport(valueOf(readIcao(form.airport)));
 	// A code that was typed before its airport was published becomes a change of airport only now.
@@ -59,28 +64,28 @@ export function useSituation(basis: Basis, form: ConditionsForm, draft: Editor, 
 	}, [mass, sent, sheetWeight, take]);
 
 	return useMemo(
-		() => assess({ basis, form, edit, airport, metar, sheet, sheetWeight }),
-		[airport, basis, edit, form, metar, sheet, sheetWeight],
+		() => assess({ aircraftData, form, edit, airport, metar, sheet, sheetWeight }),
+		[airport, aircraftData, edit, form, metar, sheet, sheetWeight],
 	);
 }
 
-function assess(known: Known): Situation {
-	const { basis, form, airport, metar, sheet, sheetWeight } = known;
+function assess(context: FormContext): CheckedForm {
+	const { aircraftData, form, airport, metar, sheet, sheetWeight } = context;
 	const { filledFrom, acknowledged } = form;
-	const reading = readConditions(form, airport, basis.melPenalties);
-	const weight = checkWeight(form, reading.weightKg, sheet, sheetWeight);
-	const raised = [...weight.cautions, ...checkWeather(reading, metar)];
+	const parsed = readConditions(form, airport, aircraftData.melPenalties);
+	const weight = checkWeight(form, parsed.weightKg, sheet, sheetWeight);
+	const raised = [...weight.cautions, ...checkWeather(parsed, metar)];
 	return {
-		...known,
-		reading,
-		deferrals: basis.deferrals.map(({ item }) => item),
+		...context,
+		parsed,
+		deferrals: aircraftData.deferrals.map(({ item }) => item),
 		cautions: raised.filter((caution) => !isAcknowledged(caution, acknowledged)),
 		remarks: {
 			sheet: weight.sheet,
 			trim: weight.trim,
 			metar: filledFrom ? { observedAt: filledFrom.observedAt, sample: filledFrom.sample } : undefined,
-			addedPenalties: addedTo(basis.melPenalties, form.addedPenalties).map((code) =>
-				penaltyLabel(basis.database, code),
+			addedPenalties: addedTo(aircraftData.melPenalties, form.addedPenalties).map((code) =>
+				penaltyLabel(aircraftData.database, code),
 			),
 			acknowledged: raised.filter((caution) => isAcknowledged(caution, acknowledged)),
 		},
