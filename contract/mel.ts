@@ -10,13 +10,16 @@ export const melItemSchema = z.strictObject({
 	intervalDays: z.int().positive().optional(),
 	opsProc: z.string().default(""),
 	maintProc: z.string().default(""),
+	remarks: z.string().optional(),
+	limitations: z.string().optional(),
 	/** A code among the performance database's `penalties`. */
 	perfPenalty: label(40).optional(),
 	isCdl: z.boolean().default(false),
 });
 
 export const melFileSchema = z.strictObject({
-	format: z.literal(1),
+	/** 2 only where an item has remarks or limitations, so that other MELs still reach the first release's app. */
+	format: z.literal([1, 2]),
 	typeCode: typeCodeSchema,
 	items: z.array(melItemSchema).min(1),
 });

@@ -1,21 +1,17 @@
-import { z } from "zod";
-
 import type { Db } from "../storage/tables";
 
 import { currentVersions } from "./queries";
 
 /** What the server needs of a file to look after deferrals, kept beside each version so that no file is read again. */
-const penaltyIndexSchema = z.object({
+export interface PenaltyIndex {
 	/** Of a database: the penalty codes that it has figures for. */
-	codes: z.array(z.string()).default([]),
+	codes?: string[];
 	/** Of a MEL: each item's number, and its penalty code if it has one. */
-	items: z.array(z.tuple([z.string(), z.string().nullable()])).default([]),
-});
-
-export type PenaltyIndex = z.input<typeof penaltyIndexSchema>;
+	items?: [string, string | null][];
+}
 
 function readIndex(json: string) {
-	const { codes, items } = penaltyIndexSchema.parse(JSON.parse(json));
+	const { codes, items }: PenaltyIndex = JSON.parse(json);
 	return { codes: new Set(codes), items: new Map(items) };
 }
 

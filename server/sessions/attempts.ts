@@ -26,16 +26,27 @@ export class TooManyAttempts extends HttpError {
 	}
 }
 
-/** Names that have no account are counted alike. Keys are hashed, since people type passwords into the wrong field. */
+/** Hashed, since people type passwords into the wrong field. */
+const keyOf = (...names: string[]) =>
+	createHash("sha256")
+		.update(JSON.stringify(names.map(nameKey)))
+		.digest("hex");
+
+/** Names that have no account are counted alike. */
 export function attemptCounters({ operatorCode, username }: SignInRequest, address: string): Counter[] {
-	const keyOf = (...parts: string[]) =>
-		createHash("sha256")
-			.update(JSON.stringify([operatorCode, username, ...parts].map(nameKey)))
-			.digest("hex");
+	const account = keyOf(operatorCode, username);
 	return [
-		{ key: keyOf(), free: FREE_FROM_ALL_ADDRESSES },
-		{ key: keyOf(address), free: FREE_FROM_ONE_ADDRESS },
+		{ key: account, free: FREE_FROM_ALL_ADDRESSES },
+		{ key: `${account}/${keyOf(address)}`, free: FREE_FROM_ONE_ADDRESS },
 	];
+}
+
+/** Forgets an account's failed attempts, from every address: they were guesses at a password that it no longer has. */
+export async function liftSignInWait(db: Db, operatorCode: string, username: string) {
+	await db
+		.deleteFrom("signInAttempts")
+		.where("key", "like", `${keyOf(operatorCode, username)}%`)
+		.execute();
 }
 
 /** Counts an attempt before its password is checked, so that guesses sent at once cannot all slip through. */
