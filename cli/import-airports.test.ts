@@ -52,6 +52,14 @@ test("fills the sheet out from public data", async () => {
 	);
 });
 
+test("refuses an export that Overpass gave up on", async () => {
+	const remark = 'runtime error: Query timed out in "query" at line 1 after 26 seconds.';
+	writeFileSync(file("map.json"), JSON.stringify({ ...JSON.parse(FILES["map.json"]), remark }));
+	await expect(run("09,4W,3000,3000,3000,3000")).rejects.toMatchObject({
+		problems: [expect.stringContaining("The export is incomplete")],
+	});
+});
+
 test("takes no declared distance from public data, and writes nothing after a refusal", async () => {
 	await expect(run("09,4W,,3000,3000,3000")).rejects.toMatchObject({ problems: ["Row 2: TORA is required"] });
 	expect(readdirSync(folder)).not.toContain("out.json");

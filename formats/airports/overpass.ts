@@ -1,12 +1,13 @@
 import { z } from "zod";
 
-import { accept, andThen, type ParseResult, readJsonWith, refuse } from "../read";
+import { accept, andThen, type ParseResult, quote, readJsonWith, refuse } from "../read";
 
 import type { Position } from "./geometry";
 
 export type MappedTaxiway = { id: number; positions: Position[] };
 
 const exportSchema = z.object({
+	remark: z.string().optional(),
 	elements: z.array(
 		z.object({
 			type: z.string(),
@@ -19,7 +20,10 @@ const exportSchema = z.object({
 
 /** The taxiways of an OpenStreetMap export in Overpass JSON. */
 export const readOverpass = (text: string): ParseResult<MappedTaxiway[]> =>
-	andThen(readJsonWith(exportSchema, text), ({ elements }) => {
+	andThen(readJsonWith(exportSchema, text), ({ remark, elements }) => {
+		// Overpass answers a query that it gave up on with what it had found so far, and says so only here.
+		if (remark && /error|timed? ?out/i.test(remark))
+			return refuse(`The export is incomplete: ${quote(remark)}. Run the query again.`);
 		const taxiways = elements.flatMap(({ type, id, tags, geometry }) =>
 			type === "way" && tags?.aeroway === "taxiway" && geometry ? [{ id, positions: geometry }] : [],
 		);

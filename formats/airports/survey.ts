@@ -1,4 +1,5 @@
-import { model } from "geomagnetism";
+// A CommonJS package, in which Node finds no named export.
+import geomagnetism from "geomagnetism";
 
 import type { Polyline } from "@/contract/airport";
 
@@ -76,7 +77,7 @@ function taxiwaysAround(origin: Position, taxiways: MappedTaxiway[]): Polyline[]
 /** From the World Magnetic Model. Once that has expired, the sheet must state the variation. */
 function variationDeg({ lat, lon }: Position, date: Date) {
 	try {
-		return Number(model(date).point([lat, lon]).decl.toFixed(1)) + 0;
+		return Number(geomagnetism.model(date).point([lat, lon]).decl.toFixed(1)) + 0;
 	} catch {
 		return undefined;
 	}
