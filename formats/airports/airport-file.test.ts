@@ -32,6 +32,23 @@ test("the manual's spreadsheet gives the manual's file", () => {
 	expect(valueOf(readAirportFile(json))).toEqual(JSON.parse(json));
 });
 
+describe("an engine-out procedure", () => {
+	test("may stand on any row of its runway, and alone makes the file format 2", () => {
+		const text = sheet({ "Accel height": "300 m" }, { Intersection: "B", Offset: "400 m", EOSID: "Turn left,\nhold" });
+		expect(runwayOf(text)).toMatchObject({ engineOutProcedure: "Turn left, hold", accelerationHeightFt: 985 });
+		expect([text, sheet({})].map((each) => valueOf(readAirportFile(each)).format)).toEqual([2, 1]);
+	});
+
+	test.each([
+		[sheet({ EOSID: "Left" }, { Intersection: "B", Offset: "400 m", EOSID: "Right" }), "procedure differs from row 2"],
+		[sheet({ EOSID: "Left ".repeat(90) }), "is over 400 characters"],
+		[sheet({ "Acceleration height": "300 ft" }), "outside 400 to 5000 ft"],
+		[sheet({ "Lowest elevation": "120 ft" }), "below the airport's 100 ft"],
+	])("is refused where it cannot be right (%#)", (text, cause) => {
+		expect(problemsIn(readAirportFile(text))).toContain(cause);
+	});
+});
+
 test("feet convert to the safe side", () => {
 	const text = sheet(
 		{ TORA: "9842 ft", ASDA: "10000 ft" },

@@ -1,4 +1,4 @@
-import { type Airport, type AirportFile, airportFileSchema } from "@/contract/airport";
+import { type Airport, type AirportFile, airportFileOf, airportFileSchema } from "@/contract/airport";
 
 import { duplicatesIn, entriesOf, type Entry, groupBy } from "../entries";
 import { accept, acceptUnless, andThen, looksLikeJson, quote, type ParseResult, readJsonWith } from "../read";
@@ -23,7 +23,7 @@ export function importAirports(
 			if (options.surveyOf && !survey) findings.notes.push(`${icao} is not in the OurAirports file`);
 			return assembleAirport(own, survey, findings) ?? [];
 		});
-		return acceptUnless(findings.problems, { file: { format: 1 as const, airports }, notes: findings.notes });
+		return acceptUnless(findings.problems, { file: airportFileOf(airports), notes: findings.notes });
 	});
 }
 
@@ -46,6 +46,6 @@ export function readAirportFile(text: string): ParseResult<AirportFile> {
 	return andThen(readJsonWith(airportFileSchema, text), (file) => {
 		const airports = entriesOf("airports", file.airports);
 		const duplicates = duplicatesIn(airports, "airport", ({ icao }) => icao);
-		return acceptUnless([...duplicates, ...airports.flatMap(jsonAirportProblems)], file);
+		return acceptUnless([...duplicates, ...airports.flatMap(jsonAirportProblems)], airportFileOf(file.airports));
 	});
 }

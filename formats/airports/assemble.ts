@@ -18,13 +18,14 @@ type AirportContext = { icao: string; magVarDeg: number; survey?: Survey; findin
 /** A chart's magnetic heading can be some years older than its variation. */
 const TRUE_AND_MAGNETIC_AGREE_DEG = 5;
 
-/** A fact of the whole airport may stand on any of its rows, but they must agree. */
-function agreed<Key extends keyof SheetLine["airport"]>(lines: Lines, key: Key, what: string, findings: Findings) {
-	const [first, ...rest] = lines.filter(({ value }) => value.airport[key] !== undefined);
-	const spelling = (line?: Entry<SheetLine>) => nameKey(String(line?.value.airport[key]));
+/** A fact of a whole airport or runway may stand on any of its rows, but they must agree. */
+function agreed<Fact>(lines: Lines, factOf: (line: SheetLine) => Fact, what: string, findings: Findings) {
+	const [first, ...rest] = lines.filter(({ value }) => factOf(value) !== undefined);
+	if (!first) return undefined;
+	const spelling = ({ value }: Entry<SheetLine>) => nameKey(String(factOf(value)));
 	const other = rest.find((line) => spelling(line) !== spelling(first));
-	if (first && other) findings.problems.push(`${other.place}: ${what} differs from ${first.place.toLowerCase()}`);
-	return first?.value.airport[key];
+	if (other) findings.problems.push(`${other.place}: ${what} differs from ${first.place.toLowerCase()}`);
+	return factOf(first.value);
 }
 
 /** Public data that does not match the declared distances is out of date or wrong, and none of it is used. */
@@ -76,7 +77,17 @@ function intersectionsOf(runway: Runway, lines: Lines, { findings }: AirportCont
 	});
 }
 
-/** Adds the intersections and obstacles on a runway's rows. */
+function departureOf(lines: Lines, { findings }: AirportContext) {
+	const fact = <Key extends keyof SheetLine["departure"]>(key: Key, what: string) =>
+		agreed(lines, ({ departure }) => departure[key], what, findings);
+	return {
+		engineOutProcedure: fact("engineOutProcedure", "the engine-out procedure"),
+		accelerationHeightFt: fact("accelerationHeightFt", "the acceleration height"),
+		lowestElevationFt: fact("lowestElevationFt", "the lowest elevation"),
+	};
+}
+
+/** Adds the intersections, obstacles and engine-out procedure on a runway's rows. */
 function withDetails(place: string, runway: Runway, lines: Lines, context: AirportContext) {
 	const intersections = intersectionsOf(runway, lines, context);
 	const obstacles = lines.flatMap((line) => line.value.obstacles?.map((value) => ({ ...line, value })) ?? []);
@@ -84,6 +95,7 @@ function withDetails(place: string, runway: Runway, lines: Lines, context: Airpo
 	if (clear && obstacles.length) context.findings.problems.push(`${clear.place}: marked clear, but it has obstacles`);
 	const value = {
 		...runway,
+		...departureOf(lines, context),
 		intersections: intersections.length ? valuesOf(intersections).sort((a, b) => a.offsetM - b.offsetM) : undefined,
 		obstacles: clear || obstacles.length ? valuesOf(obstacles) : undefined,
 	};
@@ -107,10 +119,12 @@ function assembleRunways(lines: Lines, context: AirportContext) {
 export function assembleAirport(lines: [Entry<SheetLine>, ...Lines], survey: Survey | undefined, findings: Findings) {
 	const [{ place, value: first }] = lines;
 	const { icao } = first;
-	agreed(lines, "faaId", "the FAA ID", findings);
-	const name = agreed(lines, "name", "the airport's name", findings) ?? survey?.name;
-	const elevationFt = agreed(lines, "elevationFt", "the airport's elevation", findings) ?? survey?.elevationFt;
-	const magVarDeg = agreed(lines, "magVarDeg", "the variation", findings) ?? survey?.magVarDeg;
+	const fact = <Key extends keyof SheetLine["airport"]>(key: Key, what: string) =>
+		agreed(lines, ({ airport }) => airport[key], what, findings);
+	fact("faaId", "the FAA ID");
+	const name = fact("name", "the airport's name") ?? survey?.name;
+	const elevationFt = fact("elevationFt", "the airport's elevation") ?? survey?.elevationFt;
+	const magVarDeg = fact("magVarDeg", "the variation") ?? survey?.magVarDeg;
 	if (elevationFt === undefined) findings.problems.push(`${place}: ${icao}: the elevation is not given`);
 	if (magVarDeg === undefined) findings.problems.push(`${place}: ${icao}: the magnetic variation is not given`);
 	if (elevationFt === undefined || magVarDeg === undefined) return undefined;

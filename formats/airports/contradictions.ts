@@ -1,4 +1,4 @@
-import type { Airport, Polyline, Runway } from "@/contract/airport";
+import type { Airport, Obstacle, Polyline, Runway } from "@/contract/airport";
 
 import { angleBetween } from "../angles";
 import { duplicatesIn, type Entry, problemsOf } from "../entries";
@@ -8,20 +8,22 @@ import { axisOf } from "./geometry";
 import { identDeg, reciprocal } from "./ident";
 
 export type Intersection = NonNullable<Runway["intersections"]>[number];
-export type Obstacle = NonNullable<Runway["obstacles"]>[number];
 
 /** A runway with the places in the file that gave its parts. */
 export type RunwayEntry = Entry<Runway> & { intersections: Entry<Intersection>[]; obstacles: Entry<Obstacle>[] };
 
 /** Published figures are rounded one by one, often from feet. */
 export const ROUNDING_M = 5;
-const SHORTEST_M = 100;
-const LONGEST_M = 6000;
-const FURTHEST_OBSTACLE_M = 50_000;
-const STEEPEST_PCT = 20;
-const ELEVATION_FT = { min: -1500, max: 15_000 };
+export const SHORTEST_M = 100;
+export const LONGEST_M = 6000;
+export const FURTHEST_OBSTACLE_M = 50_000;
+export const STEEPEST_PCT = 20;
+export const ELEVATION_FT = { min: -1500, max: 15_000 };
+/** No aircraft may level off under 400 ft. A higher figure than the greatest is an altitude, or in the wrong unit. */
+const ACCELERATION_FT = { min: 400, max: 5000 };
+const DEEPEST_BELOW_AIRPORT_FT = 500;
 /** Idents are rounded to 10°, parallel runways borrow the next number, and variation drifts between repaintings. */
-const HEADING_FROM_IDENT_DEG = 25;
+export const HEADING_FROM_IDENT_DEG = 25;
 const HEADING_FROM_GEOMETRY_DEG = 15;
 
 /** The causes whose conditions hold. */
@@ -81,6 +83,18 @@ function slopeCauses({ slopePct }: Runway, opposite?: Runway) {
 	);
 }
 
+function heightCauses({ accelerationHeightFt: heightFt, lowestElevationFt: lowestFt }: Runway, elevationFt: number) {
+	const { min, max } = ACCELERATION_FT;
+	return causes(
+		heightFt !== undefined &&
+			(heightFt < min || heightFt > max) &&
+			`acceleration height ${heightFt} ft is outside ${min} to ${max} ft: give it above the airport`,
+		lowestFt !== undefined &&
+			(lowestFt > elevationFt || lowestFt < elevationFt - DEEPEST_BELOW_AIRPORT_FT) &&
+			`lowest elevation ${lowestFt} ft must be at or up to ${DEEPEST_BELOW_AIRPORT_FT} ft below the airport's ${elevationFt} ft`,
+	);
+}
+
 const intersectionCauses = ({ name, offsetM }: Intersection, { toraM, asdaM }: Runway) =>
 	causes(
 		offsetM >= Math.min(toraM, asdaM) &&
@@ -99,6 +113,7 @@ export function contradictions(airport: Entry<Omit<Airport, "runways">>, runways
 			...distanceCauses(runway),
 			...causes(runway.geometry !== undefined && geometryLengthCause(runway.geometry, runway)),
 			...directionCauses(runway, magVarDeg),
+			...heightCauses(runway, elevationFt),
 			...slopeCauses(runway, byIdent.get(reciprocal(runway.ident))),
 		].map((cause) => `${icao} ${runway.ident}: ${cause}`);
 	return [

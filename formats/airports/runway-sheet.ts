@@ -1,4 +1,4 @@
-import { declaredRunwaySchema } from "@/contract/airport";
+import { declaredRunwaySchema, MAX_PROCEDURE_LENGTH } from "@/contract/airport";
 import { icaoSchema } from "@/contract/common";
 import type { LengthUnit } from "@/contract/units";
 
@@ -43,6 +43,9 @@ const COLUMNS = {
 	offset: { names: ["Offset", "Intersection offset"], isLength: true },
 	obstacleDistance: { names: ["Obstacle distance"], isLength: true },
 	obstacleHeight: { names: ["Obstacle height"], isLength: true },
+	engineOut: { names: ["Engine-out procedure", "Engine failure procedure", "EOSID", "EOP"] },
+	acceleration: { names: ["Acceleration height", "Engine-out acceleration height", "Accel height"], isLength: true },
+	lowest: { names: ["Lowest elevation", "Runway lowest elevation"], isLength: true },
 } satisfies Record<string, Column>;
 
 type Key = keyof typeof COLUMNS;
@@ -65,10 +68,10 @@ function metres(row: SheetRow, key: Key, sheetUnit: LengthUnit | undefined, roun
 	return length.unit === "m" ? length.value : round(Number(fromUnit(length.value, "ft").toFixed(6)));
 }
 
-/** Heights are often in feet beside distances in metres, so they never take the sheet's unit. Higher is safer. */
-function feet(row: SheetRow, key: Key) {
+/** Heights are often in feet beside distances in metres, so they never take the sheet's unit. */
+function feet(row: SheetRow, key: Key, round = Math.ceil) {
 	const height = row.length(key);
-	return height && (height.unit === "ft" ? height.value : Math.ceil(toUnit(height.value, "ft")));
+	return height && (height.unit === "ft" ? height.value : round(toUnit(height.value, "ft")));
 }
 
 function readIcao(row: SheetRow, option?: string) {
@@ -128,6 +131,17 @@ function readObstacles(row: SheetRow, unit?: LengthUnit) {
 	];
 }
 
+function readDeparture(row: SheetRow) {
+	const procedure = row.optional("engineOut")?.replace(/\s+/g, " ");
+	if (procedure && procedure.length > MAX_PROCEDURE_LENGTH)
+		row.fail("engineOut", `is over ${MAX_PROCEDURE_LENGTH} characters`);
+	return {
+		engineOutProcedure: procedure,
+		accelerationHeightFt: feet(row, "acceleration"),
+		lowestElevationFt: feet(row, "lowest", Math.floor),
+	};
+}
+
 function readRow(row: SheetRow, { icao, unit }: SheetOptions) {
 	const distances = {
 		toraM: metres(row, "tora", unit),
@@ -161,6 +175,7 @@ function readRow(row: SheetRow, { icao, unit }: SheetOptions) {
 					trueDeg: readHeading(row, "trueHeading"),
 					slopePct: readSlope(row),
 				},
+		departure: readDeparture(row),
 		intersection: intersection && { ...intersection, ...distances },
 		obstacles,
 	};

@@ -1,4 +1,4 @@
-import type { AirportFile, Polyline } from "@/contract/airport";
+import { airportFileOf, type Polyline } from "@/contract/airport";
 
 import { drawAirport, type Layout } from "./layout";
 
@@ -135,7 +135,13 @@ const MIDVALE: Layout = {
 			links: { B: 300, C: 620, F: 2150 },
 			ends: [
 				{ ident: "06", clearwayM: 200, stopwayM: 60, obstacles: [] },
-				{ ident: "24", clearwayM: 150, obstacles: [{ distanceM: 1500, heightFt: 130 }] },
+				{
+					ident: "24",
+					clearwayM: 150,
+					obstacles: [{ distanceM: 1500, heightFt: 130 }],
+					engineOutProcedure: "Straight ahead to 4 DME MID, then turn left to MID and hold.",
+					accelerationHeightFt: 1000,
+				},
 			],
 		},
 	],
@@ -185,6 +191,8 @@ const ALTAMESA: Layout = {
 				{ ident: "17", clearwayM: 300, stopwayM: 100, obstacles: [] },
 				{
 					ident: "35",
+					engineOutProcedure: "At 2.5 DME ALT turn right, track 120°. Hold at MESAS, right turns, inbound 300°.",
+					accelerationHeightFt: 1500,
 					obstacles: [
 						{ distanceM: 1200, heightFt: 160 },
 						{ distanceM: 5200, heightFt: 520 },
@@ -196,7 +204,4 @@ const ALTAMESA: Layout = {
 	lanes: [apron(-500, 400, -190, -430)],
 };
 
-export const buildSampleAirports = (): AirportFile => ({
-	format: 1,
-	airports: [PARIS, LONDON, MIDVALE, SEAHOLM, ALTAMESA].map(drawAirport),
-});
+export const buildSampleAirports = () => airportFileOf([PARIS, LONDON, MIDVALE, SEAHOLM, ALTAMESA].map(drawAirport));

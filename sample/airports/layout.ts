@@ -1,6 +1,9 @@
 import type { Airport, Point, Polyline, Runway } from "@/contract/airport";
 
-interface RunwayEnd extends Pick<Runway, "ident" | "thresholdM" | "obstacles"> {
+interface RunwayEnd extends Pick<
+	Runway,
+	"ident" | "thresholdM" | "obstacles" | "engineOutProcedure" | "accelerationHeightFt"
+> {
 	clearwayM?: number;
 	stopwayM?: number;
 }
