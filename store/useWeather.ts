@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import { icaoSchema, instantSchema } from "@/contract/common";
 import { airportWeatherSchema } from "@/contract/weather";
+import { type FailureCause, reasonOf } from "@/services/failure";
 import { serverWeather, type WeatherSource } from "@/services/weather-source";
 
 import { createUserStore } from "./persisted";
@@ -61,11 +62,11 @@ export async function fetchWeather(icaos: string[], signal?: AbortSignal): Promi
 }
 
 /** Resolves to whether the cache was renewed. */
-export const refreshWeather = (icaos: string[]): Promise<boolean> =>
-	fetchWeather(icaos).then(
-		() => true,
-		() => false,
-	);
+export const refreshWeather = async (icaos: string[]) => (await tryWeather(icaos)) === null;
+
+/** Always asks the server. Resolves to why the cache was not renewed, or to `null` if it was. */
+export const tryWeather = (icaos: string[]): Promise<FailureCause | null> =>
+	fetchWeather(icaos).then(() => null, reasonOf);
 
 export type Freshness = "fresh" | "amber" | "red";
 

@@ -18,6 +18,10 @@ export const remarksSchema = z.object({
 	metar: z.object({ observedAt: instantSchema, sample: z.boolean() }).optional(),
 	/** The labels of the penalties that the crew added to the deferred ones. */
 	addedPenalties: z.array(z.string()).optional(),
+	/** The runway was typed by hand, and is not from the airport file. */
+	typedRunway: z.literal(true).optional(),
+	/** The checks that were not made, for want of a recent report. */
+	unchecked: z.array(z.enum(["notices", "weather"])).optional(),
 	acknowledged: z.array(cautionSchema).optional(),
 });
 

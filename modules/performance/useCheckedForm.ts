@@ -32,6 +32,8 @@ type FormContext = {
 export type CheckedForm = FormContext & {
 	parsed: ParsedConditions;
 	deferrals: MelItem[];
+	/** The idents that a notice closes. */
+	closedRunways: string[];
 	/** Those not yet acknowledged. */
 	cautions: Caution[];
 	remarks: Remarks;
@@ -78,6 +80,7 @@ function assess(context: FormContext): CheckedForm {
 	return {
 		...context,
 		parsed,
+		closedRunways: [],
 		deferrals: aircraftData.deferrals.map(({ item }) => item),
 		cautions: raised.filter((caution) => !isAcknowledged(caution, acknowledged)),
 		remarks: {
