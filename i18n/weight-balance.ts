@@ -142,7 +142,7 @@ const chart = {
 const actions = {
 	calculate: "Calculate",
 	print: "Print",
-	printFailed: "The sheet could not be printed",
+	printFailed: "The page could not be printed",
 	send: { takeoff: "Send TOW to Takeoff", landing: "Send LW to Landing" },
 	finalise: "Finalise",
 	finaliseTitle: (edition: number) => `Finalise edition ${edition}`,

@@ -2,7 +2,6 @@ import { useMemo, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "@/components/Button";
-import { Veil } from "@/components/Standby";
 import { toast } from "@/components/Toasts";
 import { Worksheet, type WorksheetHandle } from "@/components/Worksheet";
 import { databaseFact, operatingFacts, SyncChanges } from "@/components/cockpit/SyncChanges";
@@ -128,10 +127,8 @@ export function DraftSheet({ aircraftData, leg, draft }: { aircraftData: Aircraf
 							caption={words.results.draft(edition, database.file.version)}
 						>
 							<Verdict calculation={calculation} unit={unit} />
-							{offer && (
-								<Veil hides={!offer.isCurrent}>
-									<FixCard fix={offer.fix} loading={loading} unit={unit} edit={edit} onApplied={setApplied} />
-								</Veil>
+							{offer?.isCurrent && (
+								<FixCard fix={offer.fix} loading={loading} unit={unit} edit={edit} onApplied={setApplied} />
 							)}
 							{applied && sheet?.standing !== "blocked" && <UndoCard applied={applied} entries={entries} edit={edit} />}
 							<RunwayLimitCard accepted={entries.runwayLimit} latest={takeoffLimit} unit={unit} edit={edit} />

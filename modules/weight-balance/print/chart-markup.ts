@@ -2,12 +2,11 @@ import { lightPalette as ink } from "@/constants/palettes";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { burnPath, envelopeOutlines } from "@/engine";
+import { markup } from "@/formats/print/markup";
 import { text } from "@/i18n";
 
 import { marksOf, STROKES } from "../chart/marks";
 import { MARGIN, pathThrough, scaleFor } from "../chart/scale";
-
-import { markup } from "./markup";
 
 const words = text.weightBalance.chart;
 

@@ -2,6 +2,8 @@ import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { formatNumber } from "@/formats/figures";
+import { markup } from "@/formats/print/markup";
+import { entries, heads, printedPage, row } from "@/formats/print/page";
 import { formatUtcDate, formatUtcDateTime, formatUtcTime } from "@/formats/utc";
 import { text } from "@/i18n";
 
@@ -20,20 +22,10 @@ import {
 } from "../sheet/summary";
 
 import { chartMarkup } from "./chart-markup";
-import { markup } from "./markup";
-import { PAGE_STYLE } from "./page-style";
+import { SHEET_STYLE } from "./page-style";
 
 const sheet = text.weightBalance;
 const words = sheet.print;
-
-const heads = (titles: string[]) => markup`<tr>${titles.map((title) => markup`<th>${title}</th>`)}</tr>`;
-const row = (cells: string[], look = "") =>
-	markup`<tr class="${look}">${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
-
-/** Names with their values, run together. A long list is set smaller, to keep the sheet on one page. */
-const entries = (pairs: [string, string][]) =>
-	markup`<p class="${pairs.length > 8 && "small"}">
-		${pairs.map(([name, value]) => markup`<span class="entry">${name}<b>${value}</b></span> `)}</p>`;
 
 function heading(record: LoadsheetRecord, unit: MassUnit, superseded: boolean) {
 	const { flight, aircraft, result } = record;
@@ -133,8 +125,7 @@ export function sheetPage(record: LoadsheetRecord, unit: MassUnit, superseded = 
 		[words.loadChecked, ""],
 		[words.accepted, record.commander],
 	];
-	return markup`<!doctype html><html lang="en">
-		<head><meta charset="utf-8"><title>${title}</title><style>${PAGE_STYLE}</style></head><body>
+	const body = markup`
 		${heading(record, unit, superseded)}
 		${load(record, unit)}
 		<div class="columns">
@@ -148,5 +139,6 @@ export function sheetPage(record: LoadsheetRecord, unit: MassUnit, superseded = 
 		${changes(record, unit)}
 		<div class="signatures">${signatures.map(([role, name]) => markup`<p>${role}<br><b>${name}</b></p>`)}</div>
 		<p class="small">${words.footer(record.database.version, record.appVersion)}</p>
-	</body></html>`.markup;
+	`;
+	return printedPage({ title, style: SHEET_STYLE, body });
 }

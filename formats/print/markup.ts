@@ -1,5 +1,5 @@
 /** Text that is already safe to put in a page. */
-type Markup = { markup: string };
+export type Markup = { markup: string };
 
 type Part = Markup | string | number | false | null | undefined | Part[];
 
