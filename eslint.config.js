@@ -7,7 +7,7 @@ const LEAVES = ["constants", "data", "i18n"];
 const CORE = ["contract", "engine", "formats"];
 const APP = ["services", "store", "hooks", "components", "modules", "app"];
 const BACKEND = ["server", "sample", "cli"];
-const TESTS = ["**/*.test.{ts,tsx}", "testing/**", "e2e/**", "bench/screens/**"];
+const TESTS = ["**/*.test.{ts,tsx}", "testing/**", "e2e/**", "tablet/**", "bench/screens/**"];
 
 /** In a chain, each folder may import those before it. */
 const chain = (folders, base) => folders.map((folder, index) => [folder, [...base, ...folders.slice(0, index)]]);
