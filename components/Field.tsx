@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useEffect, useState } from "react";
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 
 import { usePalette } from "@/hooks/usePalette";
@@ -6,19 +6,17 @@ import { usePalette } from "@/hooks/usePalette";
 import { FieldFrame, type FieldFrameProps, useFieldStyles } from "./FieldFrame";
 import { Text } from "./Text";
 
-// On the web the selection comes a moment late, and could swallow the first digit of a fast typist.
-const selectTextOnFocus = Platform.OS !== "web";
+/** iOS's number pads have no minus sign. On an iPad they also float over the form, and swallow the next tap. */
+const IOS_FIGURES = { keyboardType: "numbers-and-punctuation" } as const;
 
-const PUNCTUATED = "numbers-and-punctuation";
-
-/** iOS's number pads have no minus sign, and a browser's may have none either. */
 const KEYPADS = {
 	text: { autoCapitalize: "none" },
 	code: { autoCapitalize: "characters" },
-	whole: { inputMode: "numeric", selectTextOnFocus },
-	decimal: { inputMode: "decimal", selectTextOnFocus },
-	signed: { keyboardType: Platform.select({ ios: PUNCTUATED, android: "numeric" }), selectTextOnFocus },
-	wind: { keyboardType: Platform.select({ ios: PUNCTUATED }), autoCapitalize: "characters", selectTextOnFocus },
+	whole: Platform.OS === "ios" ? IOS_FIGURES : { inputMode: "numeric" },
+	decimal: Platform.OS === "ios" ? IOS_FIGURES : { inputMode: "decimal" },
+	// A browser's number pad may lack the minus sign too.
+	signed: Platform.select<TextInputProps>({ ios: IOS_FIGURES, android: { keyboardType: "numeric" }, default: {} }),
+	wind: { ...Platform.select({ ios: IOS_FIGURES }), autoCapitalize: "characters" },
 } satisfies Record<string, TextInputProps>;
 
 /** Half-typed text is often wrong for a moment, so a message waits for a pause. */
@@ -38,11 +36,16 @@ export type FieldProps = FieldFrameProps &
 
 export function Field(props: FieldProps) {
 	const { label, hideLabel, note, problem, atFault, grow, style, ...control } = props;
-	const { keypad = "text", suffix, before, after, onChange, onFocus, onBlur, ...input } = control;
+	const { keypad = "text", suffix, before, after, onChange, onFocus, onBlur, ref, ...input } = control;
 	const styles = useFieldStyles();
 	const palette = usePalette();
 	const [focused, setFocused] = useState(false);
 	const [pausedAt, setPausedAt] = useState<string>();
+	const box = useRef<TextInput>(null);
+	useImperativeHandle(ref, () => box.current as TextInput, []);
+	// Typing replaces a figure, so that digits are never added to the old one. A browser would select a moment late,
+	// and swallow a fast typist's first digit.
+	const selectsAll = keypad !== "text" && keypad !== "code" && Platform.OS !== "web";
 
 	const { value } = input;
 	useEffect(() => {
@@ -56,6 +59,8 @@ export function Field(props: FieldProps) {
 		<FieldFrame {...{ label, hideLabel, note, atFault, grow, style, focused }} problem={shownProblem}>
 			{before}
 			<TextInput
+				ref={box}
+				selectTextOnFocus={selectsAll}
 				aria-label={label}
 				aria-invalid={atFault || !!shownProblem}
 				autoComplete="off"
@@ -67,6 +72,8 @@ export function Field(props: FieldProps) {
 				{...input}
 				onChangeText={onChange}
 				onFocus={(event) => {
+					// iOS heeds `selectTextOnFocus` when code moves the focus, but not on a tap.
+					if (selectsAll && Platform.OS === "ios") box.current?.setSelection(0, value.length);
 					setFocused(true);
 					setPausedAt(value);
 					onFocus?.(event);

@@ -2,7 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { GAP } from "@/constants/metrics";
+import { GAP, TOUCH_TARGET } from "@/constants/metrics";
 import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
@@ -45,7 +45,7 @@ export function Select<Value extends string>({ options, value, onChange, disable
 			}}
 			onFocus={() => setFocused(true)}
 			onBlur={() => setFocused(false)}
-			style={!wheel && [fieldStyles.control, styles.unseen, { backgroundColor: palette.field }]}
+			style={!wheel && [styles.picker, { color: palette.text, backgroundColor: palette.field }]}
 			itemStyle={{ color: palette.text }}
 		>
 			{!chosen && <Picker.Item value={NOTHING} label={shown} />}
@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
 		pointerEvents: "none",
 	},
 	shown: { flex: 1 },
-	unseen: { opacity: 0 },
+	// Any border, corner or outline makes React Native wrap the background, on which Android's picker then crashes.
+	picker: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, opacity: 0 },
 });

@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 
 import { Field } from "./Field";
 import { Select } from "./Select";
@@ -25,6 +25,25 @@ test("a choice starts at nothing, and the placeholder is never reported as one",
 	expect(onChange).not.toHaveBeenCalled();
 	pick(2);
 	expect(onChange).toHaveBeenCalledWith("wet");
+});
+
+test("Android's picker gets no style that would wrap its background", () => {
+	render(<Select label="Runway condition" options={OPTIONS} value="dry" onChange={() => {}} />);
+	if (Platform.OS === "ios") fireEvent.press(screen.getByRole("button", { name: "Runway condition" }));
+	const style = StyleSheet.flatten(screen.UNSAFE_getByType(Picker).props.style) || {};
+	expect(Object.keys(style).filter((key) => /^(border|outline|boxShadow)/.test(key))).toEqual([]);
+});
+
+test.each(["whole", "decimal", "signed", "wind"])("a tap selects a %s figure, and opens no floating pad", (keypad) => {
+	render(<Field label="Figure" keypad={keypad} value="64200" onChange={() => {}} />);
+	const input = screen.UNSAFE_getByType(TextInput);
+	input.instance.setSelection = jest.fn();
+	fireEvent(screen.getByLabelText("Figure"), "focus");
+
+	expect(input.props.selectTextOnFocus).toBe(true);
+	if (Platform.OS !== "ios") return;
+	expect(input.instance.setSelection).toHaveBeenCalledWith(0, 5);
+	expect([input.props.keyboardType, input.props.inputMode]).toEqual(["numbers-and-punctuation", undefined]);
 });
 
 test("a field's message waits for a pause in typing, or for the field to be left", () => {

@@ -7,6 +7,9 @@ process.env.EXPO_PUBLIC_SERVER_URL = "https://efb.test";
 
 resetTablet();
 
+// React Native's own mock of a text input lacks this method.
+jest.requireActual("react-native").TextInput.prototype.setSelection = () => {};
+
 // Jest has Node's own, which knows nothing of a file's URI.
 globalThis.FormData = jest.requireActual("react-native/Libraries/Network/FormData").default;
 
