@@ -35,4 +35,6 @@ const useTones = paletteStyles((palette) => ({
 	caution: { color: palette.caution },
 	danger: { color: palette.danger },
 	landing: { color: palette.landing },
+	zeroFuel: { color: palette.zeroFuel },
+	landingWeight: { color: palette.landingWeight },
 }));

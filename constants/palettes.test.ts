@@ -13,7 +13,7 @@ function contrast(one, other) {
 	return (light + 0.05) / (dark + 0.05);
 }
 
-const INKS = ["text", "muted", "accent", "good", "caution", "danger", "landing"];
+const INKS = ["text", "muted", "accent", "good", "caution", "danger", "landing", "zeroFuel", "landingWeight"];
 const GROUNDS = ["ground", "bar", "card", "field", "accentSoft", "goodSoft", "cautionSoft", "dangerSoft"];
 
 test.each(Object.entries({ light: lightPalette, dark: darkPalette }))("%s text meets WCAG AA", (_, palette) => {

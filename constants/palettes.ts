@@ -24,6 +24,8 @@ export const lightPalette = {
 
 	landing: "#b34d00",
 	landingLine: "#e06c00",
+	zeroFuel: "#7440b8",
+	landingWeight: "#00707a",
 	taxiway: "#e9dc9c",
 	runway: "#8796a3",
 	otherRunway: "#c3ced7",
@@ -56,13 +58,16 @@ export const darkPalette: Palette = {
 
 	landing: "#ffa14d",
 	landingLine: "#ffa14d",
+	zeroFuel: "#c9a7ff",
+	landingWeight: "#5fd4d9",
 	taxiway: "#77734d",
 	runway: "#4b5c6b",
 	otherRunway: "#2e3d4a",
 };
 
 /** The colours that text and icons may take. Red means "not allowed" and amber "check this". */
-export type Tone = "text" | "muted" | "accent" | "onAccent" | "good" | "caution" | "danger" | "landing";
+export type Tone =
+	"text" | "muted" | "accent" | "onAccent" | "good" | "caution" | "danger" | "landing" | "zeroFuel" | "landingWeight";
 
 /** The tones that have a soft ground of their own. */
 export type Signal = "accent" | "good" | "caution" | "danger";
