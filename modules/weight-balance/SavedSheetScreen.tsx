@@ -5,6 +5,7 @@ import { Column } from "@/components/Layout";
 import { RecordPage } from "@/components/cockpit/RecordPage";
 import { GAP, WIDTH } from "@/constants/metrics";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
+import { entriesOf } from "@/hooks/loadsheet/entries";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
 import { scopeKey, useCockpit } from "@/store/useCockpit";
@@ -12,7 +13,6 @@ import { signedInUser } from "@/store/useSession";
 
 import { RecordDetails, RecordResults } from "./final/RecordViews";
 import { PrintButton } from "./print/PrintButton";
-import { entriesOf } from "./sheet/entries";
 import { startAfresh } from "./sheet/useDraft";
 
 /** The copy is a draft for the current flight, so it leaves the old one's number and takeoff limit behind. */

@@ -1,11 +1,11 @@
 import { useEffect } from "react";
 
+import { calculateDraft } from "@/hooks/loadsheet/calculate-draft";
 import { useScopeKey } from "@/hooks/useAircraft";
 import { type AircraftData, useDatabase } from "@/hooks/useDatabase";
 import { useRecord } from "@/hooks/useRecord";
 import { reportSheet } from "@/store/useHandoff";
 
-import { calculateDraft } from "./sheet/calculate-draft";
 import { sheetState } from "./sheet/sheet-state";
 import { type Draft, useDrafts } from "./sheet/useDraft";
 

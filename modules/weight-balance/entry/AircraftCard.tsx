@@ -9,9 +9,9 @@ import { Text } from "@/components/Text";
 import type { Aircraft } from "@/contract/aircraft";
 import type { Flight } from "@/contract/flight";
 import { formatQuantity } from "@/formats/figures";
+import type { Entries } from "@/hooks/loadsheet/entries";
 import { text } from "@/i18n";
 
-import type { Entries } from "../sheet/entries";
 import { describeOverride } from "../sheet/summary";
 
 import type { CardProps } from "./card-props";

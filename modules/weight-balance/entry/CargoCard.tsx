@@ -8,11 +8,11 @@ import type { LoadingData } from "@/contract/database";
 import type { MassUnit } from "@/contract/units";
 import { sum } from "@/engine/numbers";
 import { formatQuantity } from "@/formats/figures";
+import { type Edit, type MassEntry, NO_MASS } from "@/hooks/loadsheet/entries";
+import { holdField } from "@/hooks/loadsheet/read-entries";
 import { text } from "@/i18n";
 
-import { type Edit, type MassEntry, NO_MASS } from "../sheet/entries";
 import { againstMaximum, withUnit } from "../sheet/ledger";
-import { holdField } from "../sheet/read-entries";
 
 import { Grid } from "./Grid";
 import type { CardProps } from "./card-props";

@@ -7,10 +7,10 @@ import { Row } from "@/components/Layout";
 import type { MassUnit } from "@/contract/units";
 import { shownAs } from "@/formats/fields";
 import { formatUtcDate } from "@/formats/utc";
+import { asTyped, type Edit } from "@/hooks/loadsheet/entries";
+import { seatLabel, type StrayLoad, withoutStrays } from "@/hooks/loadsheet/read-entries";
 import { text } from "@/i18n";
 
-import { asTyped, type Edit } from "../sheet/entries";
-import { seatLabel, type StrayLoad, withoutStrays } from "../sheet/read-entries";
 import { clearDraft, confirmCarried, type Leg, moveDraft, returnToEarlier, useUnfinished } from "../sheet/useDraft";
 
 const words = text.weightBalance.entry;

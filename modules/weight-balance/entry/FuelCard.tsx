@@ -5,9 +5,9 @@ import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
+import { type Edit, FUELS, type MassEntry } from "@/hooks/loadsheet/entries";
 import { text } from "@/i18n";
 
-import { type Edit, FUELS, type MassEntry } from "../sheet/entries";
 import { ledgerOf, withUnit } from "../sheet/ledger";
 
 import type { CardProps } from "./card-props";

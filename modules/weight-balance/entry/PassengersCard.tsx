@@ -9,12 +9,12 @@ import { Text } from "@/components/Text";
 import { toast } from "@/components/Toasts";
 import { GAP } from "@/constants/metrics";
 import { ADULT, type ZonePassengers } from "@/contract/loadsheet";
+import { type Edit, type Entries, usesCategories } from "@/hooks/loadsheet/entries";
+import { seatLabel, zoneField } from "@/hooks/loadsheet/read-entries";
 import { useDeepMemo } from "@/hooks/useDeepMemo";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 
-import { type Edit, type Entries, usesCategories } from "../sheet/entries";
-import { seatLabel, zoneField } from "../sheet/read-entries";
 import { headCount, seatsTaken } from "../sheet/summary";
 
 import { Grid } from "./Grid";

@@ -7,9 +7,8 @@ import { Text } from "@/components/Text";
 import type { LoadingData } from "@/contract/database";
 import { spreadPassengers } from "@/engine";
 import { readWholeNumber } from "@/formats/numbers";
+import { type Edit, passengerEntries } from "@/hooks/loadsheet/entries";
 import { text } from "@/i18n";
-
-import { type Edit, passengerEntries } from "../sheet/entries";
 
 const words = text.weightBalance.entry;
 

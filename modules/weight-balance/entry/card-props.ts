@@ -1,8 +1,7 @@
 import type { LoadingData } from "@/contract/database";
 import type { LoadsheetInput } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
-
-import type { Edit, Entries } from "../sheet/entries";
+import type { Edit, Entries } from "@/hooks/loadsheet/entries";
 
 import type { MarkingOf } from "./fields";
 

@@ -4,10 +4,9 @@ import type { TextInput } from "react-native";
 import { Field, type FieldProps } from "@/components/Field";
 import { UnitField } from "@/components/UnitField";
 import type { MassUnit } from "@/contract/units";
+import { asTyped, type MassEntry } from "@/hooks/loadsheet/entries";
+import type { FieldFault } from "@/hooks/loadsheet/read-entries";
 import { text } from "@/i18n";
-
-import { asTyped, type MassEntry } from "../sheet/entries";
-import type { FieldFault } from "../sheet/read-entries";
 
 /** How a field is marked. Each new `pointer` takes the focus to it. */
 export type Marking = { problem?: string; atFault: boolean; pointer?: FieldFault };

@@ -12,15 +12,15 @@ import type { LoadingData } from "@/contract/database";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import type { Database } from "@/engine";
+import { entriesOf } from "@/hooks/loadsheet/entries";
+import { holdField, zoneField } from "@/hooks/loadsheet/read-entries";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 import { useTakeoffLimit } from "@/store/useHandoff";
 
 import { AboveLimitBanner } from "../results/AboveLimitBanner";
 import { Reasons } from "../results/Verdict";
-import { entriesOf } from "../sheet/entries";
 import { allowanceOf, type ChangeVerdict, judgeChange } from "../sheet/last-minute";
-import { holdField, zoneField } from "../sheet/read-entries";
 import { recordChange } from "../sheet/records";
 import { type Leg, startDraft } from "../sheet/useDraft";
 

@@ -4,8 +4,7 @@ import type { LoadChange } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { type ParsedField, readQuantity } from "@/formats/fields";
 import { EMPTY, ok, readWholeNumber } from "@/formats/numbers";
-
-import { holdField, zoneField } from "../sheet/read-entries";
+import { holdField, zoneField } from "@/hooks/loadsheet/read-entries";
 
 /** One line of a last-minute change, as it is being typed. `place` is a zone's or a hold's field. */
 export type ChangeLine = { place: string | null; category: string; direction: "on" | "off"; amount: string };

@@ -4,9 +4,9 @@ import { Text } from "@/components/Text";
 import type { LoadingData } from "@/contract/database";
 import type { MassUnit } from "@/contract/units";
 import type { Fix } from "@/engine";
+import { type Edit, type Entries, loadEntries } from "@/hooks/loadsheet/entries";
 import { text } from "@/i18n";
 
-import { type Edit, type Entries, loadEntries } from "../sheet/entries";
 import { describeFix } from "../sheet/fix";
 
 const words = text.weightBalance.fix;

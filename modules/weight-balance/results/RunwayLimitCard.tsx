@@ -3,10 +3,10 @@ import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import type { RunwayLimit } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
+import type { Edit } from "@/hooks/loadsheet/entries";
 import { useOutdated, useRecord } from "@/hooks/useRecord";
 import { text } from "@/i18n";
 
-import type { Edit } from "../sheet/entries";
 import { describeLimit } from "../sheet/summary";
 
 const words = text.weightBalance.runwayLimit;

@@ -2,9 +2,9 @@ import { Banner } from "@/components/Banner";
 import { Text } from "@/components/Text";
 import type { BlockReason } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
+import type { Calculation } from "@/hooks/loadsheet/calculate-draft";
 import { text } from "@/i18n";
 
-import type { Calculation } from "../sheet/calculate-draft";
 import { describeReasons } from "../sheet/reasons";
 
 const words = text.weightBalance.results;

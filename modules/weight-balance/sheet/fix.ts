@@ -3,9 +3,8 @@ import type { MassUnit } from "@/contract/units";
 import { type Database, type Fix, smallestFix } from "@/engine";
 import { formatQuantity } from "@/formats/figures";
 import { fromUnit } from "@/formats/units";
+import { holdField, zoneField } from "@/hooks/loadsheet/read-entries";
 import { text } from "@/i18n";
-
-import { holdField, zoneField } from "./read-entries";
 
 const words = text.weightBalance;
 

@@ -1,11 +1,11 @@
 import type { BlockReason } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { formatNumber, formatQuantity } from "@/formats/figures";
+import { holdField, zoneField } from "@/hooks/loadsheet/read-entries";
 import { text } from "@/i18n";
 
 import { decimalsApart, shownGap } from "./cg-figures";
 import { againstMaximum, withUnit } from "./ledger";
-import { holdField, zoneField } from "./read-entries";
 
 const words = text.weightBalance.reasons;
 

@@ -1,12 +1,12 @@
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import { type LoadChange, type LoadsheetRecord, loadsheetRecordSchema } from "@/contract/records/loadsheet";
+import { balanceOf } from "@/hooks/loadsheet/calculate-draft";
 import { newRecordHeader } from "@/hooks/record-header";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { newId } from "@/services/device";
 import { removeRecord, saveRecord } from "@/store/useRecords";
 import { signedInUser } from "@/store/useSession";
 
-import { balanceOf } from "./calculate-draft";
 import { type Draft, type Leg, markFinal } from "./useDraft";
 
 /** A draft in the shape of a record, to be printed or finalised. */

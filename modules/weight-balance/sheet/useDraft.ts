@@ -2,10 +2,9 @@ import { z } from "zod";
 
 import { idSchema } from "@/contract/common";
 import { type Flight, flightSchema } from "@/contract/flight";
+import { BLANK, type Entries, entriesSchema, isStarted } from "@/hooks/loadsheet/entries";
 import { newId } from "@/services/device";
 import { createUserStore } from "@/store/persisted";
-
-import { BLANK, type Entries, entriesSchema, isStarted } from "./entries";
 
 const DRAFTS_KEPT = 30;
 
