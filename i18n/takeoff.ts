@@ -46,14 +46,5 @@ export const takeoff = {
 		noAssumed: "needs full thrust",
 		v1: (change: string, lower: boolean) => `V1 ${change} ${lower ? "lower" : "higher"}`,
 	},
-	toLanding: {
-		open: "Landing",
-		title: "On to Landing",
-		destination: (icao: string | undefined) => (icao ? `Destination ${icao}` : "Destination"),
-		withSheet: (weight: string) => `At the loadsheet's landing weight, ${weight}`,
-		withoutSheet: "At a landing weight that you enter",
-		immediateReturn: "Immediate return",
-		returnDetail: (icao: string, weight: string) => `To ${icao} at ${weight}, with this runway and weather`,
-		returnNeeds: "Needs an airport and a weight",
-	},
+	toLanding: "Landing",
 };

@@ -1,32 +1,32 @@
-import { useMemo } from "react";
-
+import { ChipChoice } from "@/components/Chip";
 import { Worksheet } from "@/components/Worksheet";
 import { isRefusal } from "@/contract/refusal";
 import { calculateLanding } from "@/engine";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
 
 import { DataGate } from "../DataGate";
 import { SaveActions } from "../SaveActions";
 import { LandingDiagram } from "../diagram/LandingDiagram";
 import { fingerprint } from "../fingerprint";
-import { useDraftForm } from "../form/draft";
-import { InputCards } from "../inputs/InputCards";
+import { LANDING_KINDS, showLanding, useLandingKind } from "../form/landing-form";
+import { useLandingForm } from "../form/useLandingForm";
+import { LandingInputs } from "../inputs/LandingInputs";
+import { Cautions } from "../notices/Cautions";
 import { NoResult } from "../results/NoResult";
-import { Notices } from "../results/Notices";
 import { Outcome } from "../results/Outcome";
 import { isTooLight } from "../results/SideTable";
 import { useCalculateButton } from "../useCalculateButton";
-import { useCheckedForm } from "../useCheckedForm";
 
 import { EverySetting } from "./EverySetting";
-import { LandingAircraft } from "./LandingAircraft";
 import { LandingFigures } from "./LandingFigures";
 import { WhatIf } from "./WhatIf";
 import { manualBraking } from "./braking";
-import { chooseBraking, landingDraft, readLanding } from "./landing-form";
 import { landingPenaltyCost } from "./penalty-cost";
+
+const KINDS = LANDING_KINDS.map((value) => ({ value, label: text.landing.kinds[value] }));
 
 export function LandingScreen() {
 	return <DataGate needs="landing">{(aircraftData) => <Landing aircraftData={aircraftData} />}</DataGate>;
@@ -35,13 +35,12 @@ export function LandingScreen() {
 function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 	const { database } = aircraftData;
 	const units = useUnits();
-	const form = useDraftForm(landingDraft);
-	const checkedForm = useCheckedForm(aircraftData, form, landingDraft, "lwKg");
-	const { airport, remarks, deferrals } = checkedForm;
-	const { gaps, conditions, runway } = checkedForm.parsed;
+	const kind = useLandingKind();
+	const checkedForm = useLandingForm(aircraftData, kind);
+	const { form, edit, gaps, input, airport, remarks, deferrals } = checkedForm;
+	const { runway } = checkedForm.parsed;
 	const { worksheet, problems, calculate } = useCalculateButton(gaps);
 
-	const input = useMemo(() => conditions && readLanding(form, conditions), [conditions, form]);
 	const answer = input && calculateLanding(database, input);
 	const result = answer && !isRefusal(answer) ? answer : null;
 	const isSettled = useDebouncedValue(fingerprint(input)) === fingerprint(input);
@@ -53,17 +52,18 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 		<Worksheet
 			ref={worksheet}
 			inputs={
-				<InputCards
-					checkedForm={checkedForm}
-					problems={problems}
-					costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
-				>
-					<LandingAircraft form={form} braking={braking} checkedForm={checkedForm} problems={problems} />
-				</InputCards>
+				<>
+					<ChipChoice label={text.landing.kind} options={KINDS} value={kind} onChange={showLanding} />
+					<LandingInputs
+						checkedForm={checkedForm}
+						problems={problems}
+						costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
+					/>
+				</>
 			}
 			results={
 				<>
-					<Notices screen="landing" checkedForm={checkedForm} />
+					<Cautions screen="landing" checkedForm={checkedForm} />
 					<Outcome
 						figures={result && <LandingFigures result={result} remarks={remarks} deferrals={deferrals} />}
 						instead={<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer} />}
@@ -75,7 +75,7 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 							chosen={braking}
 							result={result}
 							isSettled={isSettled}
-							onChoose={chooseBraking}
+							onChoose={(chosen) => edit(() => ({ braking: chosen }))}
 						/>
 					)}
 					{runway && (
@@ -87,6 +87,7 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 							condition={form.condition}
 							contaminant={form.contaminant}
 							depth={form.depth}
+							edit={edit}
 						/>
 					)}
 				</>

@@ -5,18 +5,18 @@ import type { LandingRecord } from "@/contract/records/landing";
 import { useUnits } from "@/hooks/useUnits";
 
 import { LandingDiagram } from "../diagram/LandingDiagram";
+import { duplicateLanding } from "../form/duplicate";
 import { SavedDeferrals } from "../results/SavedDeferrals";
 import { useAirport } from "../useCheckedForm";
 
 import { EverySetting } from "./EverySetting";
 import { LandingFigures } from "./LandingFigures";
-import { landingDraft, landingFormOf } from "./landing-form";
 
 export function SavedLanding() {
 	const units = useUnits();
 
 	function duplicate(record: LandingRecord) {
-		landingDraft.edit(() => landingFormOf(record, units));
+		duplicateLanding(record, units);
 		router.dismissTo("/landing");
 	}
 

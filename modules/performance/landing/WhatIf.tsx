@@ -8,6 +8,8 @@ import { calculateLanding, type Database } from "@/engine";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
+import type { Edit } from "../form/conditions-form";
+import type { LandingForm } from "../form/landing-form";
 import { gapsIn, readDepth } from "../form/read-conditions";
 import { ContaminantFields } from "../inputs/SurfaceFields";
 import { SideTable } from "../results/SideTable";
@@ -18,7 +20,6 @@ import { refusalTitle } from "../words/refusal";
 
 import { distanceFigures } from "./EverySetting";
 import { chosenBraking } from "./braking";
-import { landingDraft, type LandingForm } from "./landing-form";
 
 const words = text.landing;
 
@@ -42,7 +43,10 @@ function OnSurface({ surface }: { surface: SurfaceInput }) {
 	);
 }
 
-type WhatIfProps = Pick<LandingForm, "condition" | "contaminant" | "depth" | "braking"> & { database: Database };
+type WhatIfProps = Pick<LandingForm, "condition" | "contaminant" | "depth" | "braking"> & {
+	database: Database;
+	edit: Edit;
+};
 
 /** The chosen braking on each surface. */
 export function WhatIf({
@@ -60,7 +64,7 @@ export function WhatIf({
 }
 
 /** On a dry or wet runway, the contaminant to compare with is chosen here. */
-const Surfaces = memo(function Surfaces({ database, braking, condition, contaminant, depth }: WhatIfProps) {
+const Surfaces = memo(function Surfaces({ database, braking, condition, contaminant, depth, edit }: WhatIfProps) {
 	const setting = database.file.tables?.landing?.brakings.find(({ id }) => id === braking);
 	const depthMm = readDepth({ contaminant, depth });
 	const worst: SurfaceInput | null =
@@ -84,7 +88,7 @@ const Surfaces = memo(function Surfaces({ database, braking, condition, contamin
 					contaminant={contaminant}
 					depth={depth}
 					depthProblem={problemsOf(gapsIn([["depth", depthMm]]), false).depth}
-					edit={landingDraft.edit}
+					edit={edit}
 				/>
 			)}
 		</Card>

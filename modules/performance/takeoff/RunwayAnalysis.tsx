@@ -13,12 +13,11 @@ import { text } from "@/i18n";
 
 import type { Closure, ConditionsForm } from "../form/conditions-form";
 import { readShortening } from "../form/read-conditions";
+import { takeoffDraft } from "../form/takeoff-form";
 import { SideTable } from "../results/SideTable";
 import { noFigure, Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
 import { celsius, joined } from "../words/figures";
 import { refusalTitle } from "../words/refusal";
-
-import { takeoffDraft } from "./takeoff-form";
 
 const words = text.takeoff;
 const { edit } = takeoffDraft;

@@ -5,12 +5,12 @@ import type { TakeoffRecord } from "@/contract/records/takeoff";
 import { useUnits } from "@/hooks/useUnits";
 
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
+import { duplicateTakeoff } from "../form/duplicate";
 import { SavedDeferrals } from "../results/SavedDeferrals";
 import { useAirport } from "../useCheckedForm";
 
 import { TakeoffFigures } from "./TakeoffFigures";
 import { V1Slider } from "./slider/V1Slider";
-import { takeoffDraft, takeoffFormOf } from "./takeoff-form";
 import { forgetChosenV1 } from "./useChosenV1";
 
 export function SavedTakeoff() {
@@ -18,7 +18,7 @@ export function SavedTakeoff() {
 
 	function duplicate(record: TakeoffRecord) {
 		forgetChosenV1();
-		takeoffDraft.edit(() => takeoffFormOf(record, units));
+		duplicateTakeoff(record, units);
 		router.dismissTo("/takeoff");
 	}
 

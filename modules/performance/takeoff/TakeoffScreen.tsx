@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-
 import { Worksheet } from "@/components/Worksheet";
 import { isRefusal } from "@/contract/refusal";
 import { calculateTakeoff } from "@/engine";
@@ -13,22 +11,19 @@ import { DataGate } from "../DataGate";
 import { type PerformanceRecord, SaveActions } from "../SaveActions";
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
 import { fingerprint } from "../fingerprint";
-import { useDraftForm } from "../form/draft";
-import { InputCards } from "../inputs/InputCards";
+import { useTakeoffForm } from "../form/useTakeoffForm";
+import { TakeoffInputs } from "../inputs/TakeoffInputs";
+import { Cautions } from "../notices/Cautions";
 import { NoResult } from "../results/NoResult";
-import { Notices } from "../results/Notices";
 import { Outcome } from "../results/Outcome";
 import { isTooLight } from "../results/SideTable";
 import { useCalculateButton } from "../useCalculateButton";
-import { useCheckedForm } from "../useCheckedForm";
 
 import { RunwayAnalysis } from "./RunwayAnalysis";
-import { TakeoffAircraft } from "./TakeoffAircraft";
 import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
 import { ToLanding } from "./ToLanding";
 import { takeoffPenaltyCost } from "./penalty-cost";
 import { V1Slider } from "./slider/V1Slider";
-import { readTakeoff, takeoffDraft } from "./takeoff-form";
 import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 
 export function TakeoffScreen() {
@@ -39,12 +34,9 @@ function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 	const { database } = aircraftData;
 	const scope = useScopeKey();
 	const { mass } = useUnits();
-	const form = useDraftForm(takeoffDraft);
-	const checkedForm = useCheckedForm(aircraftData, form, takeoffDraft, "towKg");
-	const { airport, remarks, deferrals } = checkedForm;
+	const checkedForm = useTakeoffForm(aircraftData);
+	const { form, gaps, input, airport, remarks, deferrals } = checkedForm;
 	const { runway, shortening, wind } = checkedForm.parsed;
-	// A step of the slider must leave `input` as it is, or the side tables would be worked out again.
-	const { gaps, input } = useMemo(() => readTakeoff(form, checkedForm.parsed), [form, checkedForm.parsed]);
 	const { worksheet, problems, calculate } = useCalculateButton(gaps);
 
 	const inputsKey = fingerprint([aircraftData.entry.checksum, input]);
@@ -63,18 +55,15 @@ function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 		<Worksheet
 			ref={worksheet}
 			inputs={
-				<InputCards
-					withIntersection
+				<TakeoffInputs
 					checkedForm={checkedForm}
 					problems={problems}
 					costOf={settledInput && ((code) => takeoffPenaltyCost(database, settledInput, code, mass))}
-				>
-					<TakeoffAircraft form={form} checkedForm={checkedForm} problems={problems} />
-				</InputCards>
+				/>
 			}
 			results={
 				<>
-					<Notices screen="takeoff" checkedForm={checkedForm} />
+					<Cautions screen="takeoff" checkedForm={checkedForm} />
 					<Outcome
 						figures={result && <TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />}
 						instead={
@@ -110,7 +99,7 @@ function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 					onCalculate={calculate}
 					onSaved={onSaved}
 				>
-					<ToLanding checkedForm={checkedForm} />
+					<ToLanding sheet={checkedForm.sheet} />
 				</SaveActions>
 			}
 		/>
