@@ -35,7 +35,8 @@ export function Select<Value extends string>({ options, value, onChange, disable
 
 	const picker = (
 		<Picker<Value | typeof NOTHING>
-			aria-label={frame.label}
+			// Android's picker does not pass `aria-label` on.
+			accessibilityLabel={frame.label}
 			mode="dropdown"
 			enabled={!disabled}
 			selectedValue={chosen?.value ?? NOTHING}
