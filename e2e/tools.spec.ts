@@ -37,7 +37,7 @@ for (const timezoneId of ["Etc/GMT+8", "Pacific/Tongatapu"]) {
 
 			await goOffline(page, server);
 			await expect(shown(page, "Requires connection")).toBeVisible();
-			await expect(button(page, "Refresh")).toBeDisabled();
+			await expect(button(page, "Refresh")).toBeEnabled();
 			const stages = [
 				[59, "59 min ago", lightPalette.text],
 				[61, "1 h 01 min ago", lightPalette.caution],
@@ -54,7 +54,7 @@ for (const timezoneId of ["Etc/GMT+8", "Pacific/Tongatapu"]) {
 			await expectAccessible(page);
 
 			await server.start();
-			await button(page, "Try again").click();
+			await button(page, "Refresh").click();
 			await expect(metar).toHaveCSS("color", rgb(lightPalette.text));
 			await expect(shown(page, "Requires connection")).toBeHidden();
 		});

@@ -10,13 +10,14 @@ export const tools = {
 		hint: "For METAR, TAF and NOTAMs, add codes such as LFPG EGLL, or set a flight on Home.",
 	},
 	cached: "Reports are shown as this device last fetched them.",
-	failed: "The reports could not be refreshed",
+	failed: (cause: string) => `The reports could not be refreshed. ${cause}`,
 
 	roles: { departure: "Departure", destination: "Destination" },
 	notFetched: "Not fetched yet",
 	noReports: (icao: string) => `Your operator's server has no METAR, TAF or NOTAM for ${icao}. Check the code.`,
 	lastFetched: (time: string) => `Last fetched ${time}`,
 	stale: { amber: "Out of date", red: "Do not rely on it" },
+	expired: "Expired",
 	ago: (age: string) => `${age} ago`,
 	ahead: "age unknown: check this device's clock",
 

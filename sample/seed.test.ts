@@ -96,5 +96,5 @@ test("the weather is marked as a sample, and is still fresh the next day", async
 	const [paris] = await getAs("pilot", "/weather?icao=LFPG");
 	expect(paris).toMatchObject({ sample: true, tafRaw: expect.stringContaining("TAF LFPG") });
 	expect(Date.now() - Date.parse(paris.metarTime)).toBeLessThan(15 * 60_000);
-	expect(paris.notams).toHaveLength(2);
+	expect(paris.notams).toHaveLength(4);
 });

@@ -17,7 +17,7 @@ test("every airport has current reports that can be read, at the turn of a year 
 	expect(tafs.map((raw) => valueOf(readTaf(raw, now)))).toMatchObject(
 		stations.map((station) => ({ station, issuedAt: "2030-12-31T23:00:00.000Z" })),
 	);
-	expect(new Set(notams.map((raw) => valueOf(readNotam(raw)).end))).toEqual(
-		new Set(["2031-01-07T00:00:00.000Z", null]),
+	expect(new Set(notams.map((raw) => valueOf(readNotam(raw, now)).end))).toEqual(
+		new Set(["2031-01-07T00:00:00.000Z", "2031-01-01T07:50:00.000Z", null]),
 	);
 });

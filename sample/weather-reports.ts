@@ -15,6 +15,8 @@ const WEATHER = {
 const NOTAMS = [
 	{ id: "A0101", icao: "LFPG", end: "fixed", text: "TWY K3 CENTRE LINE LIGHTS U/S" },
 	{ id: "A0102", icao: "LFPG", end: "estimated", text: "ILS RWY 26L U/S" },
+	{ id: "A0103", icao: "LFPG", end: "fixed", text: "RWY 08R/26L CLSD DUE TO RESURFACING" },
+	{ id: "A0104", icao: "LFPG", end: "fixed", text: "RWY 08L LAST 600M CLSD DUE WIP" },
 	{ id: "A0201", icao: "EGLL", end: "fixed", text: "STANDS 301 TO 305 CLSD FOR RESURFACING" },
 	{ id: "A0202", icao: "EGLL", end: "permanent", text: "ENGINE RUNS ABOVE IDLE NEED APPROVAL FROM GROUND" },
 	{ id: "A0301", icao: "XSEA", end: "estimated", text: "GULLS GATHER NEAR THR RWY 13 AT LOW TIDE" },
@@ -34,7 +36,7 @@ export function buildSampleWeather(now: Date): WeatherFeed {
 			([icao, { sky, later }]) =>
 				`TAF ${icao} ${stamp(issued, "ddHHmm")}Z ${hours(0, 24)} ${sky} BECMG ${hours(8, 10)} ${later}`,
 		),
-		notams: NOTAMS.map((notam) => writeNotam(notam, startOfDay(now, { in: utc }))),
+		notams: [...NOTAMS.map((notam) => writeNotam(notam, startOfDay(now, { in: utc }))), writeSnowtam(observed)],
 	};
 }
 
@@ -43,4 +45,10 @@ function writeNotam({ id, icao, end, text }: (typeof NOTAMS)[number], start: Dat
 	const until = stamp(addDays(start, 7), "yyMMddHHmm");
 	const ends = { fixed: until, estimated: `${until}EST`, permanent: "PERM" };
 	return `${id}/00 NOTAMN\nA) ${icao} B) ${stamp(start, "yyMMddHHmm")} C) ${ends[end]}\nE) SAMPLE: ${text}`;
+}
+
+function writeSnowtam(observed: Date): string {
+	const time = stamp(observed, "MMddHHmm");
+	const report = "13 5/5/2 100/100/100 NR/NR/06 WET/WET/STANDING WATER";
+	return `SWXS0001 XSEA ${time}\n(SNOWTAM 0001\nXSEA\n${time} ${report}\n\nREMARK/ SAMPLE.)`;
 }

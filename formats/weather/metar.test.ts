@@ -123,3 +123,9 @@ describeShared("real reports", () => {
 		expect(stated).toEqual([[22, 22.7, 0.5]]);
 	});
 });
+
+test("a varying direction is read, but not a forecast one", () => {
+	const varies = (groups) => valueOf(readMetar(`EGLL 101250Z ${groups}`, new Date("2025-01-10T13:00Z"))).windVaries;
+	expect(varies("18012KT 120V240 9999 14/06 Q1018")).toEqual({ fromDeg: 120, toDeg: 240 });
+	expect(varies("18012KT 9999 14/06 Q1018 TEMPO 18020KT 120V240")).toBeUndefined();
+});

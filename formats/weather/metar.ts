@@ -17,6 +17,8 @@ export type Metar = {
 	observedAt: string;
 	/** From true north. */
 	wind?: Wind;
+	/** The true directions between which the wind swings, clockwise. */
+	windVaries?: { fromDeg: number; toDeg: number };
 	oatC?: number;
 	qnhHpa?: number;
 	/** The QNH as reported. */
@@ -25,6 +27,7 @@ export type Metar = {
 
 // Each group must match whole: a lenient reading takes 270105KT for 10 kt, and a stray 10052 for a wind.
 const WIND = /^(VRB|\d{3})(\d{2,3})(?:G(\d{2,3}))?(KT|MPS|KMH)$/;
+const WIND_VARIES = /^([0-2]\d0|3[0-6]0)V([0-2]\d0|3[0-6]0)$/;
 const TEMPERATURES = /^(M?\d\d)\/(?:(M?\d\d)|\/\/|XX|MM?)?$/;
 const PRESSURE = /^([QA])(\d{4})$/;
 /** What follows one of these is a forecast or a remark. Military colour states open a forecast too. */
@@ -58,6 +61,11 @@ function readWind(groups: string[]): Wind | undefined {
 	// North is 360: a direction of 000 belongs to a calm.
 	if (directionDeg === 0 && peakKt > 0) return undefined;
 	return gust ? { directionDeg, speedKt, gustKt: peakKt } : { directionDeg, speedKt };
+}
+
+function readWindVariation(groups: string[]) {
+	const [, from, to] = soleMatch(groups, WIND_VARIES) ?? [];
+	return from ? { fromDeg: Number(from), toDeg: Number(to) } : undefined;
 }
 
 const celsius = (text: string) => (text.startsWith("M") ? 0 - Number(text.slice(1)) : Number(text));
@@ -97,6 +105,7 @@ export function readMetar(raw: string, now: Date): ParseResult<Metar> {
 			station,
 			observedAt: time,
 			wind: readWind(observed),
+			windVaries: readWindVariation(observed),
 			oatC: readOat(observed),
 			...readPressure(observed),
 		});

@@ -1,7 +1,7 @@
 import { problemsIn, valueOf } from "@/testing/reading";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
 
-import { readTaf } from "./taf";
+import { readTaf, tafEnd } from "./taf";
 
 const NOW = new Date("2025-04-01T00:10Z");
 
@@ -23,4 +23,11 @@ describeShared("real forecasts", () => {
 			expect(raw).toContain(`${station} ${issuedAt.slice(8, 16).replace(/\D/g, "")}Z`);
 		}
 	});
+});
+
+test.each([
+	["1012/1118", "2025-01-10T11:00:00Z", "2025-01-11T18:00:00Z"],
+	["3118/0124", "2025-12-31T17:00:00Z", "2026-01-02T00:00:00Z"],
+])("the period %s issued at %s ends at %s", (period, issuedAt, end) => {
+	expect(tafEnd(`TAF EGLL 101100Z ${period} 24012KT BECMG 1014/1016`, issuedAt)).toEqual(new Date(end));
 });

@@ -7,6 +7,7 @@ import type { Signal } from "@/constants/palettes";
 import type { Flight } from "@/contract/flight";
 import type { AirportWeather } from "@/contract/weather";
 import { formatAge, formatUtcTime } from "@/formats/utc";
+import { tafEnd } from "@/formats/weather/taf";
 import { useReportTime } from "@/hooks/useReportTime";
 import { text } from "@/i18n";
 import { useWeather, watchAirports, weatherFreshness } from "@/store/useWeather";
@@ -73,10 +74,12 @@ function Reports({ report, now, signal, unfolded, onFold }: ReportsProps) {
 
 	// An old observation is marked however recently it was fetched. A TAF is meant to last for hours.
 	const metarAgeSignal = metarTime ? SIGNALS[weatherFreshness(metarTime, now)] : undefined;
+	const tafEndsAt = tafRaw && tafTime ? tafEnd(tafRaw, tafTime) : undefined;
+	const expired = tafEndsAt !== undefined && tafEndsAt <= now;
 	return (
 		<>
 			<RawReport kind="metar" raw={metarRaw} time={metarTime} now={now} signal={signal} ageSignal={metarAgeSignal} />
-			<RawReport kind="taf" raw={tafRaw} time={tafTime} now={now} signal={signal} />
+			<RawReport kind="taf" raw={tafRaw} time={tafTime} now={now} signal={signal} expired={expired} />
 			{notams.length === 0 ? (
 				<Text tone="muted">{words.notams.none}</Text>
 			) : (
@@ -99,9 +102,10 @@ type RawReportProps = Pick<ReportsProps, "now" | "signal"> & {
 	raw: string | null;
 	time: string | null;
 	ageSignal?: Signal;
+	expired?: boolean;
 };
 
-function RawReport({ kind, raw, time, now, signal, ageSignal }: RawReportProps) {
+function RawReport({ kind, raw, time, now, signal, ageSignal, expired }: RawReportProps) {
 	const { title, stamp, none } = words[kind];
 	if (!raw) return <Text tone="muted">{none}</Text>;
 	return (
@@ -113,6 +117,7 @@ function RawReport({ kind, raw, time, now, signal, ageSignal }: RawReportProps) 
 						{withAge(stamp, time, now)}
 					</Text>
 				)}
+				{expired && <Badge signal="danger" label={words.expired} />}
 			</Row>
 			<Text selectable look={kind === "metar" ? "strong" : "body"} tone={signal}>
 				{raw}

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { lightPalette } from "@/constants/palettes";
+import { Failure } from "@/services/failure";
 import { fixedWeather } from "@/services/weather-source";
 import { syncNow } from "@/store/sync";
 import { setWeatherSource } from "@/store/useWeather";
@@ -75,15 +76,15 @@ test("acceptance 8: the cache ages on screen, and a pull renews it", async () =>
 
 test("an airport that could not be fetched stays listed, and a sync ends the failure", async () => {
 	await open();
-	setWeatherSource({ fetch: () => Promise.reject(new Error("timed out")) });
+	setWeatherSource({ fetch: () => Promise.reject(new Failure("server")) });
 	await add("EGLL");
 	expect(screen.getByText("Not fetched yet")).toBeOnTheScreen();
-	expect(screen.getByText("The reports could not be refreshed")).toBeOnTheScreen();
+	expect(screen.getByText(/could not be refreshed. The server reported a fault/)).toBeOnTheScreen();
 
 	setWeatherSource(fixedWeather([heathrow]));
 	await act(syncNow);
 	expect(screen.getByText(heathrow.metarRaw)).toBeOnTheScreen();
-	expect(screen.queryByText("The reports could not be refreshed")).toBeNull();
+	expect(screen.queryByText(/could not be refreshed/)).toBeNull();
 });
 
 test.each([
@@ -104,4 +105,13 @@ test("a slow clock does not make an observation look younger", async () => {
 	await add("EGLL");
 	expect(screen.getByText("Observed 23:59 UTC · 2 h 11 min ago")).toHaveStyle({ color: lightPalette.caution });
 	expect(screen.queryByText("Not yet in force")).toBeNull();
+});
+
+test("a TAF is marked once its period has ended", async () => {
+	await open();
+	const day = heathrow.metarTime.slice(8, 10);
+	const tafRaw = `TAF EGLL ${day}1700Z ${day}18/${day}24 24012KT`;
+	setWeatherSource(fixedWeather([{ ...heathrow, tafRaw, tafTime: heathrow.metarTime }]));
+	await add("EGLL");
+	expect(screen.getByText("Expired")).toBeOnTheScreen();
 });

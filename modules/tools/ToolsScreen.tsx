@@ -9,7 +9,7 @@ import type { AirportWeather, Notam } from "@/contract/weather";
 import { useFlight } from "@/hooks/useAircraft";
 import { useNow } from "@/hooks/useNow";
 import { text } from "@/i18n";
-import { syncNow } from "@/store/sync";
+import type { FailureCause } from "@/services/failure";
 import { usePackage } from "@/store/usePackage";
 import { useOnline } from "@/store/useSync";
 import { useWeather } from "@/store/useWeather";
@@ -34,7 +34,7 @@ export function ToolsScreen() {
 	const { watched, reports } = useWeather();
 	const online = useOnline();
 	const now = useNow(CLOCK_MS);
-	const { refresh, refreshing, failed } = useRefresh();
+	const { refresh, refreshing, failedBy } = useRefresh();
 	const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
 	/** The airports that were typed last stand first, so that their reports are in view. */
 	const [typedLast, setTypedLast] = useState<string[]>([]);
@@ -74,11 +74,11 @@ export function ToolsScreen() {
 							label={words.refresh}
 							icon="refresh-outline"
 							busy={refreshing}
-							disabled={!online || icaos.length === 0}
+							disabled={icaos.length === 0}
 							onPress={() => refresh(icaos)}
 						/>
 					</AirportEntry>
-					{(failed || !online) && <NotRefreshed online={online} />}
+					{(failedBy || !online) && <NotRefreshed cause={failedBy} />}
 				</Column>
 			}
 			tabIndex={0}
@@ -93,15 +93,9 @@ export function ToolsScreen() {
 
 const notamsOf = (report: AirportWeather | undefined) => report?.notams ?? [];
 
-function NotRefreshed({ online }: { online: boolean }) {
-	return (
-		<Banner
-			signal="caution"
-			title={online ? words.failed : text.common.requiresConnection}
-			detail={words.cached}
-			action={!online && <Button kind="link" label={text.common.tryAgain} onPress={syncNow} />}
-		/>
-	);
+function NotRefreshed({ cause = "unreachable" }: { cause?: FailureCause }) {
+	const title = cause === "unreachable" ? text.common.requiresConnection : words.failed(text.sync.causes[cause]);
+	return <Banner signal="caution" title={title} detail={words.cached} />;
 }
 
 function NoAirports() {

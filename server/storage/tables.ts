@@ -77,7 +77,7 @@ export interface Tables {
 		corrected: Flag;
 		sample: Flag;
 	};
-	notams: Notam & { operatorId: string; icao: string; sample: Flag };
+	notams: Omit<Notam, "runways" | "closesAirport"> & { operatorId: string; icao: string; sample: Flag };
 	/** Remembered, so that a NOTAM that arrives after its own cancellation stays cancelled. */
 	endedNotams: { operatorId: string; icao: string; id: string };
 }

@@ -10,7 +10,7 @@ import type { Backend } from "../backend";
 import { lockOperator } from "../operators/queries";
 import { type Db, flag, type Tables } from "../storage/tables";
 
-import { endNotam, removeExpiredNotams, saveNotam, saveReport } from "./queries";
+import { endNotam, removeExpiredNotams, removeNotam, saveNotam, saveReport } from "./queries";
 
 type Source = Pick<Tables["notams"], "operatorId" | "sample">;
 
@@ -27,8 +27,8 @@ export async function storeWeather(
 	const source = { operatorId, sample: flag(sample) };
 	const metars = readEach("metars", feed, (raw) => readMetar(raw, now));
 	const tafs = readEach("tafs", feed, (raw) => readTaf(raw, now));
-	const notams = readEach("notams", feed, readNotam);
-	const withdrawn = readEach("withdrawnNotams", feed, readNotam);
+	const notams = readEach("notams", feed, (raw) => readNotam(raw, now));
+	const withdrawn = readEach("withdrawnNotams", feed, (raw) => readNotam(raw, now));
 	const reports = [
 		...metars.read.map(({ raw, station, observedAt }) => ({
 			kind: "metar" as const,
@@ -45,7 +45,7 @@ export async function storeWeather(
 		}
 		for (const notam of notams.read) await applyNotam(db, source, notam);
 		for (const notam of withdrawn.read) {
-			for (const icao of notam.airports) await endNotam(db, { operatorId, icao, id: idOf(notam) });
+			for (const icao of notam.airports) await withdraw(db, { operatorId, icao, id: idOf(notam) }, notam);
 		}
 		await removeExpiredNotams(db, operatorId, now);
 	});
@@ -72,11 +72,16 @@ const idOf = ({ id, raw }: PostedNotam) =>
 	id ?? `Unnumbered ${createHash("sha256").update(raw).digest("hex").slice(0, 8)}`;
 
 async function applyNotam(db: Db, source: Source, notam: PostedNotam) {
-	const { raw, start, end, endKind } = notam;
+	const { raw, part, start, end, endKind } = notam;
 	const id = idOf(notam);
 	const ended = notam.cancels ?? notam.replaces;
 	for (const icao of notam.airports) {
-		if (ended && ended !== id) await endNotam(db, { operatorId: source.operatorId, icao, id: ended });
-		if (!notam.cancels) await saveNotam(db, { ...source, icao, id, text: raw, start, end, endKind });
+		if (ended && (ended !== id || notam.cancels))
+			await withdraw(db, { operatorId: source.operatorId, icao, id: ended }, notam);
+		if (!notam.cancels) await saveNotam(db, { ...source, icao, id, text: raw, start, end, endKind }, part);
 	}
 }
+
+/** An ICAO number is never used again, so its end is remembered. US numbers come round each year. */
+const withdraw = (db: Db, key: Tables["endedNotams"], { layout }: PostedNotam) =>
+	layout === "icao" ? endNotam(db, key) : removeNotam(db, key);

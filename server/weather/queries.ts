@@ -1,6 +1,8 @@
 import { sql } from "kysely";
 
 import type { AirportWeather } from "@/contract/weather";
+import { SNOWTAM_ID } from "@/formats/weather/notam";
+import { readRunwayNotice } from "@/formats/weather/runway-notices";
 
 import { sortedBy } from "../names";
 import type { Db, Tables } from "../storage/tables";
@@ -20,7 +22,10 @@ export async function saveReport(db: Db, report: Tables["weatherReports"]) {
 		.execute();
 }
 
-export async function saveNotam(db: Db, notam: Tables["notams"]) {
+const partId = (id: string, part: number | "%") => `${id} part ${part}`;
+
+/** Each part of a NOTAM has a row of its own. A SNOWTAM gives way only to a later one. */
+export async function saveNotam(db: Db, notam: Tables["notams"], part?: number) {
 	const { operatorId, icao, id } = notam;
 	const hasEnded = await db
 		.selectFrom("endedNotams")
@@ -28,18 +33,28 @@ export async function saveNotam(db: Db, notam: Tables["notams"]) {
 		.where((eb) => eb.and({ operatorId, icao, id }))
 		.executeTakeFirst();
 	if (hasEnded) return;
+	const row = { ...notam, id: part ? partId(id, part) : id };
 	await db
 		.insertInto("notams")
-		.values(notam)
-		.onConflict((conflict) => conflict.columns(["operatorId", "icao", "id"]).doUpdateSet(notam))
+		.values(row)
+		.onConflict((conflict) => {
+			const update = conflict.columns(["operatorId", "icao", "id"]).doUpdateSet(row);
+			return id === SNOWTAM_ID ? update.whereRef("excluded.start", ">=", "notams.start") : update;
+		})
+		.execute();
+}
+
+/** With all its parts. */
+export async function removeNotam(db: Db, { id, ...airport }: Tables["endedNotams"]) {
+	await db
+		.deleteFrom("notams")
+		.where((eb) => eb.and(airport))
+		.where((eb) => eb("id", "=", id).or("id", "like", partId(id, "%")))
 		.execute();
 }
 
 export async function endNotam(db: Db, key: Tables["endedNotams"]) {
-	await db
-		.deleteFrom("notams")
-		.where((eb) => eb.and(key))
-		.execute();
+	await removeNotam(db, key);
 	await db
 		.insertInto("endedNotams")
 		.values(key)
@@ -82,7 +97,7 @@ export async function readWeather(db: Db, operatorId: string, icaos: string[]): 
 			metarTime: metar?.issuedAt ?? null,
 			tafRaw: taf?.raw ?? null,
 			tafTime: taf?.issuedAt ?? null,
-			notams: sortedBy(notams, ({ id }) => id),
+			notams: sortedBy(notams, ({ id }) => id).map((notam) => ({ ...notam, ...readRunwayNotice(notam.text, icao) })),
 			fetchedAt: now.toISOString(),
 			sample: [...reports, ...notams].some(({ sample }) => sample === 1),
 		};

@@ -57,6 +57,57 @@ describeApi("weather", (air) => {
 		expect(await notamIds()).toEqual(["A0002/20"]);
 	});
 
+	test("every part of a NOTAM is kept, and a cancellation ends them all", async () => {
+		const part = (number, words) => `A0001/20 NOTAMN A) EGLL PART ${number} OF 2 B) 2001010000 C) PERM E) ${words}`;
+		await feed({ notams: [part(1, "RWY 09L/27R CLSD"), part(2, "TWY A CLSD")] });
+		expect((await heathrow()).notams).toMatchObject([
+			{
+				id: "A0001/20 part 1",
+				runways: [
+					{ ident: "09L", closed: true },
+					{ ident: "27R", closed: true },
+				],
+			},
+			{ id: "A0001/20 part 2", runways: [] },
+		]);
+		await feed({ notams: [notam("A0002/20 NOTAMC A0001/20"), part(1, "RWY 09L/27R CLSD")] });
+		expect(await notamIds()).toEqual([]);
+	});
+
+	test("a SNOWTAM replaces an earlier one only, and is gone after 8 hours", async () => {
+		const snowtam = (age, codes) => {
+			const time = minutesAgo(age).toISOString().slice(5, 16).replace(/\D/g, "");
+			return `(SNOWTAM 0001 EGLL ${time} 09L ${codes} 100/100/100 NR/NR/NR WET/WET/WET)`;
+		};
+		await feed({ notams: [snowtam(8 * 60 + 2, "1/1/1")] });
+		expect(await notamIds()).toEqual([]);
+		await feed({ notams: [snowtam(60, "5/5/5"), snowtam(10, "5/4/3"), snowtam(30, "4/4/4")] });
+		expect((await heathrow()).notams).toMatchObject([
+			{
+				runways: [
+					{ ident: "09L", rwycc: [5, 4, 3] },
+					{ ident: "27R", rwycc: [3, 4, 5] },
+				],
+			},
+		]);
+	});
+
+	test("a US notice is cancelled by its number, which may come round again", async () => {
+		const closure = "!FWA 07/070 FWA RWY 9/27 CLSD 2007282045-PERM";
+		const listed = async () => (await air.pilot.get("/weather?icao=KFWA")).body[0].notams;
+		await feed({ notams: [closure, "!FWA 07/071 FWA CANCEL 07/070"] });
+		expect(await listed()).toEqual([]);
+		await feed({ notams: [closure] });
+		expect(await listed()).toMatchObject([
+			{
+				runways: [
+					{ ident: "09", closed: true },
+					{ ident: "27", closed: true },
+				],
+			},
+		]);
+	});
+
 	test("an unnumbered NOTAM is listed once, until the feed withdraws it", async () => {
 		await feed({ notams: [notam(""), notam("")] });
 		expect(await notamIds()).toHaveLength(1);
