@@ -5,8 +5,8 @@ import { syncNow } from "@/store/sync";
 import { selectAircraft } from "@/store/useCockpit";
 import { deferItem } from "@/store/useDeferrals";
 import { signedIn } from "@/testing/signed-in";
-import { sample } from "@/testing/stand-in-server";
 import { storedFiles, tablet } from "@/testing/tablet/hardware";
+import { sample } from "@/testing/test-server";
 
 import { useDatabase } from "./useDatabase";
 
@@ -24,7 +24,7 @@ const penaltiesIn = (seen) => seen.filter(({ status }) => status === "ready").ma
 
 test("needs an aircraft that has a database", async () => {
 	const server = await signedIn({ withAircraft: false });
-	server.aircraft[1].perfDbId = null;
+	server.editAircraft({ perfDbId: null }, 1);
 	await syncNow();
 	const seen = await watchDatabase();
 	expect(seen.at(-1)).toEqual({ status: "noAircraft" });
@@ -49,7 +49,7 @@ test("is never ready without a penalty, however slow the MEL is to load", async 
 
 test.each([
 	["the MEL lacks its item", (server) => server.publishMel("2", sample().mel.items.slice(0, 1))],
-	["there is no MEL", (server) => (server.files = server.files.filter(({ kind }) => kind !== "mel"))],
+	["there is no MEL", (server) => server.withdraw("mel")],
 	[
 		"the database lacks its penalty",
 		(server) => server.publishMel("2", [{ number: BRAKE, title: "Brake", category: "C", perfPenalty: "NEW" }]),
@@ -67,7 +67,7 @@ test.each([
 test("a new deferral is not hidden by the failure of the MEL that lists it", async () => {
 	const server = await signedIn();
 	const mel = server.publishMel("2", [{ number: "99-01", title: "New", category: "C", perfPenalty: "BRAKE" }]);
-	server.contents.set(mel.id, Buffer.from("garbled"));
+	server.intercept = ({ path }) => (path.endsWith(mel.id) ? { body: Buffer.from("garbled") } : undefined);
 	server.defer({ melItemNumber: "99-01" });
 	await syncNow();
 	expect((await watchDatabase()).at(-1)).toEqual({ status: "unknownDeferral", itemNumbers: ["99-01"] });

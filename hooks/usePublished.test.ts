@@ -3,8 +3,8 @@ import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { startApp } from "@/store/account";
 import { syncNow } from "@/store/sync";
 import { signedIn } from "@/testing/signed-in";
-import { sample, StandInServer } from "@/testing/stand-in-server";
 import { storedFiles, tablet } from "@/testing/tablet/hardware";
+import { sample, TestServer } from "@/testing/test-server";
 
 import { useDocumentContent, useDocuments } from "./useDocuments";
 import { useAirports, useChecklists, useMelItems } from "./usePublished";
@@ -18,7 +18,7 @@ async function ready(useHook) {
 const useTitled = (title) => useDocumentContent(useDocuments().find((file) => file.title === title));
 
 test("what the operator has not published is missing", async () => {
-	await signedIn({ server: new StandInServer() });
+	await signedIn({ server: new TestServer() });
 	const { result } = renderHook(() => [useAirports(), useMelItems("TN18"), useChecklists(null), useTitled("Any")]);
 	expect(result.current.map(({ status }) => status)).toEqual(["missing", "missing", "missing", "missing"]);
 });
@@ -39,8 +39,7 @@ test("where two files hold the same airport, the later one wins", async () => {
 	const server = await signedIn();
 	const { airports } = sample().airports;
 	const revised = { ...airports[0], elevationFt: 1234 };
-	const details = { kind: "airports", title: "Works", publishedAt: "2099-01-01T00:00:00.000Z" };
-	server.publish(details, { format: 1, airports: [revised] });
+	server.publish({ kind: "airports", title: "Works" }, { format: 1, airports: [revised] });
 	await syncNow();
 	const { codes, find } = await ready(useAirports);
 	expect(codes).toEqual(airports.map(({ icao }) => icao).sort());

@@ -1,6 +1,6 @@
 import { credentials, freshInstall, signedIn } from "@/testing/signed-in";
-import { refusal } from "@/testing/stand-in-server";
 import { storedFiles, tablet } from "@/testing/tablet/hardware";
+import { refusal } from "@/testing/test-server";
 
 import { clearLocalData, signIn, signOut, startApp } from "./account";
 import { syncNow } from "./sync";
@@ -32,7 +32,7 @@ describe("signing in", () => {
 	test("keeps the token in the keychain only", async () => {
 		await signedIn();
 		const [token] = tablet.keychain.values();
-		expect(token).toHaveLength(36);
+		expect(token).toHaveLength(43);
 		expect([...tablet.keyValues.values()].join()).not.toContain(token);
 	});
 
@@ -83,8 +83,8 @@ describe("signing in", () => {
 
 	test("names a clock that is past the end of the new session", async () => {
 		const server = await freshInstall();
-		server.intercept = ({ body }) => {
-			const answer = server.signIn(body);
+		server.intercept = (request) => {
+			const answer = server.route(request);
 			moveClock(31);
 			return answer;
 		};
@@ -126,7 +126,7 @@ describe("a session", () => {
 
 	test("that the server has revoked ends, and the data is there at the next sign-in", async () => {
 		const server = await signedIn();
-		server.tokens.clear();
+		server.changeUser("pilot", { password: "demo-flight" });
 		await syncNow();
 		expect(useSession.getState().ended).toBe("revoked");
 		await signIn(credentials());
@@ -135,7 +135,7 @@ describe("a session", () => {
 
 	test("follows a change of role", async () => {
 		const server = await signedIn();
-		server.users.pilot.role = "dispatcher";
+		server.changeUser("pilot", { role: "dispatcher" });
 		await syncNow();
 		expect(useSession.getState().session.user.role).toBe("dispatcher");
 	});
@@ -164,7 +164,7 @@ describe("a disabled account", () => {
 		const server = await signedIn({ username: "copilot" });
 		await signOut();
 		await signIn(credentials());
-		server.users.pilot.disabled = true;
+		server.changeUser("pilot", { disabled: true });
 		await syncNow();
 		expect(useSession.getState()).toEqual({ status: "signedOut", session: null, ended: "disabled" });
 		expect(dataOf(server.users.pilot)).toEqual([]);
@@ -175,7 +175,7 @@ describe("a disabled account", () => {
 	test("that was signed out already is cleared when it tries to sign in", async () => {
 		const server = await signedIn();
 		await signOut();
-		server.users.pilot.disabled = true;
+		server.changeUser("pilot", { disabled: true });
 		expect(await signIn(credentials("PILOT"))).toEqual({ code: "accountDisabled" });
 		expect(dataOf(server.users.pilot)).toEqual([]);
 	});
@@ -189,7 +189,7 @@ test("signing out revokes the token, stops a download and keeps the data", async
 		void syncNow();
 	});
 	await signOut();
-	expect(server.tokens.size).toBe(0);
+	expect(server.rows("sessions")).toEqual([]);
 	expect(usePackage.getState().manifest).toBeNull();
 	expect(storedFiles("/package/")).toHaveLength(5);
 });

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
 import { loadsheetRecord, takeoffRecord } from "@/testing/records";
-import { PASSWORD, sample, StandInServer } from "@/testing/stand-in-server";
-import { killApp, resetTablet, storedFiles, tablet } from "@/testing/tablet/hardware";
+import { copyStorage, killApp, resetTablet, storedFiles, tablet } from "@/testing/tablet/hardware";
+import { PASSWORD, sample, TestServer } from "@/testing/test-server";
 
 // Each fault strikes at each step, that is before every change to storage and on both legs of every call.
 // The app is then killed, and must open offline with a whole package and every record that it said it had saved.
@@ -66,10 +66,11 @@ const FAULTS = {
 	"corrupts the downloads": corrupt,
 };
 
+let prepared;
+
 /** A tablet with version 1 of everything and two records, and a server that has moved on. */
-async function prepare() {
-	resetTablet();
-	const server = (tablet.server = new StandInServer().publishSample(LOADING_ONLY));
+beforeAll(async () => {
+	const server = (tablet.server = new TestServer().publishSample(LOADING_ONLY));
 	const app = await launch();
 	await app.signIn(PILOT);
 	await app.syncNow();
@@ -81,9 +82,17 @@ async function prepare() {
 	server.publishDatabase({ ...LOADING_ONLY, version: "2" });
 	server.publishMel("2", sample().mel.items.slice(1));
 	server.publishDocument("Loading manual", "# Revised", "2");
-	server.aircraft[0].notes = "2";
+	server.editAircraft({ notes: "2" });
 	server.share(takeoffRecord(server));
-	return { app, server, sheet, unwanted };
+	prepared = { server, sheet, unwanted, backUp: server.backUp(), storage: copyStorage(tablet) };
+});
+
+async function prepare() {
+	const { server, backUp, storage } = prepared;
+	resetTablet();
+	Object.assign(tablet, copyStorage(storage));
+	server.restore(backUp);
+	return { ...prepared, app: await launch() };
 }
 
 /** Works on through failures, as a pilot would, and notes what the app acknowledged. */
@@ -146,8 +155,8 @@ async function runWith(strikes) {
 	expect(app.useSync.getState().state).toEqual({ status: "idle" });
 	expect(app.usePackage.getState().manifest.files).toEqual(server.files);
 	expect(storedFiles("/package/")).toHaveLength(5);
-	expect(server.deferrals.length).toBeLessThanOrEqual(1);
-	if (promised.deferred) expect(server.deferrals).toHaveLength(1);
+	expect(server.rows("deferrals").length).toBeLessThanOrEqual(1);
+	if (promised.deferred) expect(server.rows("deferrals")).toHaveLength(1);
 	return steps;
 }
 
@@ -169,7 +178,7 @@ test("nor do several faults together", async () => {
 test("a disabled account's data goes, at whatever step the app is killed", async () => {
 	for (let at = 0, wasKilled = true; wasKilled; at++) {
 		const { app, server } = await prepare();
-		server.users.pilot.disabled = true;
+		server.changeUser("pilot", { disabled: true });
 		let steps = 0;
 		tablet.beforeStep = () => steps++ === at && killApp();
 		await app.syncNow();

@@ -1,6 +1,6 @@
 import { signedIn } from "@/testing/signed-in";
-import { refusal, sample, StandInServer } from "@/testing/stand-in-server";
 import { storedFiles, tablet } from "@/testing/tablet/hardware";
+import { refusal, sample, TestServer } from "@/testing/test-server";
 
 import { syncNow } from "./sync";
 import { usePackage } from "./usePackage";
@@ -53,14 +53,14 @@ test("a replaced revision and a withdrawn file leave the device", async () => {
 	const server = await signedIn();
 	const [first, checklists] = [installed("Loading manual"), installed("Checklists")];
 	const second = server.publishDocument("Loading manual", "# Revised", "2");
-	server.files = server.files.filter(({ kind }) => kind !== "checklists");
+	server.withdraw("checklists");
 	await syncNow();
 	expect([first, checklists, second].map(isStored)).toEqual([false, false, true]);
 	expect(installed("Checklists")).toBeUndefined();
 });
 
 test("an operator that has published nothing syncs to an empty package", async () => {
-	await signedIn({ server: new StandInServer() });
+	await signedIn({ server: new TestServer() });
 	expect(usePackage.getState().manifest).toMatchObject({ aircraft: [], files: [] });
 	expect(syncState()).toEqual({ status: "idle" });
 });
@@ -91,7 +91,7 @@ describe("the previous version stays in use", () => {
 
 	test("when the new one is in a format that this app cannot read", async () => {
 		const server = await signedIn();
-		const { title } = server.publishDatabase({ version: "2", format: 2 });
+		const { title } = server.publishDatabase({ version: "2", format: 99 });
 		await syncNow();
 		expect(syncState()).toEqual({ status: "failed", cause: "unreadable", fileTitle: title });
 		expect(databaseVersion()).toBe("1");
@@ -113,8 +113,8 @@ describe("the previous version stays in use", () => {
 test("a type's aircraft, database and MEL change together, and other files by themselves", async () => {
 	const server = await signedIn();
 	const { dow } = server.aircraft[0];
-	server.aircraft[0].dow += 100;
-	server.aircraft.pop();
+	server.editAircraft({ dow: dow + 100 });
+	server.call("admin", "DELETE", `/admin/aircraft/${server.aircraft[1].id}`);
 	server.publishDatabase({ version: "2" });
 	server.publish(
 		{ kind: "airports", title: "Airports", version: "2" },

@@ -1,6 +1,6 @@
 import { credentials, signedIn } from "@/testing/signed-in";
-import { refusal } from "@/testing/stand-in-server";
 import { tablet } from "@/testing/tablet/hardware";
+import { refusal } from "@/testing/test-server";
 
 import { signIn, signOut, startApp } from "./account";
 import { syncNow } from "./sync";
@@ -31,7 +31,7 @@ test("one made offline applies at once, outlasts a restart and is sent once", as
 	await syncNow();
 	await syncNow();
 	expect(server.requests.filter((request) => request === "POST /deferrals")).toHaveLength(1);
-	expect(open()).toMatchObject([{ id: server.deferrals[0].id, delivery: "sent" }]);
+	expect(open()).toMatchObject([{ id: server.rows("deferrals")[0].id, delivery: "sent" }]);
 	expect(useDeferrals.getState().changes).toEqual([]);
 });
 
@@ -47,11 +47,11 @@ test("one whose answer was lost is not reopened after another crew has cleared i
 	await deferBrake();
 	tablet.beforeStep = (step) => (server.isReachable &&= step !== "receive POST /deferrals");
 	await syncNow();
-	server.deferrals[0].cleared = true;
+	server.clear(server.openDeferrals()[0]);
 	tablet.beforeStep = () => {};
 	server.isReachable = true;
 	await syncNow();
-	expect(server.deferrals).toHaveLength(1);
+	expect(server.rows("deferrals")).toHaveLength(1);
 	expect(open()).toEqual([]);
 });
 
@@ -106,7 +106,7 @@ test("a refused clear brings the deferral back, with the reason, and can be trie
 
 test("a fault of the server leaves it waiting, and the package still arrives", async () => {
 	server.intercept = refuse("/deferrals", "SERVER_FAULT");
-	server.aircraft[0].dow = 43_000;
+	server.editAircraft({ dow: 43_000 });
 	await deferBrake();
 	await syncNow();
 	expect(open()).toMatchObject([{ delivery: "waiting" }]);
@@ -126,7 +126,7 @@ describe("on a tablet with two users", () => {
 		await signIn(credentials("copilot"));
 		expect(open()).toHaveLength(1);
 		await syncNow();
-		expect(server.deferrals).toHaveLength(1);
+		expect(server.rows("deferrals")).toHaveLength(1);
 	});
 
 	test("a sent one applies to the other, even if their own package could not be renewed", async () => {

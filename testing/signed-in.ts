@@ -3,13 +3,13 @@ import { flushStores } from "@/store/persisted";
 import { syncNow, withoutSync } from "@/store/sync";
 import { selectAircraft } from "@/store/useCockpit";
 
-import { PASSWORD, StandInServer } from "./stand-in-server";
 import { resetTablet, tablet } from "./tablet/hardware";
+import { PASSWORD, TestServer } from "./test-server";
 
 export const credentials = (username = "pilot") => ({ operatorCode: "DEMO", username, password: PASSWORD });
 
 /** Starts the app for the first time on an empty tablet, in reach of this server. */
-export async function freshInstall(server = new StandInServer().publishSample()) {
+export async function freshInstall(server = new TestServer().publishSample()) {
 	// What the last test left under way must not reach the new tablet.
 	await withoutSync(flushStores);
 	resetTablet();
@@ -20,8 +20,8 @@ export async function freshInstall(server = new StandInServer().publishSample())
 
 /**
  * A fresh install, signed in and synced through the app's own code, with the first aircraft chosen.
- * It resolves to the stand-in server: change that and call `syncNow` to publish, defer or share.
- * For an operator that has published nothing, pass `server: new StandInServer()`.
+ * It resolves to the server: change that and call `syncNow` to publish, defer or share.
+ * For an operator that has published nothing, pass `server: new TestServer()`.
  */
 export async function signedIn({ username = "pilot", server = undefined, withAircraft = true } = {}) {
 	const api = await freshInstall(server);

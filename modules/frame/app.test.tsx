@@ -83,9 +83,9 @@ describe("with a dialog open on a screen that a link led to", () => {
 	}
 
 	test.each([
-		["the aircraft leaves the fleet", (server) => server.aircraft.shift(), "/mel/32-41-01"],
-		["the session is revoked", (server) => server.tokens.clear(), "/sign-in"],
-		["the account is disabled", (server) => (server.users.pilot.disabled = true), "/sign-in"],
+		["the aircraft leaves the fleet", (server) => server.changeUser("pilot", { fleetIds: [] }), "/mel/32-41-01"],
+		["the session is revoked", (server) => server.changeUser("pilot", { password: "demo-flight" }), "/sign-in"],
+		["the account is disabled", (server) => server.changeUser("pilot", { disabled: true }), "/sign-in"],
 	])("it closes when %s", async (_, change, path) => {
 		change(await openDialog());
 		await act(syncNow);

@@ -8,8 +8,8 @@ import { formatUtcDate, utcDay } from "@/formats/utc";
 import { syncNow } from "@/store/sync";
 import { deferItem } from "@/store/useDeferrals";
 import { signedIn } from "@/testing/signed-in";
-import { refusal, StandInServer } from "@/testing/stand-in-server";
 import { tablet } from "@/testing/tablet/hardware";
+import { refusal, TestServer } from "@/testing/test-server";
 
 import { MelItemScreen } from "./MelItemScreen";
 import { MelScreen } from "./MelScreen";
@@ -42,7 +42,7 @@ test("it opens with no aircraft chosen, and with nothing published", async () =>
 	expect(screen.getByText("No aircraft chosen")).toBeOnTheScreen();
 	screen.unmount();
 
-	await signedIn({ server: new StandInServer() });
+	await signedIn({ server: new TestServer() });
 	render(<MelScreen />);
 	expect(screen.getByText("Nothing published by your operator yet")).toBeOnTheScreen();
 });
@@ -94,7 +94,7 @@ test("a CDL item needs a date from the picker, neither past nor beyond its categ
 	await pickExpiry(inDays(6));
 	await press("Defer");
 	await act(syncNow);
-	expect(server.deferrals).toMatchObject([{ melItemNumber: "CDL 57-01", expiresAt: inDays(6) }]);
+	expect(server.rows("deferrals")).toMatchObject([{ melItemNumber: "CDL 57-01", expiresAt: inDays(6) }]);
 });
 
 test("a second item with the same penalty is warned of before it is deferred", async () => {
@@ -108,7 +108,9 @@ test("a second item with the same penalty is warned of before it is deferred", a
 test("expired, refused and unlisted deferrals say so, and each can be cleared", async () => {
 	const server = await signedIn();
 	server.defer({ melItemNumber: "33-45-01", expiresAt: inDays(-1) });
+	server.publishMel("2", [{ number: "99-99-99", title: "Gone", category: "C" }]);
 	server.defer({ melItemNumber: "99-99-99" });
+	server.publishMel("1");
 	server.intercept = ({ path }) => (path === "/deferrals" ? refusal("INVALID", "No such item") : undefined);
 	await deferItem({ aircraftId: server.aircraft[0].id, melItemNumber: "32-41-01", expiresAt: inDays(1) });
 	await syncNow();
@@ -129,7 +131,7 @@ test("expired, refused and unlisted deferrals say so, and each can be cleared", 
 test("a deferral can be cleared with no MEL at all", async () => {
 	const server = await signedIn();
 	server.defer({ melItemNumber: "32-41-01" });
-	server.files = server.files.filter(({ kind }) => kind !== "mel");
+	server.withdraw("mel");
 	await syncNow();
 	render(<MelScreen />);
 	expect(await screen.findByRole("button", { name: "Clear 32-41-01" })).toBeOnTheScreen();

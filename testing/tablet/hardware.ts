@@ -22,6 +22,13 @@ export function resetTablet() {
 	tablet.app ??= { isAlive: true };
 }
 
+export const copyStorage = ({ files, folders, keyValues, keychain }) => ({
+	files: new Map(files),
+	folders: new Set(folders),
+	keyValues: new Map(keyValues),
+	keychain: new Map(keychain),
+});
+
 /** From now on, nothing that the running app does has any effect. */
 export function killApp() {
 	tablet.app.isAlive = false;

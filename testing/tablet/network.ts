@@ -1,6 +1,6 @@
 import { tablet } from "./hardware";
 
-/** What lies between the tablet and the stand-in server, which a test sets as `tablet.server`. */
+/** What lies between the tablet and the server, which a test sets as `tablet.server`. */
 export async function carry(step, { method, url, headers = {}, body, signal }) {
 	const { pathname, searchParams } = new URL(url);
 	const request = { method, path: pathname, query: Object.fromEntries(searchParams), headers, body };
