@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import "./plain-words";
+
 export const idSchema = z.uuid();
 
 /** An instant in UTC, as `Date.toISOString` writes it. */
