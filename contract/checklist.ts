@@ -6,7 +6,7 @@ export const checklistItemSchema = z.strictObject({
 	text: label(300),
 	response: z.string().trim().max(200),
 	/** Shown under the item: a condition, a caution or a note. It may have several lines. */
-	remarks: label(2000).optional(),
+	remarks: z.string().trim().min(1).optional(),
 });
 
 /** A checklist is known by its title, which is unique within its type. */

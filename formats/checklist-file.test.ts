@@ -37,3 +37,19 @@ test("a numbered Item column never stands in for the challenge beside it", () =>
 	const problems = problemsIn(read("Checklist,Kind,Item,Challenge,Response\nTaxi,normal,1,Flaps,Set"));
 	expect(problems).toContain('column "Challenge" means the same as "Item"');
 });
+
+test("remarks stay where they stand, and only they take the file to format 2", () => {
+	const rows = [
+		"Fire,emergency,,,On the ground",
+		",,Bottle 1,Discharge,",
+		",,Bottle 2,Discharge,Only if it persists",
+		",,,,Wait 30 s",
+	];
+	expect(valueOf(read(["Checklist,Kind,Item,Response,Remarks", ...rows].join("\n")))).toMatchObject({
+		format: 2,
+		checklists: [
+			{ remarks: "On the ground", items: [{ text: "Bottle 1" }, { remarks: "Only if it persists\nWait 30 s" }] },
+		],
+	});
+	expect(valueOf(sheet("Taxi,normal,A,1")).format).toBe(1);
+});

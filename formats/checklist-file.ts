@@ -1,17 +1,25 @@
-import { type Checklist, type ChecklistFile, checklistFileSchema, checklistSchema } from "@/contract/checklist";
+import {
+	type Checklist,
+	type ChecklistFile,
+	checklistFileSchema,
+	checklistItemSchema,
+	checklistSchema,
+} from "@/contract/checklist";
 
 import { duplicatesIn, entriesOf, type Entry, nameKey, valuesOf } from "./entries";
 import { accept, andThen, looksLikeJson, quote, type ParseResult, readWith, refuse } from "./read";
+import type { Source } from "./sheet/cell";
 import type { Column, Layout } from "./sheet/header";
 import type { Row } from "./sheet/row";
 import { readSheet } from "./sheet/sheet";
-import { checkTypeCell, readTypedJson, TYPE_COLUMN } from "./typed-file";
+import { checkTypeCell, formatFor, readTypedJson, TYPE_COLUMN } from "./typed-file";
 
 const COLUMNS = {
 	title: { names: ["Checklist", "Title", "Checklist title"], required: true },
 	kind: { names: ["Kind", "Category", "Type"], required: true },
 	text: { names: ["Item", "Challenge", "Text"], required: true },
 	response: { names: ["Response", "Action"], required: true },
+	remarks: { names: ["Remarks", "Remark"] },
 	typeCode: TYPE_COLUMN,
 } satisfies Record<string, Column>;
 
@@ -27,44 +35,52 @@ function readStep(row: Row<Key>, typeCode: string) {
 	checkTypeCell(row, typeCode);
 	const title = row.text("title");
 	const response = row.text("response");
-	const isHeading = title !== "" && response === "" && row.text("text") === "";
+	const remarks = row.optional("remarks");
+	const hasNoItem = (title !== "" || remarks !== undefined) && response === "" && row.text("text") === "";
 	return {
 		title: title && row.checked(TITLE, { title }).title,
 		kind: row.choice("kind", KINDS, "normal or non-normal"),
-		items: isHeading
-			? []
-			: [row.checked(checklistSchema.shape.items.element, { text: row.required("text"), response })],
+		item: hasNoItem ? undefined : row.checked(checklistItemSchema, { text: row.required("text"), response }),
+		remarks,
 	};
 }
 
 function gather(steps: Entry<ReturnType<typeof readStep>>[]): ParseResult<Entry<Checklist>[]> {
 	const checklists: Entry<Checklist>[] = [];
 	for (const { place, value } of steps) {
-		const { title, kind, items } = value;
-		const open = checklists.at(-1)?.value;
-		if (open && (!title || nameKey(title) === nameKey(open.title))) {
-			if (kind && kind !== open.kind) return refuse(`${place}: ${quote(open.title)} is both normal and non-normal`);
-			open.items.push(...items);
-		} else if (title && kind) checklists.push({ place, value: { kind, title, items } });
-		else return refuse(`${place}: the first row of a checklist needs its title and kind`);
+		const { title, kind, item, remarks } = value;
+		let open = checklists.at(-1)?.value;
+		if (!open || (title && nameKey(title) !== nameKey(open.title))) {
+			if (!title || !kind) return refuse(`${place}: the first row of a checklist needs its title and kind`);
+			open = { kind, title, items: [] };
+			checklists.push({ place, value: open });
+		}
+		if (kind && kind !== open.kind) return refuse(`${place}: ${quote(open.title)} is both normal and non-normal`);
+		if (item) open.items.push(item);
+		// Remarks on a row of their own stay where they stand: under the last item, or above the first.
+		const remarked = open.items.at(-1) ?? open;
+		if (remarks) remarked.remarks = remarked.remarks ? `${remarked.remarks}\n${remarks}` : remarks;
 	}
 	const empty = checklists.find(({ value }) => value.items.length === 0);
 	return empty ? refuse(`${empty.place}: ${quote(empty.value.title)} has no items`) : accept(checklists);
 }
 
-/** Reads a type's checklists from JSON, or from CSV with one row for each item. */
-export function readChecklistFile(text: string, typeCode: string): ParseResult<ChecklistFile> {
-	const read = looksLikeJson(text)
-		? andThen(readTypedJson(checklistFileSchema, text, typeCode), (file) =>
+const hasRemarks = ({ value }: Entry<Checklist>) => [value, ...value.items].some(({ remarks }) => remarks);
+
+/** Reads a type's checklists from JSON, or from a spreadsheet with one row for each item. */
+export function readChecklistFile(source: Source, typeCode: string): ParseResult<ChecklistFile> {
+	const read = looksLikeJson(source)
+		? andThen(readTypedJson(checklistFileSchema, source, typeCode), (file) =>
 				accept(entriesOf("checklists", file.checklists)),
 			)
 		: andThen(
-				readSheet(text, LAYOUT, (row) => readStep(row, typeCode)),
+				readSheet(source, LAYOUT, (row) => readStep(row, typeCode)),
 				gather,
 			);
 	return andThen(read, (checklists) => {
 		const duplicates = duplicatesIn(checklists, "checklist", (checklist) => checklist.title);
 		if (duplicates.length) return refuse(duplicates);
-		return readWith(checklistFileSchema, { format: 1, typeCode, checklists: valuesOf(checklists) });
+		const format = formatFor(checklists.some(hasRemarks));
+		return readWith(checklistFileSchema, { format, typeCode, checklists: valuesOf(checklists) });
 	});
 }

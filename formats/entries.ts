@@ -19,7 +19,7 @@ export function duplicatesIn<T>(entries: Entry<T>[], what: string, nameOf: (valu
 	return entries.flatMap(({ place, value }) => {
 		const name = nameOf(value);
 		const first = firstPlaces.get(nameKey(name));
-		if (first !== undefined) return [`${place}: ${what} ${quote(name)} is already in ${first.toLowerCase()}`];
+		if (first !== undefined) return [`${place}: ${what} ${quote(name)} is already in ${first.replace(/^Row/, "row")}`];
 		firstPlaces.set(nameKey(name), place);
 		return [];
 	});

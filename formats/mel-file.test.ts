@@ -20,10 +20,41 @@ test("reads cells as people type them", () => {
 
 test("an extra column is left out only where it cannot be a misspelt one", () => {
 	const withColumn = (heading) => csv.replace("CDL", `CDL,${heading}`).replace(",yes", ",yes,x");
-	expect(read(withColumn("Installed"))).toEqual(read(csv));
+	expect(read(withColumn("Installed"))).toEqual({ ...read(csv), leftOut: ['Column "Installed" is left out'] });
 	expect(problemsIn(read(withColumn("Landing penalty")))).toContain('column "Landing penalty" is not known');
 	expect(problemsIn(read(csv.replace("Penalty", "Pnealty")))).toContain('column "Pnealty" is not known');
 });
+
+test("remarks and limitations are kept, and only they take the file to format 2", () => {
+	const file = valueOf(
+		read("Number,Title,Category,Remarks,Limitations\n21-1,Pack,C,One may be out,FL250\n21-2,Fan,C,,"),
+	);
+	expect(file).toMatchObject({ format: 2, items: [{ remarks: "One may be out", limitations: "FL250" }, {}] });
+	expect(valueOf(read("Number,Title,Category,Remarks\n21-1,Pack,C,-")).format).toBe(1);
+});
+
+const numbered = (number) => read(`Number,Title,Category\n"${number}",Pack,C`);
+
+test.each([
+	"5/1/1932",
+	"5/1/32",
+	"01.05.1932",
+	"Jan-32",
+	"21. Okt",
+	"1-May-32",
+	"May 1, 1932",
+	"2021-01-01",
+	"1932-05-01 00:00:00",
+])("the item number %s is refused as a date", (number) =>
+	expect(problemsIn(numbered(number))).toContain("has been turned into a date"),
+);
+
+test.each(["21-01-01", "21.01.01", "32-05", "2151-01-01", "21-51-01A", "52-10-MAIN", "34-DECU", "25/1"])(
+	"the item number %s is taken",
+	(number) => {
+		expect(valueOf(numbered(number)).items[0].number).toBe(number);
+	},
+);
 
 test.each([
 	[csv.replace("33-41-01", "21-51-01"), 'Row 3: item "21-51-01" is already in row 2'],
@@ -35,7 +66,7 @@ test.each([
 	[csv.replace(",5,", ",0.5,"), "must be a whole number of days"],
 	["Number,Title,Category,Type code\n1,Pack,C,A320", 'Row 2: Type code "A320" is not the type chosen, B738'],
 	[json.replace("B738", "A320"), 'typeCode: "A320" is not the type chosen, B738'],
-	[json.replace("perfPenalty", "penalty"), 'items[0]: Unrecognized key: "penalty"'],
+	[json.replace("perfPenalty", "penalty"), 'items[0]: has no place for "penalty"'],
 	[`// Revision 4\n${json}`, "not valid JSON"],
 ])("refusal %#", (text, cause) => {
 	expect(problemsIn(read(text))).toContain(cause);

@@ -19,11 +19,29 @@ test("broken JSON is refused with its line", () => {
 	expect(problemsIn(readJson('{\n"a": 1,\n}'))).toContain("not valid JSON at line 3");
 });
 
+test.each([
+	[
+		"a key given twice",
+		'{"limits": {"CLIMB": 1,\n"FIELD": {"CLIMB": 2},\n"CLIMB": 3}}',
+		'Line 3: the key "CLIMB" is given twice',
+	],
+	["a key given twice in two spellings", '{"A": 1, "\\u0041": 2}', 'the key "A" is given twice'],
+	["deep nesting", "[".repeat(5_000_000), "nested more than 64 deep"],
+	["millions of lists", `[${"[],".repeat(4_000_000)}[]]`, "more than 4 million"],
+])("JSON with %s is refused", (_, text, cause) => {
+	expect(problemsIn(readJson(text))).toContain(cause);
+});
+
+test("brackets, colons and quotes inside text are not taken for structure", () => {
+	const value = [{ a: `${"[{".repeat(100)} "a": \\`, b: { a: 1 } }, { a: 2 }];
+	expect(valueOf(readJson(JSON.stringify(value)))).toEqual(value);
+});
+
 const schema = z.object({ items: z.array(z.object({ size: z.number() })) });
 
 test("a problem names its place and cause", () => {
 	expect(problemsIn(readJsonWith(schema, '{"items": [{}, {"size": "1"}]}'))).toBe(
-		"items[0].size: is required\nitems[1].size: expected number, received string",
+		"items[0].size: is required\nitems[1].size: must be a number",
 	);
 });
 

@@ -1,7 +1,15 @@
 import { z } from "zod";
 
-/** What a reader makes of its input: the whole value, or "place: cause" lines for whoever must mend it. */
-export type ParseResult<T> = { ok: true; value: T } | { ok: false; problems: string[] };
+import "@/contract/plain-words";
+
+import { inspectJson, lineAt } from "./json-shape";
+import type { Source } from "./sheet/cell";
+
+/**
+ * What a reader makes of its input: the whole value, or "place: cause" lines for whoever must mend it.
+ * `leftOut` names each filled column or sheet that the value does not hold.
+ */
+export type ParseResult<T> = { ok: true; value: T; leftOut?: string[] } | { ok: false; problems: string[] };
 
 export const MOST_PROBLEMS = 20;
 const LARGE_FILE_CHARACTERS = 1_000_000;
@@ -25,8 +33,11 @@ export function refuse(problems: string | string[]): ParseResult<never> {
 export const acceptUnless = <T>(problems: string[], value: T) => (problems.length ? refuse(problems) : accept(value));
 
 /** Takes a reading through its next step, unless it has already failed. */
-export const andThen = <From, To>(read: ParseResult<From>, next: (value: From) => ParseResult<To>) =>
-	read.ok ? next(read.value) : read;
+export function andThen<From, To>(read: ParseResult<From>, next: (value: From) => ParseResult<To>): ParseResult<To> {
+	if (!read.ok) return read;
+	const result = next(read.value);
+	return result.ok && read.leftOut ? { ...result, leftOut: [...read.leftOut, ...(result.leftOut ?? [])] } : result;
+}
 
 export function readText(bytes: Uint8Array): ParseResult<string> {
 	try {
@@ -38,25 +49,26 @@ export function readText(bytes: Uint8Array): ParseResult<string> {
 
 export function readJson(text: string): ParseResult<unknown> {
 	if (text.trim() === "") return refuse("The file is empty.");
+	const { excess, repeatedKey } = inspectJson(text);
+	if (excess) return refuse(excess);
 	try {
-		return accept(JSON.parse(text));
+		const value: unknown = JSON.parse(text);
+		return repeatedKey ? refuse(repeatedKey) : accept(value);
 	} catch (error) {
 		const cause = (error instanceof Error ? error.message : String(error)).replace(/\s+/g, " ");
 		const position = /position (\d+)/.exec(cause)?.[1];
-		const line = position === undefined ? "" : ` at line ${text.slice(0, Number(position)).split("\n").length}`;
+		const line = position === undefined ? "" : ` at line ${lineAt(text, Number(position))}`;
 		return refuse(`The file is not valid JSON${line}: ${cause}`);
 	}
 }
 
 /** JSON under a comment or a code fence counts too, so that its refusal speaks of JSON. */
-export const looksLikeJson = (text: string) => /^\s*((\/[/*]|```).*\r?\n\s*)?(\{|\[\s*[[{\]])/.test(text);
+export const looksLikeJson = (source: Source): source is string =>
+	typeof source === "string" && /^\s*((\/[/*]|```).*\r?\n\s*)?(\{|\[\s*[[{\]])/.test(source);
 
 /** One "place: cause" line for each issue. */
 const describeIssues = (issues: readonly Pick<z.core.$ZodIssue, "path" | "message">[]) =>
-	issues.map(({ path, message }) => {
-		const cause = message.endsWith("received undefined") ? "is required" : message.replace(/^Invalid \w+: /, "");
-		return path.length ? `${z.core.toDotPath(path)}: ${cause}` : cause;
-	});
+	issues.map(({ path, message }) => (path.length ? `${z.core.toDotPath(path)}: ${message}` : `It ${message}`));
 
 export function readWith<Schema extends z.ZodType>(
 	schema: Schema,

@@ -14,6 +14,9 @@ export function checkTypeCell<Key extends string>(row: Row<Key | "typeCode">, ty
 	if (named && nameKey(named) !== nameKey(typeCode)) row.fail("typeCode", `is not the type chosen, ${typeCode}`);
 }
 
+/** A file stays in format 1 unless it needs more, so that tablets with the first release can still read it. */
+export const formatFor = (hasRemarks: boolean) => (hasRemarks ? 2 : 1);
+
 export const readTypedJson = <File extends { typeCode: string }>(
 	schema: z.ZodType<File>,
 	text: string,

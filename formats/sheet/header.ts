@@ -12,7 +12,7 @@ export type Column = {
 
 export type Layout<Key extends string> = {
 	columns: Record<Key, Column>;
-	/** Says which other headings are left unread. Any that it does not pass is refused. */
+	/** Says which other headings may be left unread. Any that it does not pass is refused. */
 	mayIgnore: (heading: string, found: Header<Key>) => boolean;
 };
 
@@ -26,6 +26,7 @@ export function lengthUnitNamed(word: string): LengthUnit | undefined {
 	return /^(in)?(ft|feet)$/i.test(word) ? "ft" : undefined;
 }
 
+/** The manual lists these as left out, so no reply names them. */
 const ANNOTATION = /^(notes?|comments?|source|effective|revision|rev|id|date|updated)$/;
 
 const columnsOf = <Key extends string>(layout: Layout<Key>) => Object.entries(layout.columns) as [Key, Column][];
@@ -51,10 +52,21 @@ export function matchHeader<Key extends string>(headings: string[], layout: Layo
 	return header;
 }
 
-export const missingColumns = <Key extends string>(header: Header<Key>, layout: Layout<Key>) =>
+const missingColumns = <Key extends string>(header: Header<Key>, layout: Layout<Key>) =>
 	columnsOf(layout)
 		.filter(([key, column]) => column.required && !header[key])
-		.map(([, column]) => quote(column.names[0]));
+		.map(([, column]) => quote(column.names[0]))
+		.join(", ");
+
+export const noHeader = <Key extends string>(layout: Layout<Key>) =>
+	`No header row was found. It must name ${missingColumns({}, layout)}.`;
+
+export function headerProblem<Key extends string>(header: Header<Key>, layout: Layout<Key>) {
+	const missing = missingColumns(header, layout);
+	return missing ? `the header has no column ${missing}` : undefined;
+}
+
+export const isAlwaysLeftOut = (heading: string) => heading.startsWith("#") || ANNOTATION.test(keyword(heading));
 
 /** Why a column that holds data cannot be left unread, if it cannot. */
 export function unreadColumnCause<Key extends string>(heading: string, header: Header<Key>, layout: Layout<Key>) {
@@ -62,6 +74,6 @@ export function unreadColumnCause<Key extends string>(heading: string, header: H
 	const rival = match && header[match.key]?.heading;
 	const remedy = "Correct its heading, or start it with # to leave it out";
 	if (rival) return `column ${quote(heading)} means the same as ${quote(rival)} before it. ${remedy}`;
-	const isIgnored = heading.startsWith("#") || ANNOTATION.test(keyword(heading)) || layout.mayIgnore(heading, header);
+	const isIgnored = isAlwaysLeftOut(heading) || layout.mayIgnore(heading, header);
 	return isIgnored ? undefined : `column ${quote(heading)} is not known. ${remedy}`;
 }

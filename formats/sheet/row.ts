@@ -5,13 +5,14 @@ import type { LengthUnit } from "@/contract/units";
 import { readDecimal, readWholeNumber, tidy } from "../numbers";
 import { quote, readWith } from "../read";
 
+import { type Cell, FAULTS, textOf } from "./cell";
 import { type Header, keyword, type Layout, lengthUnitNamed } from "./header";
 
 /** Thrown while reading a row, and listed under the row's number. */
 export class RowProblem extends Error {}
 
 /** What all the rows of one sheet share. */
-export type Frame<Key extends string> = { layout: Layout<Key>; header: Header<Key>; separator: string };
+export type Frame<Key extends string> = { layout: Layout<Key>; header: Header<Key>; separator?: string };
 
 const NOTHING = /^(|[-–—]+|n\/?a|nil|none|null)$/i;
 const SCIENTIFIC = /^-?\d([.,]\d+)?E[+-]0?\d$/i;
@@ -21,7 +22,7 @@ const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#+)$/;
 export class Row<Key extends string> {
 	constructor(
 		readonly place: string,
-		private readonly cells: string[],
+		private readonly cells: (Cell | undefined)[],
 		private readonly frame: Frame<Key>,
 	) {}
 
@@ -31,13 +32,14 @@ export class Row<Key extends string> {
 
 	fail(key: Key, cause: string): never {
 		const heading = this.frame.header[key]?.heading ?? this.frame.layout.columns[key].names[0];
-		const cell = this.cell(key);
-		throw new RowProblem([heading, cell && quote(cell), cause].filter(Boolean).join(" "));
+		const text = textOf(this.cell(key));
+		throw new RowProblem([heading, text && quote(text), cause].filter(Boolean).join(" "));
 	}
 
 	text(key: Key) {
 		const cell = this.cell(key);
-		return SPREADSHEET_ERROR.test(cell) ? this.fail(key, "is a spreadsheet error") : cell;
+		if (typeof cell === "object" && "fault" in cell) this.fail(key, cell.fault);
+		return SPREADSHEET_ERROR.test(textOf(cell)) ? this.fail(key, FAULTS.error) : textOf(cell);
 	}
 
 	required(key: Key) {
@@ -75,7 +77,8 @@ export class Row<Key extends string> {
 		const [, figure = "", suffix = ""] = /^(.*\d)\s*([a-z]*)$/i.exec(text) ?? [];
 		const cellUnit = lengthUnitNamed(suffix);
 		if (suffix && !cellUnit) this.fail(key, "is not in m or ft");
-		const value = this.largeFigure(key, tidy(figure));
+		// A workbook's number is known exactly, whatever its separators look like.
+		const value = typeof this.cell(key) === "object" ? Number(figure) : this.largeFigure(key, tidy(figure));
 		const headingUnit = this.frame.header[key]?.unit;
 		if (cellUnit && headingUnit && cellUnit !== headingUnit) this.fail(key, "is not in the unit of its heading");
 		const unit = cellUnit ?? headingUnit ?? sheetUnit;
@@ -91,7 +94,7 @@ export class Row<Key extends string> {
 
 	private cell(key: Key) {
 		const column = this.frame.header[key];
-		return (column && this.cells[column.index]) ?? "";
+		return column && this.cells[column.index];
 	}
 
 	private largeFigure(key: Key, figure: string) {

@@ -18,6 +18,11 @@ test.each([
 	["an empty first column and trailing separators", ",Name,Run (m),,\n,A,3200,,", 2],
 	["a repeated header", "Name,Run (m)\nName,Run (m)\nA,3200", 3],
 	["columns left out", "Name,Notes,# Run (ft),Run (m),Spare\nA,x,1,3200,", 2],
+	[
+		"every row padded to the last column",
+		["Title page", "Name,Run (m)", "A,3200"].map((row) => row + ",".repeat(16_382)).join("\n"),
+		3,
+	],
 	["protected cells", 'Name,Run (m)\n="A",="3200"', 2],
 ])("reads a sheet with %s", (_, text, row) => {
 	expect(valueOf(read(text))).toEqual([{ place: `Row ${row}`, value: { name: "A", value: 3200, unit: "m" } }]);
@@ -54,6 +59,7 @@ test.each([
 	["Name,Run (m)\nA,#N/A", "is a spreadsheet error"],
 	["Name,Run (m)\nA,3200 ft", "is not in the unit of its heading"],
 	["Name,Run\nA,3200", "has no unit"],
+	[`Name\nA${",".repeat(200)}x`, "Row 2: it has a value beyond column 200"],
 ])("refuses %j", (text, cause) => {
 	expect(problemsIn(read(text))).toContain(cause);
 });
@@ -70,5 +76,44 @@ test("a large sheet keeps its quoted cells and row numbers", () => {
 });
 
 test("refuses an endless row", () => {
-	expect(problemsIn(read(`Name\nA${",".repeat(3_000_000)}`))).toContain("Row 2: it is over a million characters");
+	expect(problemsIn(read(`Name\nA${",x".repeat(3_000_000)}`))).toContain("Row 2: it is over a million characters");
+});
+
+test("a filled column that is left out is named, unless the manual lists its heading", () => {
+	const tolerant = { ...layout, mayIgnore: () => true };
+	const { leftOut } = readSheet(",Name,Owner,Spare,Notes,# Old\n7,A,Ops,,x,y", tolerant, (row) => row.text("name"));
+	expect(leftOut).toEqual(["Column A is left out: it has no heading", 'Column "Owner" is left out']);
+});
+
+describe("a workbook", () => {
+	const sheet = (name, rows, hidden = false) => ({ name, hidden, rows });
+	const HEADER = ["Name", "Run (m)"];
+
+	test("gives the rows of every sheet that has the header, and names the other sheets", () => {
+		const { value, leftOut } = read([
+			sheet("Cover", [["Our runways"]]),
+			sheet("North", [undefined, HEADER, undefined, ["A", { number: 304.875, text: "304.875" }]]),
+			sheet("South", [HEADER, ["B", "3,200"]]),
+			sheet("Old", [HEADER, ["C", "1"]], true),
+			sheet("# Working", [HEADER, ["D", "1"]]),
+			sheet("Empty", []),
+		]);
+		expect(value).toEqual([
+			{ place: 'Sheet "North", row 4', value: { name: "A", value: 304.875, unit: "m" } },
+			{ place: 'Sheet "South", row 2', value: { name: "B", value: 3200, unit: "m" } },
+		]);
+		expect(leftOut).toEqual([
+			'Sheet "Cover" is left out: it has no header row',
+			'Sheet "Old" is left out: it is hidden',
+		]);
+	});
+
+	test.each([
+		[[HEADER, ["A", { text: "2021-01-01", fault: "is a date" }]], 'Sheet "S", row 2: Run (m) "2021-01-01" is a date'],
+		[[["Run (m)"], ["1"]], 'Sheet "S", row 1: the header has no column "Name"'],
+		[[["a"]], "No header row was found"],
+		[[HEADER, ["A", "1", "x"]], '"x" is under no heading'],
+	])("is refused with its sheet and row: %#", (rows, cause) => {
+		expect(problemsIn(read([sheet("S", rows)]))).toContain(cause);
+	});
 });
