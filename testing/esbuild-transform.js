@@ -1,3 +1,5 @@
+const { pathToFileURL } = require("node:url");
+
 const { transformSync } = require("esbuild");
 
 /** Compiles Node's tests as the command line is compiled, and much faster than Babel. */
@@ -9,6 +11,7 @@ module.exports = {
 			target: "node20",
 			sourcefile: file,
 			sourcemap: "inline",
+			define: { "import.meta.url": JSON.stringify(pathToFileURL(file)) },
 			supported: { "dynamic-import": false },
 		}),
 };
