@@ -8,7 +8,8 @@ import { type Mention, OTHER_SUBJECT } from "./wording";
 
 const CLOSED = /\bCLSD\b|\bCLOSURE\b/;
 /** These also describe lights and aids, so they count only straight after the runway. */
-const UNUSABLE = /^(?:IS |ARE |WILL BE |TEMPO )?(?:NOT AVBL|NOT USABLE|UNUSABLE|UNAVBL|U\/S|OUT OF (?:SERVICE|USE))/;
+const UNUSABLE = /^(?:IS |ARE |WILL BE |TEMPO )?(?:NOT AVBL|NOT USABLE|UNUSABLE|U\/S|OUT OF (?:SERVICE|USE))/;
+const SUSPENDED = /^:? ?(LDG|TKOF)(?:(?: AND |\/)(LDG|TKOF))?(?: OPS| OPERATIONS)? (?:NOT AVBL|NOT AUTH|PROHIBITED|SUSPENDED)/;
 const DENIED = /\b(?:NO LONGER|NOT) (?:BE )?(?:CLSD|DISPLACED)/;
 const CONDITIONAL = /\b(?:WHEN|WHENEVER|WHILE|IF|DURING|DRG)(?: THE)?$/;
 const LOCATES =
@@ -67,6 +68,9 @@ export function closuresAt(mention: Mention): RunwayEffect[] {
 function readClosure({ idents, before, after }: Mention, pavement: string[]): RunwayEffect[] | undefined {
 	const barred = /(?:^|[,:] )(LDG|TKOF)(?: ON| FM)?$/.exec(before)?.[1];
 	if (barred && /^(?:IS )?(?:NOT AUTH|PROHIBITED|NOT AVBL)/.test(after)) return close(idents, barred);
+
+	const [suspended, first, second] = SUSPENDED.exec(after) ?? [];
+	if (suspended) return close(idents, second ? undefined : first);
 
 	const verb = UNUSABLE.exec(after) ?? CLOSED.exec(after);
 	const announced = /(?:^|[,:] |RWY )(?:CLSD:?|(?:TEMPO )?CLOSURE OF)$/.test(before);

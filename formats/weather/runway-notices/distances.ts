@@ -26,7 +26,8 @@ export function readDistances(text: string, icao: string): RunwayEffect[] {
 		return named.map((ident) => ({ ident, shortened: changed || undefined }));
 	}
 
-	const figures = [...tabulated(text), ...listed(text, named)];
+	const table = tabulated(text);
+	const figures = table.length > 0 ? table : listed(text, named);
 	const affected = [...new Set(figures.flatMap(({ idents }) => idents))];
 	// A figure with no runway before it suggests that each runway follows its figures.
 	if (affected.length === 0 || figures.some(({ idents }) => idents.length === 0)) {
@@ -35,10 +36,13 @@ export function readDistances(text: string, icao: string): RunwayEffect[] {
 			.map((ident) => ({ ident, shortened: true }));
 	}
 	const unit = impliedUnit(text, icao);
-	return affected.map((ident) => {
+	// The other direction's figures may be there in a form that was not read.
+	const toRead = affected.map((ident) => ({ ident: reciprocal(ident) }));
+	const read = affected.map((ident): RunwayEffect => {
 		const own = figures.filter(({ idents }) => idents.includes(ident));
 		return { ident, shortened: true, declared: inMetres(own, unit) };
 	});
+	return [...read, ...toRead];
 }
 
 function inMetres(figures: Figure[], implied: string | undefined): RunwayEffect["declared"] {
@@ -83,7 +87,7 @@ const LISTED = new RegExp(
 	"g",
 );
 const HEADS_FIGURES = new RegExp(
-	`(?:\\bRWY |[.,:] |(?:M|FT|\\d{3}) )(${IDENTS})(?:[ :,-]|\\b(?:NEW|DECLARED|DIST)\\b){1,12}$`,
+	`(?:\\bRWY |[.,:] |(?:M|FT|\\d{3}) )(${IDENTS})(?:[ :,-]|\\b(?:NEW|DECLARED|DIST|CHANGED TO)\\b){1,12}$`,
 );
 /** Between two figures of one runway there are only signs, a figure in the other unit, or a distance that has none. */
 const RUNS_ON = new RegExp(`^(?:[ .,;/-]|AND|\\(?\\d{3,5}(?:M|FT)\\)?|${NAME}:? (?:NOT USABLE|NU|NIL|N/A)){0,12}$`);

@@ -16,12 +16,16 @@ export function readRunwayNotice(
 	const text = whole.includes("SNOWTAM") ? whole : whole.replace(/^(?:.*?\bA\).*? E\) ?|! ?\w+ [\d/]+ )/, "");
 
 	const mentions = mentionsIn(text).filter((mention) => !isAboutSomethingElse(mention));
-	const effects = [
+	const effects: RunwayEffect[] = [
 		...mentions.flatMap(({ idents }) => idents.map((ident) => ({ ident }))),
 		...mentions.flatMap(closuresAt),
 		...readDistances(text, icao),
 		...readConditions(text),
 	];
+	// The Q code says "runway closed" in any language and wording.
+	const isCodedClosed = whole.includes("/QMRLC/") && !effects.some(({ closed, shortened }) => closed || shortened);
+	if (isCodedClosed) effects.push(...effects.map(({ ident }) => ({ ident, closed: true as const })));
+
 	const byIdent = new Map<string, RunwayEffect>();
 	for (const effect of effects) byIdent.set(effect.ident, merge(byIdent.get(effect.ident), effect));
 	return { runways: [...byIdent.values()], closesAirport: closesAirport(text) || undefined };

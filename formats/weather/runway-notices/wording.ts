@@ -1,12 +1,13 @@
 import { readIdent } from "../../airports/ident";
 
 const SPELLINGS: [RegExp, string][] = [
-	[/\b(?:RUNWAYS?|RWYS|RWY|RW|RY)(?=\d)/g, "RWY "],
+	[/\b(?:RUNWAYS?|RWYS|RWY|RW|RY)(?:-| GRASS )?(?=\d)/g, "RWY "],
 	[/\b(?:RUNWAYS?|RWYS)\b/g, "RWY"],
 	[/\b(?:TAXIWAYS?|TWYS)\b/g, "TWY"],
 	[/\bTHRESHOLDS?\b|\bTHLD\b/g, "THR"],
 	[/\b(D?THR)(?=\d)/g, "$1 "],
-	[/\bCLOSED\b/g, "CLSD"],
+	[/\bCLOSED\b|关闭/g, " CLSD"],
+	[/\bUNAV(?:AILABLE|BL)\b/g, "NOT AVBL"],
 	[/\bAVAILABLE\b/g, "AVBL"],
 	[/\b(?:DSPLCD|DISP|DISPL)\b/g, "DISPLACED"],
 	[/\bBETWEEN\b/g, "BTN"],
@@ -25,7 +26,7 @@ export const normalise = (text: string) =>
 	SPELLINGS.reduce(
 		(tidy, [spellings, usual]) => tidy.replace(spellings, usual),
 		text.toUpperCase().replace(/\s+/g, " ").trim(),
-	);
+	).replace(/ +/g, " ");
 
 export const IDENT = "(?:0?[1-9]|[12]\\d|3[0-6])[LRC]?(?![A-Z\\d]|\\.\\d)";
 
