@@ -12,6 +12,7 @@ import { home } from "./home";
 import { landing } from "./landing";
 import { mel } from "./mel";
 import { performance } from "./performance";
+import { results } from "./results";
 import { settings } from "./settings";
 import { signIn } from "./sign-in";
 import { sync } from "./sync";
@@ -35,6 +36,7 @@ export const text = {
 	landing,
 	mel,
 	performance,
+	results,
 	settings,
 	signIn,
 	sync,

@@ -7,7 +7,7 @@ import { fixedWeather } from "@/services/weather-source";
 import { syncNow } from "@/store/sync";
 import { setWeatherSource } from "@/store/useWeather";
 import { signedIn } from "@/testing/signed-in";
-import { StandInServer } from "@/testing/stand-in-server";
+import { TestServer } from "@/testing/test-server";
 
 import { ToolsScreen } from "./ToolsScreen";
 
@@ -46,7 +46,7 @@ async function add(typed) {
 }
 
 test("it opens with nothing published, and still shows the weather that is asked for", async () => {
-	await open({ server: new StandInServer() });
+	await open({ server: new TestServer() });
 	expect(screen.getByText("Nothing published by your operator yet")).toBeOnTheScreen();
 	await add("egll");
 	expect(screen.getByText("Observed 23:59 UTC · 11 min ago")).toBeOnTheScreen();
@@ -99,7 +99,7 @@ test.each([
 });
 
 test("a slow clock does not make an observation look younger", async () => {
-	const server = new StandInServer();
+	const server = new TestServer();
 	server.clockOffsetMs = 2 * 3_600_000 + 5000;
 	await open({ server });
 	await add("EGLL");

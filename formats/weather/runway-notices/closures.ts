@@ -9,7 +9,8 @@ import { type Mention, OTHER_SUBJECT } from "./wording";
 const CLOSED = /\bCLSD\b|\bCLOSURE\b/;
 /** These also describe lights and aids, so they count only straight after the runway. */
 const UNUSABLE = /^(?:IS |ARE |WILL BE |TEMPO )?(?:NOT AVBL|NOT USABLE|UNUSABLE|U\/S|OUT OF (?:SERVICE|USE))/;
-const SUSPENDED = /^:? ?(LDG|TKOF)(?:(?: AND |\/)(LDG|TKOF))?(?: OPS| OPERATIONS)? (?:NOT AVBL|NOT AUTH|PROHIBITED|SUSPENDED)/;
+const SUSPENDED =
+	/^:? ?(LDG|TKOF)(?:(?: AND |\/)(LDG|TKOF))?(?: OPS| OPERATIONS)? (?:NOT AVBL|NOT AUTH|PROHIBITED|SUSPENDED)/;
 const DENIED = /\b(?:NO LONGER|NOT) (?:BE )?(?:CLSD|DISPLACED)/;
 const CONDITIONAL = /\b(?:WHEN|WHENEVER|WHILE|IF|DURING|DRG)(?: THE)?$/;
 const LOCATES =
