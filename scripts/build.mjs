@@ -8,6 +8,7 @@ import { run } from "./run.mjs";
 import { whenChanged } from "./stamp.mjs";
 
 const WEB = "dist/web";
+const TABLET = "node_modules/.cache/tablet";
 const COMMON = ["package.json", "package-lock.json", "scripts/build.mjs", "contract", "engine", "formats"];
 const BACKEND = ["cli", "sample", "server"];
 const APP = "app app.json assets components constants data entry.ts hooks i18n modules public services store".split(
@@ -29,7 +30,7 @@ const UNWANTED_PDF_FILES = /(quickjs|nowasm)[\w.-]*$/i;
 async function buildCommandLine() {
 	rmSync("dist/cli", { recursive: true, force: true });
 	await build({
-		entryPoints: ["cli/main.ts"],
+		entryPoints: { main: "cli/main.ts", worker: "server/workers/jobs.ts" },
 		outdir: "dist/cli",
 		outExtension: { ".js": ".mjs" },
 		bundle: true,
@@ -79,5 +80,18 @@ function compress() {
 	}
 }
 
-await whenChanged("dist/.cli-stamp", [...COMMON, ...BACKEND], buildCommandLine);
-await whenChanged("dist/.web-stamp", [...COMMON, ...APP], buildWebApp);
+/** For `npm run tablet`, which runs them as JavaScript, and takes their requests to a server of its own. */
+function buildTabletBundles() {
+	run(`expo export --platform ios --platform android --no-bytecode --no-minify --output-dir ${TABLET}`, {
+		EXPO_PUBLIC_SERVER_URL: "https://efb.test",
+	});
+}
+
+const PARTS = {
+	cli: () => whenChanged("dist/.cli-stamp", [...COMMON, ...BACKEND], buildCommandLine),
+	web: () => whenChanged("dist/.web-stamp", [...COMMON, ...APP], buildWebApp),
+	tablet: () => whenChanged(`${TABLET}/.stamp`, [...COMMON, ...APP], buildTabletBundles),
+};
+
+const asked = process.argv.slice(2);
+for (const part of asked.length > 0 ? asked : ["cli", "web"]) await PARTS[part]();
