@@ -6,7 +6,7 @@ import { signIn, signOut, startApp } from "@/store/account";
 import { syncNow } from "@/store/sync";
 import { selectAircraft } from "@/store/useCockpit";
 import { credentials, signedIn } from "@/testing/signed-in";
-import { sample, StandInServer } from "@/testing/stand-in-server";
+import { sample, TestServer } from "@/testing/test-server";
 
 import { ChecklistScreen } from "./ChecklistScreen";
 import { ChecklistsScreen } from "./ChecklistsScreen";
@@ -40,7 +40,7 @@ it("opens with no aircraft, and says what is missing", async () => {
 	expect(screen.getByText("No aircraft chosen")).toBeOnTheScreen();
 	screen.unmount();
 
-	await signedIn({ server: new StandInServer() });
+	await signedIn({ server: new TestServer() });
 	render(<ChecklistsScreen />);
 	expect(screen.getByText("Nothing published by your operator yet")).toBeOnTheScreen();
 });

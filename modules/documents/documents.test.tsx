@@ -7,8 +7,8 @@ import { PaletteContext } from "@/hooks/usePalette";
 import { startApp } from "@/store/account";
 import { syncNow } from "@/store/sync";
 import { signedIn } from "@/testing/signed-in";
-import { StandInServer } from "@/testing/stand-in-server";
 import { pdfView } from "@/testing/tablet/pdf-view";
+import { TestServer } from "@/testing/test-server";
 
 import { DocumentScreen } from "./DocumentScreen";
 import { DocumentsScreen } from "./DocumentsScreen";
@@ -28,7 +28,7 @@ beforeEach(async () => {
 	jest.spyOn(Image, "resolveAssetSource").mockImplementation((source) => source);
 	// React Native sets this on its present architecture, and react-native-pdf looks for it.
 	global.nativeFabricUIManager ??= {};
-	server = await signedIn({ server: new StandInServer(), withAircraft: false });
+	server = await signedIn({ server: new TestServer(), withAircraft: false });
 });
 
 const inTheme = (palette) => (
@@ -111,7 +111,7 @@ describe("a Markdown document", () => {
 		expect(await screen.findByText("Second")).toBeOnTheScreen();
 		expect(screen.getByText("Revision 2 has replaced the one that you opened")).toBeOnTheScreen();
 
-		server.files = [];
+		server.withdraw("document");
 		await act(syncNow);
 		expect(screen.getByText("This document is not on this device")).toBeOnTheScreen();
 	});
