@@ -1,0 +1,43 @@
+import { chooseAircraft, goOffline, signIn } from "./support/steps";
+import { test } from "./support/test";
+
+test("every other screen of a crew opens, with the server stopped", async ({ pilot, server }) => {
+	async function visit(control, name) {
+		await pilot.tap(control);
+		await pilot.inspect(name);
+	}
+
+	await pilot.inspect("sign-in");
+	await signIn(pilot);
+	await pilot.inspect("home-empty");
+	await chooseAircraft(pilot, "F-DEMA");
+	await goOffline(pilot, server);
+	await visit(/^Aircraft: /, "aircraft");
+	await pilot.tap("Back");
+
+	await visit(pilot.find("tab", "MEL"), "mel");
+	await visit(/^21-/, "mel-item");
+	await visit(/^Defer/, "mel-defer-dialog");
+	await pilot.tap("Cancel");
+	await pilot.tap("Back");
+
+	await visit(pilot.find("tab", "Documents"), "documents");
+	await visit(/^Loading/, "document");
+	await pilot.tap("Back");
+
+	await visit(pilot.find("tab", "Checklists"), "checklists");
+	await pilot.tap(/^Before start/);
+	await visit(pilot.find("checkbox", /./), "checklist");
+	await pilot.tap("Back");
+
+	await visit("Settings", "settings");
+});
+
+test("every part of the admin's screen opens", async ({ pilot }) => {
+	await signIn(pilot, "admin");
+	await pilot.tap(/^Admin/);
+	for (const { name } of pilot.findAll("radio")) {
+		await pilot.tap(name);
+		await pilot.inspect(`admin-${name.toLowerCase()}`);
+	}
+});
