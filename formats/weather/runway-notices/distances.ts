@@ -26,8 +26,8 @@ export function readDistances(text: string, icao: string): RunwayEffect[] {
 		return named.map((ident) => ({ ident, shortened: changed || undefined }));
 	}
 
-	const table = tabulated(text);
-	const figures = table.length > 0 ? table : listed(text, named);
+	// Read as a list, a table's first cell would pass for its last column.
+	const figures = text.search(HEADING) < 0 ? listed(text, named) : tabulated(text);
 	const affected = [...new Set(figures.flatMap(({ idents }) => idents))];
 	// A figure with no runway before it suggests that each runway follows its figures.
 	if (affected.length === 0 || figures.some(({ idents }) => idents.length === 0)) {
@@ -92,7 +92,7 @@ const HEADS_FIGURES = new RegExp(
 /** Between two figures of one runway there are only signs, a figure in the other unit, or a distance that has none. */
 const RUNS_ON = new RegExp(`^(?:[ .,;/-]|AND|\\(?\\d{3,5}(?:M|FT)\\)?|${NAME}:? (?:NOT USABLE|NU|NIL|N/A)){0,12}$`);
 const SUPERSEDED =
-	/^(?: ?\/ ?\d{3,5}(?!\d|FT)| \d{3}| ?->| (?:IS )?(?:CHANGED |REDUCED |AMENDED )?TO (?:READ )?\d| (?:SHORTER|LESS))/;
+	/^(?: ?\/ ?\d{3,5}(?!\d|FT)| \d{3}| \d\d?(?:M|FT)| ?->| (?:IS )?(?:CHANGED |REDUCED |AMENDED )?TO (?:READ )?\d| (?:SHORTER|LESS))/;
 
 /** Names each followed by their figure, as in "RWY 09 TORA 2100M LDA 1900M". */
 function listed(text: string, named: string[]): Figure[] {
