@@ -22,8 +22,23 @@ export const packageFileSchema = z.discriminatedUnion("kind", [
 	published.extend({ kind: z.literal("airports") }),
 	publishedForType.extend({ kind: z.literal("mel") }),
 	publishedForType.extend({ kind: z.literal("checklists") }),
-	published.extend({ kind: z.literal("document"), manual: z.string(), format: z.enum(["pdf", "md"]) }),
+	published.extend({
+		kind: z.literal("document"),
+		manual: z.string(),
+		format: z.enum(["pdf", "md"]),
+		/** Text that is shown as it stands, and not as Markdown. */
+		isPlainText: z.boolean().optional(),
+	}),
 ]);
+
+/** The server has gone back to an earlier state, and no admin has yet confirmed its data. */
+const restoreSchema = z.object({
+	noticedAt: instantSchema,
+	/** The user whose tablet showed it. */
+	noticedBy: z.string(),
+	/** The tablet that is asking holds data from the time that was undone. */
+	isTabletAhead: z.boolean(),
+});
 
 /** All that one user may see: the aircraft of their fleets, with those aircraft's files and open deferrals. */
 export const manifestSchema = z.object({
@@ -34,9 +49,21 @@ export const manifestSchema = z.object({
 	aircraft: z.array(aircraftSchema),
 	files: z.array(packageFileSchema),
 	deferrals: z.array(deferralSchema),
+	// The first release ignores what follows, and the manifests that it stored lack it.
+	/** Changes with the aircraft and the calculation data. */
+	dataStamp: sha256Schema.optional(),
+	/** Names this state of the operator's data. */
+	revision: idSchema.optional(),
+	/** By the server's clock. */
+	readAt: instantSchema.optional(),
+	restore: restoreSchema.optional(),
 });
 
 export type PackageFile = z.infer<typeof packageFileSchema>;
 export type PackageKind = PackageFile["kind"];
 export type PackageFileOf<Kind extends PackageKind> = Extract<PackageFile, { kind: Kind }>;
 export type Manifest = z.infer<typeof manifestSchema>;
+export type Restore = z.infer<typeof restoreSchema>;
+
+/** All but documents: it is fetched first, and a sign-in waits for it. */
+export const isCalculationData = (file: PackageFile) => file.kind !== "document";
