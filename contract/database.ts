@@ -2,8 +2,10 @@ import { z } from "zod";
 
 import { caseSchema } from "./case";
 import { label, typeCodeSchema } from "./common";
-import { surfaceSchema } from "./conditions";
+import { DRY_CODE, surfaceSchema } from "./conditions";
 import { landingPhaseSchema } from "./landing";
+
+export const DATABASE_FORMAT = 2;
 
 /** One number, or lists nested in the order of the axes. `null` is a blank cell. */
 export type Cells = number | null | Cells[];
@@ -21,16 +23,21 @@ const axisSchema = z.strictObject({
 	open: z.enum(["below", "above", "both"]).optional(),
 });
 
-const whenSchema = z.strictObject({
+const builtInChoicesSchema = z.object({
 	flap: someOf(z.string()).optional(),
 	surface: someOf(surfaceSchema).optional(),
+	rwycc: someOf(z.int().min(1).max(DRY_CODE)).optional(),
 	penalty: z.array(z.string()).length(1).optional(),
-	antiIce: someOf(z.boolean()).optional(),
-	packsOn: someOf(z.boolean()).optional(),
 	braking: someOf(z.string()).optional(),
-	reversers: someOf(z.boolean()).optional(),
 	phase: someOf(landingPhaseSchema).optional(),
 });
+
+export const BUILT_IN_CHOICES: string[] = builtInChoicesSchema.keyof().options;
+
+/** Any key that is not built in is the id of an option. */
+export type When = z.infer<typeof builtInChoicesSchema> & Record<string, (string | number)[] | undefined>;
+
+const whenSchema: z.ZodType<When> = builtInChoicesSchema.catchall(someOf(z.string()));
 
 const termSchema = z.strictObject({
 	op: z.enum(["base", "add", "times", "atLeast"]).optional(),
@@ -42,12 +49,41 @@ const termSchema = z.strictObject({
 
 const formulaSchema = z.union([z.number(), someOf(termSchema)], "must be a number or a list of terms");
 
+/** What a penalty, or one value of an option, forbids. */
+const restrictions = {
+	noAssumedTemp: z.boolean().optional(),
+	/** The only surfaces allowed. */
+	surfaces: someOf(surfaceSchema).optional(),
+};
+
+const named = { id: code, label: label(60) };
+const option = { label: label(60), default: code.optional() };
+
+const runwayOptionSchema = z.strictObject({
+	...option,
+	values: someOf(z.strictObject({ ...named, ...restrictions })),
+	/** Whether it is the thrust rating. Where no option says, that is the first one that `v1MinKt` reads. */
+	rating: z.boolean().optional(),
+});
+
+const outputSchema = z.strictObject({
+	label: label(60),
+	unit: z.string().trim().max(20),
+	decimals: z.int().min(0).max(4),
+	round: z.enum(["up", "down", "nearest"]),
+	/** Without it there is no result. */
+	required: z.boolean().optional(),
+	formula: formulaSchema,
+});
+
 const runwayTablesSchema = z.strictObject({
 	flaps: someOf(code),
 	windCredit: z.strictObject({ head: z.number().min(0).max(1), tail: z.number().min(1) }).optional(),
 	maxTailwindKt: formulaSchema,
 	maxCrosswindKt: formulaSchema,
 	weightLimits: z.record(code, formulaSchema),
+	options: z.record(code, runwayOptionSchema).optional(),
+	outputs: z.record(code, outputSchema).optional(),
 });
 
 const takeoffTablesSchema = runwayTablesSchema.extend({
@@ -66,7 +102,7 @@ const takeoffTablesSchema = runwayTablesSchema.extend({
 });
 
 const landingTablesSchema = runwayTablesSchema.extend({
-	brakings: someOf(z.strictObject({ id: code, label: label(60), manual: z.boolean().optional() })),
+	brakings: someOf(z.strictObject({ ...named, manual: z.boolean().optional() })),
 	vrefKt: formulaSchema,
 	distanceM: formulaSchema,
 	factor: formulaSchema,
@@ -84,15 +120,38 @@ const curveSchema = z
 	.min(2)
 	.max(LONGEST_LIST);
 
+/** Where a load sits: one of the two. */
+const position = { armM: z.number().optional(), indexPerKg: z.number().optional() };
+
+const crewStationSchema = z.strictObject({
+	...named,
+	...position,
+	inDow: z.int().nonnegative(),
+	/** `null` where the manual sets no limit. */
+	seats: z.int().positive().nullable(),
+	least: z.int().nonnegative().optional(),
+	massKg: kg,
+});
+
+/** Each value adds its mass and its index to the dry operating ones. */
+const loadingOptionSchema = z.strictObject({
+	...option,
+	values: someOf(z.strictObject({ ...named, massKg: z.number(), index: z.number() })),
+});
+
 const loadingSchema = z.strictObject({
 	index: z.strictObject({ referenceArmM: z.number(), constant: z.number().positive(), offset: z.number() }),
 	mac: z.strictObject({ leadingEdgeM: z.number(), lengthM: z.number().positive() }),
-	crew: z.strictObject({ inDow: z.int().nonnegative(), massKg: kg, armM: z.number() }),
+	crew: someOf(crewStationSchema),
+	options: z.record(code, loadingOptionSchema).optional(),
 	passengerMassKg: z.record(code, z.number().nonnegative()),
-	zones: z.array(z.strictObject({ id: code, armM: z.number(), seats: z.int().positive() })),
-	holds: z.array(z.strictObject({ id: code, armM: z.number(), maxKg: kg })),
+	bagMassKg: kg.optional(),
+	zones: z.array(z.strictObject({ id: code, ...position, seats: z.int().positive() })),
+	holds: z.array(z.strictObject({ id: code, ...position, maxKg: kg })),
 	holdGroups: z.array(z.strictObject({ holds: someOf(code), maxKg: kg })).optional(),
-	fuelIndex: curveSchema,
+	/** One of these two. Densities are in kg/l, and rise. */
+	fuelIndex: curveSchema.optional(),
+	fuelByDensity: someOf(z.strictObject({ density: z.number().positive(), index: curveSchema })).optional(),
 	trim: formulaSchema.optional(),
 	lastMinuteChangeMaxKg: z.number().nonnegative().optional(),
 });
@@ -104,20 +163,16 @@ const envelopeSchema = z.strictObject({
 	unit: z.enum(["index", "macPct"]),
 	zeroFuel: cgLimitsSchema,
 	takeoff: cgLimitsSchema,
-	landing: cgLimitsSchema,
+	/** Without it, the takeoff envelope holds for the landing too. */
+	landing: cgLimitsSchema.optional(),
 	inFlight: cgLimitsSchema.optional(),
 });
 
-const penaltySchema = z.strictObject({
-	label: label(120),
-	noAssumedTemp: z.boolean().optional(),
-	/** The only surfaces allowed while it is active. */
-	surfaces: someOf(surfaceSchema).optional(),
-});
+const penaltySchema = z.strictObject({ label: label(120), ...restrictions });
 
 /** The shape of a performance database. Only the engine's `loadDatabase` says whether one is fit for use. */
 export const databaseFileSchema = z.strictObject({
-	format: z.literal(1),
+	format: z.literal(DATABASE_FORMAT),
 	typeCode: typeCodeSchema,
 	version: label(40),
 	title: label(200),
@@ -137,13 +192,18 @@ export const databaseFileSchema = z.strictObject({
 });
 
 export type Axis = z.infer<typeof axisSchema>;
-export type When = z.infer<typeof whenSchema>;
 export type Term = z.infer<typeof termSchema>;
 export type Formula = z.infer<typeof formulaSchema>;
+export type Restrictions = Omit<z.infer<typeof penaltySchema>, "label">;
+export type RunwayOption = z.infer<typeof runwayOptionSchema>;
+export type Output = z.infer<typeof outputSchema>;
 export type RunwayTables = z.infer<typeof runwayTablesSchema>;
 export type TakeoffTables = z.infer<typeof takeoffTablesSchema>;
 export type LandingTables = z.infer<typeof landingTablesSchema>;
 export type Curve = z.infer<typeof curveSchema>;
+export type Position = Pick<CrewStation, "armM" | "indexPerKg">;
+export type CrewStation = z.infer<typeof crewStationSchema>;
+export type LoadingOption = z.infer<typeof loadingOptionSchema>;
 export type LoadingData = z.infer<typeof loadingSchema>;
 export type CgLimits = z.infer<typeof cgLimitsSchema>;
 export type Envelope = z.infer<typeof envelopeSchema>;

@@ -5,11 +5,12 @@ import { conditionsSchema, runwayResultSchema } from "./conditions";
 export const landingPhaseSchema = z.enum(["inFlight", "dispatch"]);
 
 export const landingInputSchema = conditionsSchema.extend({
-	reversers: z.boolean(),
 	/** The id of a braking setting. The manual one by default. */
 	braking: z.string().nullish(),
 	/** In flight by default. */
 	phase: landingPhaseSchema.nullish(),
+	/** The crew's own additive to VREF, in place of the one that the wind gives. */
+	vappAddKt: z.int().nullish(),
 });
 
 /** The figures are `null` where the setting has no data. */
@@ -40,10 +41,16 @@ export const landingResultSchema = runwayResultSchema.extend({
 	ldaM: z.number(),
 	/** From the start of the published TORA, for drawing. Without a published one, the LDA ends with the TORA. */
 	thresholdM: z.number(),
+	/** The least of the structural maximum and the database's weight limits, whatever the runway's length. */
 	limitWeightKg: z.number(),
-	/** Negative when overweight. */
+	/** To `limitWeightKg`. Negative when overweight. */
 	weightMarginKg: z.number(),
 	overweight: z.boolean(),
+	/** The limit to show: the most, up to `limitWeightKg`, at which the chosen braking fits. `null` if nothing does. */
+	maxWeightKg: z.number().nullable(),
+	/** `limitCode`, `FIELD`, or `DATA` (the tables end). */
+	maxWeightCode: z.string(),
+	maxWeightMarginKg: z.number().nullable(),
 });
 
 export type LandingPhase = z.infer<typeof landingPhaseSchema>;

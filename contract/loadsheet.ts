@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import { aircraftLimitsSchema } from "./aircraft";
 import { provenanceSchema } from "./conditions";
+import { chosenOptionSchema, optionChoicesSchema } from "./options";
 
 /** The category that a bare number of passengers means. */
 export const ADULT = "adult";
@@ -13,18 +15,38 @@ const figure = z.number().nullable();
 
 const zonePassengersSchema = z.union([count, z.record(z.string(), count)]);
 
+/** `bags` is a count, and the others are kg. */
+const holdPartsSchema = z.strictObject({
+	bags: count.optional(),
+	baggage: kg.optional(),
+	cargo: kg.optional(),
+	mail: kg.optional(),
+	ballast: kg.optional(),
+});
+
+export const HOLD_PARTS = holdPartsSchema.keyof().options;
+
+/** A bare number is cargo. */
+const holdLoadSchema = z.union([kg, holdPartsSchema]);
+
 /** Zones and holds are in the database's order. */
 export const loadsheetInputSchema = z.strictObject({
 	dow: z.number().positive(),
 	doi: z.number(),
-	crew: count,
+	/** The number at every station, by its id. */
+	crew: z.record(z.string(), count),
+	options: optionChoicesSchema.optional(),
 	paxByZone: z.array(zonePassengersSchema),
-	cargoByHoldKg: z.array(kg),
+	cargoByHoldKg: z.array(holdLoadSchema),
 	blockFuelKg: kg,
 	taxiFuelKg: kg,
 	tripFuelKg: kg,
-	/** The runway's limit, which can only lower the maximum. */
+	/** In kg/l. Only a database with a fuel table for each density reads it, and that one needs it. */
+	fuelDensity: z.number().positive().nullish(),
+	/** The limits of a takeoff and of a landing, which can only lower the maxima. */
 	maxTakeoffKg: z.number().positive().nullish(),
+	maxLandingKg: z.number().positive().nullish(),
+	limits: aircraftLimitsSchema.optional(),
 });
 
 const cgSchema = z.object({ index: z.number(), macPct: z.number() });
@@ -55,6 +77,15 @@ const blockReasonSchema = z.union([
 	/** One hold, or those of a group. */
 	z.object({ code: z.literal("HOLD_MAX"), holds: z.array(z.string()), ...excess }),
 	z.object({ code: z.literal("ZONE_SEATS"), zone: z.string(), overSeats: z.number(), seats: z.number() }),
+	/** A crew station with more than its seats, or fewer than its least. */
+	z.object({
+		code: z.literal("CREW_SEATS"),
+		station: z.string(),
+		label: z.string(),
+		count: z.number(),
+		side: z.enum(["over", "under"]),
+		limit: z.number(),
+	}),
 	/** Taxi and trip fuel less block fuel: 0 when they use it exactly. */
 	z.object({ code: z.literal("FUEL_PLAN"), shortKg: z.number() }),
 	z.object({ code: z.literal("TRIM"), macPct: z.number() }),
@@ -72,6 +103,7 @@ const blockCodeSchema = z.enum([
 	"TOW_CG",
 	"LW_CG",
 	"BURN_CG",
+	"CREW_SEATS",
 	"ZONE_SEATS",
 	"HOLD_MAX",
 	"FUEL_MAX",
@@ -95,16 +127,35 @@ export const loadsheetResultSchema = provenanceSchema.extend({
 	cgLw: figure,
 	trim: figure,
 	underloadKg: z.number(),
-	limiting: z.enum(["ZFW", "TOW", "LW"]),
+	limiting: z.enum(["ZFW", "TOW", "LW", "RAMP"]),
+	/** The most fuel that can be added, whatever the CG. It may be negative. Both are `null` only in format 1. */
+	extraFuelKg: figure,
+	extraFuelLimiting: z.enum(["TOW", "LW", "RAMP", "TANKS"]).nullable(),
 	phases: z.object({ zeroFuel: phaseSchema, takeoff: phaseSchema, landing: phaseSchema }),
 	maxRampKg: z.number(),
 	takeoffFuelKg: z.number(),
 	landingFuelKg: z.number(),
 	zones: z.array(z.object({ id: z.string(), seats: z.number(), seatsTaken: z.number(), massKg: z.number() })),
-	holds: z.array(z.object({ id: z.string(), maxKg: z.number(), massKg: z.number() })),
+	/** `partsKg` adds up to `massKg`: its `bags` is their mass. */
+	holds: z.array(
+		z.object({
+			id: z.string(),
+			maxKg: z.number(),
+			massKg: z.number(),
+			bagCount: z.number(),
+			partsKg: z.record(holdPartsSchema.keyof(), z.number()),
+		}),
+	),
+	crew: z.array(
+		z.object({ id: z.string(), label: z.string(), count: z.number(), inDow: z.number(), changeKg: z.number() }),
+	),
+	/** Every option, defaults included, with what it adds to the DOW and the DOI. */
+	options: z.array(chosenOptionSchema.extend({ massKg: z.number(), index: z.number() })),
 	/** The mass of the crew above or below those in the DOW. */
 	crewChangeKg: z.number(),
+	optionsKg: z.number(),
 	passengerKg: z.number(),
+	/** All that is in the holds. */
 	cargoKg: z.number(),
 	trafficLoadKg: z.number(),
 	/** Empty when the sheet may be finalised. */
@@ -116,6 +167,9 @@ export const loadsheetResultSchema = provenanceSchema.extend({
 export const chartPointSchema = z.object({ weightKg: z.number(), macPct: z.number() });
 
 export type ZonePassengers = z.infer<typeof zonePassengersSchema>;
+export type HoldPart = (typeof HOLD_PARTS)[number];
+export type HoldParts = z.infer<typeof holdPartsSchema>;
+export type HoldLoad = z.infer<typeof holdLoadSchema>;
 export type LoadsheetInput = z.infer<typeof loadsheetInputSchema>;
 export type Cg = z.infer<typeof cgSchema>;
 export type LoadPhase = z.infer<typeof phaseSchema>;

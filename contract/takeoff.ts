@@ -7,8 +7,8 @@ export const AUTO_FLAP = "auto";
 
 export const takeoffInputSchema = conditionsSchema.extend({
 	intersection: z.string().nullish(),
-	antiIce: z.boolean(),
-	packsOn: z.boolean(),
+	/** The takeoff CG. Without it, a table that reads it has no data. */
+	macPct: z.number().nullish(),
 	fullThrust: z.boolean().optional(),
 	/** The crew's cap on the assumed temperature. */
 	maxAssumedTempC: z.number().nullish(),
@@ -26,7 +26,7 @@ const takeoffRunSchema = z.object({
 
 const figure = z.number().nullable();
 
-/** Speeds, distances and temperatures are `null` when overweight; distances also without `hasDistances`. */
+/** Speeds, distances, temperatures and outputs are `null` when overweight; distances also without `hasDistances`. */
 export const takeoffResultSchema = runwayResultSchema.extend({
 	input: takeoffInputSchema,
 	declared: takeoffRunSchema,
@@ -34,6 +34,8 @@ export const takeoffResultSchema = runwayResultSchema.extend({
 	hasDistances: z.boolean(),
 	invalidReason: z.enum(["overweight", "v1DoesNotFit", "v1BelowDefault"]).nullable(),
 	flap: z.string(),
+	/** The id of the option that is the thrust rating, where there is one. */
+	ratingOption: z.string().nullable(),
 	/** `null` when no weight works. */
 	limitWeightKg: figure,
 	/** Negative when overweight. */
@@ -41,7 +43,9 @@ export const takeoffResultSchema = runwayResultSchema.extend({
 	assumedTempC: figure,
 	/** Before the crew's cap. */
 	highestAssumedTempC: figure,
-	noAssumedTempReason: z.enum(["contaminated", "penalty", "fullThrust", "tooHeavy", "noData", "capped"]).nullable(),
+	noAssumedTempReason: z
+		.enum(["contaminated", "runwayCode", "penalty", "option", "fullThrust", "tooHeavy", "noData", "capped"])
+		.nullable(),
 	vr: figure,
 	v2: figure,
 	v1Min: figure,
@@ -61,6 +65,10 @@ export const takeoffResultSchema = runwayResultSchema.extend({
 	balancedAsdM: figure,
 	/** ASDA less ASD. */
 	stopMarginM: figure,
+	/** With no distances in the database: the least field length that carries the weight, from the end of the line-up. */
+	requiredM: figure,
+	/** With `requiredM`: the line-up, the field length that is left after it, and that less `requiredM`. */
+	field: z.object({ lineUpM: z.number(), lengthM: z.number(), marginM: z.number() }).nullable(),
 	/** The distance that overruns most when `v1Sel` does not fit. */
 	overrun: z.object({ distance: z.enum(["tod", "tor", "asd"]), byM: z.number() }).nullable(),
 });

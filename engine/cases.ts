@@ -5,13 +5,15 @@ import { isRefusal } from "@/contract/refusal";
 import type { TakeoffInput } from "@/contract/takeoff";
 
 import type { Database } from "./database/database";
+import { upgradeCase } from "./format-1-cases";
 import { calculateLanding } from "./landing/calculate";
 import { calculateLoadsheet } from "./loadsheet/calculate";
 import { exceeds } from "./numbers";
 import { calculateTakeoff } from "./takeoff/calculate";
 
 /** The result or the refusal. The casts are safe: each calculation checks its input first. */
-export function answerCase(database: Database, { kind, input }: Case) {
+export function answerCase(database: Database, testCase: Case) {
+	const { kind, input } = upgradeCase(database, testCase);
 	if (kind === "takeoff") return calculateTakeoff(database, input as TakeoffInput);
 	if (kind === "landing") return calculateLanding(database, input as LandingInput);
 	return calculateLoadsheet(database, input as LoadsheetInput);
@@ -37,7 +39,8 @@ function compare(path: string[], expected: unknown, actual: unknown, tolerance: 
 }
 
 /** Each way in which the answer differs from what the case expects. */
-export function differences(database: Database, testCase: Case): string[] {
+export function differences(database: Database, anyFormat: Case): string[] {
+	const testCase = upgradeCase(database, anyFormat);
 	const { expect = {}, tolerance } = testCase;
 	if (Object.keys(expect).length === 0) return ["expects nothing"];
 	const answer = answerCase(database, testCase);

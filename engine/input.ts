@@ -19,7 +19,9 @@ export function badInput(field: string, reason: InputRefusal["reason"], detail?:
 	return { refused: "INPUT", field, reason, ...detail };
 }
 
-export function noData(table: string, reason: Exclude<OutsideDataRefusal["reason"], "range">): OutsideDataRefusal {
+export type NoDataReason = Exclude<OutsideDataRefusal["reason"], "range">;
+
+export function noData(table: string, reason: NoDataReason): OutsideDataRefusal {
 	return { refused: "OUTSIDE_DATA", table, reason };
 }
 

@@ -11,5 +11,7 @@ export const clamp = (value: number, min: number, max: number) => (value < min ?
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+export const finiteOrNull = (value: number) => (Number.isFinite(value) ? value : null);
+
 /** Inside the engine, NaN stands for "no data". It never leaves. */
 export const orNull = (value: number) => (Number.isNaN(value) ? null : value);

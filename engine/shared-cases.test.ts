@@ -16,6 +16,10 @@ describeShared("the reference cases", () => {
 		["twin", "landing"],
 		["twin", "loadsheet"],
 		["b737-800", "cases"],
+		["twin-2", "takeoff"],
+		["twin-2", "landing"],
+		["twin-2", "loadsheet"],
+		["b777-300er", "cases"],
 	])("%s/%s", (folder, name) => {
 		const { database, problems } = loadDatabase(readSharedJson(`cases/${folder}/database.json`));
 		expect(problems).toBeUndefined();

@@ -79,7 +79,7 @@ const landing = () => ({
 
 /** A fresh copy of a small database whose figures can be worked by hand. */
 export const smallFile = () => ({
-	format: 1,
+	format: 2,
 	typeCode: "TEST",
 	version: "7",
 	title: "A small database for tests",
@@ -101,7 +101,7 @@ export const smallFile = () => ({
 	loading: {
 		index: { referenceArmM: 20, constant: 1000, offset: 50 },
 		mac: { leadingEdgeM: 19, lengthM: 4 },
-		crew: { inDow: 5, massKg: 80, armM: 5 },
+		crew: [{ id: "crew", label: "Crew", inDow: 5, seats: 8, massKg: 80, armM: 5 }],
 		passengerMassKg: { adult: 80, child: 40, infant: 0 },
 		zones: [
 			{ id: "A", armM: 15, seats: 80 },
@@ -123,6 +123,18 @@ export const smallFile = () => ({
 		inFlight: edges(78_000, 28, 72),
 	},
 });
+
+/** The same in format 1, where anti-ice, packs and reversers each cost something. */
+export function smallFormat1File() {
+	const file = { ...smallFile(), format: 1 };
+	file.loading.crew = { inDow: 5, massKg: 80, armM: 5 };
+	file.tables.takeoff.weightLimits.CLIMB.push(
+		{ op: "add", when: { antiIce: [true] }, values: -3000 },
+		{ op: "add", when: { packsOn: [false] }, values: 1000 },
+	);
+	file.tables.landing.distanceM.push({ op: "add", when: { reversers: [false] }, values: 200 });
+	return file;
+}
 
 export function open(file) {
 	const { database, problems } = loadDatabase(file);

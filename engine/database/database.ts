@@ -2,8 +2,13 @@ import type { DatabaseFile } from "@/contract/database";
 
 import { remember, type TableSet } from "../tables/table-set";
 
-/** A database that has passed validation. Only `file` is for use outside the engine. */
-export type Database = { file: DatabaseFile; tables: TableSet };
+/** A database that has passed validation. `tables` is for use inside the engine alone. */
+export type Database = {
+	/** In the present format, whatever `sourceFormat` it was read from. */
+	file: DatabaseFile;
+	sourceFormat: number;
+	tables: TableSet;
+};
 
 /** A store for look-ups that are selected once for each configuration, and dropped with their database. */
 export function lookupCache<Value>() {

@@ -5,7 +5,7 @@ import { OBSTACLE_VARIABLES, termsOf } from "../tables/terms";
 /** A formula with its place in the file. */
 export type PlacedFormula = {
 	place: string;
-	/** Its key, or for a weight limit its code. */
+	/** Its key, a weight limit's code, or for an output `outputs.` and its id. */
 	name: string;
 	section: "takeoff" | "landing" | "trim" | "derived";
 	isLimit: boolean;
@@ -16,14 +16,11 @@ export type PlacedFormula = {
 };
 
 const RUNWAY_VARIABLES = ["weightKg", "oatC", "isaDevC", "pressureAltFt", "windKt", "slopePct", "depthMm"];
-const RUNWAY_CHOICES = ["flap", "surface", "penalty"];
+const RUNWAY_CHOICES = ["flap", "surface", "rwycc", "penalty"];
 
 const SECTIONS = {
-	takeoff: { variables: [...RUNWAY_VARIABLES, "tempC", "fieldM"], choices: [...RUNWAY_CHOICES, "antiIce", "packsOn"] },
-	landing: {
-		variables: [...RUNWAY_VARIABLES, "vappAddKt"],
-		choices: [...RUNWAY_CHOICES, "braking", "reversers", "phase"],
-	},
+	takeoff: { variables: [...RUNWAY_VARIABLES, "tempC", "fieldM", "macPct"], choices: RUNWAY_CHOICES },
+	landing: { variables: [...RUNWAY_VARIABLES, "vappAddKt"], choices: [...RUNWAY_CHOICES, "braking", "phase"] },
 	trim: { variables: ["macPct", "weightKg"], choices: [] },
 	derived: { variables: [], choices: [] },
 };
@@ -75,7 +72,12 @@ function runwaySites<Key extends string>(
 		...siteOf(section, `tables.${section}.weightLimits`, code, formula),
 		isLimit: true,
 	}));
-	return [...figures, ...limits].map(fitted);
+	const outputs = Object.entries(tables.outputs ?? {}).map(([id, { formula }]) => ({
+		...siteOf(section, `tables.${section}.outputs.${id}`, "formula", formula),
+		name: `outputs.${id}`,
+	}));
+	const choices = [...SECTIONS[section].choices, ...Object.keys(tables.options ?? {})];
+	return [...figures, ...limits, ...outputs].map((placed) => fitted({ ...placed, choices }));
 }
 
 /** Every formula in the file. */

@@ -15,13 +15,13 @@ const opened = (of, open) => [{ axes: [{ of, points: [0, 1], open }], values: [9
 const check = (expected) => ({
 	name: "VREF",
 	kind: "landing",
-	input: { ...CALM_DAY, flap: "30", reversers: true },
+	input: { ...CALM_DAY, flap: "30" },
 	expect: expected,
 });
 
 test.each([
-	["tables.takeoff.vrKt[0]: Unrecognized key", ({ takeoff }) => (takeoff.vrKt[0].wen = {})],
-	["tables.takeoff.vrKt[0].when: Unrecognized key", ({ takeoff }) => (takeoff.vrKt[0].when.flaps = ["5"])],
+	["tables.takeoff.vrKt[0]: has no place for", ({ takeoff }) => (takeoff.vrKt[0].wen = {})],
+	["tables.takeoff.vrKt[0]: reads flaps, which", ({ takeoff }) => (takeoff.vrKt[0].when.flaps = ["5"])],
 	["vrKt[0].when.surface[0]: ", ({ takeoff }) => (takeoff.vrKt[0].when.surface = ["damp"])],
 	["tables.takeoff.vrKt: must be a number or a list of terms", ({ takeoff }) => (takeoff.vrKt = "140")],
 	['vrKt[0].when.flap: unknown flap "30"', ({ takeoff }) => (takeoff.vrKt[0].when.flap = ["30"])],
@@ -29,7 +29,7 @@ test.each([
 	['unknown penalty "BRAKES"', ({ takeoff }) => (takeoff.asdM.at(-1).when.penalty = ["BRAKES"])],
 	['v1MinKt[0].axes[0].of: unknown variable "oat"', ({ takeoff }) => (takeoff.v1MinKt = over("oat"))],
 	["vrefKt[0]: reads tempC, which", ({ landing }) => (landing.vrefKt = over("tempC"))],
-	["vrKt[0]: reads reversers", ({ takeoff }) => (takeoff.vrKt[0].when.reversers = [true])],
+	["vrKt[0]: reads braking", ({ takeoff }) => (takeoff.vrKt[0].when.braking = ["LO"])],
 	["reads obstacleHeightFt through a derived formula", ({ landing }) => (landing.vrefKt = over("gradient"))],
 	["maxTailwindKt[0]: reads flap", ({ takeoff }) => (takeoff.maxTailwindKt = [{ when: { flap: ["5"] }, values: 10 }])],
 	["TYRE[0]: reads weightKg", ({ takeoff }) => (takeoff.weightLimits.TYRE = over("weightKg"))],

@@ -5,6 +5,7 @@ import { AUTO_FLAP } from "@/contract/takeoff";
 import { type Derived, FOLLOWS_DEPTH, isBase, OBSTACLE_VARIABLES, overlap, reads, withDerived } from "../tables/terms";
 
 import { isTakeoffDistance, type PlacedFormula } from "./formulas";
+import { checkOptions, checkRatings } from "./option-rules";
 import { type Report, reportRepeats } from "./report";
 
 const THRUST_LIMITS = ["FIELD", "CLIMB", "OBSTACLE"];
@@ -83,6 +84,11 @@ export function checkPerformance(file: DatabaseFile, formulas: PlacedFormula[], 
 	const { takeoff, landing } = file.tables ?? {};
 	if (takeoff) checkTakeoff(takeoff, report);
 	if (landing) checkLanding(landing, report);
+	for (const section of ["takeoff", "landing"] as const) {
+		const tables = file.tables?.[section];
+		checkOptions(`tables.${section}`, tables?.options, report);
+		if (tables) checkRatings(section, tables, report);
+	}
 	for (const placed of formulas) checkCorrections(placed, takeoff, derived, report);
 	checkPenalties(file, formulas, derived, report);
 }

@@ -1,4 +1,4 @@
-import type { Axis, DatabaseFile, When } from "@/contract/database";
+import { type Axis, BUILT_IN_CHOICES, type DatabaseFile, type When } from "@/contract/database";
 
 import { type Derived, isBase, overlap, withDerived } from "../tables/terms";
 
@@ -26,12 +26,25 @@ function checkChoiceValues(when: When, place: string, placed: PlacedFormula, fil
 	const { takeoff, landing } = file.tables ?? {};
 	const sections =
 		placed.section === "takeoff" ? [takeoff] : placed.section === "landing" ? [landing] : [takeoff, landing];
-	const check = (key: "flap" | "braking" | "penalty", isKnown: (value: string) => boolean | undefined) => {
-		for (const value of when[key] ?? []) if (!isKnown(value)) report(`${place}.${key}`, `unknown ${key} "${value}"`);
+	const check = (key: string, known: unknown[]) => {
+		for (const value of when[key] ?? [])
+			if (!known.includes(value)) report(`${place}.${key}`, `unknown ${key} "${value}"`);
 	};
-	check("flap", (flap) => sections.some((section) => section?.flaps.includes(flap)));
-	check("braking", (id) => landing?.brakings.some((braking) => braking.id === id));
-	check("penalty", (code) => Object.hasOwn(file.penalties ?? {}, code));
+	const idsOf = (named: { id: string }[] = []) => named.map(({ id }) => id);
+	check(
+		"flap",
+		sections.flatMap((section) => section?.flaps ?? []),
+	);
+	check("braking", idsOf(landing?.brakings));
+	check("penalty", Object.keys(file.penalties ?? {}));
+	for (const key of Object.keys(when).filter((key) => !BUILT_IN_CHOICES.includes(key))) {
+		const values = sections.flatMap((section) =>
+			idsOf(new Map(Object.entries(section?.options ?? {})).get(key)?.values),
+		);
+		// An option that the section lacks is reported with all else that a formula cannot use.
+		if (values.length > 0) check(key, values);
+	}
+	if (!overlap(when, {})) report(place, "never applies: none of its surfaces can have any of its codes");
 }
 
 function checkBases({ place, terms }: PlacedFormula, report: Report) {

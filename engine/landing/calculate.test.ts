@@ -3,8 +3,7 @@ import { CALM_DAY, runwayOf, smallDatabase, table } from "@/testing/small-databa
 import { calculateLanding } from "..";
 
 const database = smallDatabase();
-const land = (changes = {}, on = database) =>
-	calculateLanding(on, { ...CALM_DAY, flap: "30", reversers: true, ...changes });
+const land = (changes = {}, on = database) => calculateLanding(on, { ...CALM_DAY, flap: "30", ...changes });
 
 test("each setting gets its factored distance and margin", () => {
 	expect(land()).toMatchObject({
@@ -45,7 +44,7 @@ test("an overweight landing is flagged and still gets its distances", () => {
 
 test.each([
 	[{ braking: "HI" }, { refused: "INPUT", field: "braking" }],
-	[{ reversers: undefined }, { refused: "INPUT", field: "reversers" }],
+	[{ flap: undefined }, { refused: "INPUT", field: "flap" }],
 	[{ phase: "dispatch" }, { refused: "OUTSIDE_DATA", table: "factor" }],
 	[
 		{ condition: "contaminated", contaminant: "ice" },

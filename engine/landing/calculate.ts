@@ -1,23 +1,39 @@
-import type { WindComponents } from "@/contract/conditions";
 import type { LandingTables } from "@/contract/database";
 import { type BrakingDistance, type LandingInput, landingInputSchema, type LandingResult } from "@/contract/landing";
 import { isRefusal, type OutsideDataRefusal, type Refusal } from "@/contract/refusal";
 
 import type { Database } from "../database/database";
 import { badInput, noData, readInput } from "../input";
+import { maximaOf } from "../maxima";
 import { clamp, exceeds, orNull, roundDown, roundUp } from "../numbers";
-import { checkConditions, checkMinWeight, checkPenalties, checkWind, setConditions } from "../runway/conditions";
+import { windComponents } from "../runway/air";
+import { checkConditions, checkDepth, checkMinWeight, checkWind, setConditions } from "../runway/conditions";
+import { withTrueRange } from "../runway/coverage";
 import { landingRun } from "../runway/declared";
+import { readOutputs } from "../runway/outputs";
 import type { Lookup } from "../tables/lookup";
 
-import { type BrakingSetup, landingSetup } from "./setup";
+import { maxLandingWeight, type WeightLimit } from "./max-weight";
+import { type Approach, type BrakingSetup, landingRoutes, type LandingSetup, landingSetup } from "./setup";
 
-function vappAdditiveKt({ vapp }: LandingTables, { windKt, gustKt }: LandingInput, { headwindKt }: WindComponents) {
+/** An input that can be true, with the tables that it asks about. */
+type Question = {
+	section: LandingTables;
+	input: LandingInput;
+	run: { ldaM: number; thresholdM: number };
+	approach: Approach;
+	vappAddKt: number;
+	setup: LandingSetup;
+};
+
+function usualAdditiveKt({ vapp }: LandingTables, input: LandingInput) {
+	const { windKt, gustKt } = input;
+	const { headwindKt } = windComponents(input, input.runway.headingDeg);
 	const gustAddKt = vapp.addGust ? (gustKt ?? windKt) - windKt : 0;
 	return clamp(roundUp(vapp.headwindShare * headwindKt + gustAddKt), vapp.minAddKt, vapp.maxAddKt);
 }
 
-function lowestLimit(structuralKg: number, limits: Lookup[]): { code: string; kg: number } | OutsideDataRefusal {
+function lowestLimit(structuralKg: number, limits: Lookup[]): WeightLimit | OutsideDataRefusal {
 	let lowest = { code: "STRUCTURAL", kg: structuralKg };
 	for (const limit of limits) {
 		const kg = limit.read();
@@ -41,30 +57,15 @@ function distanceWith(setup: BrakingSetup, ldaM: number): BrakingDistance {
 	};
 }
 
-export function calculateLanding(database: Database, typed: LandingInput): LandingResult | Refusal {
-	const input = readInput(landingInputSchema, typed);
-	if (isRefusal(input)) return input;
-	const run = checkConditions(input) ?? landingRun(input.runway, input.shortening);
-	if (isRefusal(run)) return run;
-	const { file, tables } = database;
-	const section = file.tables?.landing;
-	if (!section) return noData("landing", "section");
-	if (!section.flaps.includes(input.flap)) return badInput("flap", "unknown", { value: input.flap });
-	const braking = input.braking ?? section.brakings.find(({ manual }) => manual)?.id ?? "";
-	const chosenAt = section.brakings.findIndex(({ id }) => id === braking);
-	if (chosenAt < 0) return badInput("braking", "unknown", { value: braking });
-	const barred = checkPenalties(file, input);
-	if (barred) return barred;
-
-	const phase = input.phase ?? "inFlight";
-	const setup = landingSetup(database, section, input, { braking, phase });
+function solve({ file, tables }: Database, { section, input, run, approach, vappAddKt, setup }: Question) {
 	const { wind, pressureAltFt, weightKg } = setConditions(tables, section, input);
-	const vappAddKt = vappAdditiveKt(section, input, wind);
 	tables.vappAddKt.set(vappAddKt);
+	const windLimits = checkWind(setup.windLimits, wind);
+	if (isRefusal(windLimits)) return windLimits;
+	const { maxLandingKg } = maximaOf(file.limits, input.limits);
 	const limit =
-		checkWind(setup.windLimits, wind) ??
 		checkMinWeight(file, input.weightKg) ??
-		(setup.coversPhase ? lowestLimit(file.limits.maxLandingKg, setup.weightLimits) : noData("factor", "configuration"));
+		(setup.coversPhase ? lowestLimit(maxLandingKg, setup.weightLimits) : noData("factor", "configuration"));
 	if (isRefusal(limit)) return limit;
 	const vrefKt = setup.vref.read();
 	if (Number.isNaN(vrefKt)) return setup.vref.explain();
@@ -75,7 +76,14 @@ export function calculateLanding(database: Database, typed: LandingInput): Landi
 		const { distance, factor } = setup.brakings.find(({ manual }) => manual)!;
 		return (Number.isNaN(distance.read()) ? distance : factor).explain();
 	}
+	const read = readOutputs(setup.outputs);
+	if (isRefusal(read)) return read;
+
+	const { braking, phase } = approach;
+	const chosenAt = setup.brakings.findIndex(({ id }) => id === braking);
 	const chosen = distances[chosenAt]!;
+	const bounds = { ldaM: run.ldaM, minKg: file.limits.minKg, limit };
+	const most = maxLandingWeight(tables.weightKg, setup.brakings[chosenAt]!, bounds);
 	const overweight = exceeds(weightKg, limit.kg);
 	return {
 		valid: !overweight && chosen.meters !== null && !chosen.exceedsLda,
@@ -89,13 +97,47 @@ export function calculateLanding(database: Database, typed: LandingInput): Landi
 		limitCode: limit.code,
 		weightMarginKg: roundDown(limit.kg) - weightKg,
 		overweight,
+		maxWeightKg: most.kg,
+		maxWeightCode: most.code,
+		maxWeightMarginKg: most.kg === null ? null : most.kg - weightKg,
 		phase,
 		braking,
 		factor: chosen.factor,
+		outputs: read.outputs,
+		outputLabels: setup.outputLabels,
+		options: setup.configuration.options,
+		runwayCode: setup.configuration.choices.rwycc,
 		wind,
+		windLimits,
 		pressureAltFt,
 		perfDbVersion: file.version,
 		forFlight: file.forFlight,
 		input,
 	};
+}
+
+export function calculateLanding(database: Database, typed: LandingInput): LandingResult | Refusal {
+	const input = readInput(landingInputSchema, typed);
+	if (isRefusal(input)) return input;
+	const run = checkConditions(input) ?? landingRun(input.runway, input.shortening);
+	if (isRefusal(run)) return run;
+	const section = database.file.tables?.landing;
+	if (!section) return checkDepth(input) ?? noData("landing", "section");
+	const { flap } = input;
+	if (!section.flaps.includes(flap)) return badInput("flap", "unknown", { value: flap });
+	const braking = input.braking ?? section.brakings.find(({ manual }) => manual)?.id ?? "";
+	if (!section.brakings.some(({ id }) => id === braking)) return badInput("braking", "unknown", { value: braking });
+	const usualKt = usualAdditiveKt(section, input);
+	const vappAddKt = input.vappAddKt ?? usualKt;
+	const { minAddKt } = section.vapp;
+	if (vappAddKt < minAddKt) return badInput("vappAddKt", "range", { value: vappAddKt, min: minAddKt });
+	const approach = { flap, braking, phase: input.phase ?? "inFlight", isFaster: vappAddKt > usualKt };
+	const setup = landingSetup(database, section, input, approach);
+	if (isRefusal(setup)) return setup;
+
+	const answer =
+		checkDepth(input) ??
+		setup.configuration.bar ??
+		solve(database, { section, input, run, approach, vappAddKt, setup });
+	return isRefusal(answer) ? withTrueRange(answer, database, input, landingRoutes(setup)) : answer;
 }

@@ -1,4 +1,4 @@
-import type { CgLimits, Envelope, LoadingData } from "@/contract/database";
+import type { CgLimits, Curve, Envelope, LoadingData, Position } from "@/contract/database";
 import type { BlockReason, Cg, LoadPhase } from "@/contract/loadsheet";
 
 import { exceeds, NOISE } from "../numbers";
@@ -8,14 +8,14 @@ import { heaviestKg, lightestKg, valueAt } from "./curve";
 /** The two parts of a database that a loadsheet needs. */
 export type Balance = { loading: LoadingData; envelope: Envelope };
 
-export type CgBreach = Extract<BlockReason, { side: string }>;
+export type CgBreach = Extract<BlockReason, { fuelKg: number }>;
 
 /** The aircraft at one moment. */
 export type Moment = { weightKg: number; index: number; fuelKg: number };
 
-/** How far a mass at an arm moves the index. */
-export const indexChange = ({ index }: LoadingData, massKg: number, armM: number) =>
-	(massKg * (armM - index.referenceArmM)) / index.constant;
+/** How far each kg at a place moves the index. Validation has seen to it that the place has one of the two figures. */
+export const indexPerKg = ({ index }: LoadingData, position: Position) =>
+	position.indexPerKg ?? (position.armM! - index.referenceArmM) / index.constant;
 
 export function macPctOf({ index: scale, mac }: LoadingData, weightKg: number, index: number): number {
 	const armM = (scale.constant * (index - scale.offset)) / weightKg + scale.referenceArmM;
@@ -23,8 +23,8 @@ export function macPctOf({ index: scale, mac }: LoadingData, weightKg: number, i
 }
 
 /** The table gives the index of the fuel on board, and is not monotonic: a difference of fuel means nothing in it. */
-export function withFuel(loading: LoadingData, zeroFuel: Moment, fuelKg: number): Moment {
-	return { weightKg: zeroFuel.weightKg + fuelKg, index: zeroFuel.index + valueAt(loading.fuelIndex, fuelKg), fuelKg };
+export function withFuel(fuelIndex: Curve, zeroFuel: Moment, fuelKg: number): Moment {
+	return { weightKg: zeroFuel.weightKg + fuelKg, index: zeroFuel.index + valueAt(fuelIndex, fuelKg), fuelKg };
 }
 
 /** One edge of an envelope at a weight, in both spaces. */
@@ -32,7 +32,7 @@ export function edgeAt({ loading, envelope }: Balance, edge: CgLimits["aft"], we
 	const value = valueAt(edge, weightKg);
 	if (envelope.unit === "index") return { index: value, macPct: macPctOf(loading, weightKg, value) };
 	const armM = loading.mac.leadingEdgeM + (value / 100) * loading.mac.lengthM;
-	return { index: loading.index.offset + indexChange(loading, weightKg, armM), macPct: value };
+	return { index: loading.index.offset + weightKg * indexPerKg(loading, { armM }), macPct: value };
 }
 
 export function limitsAt(balance: Balance, limits: CgLimits, weightKg: number): LoadPhase["limits"] {

@@ -1,4 +1,4 @@
-import type { CgLimits } from "@/contract/database";
+import type { CgLimits, Curve } from "@/contract/database";
 
 import { type Balance, breachOf, type CgBreach, type Moment, withFuel } from "./balance";
 
@@ -6,8 +6,8 @@ import { type Balance, breachOf, type CgBreach, type Moment, withFuel } from "./
 const CURVED_STEP_KG = 50;
 
 /** The quantities of fuel at which the path can be furthest out, in no order. */
-function burnStationsKg({ loading, envelope }: Balance, zeroFuelKg: number, takeoffFuelKg: number): number[] {
-	const stations = loading.fuelIndex.map((point) => point[0]);
+function burnStationsKg({ envelope }: Balance, fuelIndex: Curve, zeroFuelKg: number, takeoffFuelKg: number): number[] {
+	const stations = fuelIndex.map((point) => point[0]);
 	for (const edge of [envelope.inFlight?.forward, envelope.inFlight?.aft]) {
 		edge?.forEach((corner) => stations.push(corner[0] - zeroFuelKg));
 	}
@@ -19,10 +19,16 @@ function burnStationsKg({ loading, envelope }: Balance, zeroFuelKg: number, take
 const severity = (breach: CgBreach) => ("by" in breach ? breach.by.macPct : -1 / breach.byKg);
 
 /** The worst breach from takeoff until the tanks are dry, since a diversion may burn the reserves. */
-export function burnBreach(balance: Balance, limits: CgLimits, zeroFuel: Moment, takeoffFuelKg: number) {
+export function burnBreach(
+	balance: Balance,
+	limits: CgLimits,
+	fuelIndex: Curve,
+	zeroFuel: Moment,
+	takeoffFuelKg: number,
+) {
 	let worst: CgBreach | undefined;
-	for (const fuelKg of burnStationsKg(balance, zeroFuel.weightKg, takeoffFuelKg)) {
-		const breach = breachOf(balance, limits, "BURN_CG", withFuel(balance.loading, zeroFuel, fuelKg));
+	for (const fuelKg of burnStationsKg(balance, fuelIndex, zeroFuel.weightKg, takeoffFuelKg)) {
+		const breach = breachOf(balance, limits, "BURN_CG", withFuel(fuelIndex, zeroFuel, fuelKg));
 		if (breach && (!worst || severity(breach) > severity(worst))) worst = breach;
 	}
 	return worst;

@@ -6,7 +6,7 @@ import { burnPath, calculateLoadsheet, envelopeOutlines } from "..";
 
 const database = smallDatabase();
 const KG_PER_LB = 0.45359237;
-const LOAD = { dow: 42_000, doi: 50, crew: 5, paxByZone: [50, 50], cargoByHoldKg: [1000, 1000] };
+const LOAD = { dow: 42_000, doi: 50, crew: { crew: 5 }, paxByZone: [50, 50], cargoByHoldKg: [1000, 1000] };
 const FUEL = { blockFuelKg: 12_200, taxiFuelKg: 200, tripFuelKg: 3500 };
 const sheet = (changes = {}, on = database) => calculateLoadsheet(on, { ...LOAD, ...FUEL, ...changes });
 
@@ -37,7 +37,7 @@ test("the landing index comes from the fuel on board, not the fuel burnt", () =>
 
 test("children and crew move both mass and index, and an infant takes no seat", () => {
 	expect(sheet({ paxByZone: [50, { child: 50 }] })).toMatchObject({ zfw: 50_000, indexZfw: 40 });
-	expect(sheet({ crew: 6 })).toMatchObject({ zfw: 52_080, indexZfw: 48.8 });
+	expect(sheet({ crew: { crew: 6 } })).toMatchObject({ zfw: 52_080, indexZfw: 48.8 });
 	expect(sheet({ paxByZone: [80, { adult: 80, infant: 3 }], tripFuelKg: 9000 }).blocks).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import type { CgLimits, LoadingData } from "@/contract/database";
+import type { CgLimits } from "@/contract/database";
 import {
 	type BlockReason,
 	type LoadPhase,
@@ -10,21 +10,22 @@ import { type InputRefusal, isRefusal, type OutsideDataRefusal } from "@/contrac
 
 import { type Database, lookupCache } from "../database/database";
 import { badInput, noData, readInput } from "../input";
+import { maximaOf } from "../maxima";
 import { exceeds, orNull, roundDown, roundUp } from "../numbers";
 import type { Lookup } from "../tables/lookup";
 
 import { type Balance, breachOf, type CgBreach, limitsAt, macPctOf, type Moment, withFuel } from "./balance";
 import { burnBreach } from "./burn";
-import { lastKg } from "./curve";
-import { capacityReasons, checkStations, weighPayload } from "./payload";
+import { type FuelTable, fuelTable } from "./fuel";
+import { capacityReasons, weighPayload } from "./payload";
 
 type MaximumCode = "ZFW_MAX" | "RAMP_MAX" | "TOW_MAX" | "LW_MAX" | "FUEL_MAX";
 
 const overMaximum = (code: MaximumCode, kg: number, maxKg: number): BlockReason[] =>
 	exceeds(kg, maxKg) ? [{ code, maxKg, overKg: kg - maxKg }] : [];
 
-function fuelReasons(loading: LoadingData, blockFuelKg: number, landingFuelKg: number): BlockReason[] {
-	const reasons = overMaximum("FUEL_MAX", blockFuelKg, lastKg(loading.fuelIndex));
+function fuelReasons({ capacityKg }: FuelTable, blockFuelKg: number, landingFuelKg: number): BlockReason[] {
+	const reasons = overMaximum("FUEL_MAX", blockFuelKg, capacityKg);
 	if (!exceeds(landingFuelKg, 0)) reasons.push({ code: "FUEL_PLAN", shortKg: Math.max(0, -landingFuelKg) });
 	return reasons;
 }
@@ -57,59 +58,67 @@ function trimFor(database: Database, { weightKg, macPct }: LoadPhase): { trim: n
 	return trim === null ? { trim, reason: { code: "TRIM", macPct } } : { trim };
 }
 
-function underloadOf({ zeroFuel, takeoff, landing }: LoadsheetResult["phases"]) {
-	const margin = (limiting: LoadsheetResult["limiting"], phase: LoadPhase) => ({
-		limiting,
-		kg: phase.maxKg - phase.weightKg,
-	});
-	return [margin("ZFW", zeroFuel), margin("TOW", takeoff), margin("LW", landing)].reduce((least, next) =>
-		exceeds(least.kg, next.kg) ? next : least,
-	);
+/** The least of some margins, and its name. Of equals, the first. */
+function leastMargin<Name extends string>(margins: Record<Name, number>) {
+	const names = Object.keys(margins) as Name[];
+	const name = names.reduce((least, next) => (exceeds(margins[least], margins[next]) ? next : least));
+	return { name, kg: roundDown(margins[name]) };
 }
 
-export function calculateLoadsheet(
-	database: Database,
-	typed: LoadsheetInput,
-): LoadsheetResult | InputRefusal | OutsideDataRefusal {
+type Answer = LoadsheetResult | InputRefusal | OutsideDataRefusal;
+
+export function calculateLoadsheet(database: Database, typed: LoadsheetInput): Answer {
 	const input = readInput(loadsheetInputSchema, typed);
-	if (isRefusal(input)) return input;
-	const { loading, envelope, limits, version, forFlight } = database.file;
+	return isRefusal(input) ? input : weighAndBalance(database, input);
+}
+
+/** For an input that is known to fit its schema, such as one made from a result's. */
+export function weighAndBalance(database: Database, input: LoadsheetInput): Answer {
+	const { loading, envelope, version, forFlight } = database.file;
 	if (!loading || !envelope) return noData("loading", "section");
-	const mismatch = checkStations(loading, input);
-	if (mismatch) return mismatch;
+	const weighed = weighPayload(loading, input);
+	if (isRefusal(weighed)) return weighed;
+	const { payload } = weighed;
+	const dowChangeKg = payload.crewChangeKg + payload.optionsKg;
+	if (input.dow + dowChangeKg <= 0) return badInput("dow", "range", { value: input.dow, min: -dowChangeKg });
+	const fuel = fuelTable(loading, input.fuelDensity);
+	if (isRefusal(fuel)) return fuel;
 
 	const balance = { loading, envelope };
-	const payload = weighPayload(loading, input);
-	if (input.dow + payload.crewChangeKg <= 0)
-		return badInput("dow", "range", { value: input.dow, min: -payload.crewChangeKg });
 	const trafficLoadKg = payload.passengerKg + payload.cargoKg;
-	const dry = {
-		weightKg: input.dow + payload.crewChangeKg + trafficLoadKg,
-		index: input.doi + payload.index,
-		fuelKg: 0,
-	};
+	const dry = { weightKg: input.dow + dowChangeKg + trafficLoadKg, index: input.doi + weighed.index, fuelKg: 0 };
 	const rampKg = dry.weightKg + input.blockFuelKg;
 	const takeoffFuelKg = input.blockFuelKg - input.taxiFuelKg;
 	const landingFuelKg = takeoffFuelKg - input.tripFuelKg;
-	const fuelFaults = fuelReasons(loading, input.blockFuelKg, landingFuelKg);
+	const fuelFaults = fuelReasons(fuel, input.blockFuelKg, landingFuelKg);
 	const isFuelSound = fuelFaults.length === 0;
-	const fuelled = (kg: number) => withFuel(loading, isFuelSound ? dry : { ...dry, index: NaN }, kg);
+	const fuelled = (kg: number) => withFuel(fuel.index, isFuelSound ? dry : { ...dry, index: NaN }, kg);
 
+	const limits = maximaOf(database.file.limits, input.limits);
 	const maxTakeoffKg = Math.min(limits.maxTakeoffKg, input.maxTakeoffKg ?? Infinity);
+	const maxLandingKg = Math.min(limits.maxLandingKg, input.maxLandingKg ?? Infinity);
 	const zeroFuel = judge(balance, envelope.zeroFuel, "ZFW_CG", dry, limits.maxZeroFuelKg);
 	const takeoff = judge(balance, envelope.takeoff, "TOW_CG", fuelled(takeoffFuelKg), maxTakeoffKg);
-	const landing = judge(balance, envelope.landing, "LW_CG", fuelled(landingFuelKg), limits.maxLandingKg);
+	const landing = judge(balance, envelope.landing ?? envelope.takeoff, "LW_CG", fuelled(landingFuelKg), maxLandingKg);
 	const phases = { zeroFuel: zeroFuel.phase, takeoff: takeoff.phase, landing: landing.phase };
 	const burn =
-		isFuelSound && envelope.inFlight ? burnBreach(balance, envelope.inFlight, dry, takeoffFuelKg) : undefined;
+		isFuelSound && envelope.inFlight
+			? burnBreach(balance, envelope.inFlight, fuel.index, dry, takeoffFuelKg)
+			: undefined;
 	const { trim, reason: noTrim } = trimFor(database, phases.takeoff);
-	const underload = underloadOf(phases);
+	const margins = {
+		TOW: maxTakeoffKg - phases.takeoff.weightKg,
+		LW: maxLandingKg - phases.landing.weightKg,
+		RAMP: limits.maxRampKg - rampKg,
+	};
+	const underload = leastMargin({ ZFW: limits.maxZeroFuelKg - dry.weightKg, ...margins });
+	const extraFuel = leastMargin({ ...margins, TANKS: fuel.capacityKg - input.blockFuelKg });
 
 	const reasons = [
 		...overMaximum("ZFW_MAX", dry.weightKg, limits.maxZeroFuelKg),
 		...overMaximum("RAMP_MAX", rampKg, limits.maxRampKg),
 		...overMaximum("TOW_MAX", phases.takeoff.weightKg, maxTakeoffKg),
-		...overMaximum("LW_MAX", phases.landing.weightKg, limits.maxLandingKg),
+		...overMaximum("LW_MAX", phases.landing.weightKg, maxLandingKg),
 		zeroFuel.breach,
 		takeoff.breach,
 		landing.breach,
@@ -131,19 +140,17 @@ export function calculateLoadsheet(
 		cgTow: phases.takeoff.macPct,
 		cgLw: phases.landing.macPct,
 		trim,
-		underloadKg: roundDown(underload.kg),
-		limiting: underload.limiting,
+		underloadKg: underload.kg,
+		limiting: underload.name,
+		extraFuelKg: extraFuel.kg,
+		extraFuelLimiting: extraFuel.name,
 		blocks: [...new Set(reasons.map(({ code }) => code))],
 		reasons,
 		phases,
 		maxRampKg: limits.maxRampKg,
 		takeoffFuelKg,
 		landingFuelKg,
-		zones: payload.zones,
-		holds: payload.holds,
-		crewChangeKg: payload.crewChangeKg,
-		passengerKg: payload.passengerKg,
-		cargoKg: payload.cargoKg,
+		...payload,
 		trafficLoadKg,
 		perfDbVersion: version,
 		forFlight,

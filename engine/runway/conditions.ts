@@ -1,6 +1,6 @@
-import { type Conditions, isLoose, type Surface, type WindComponents } from "@/contract/conditions";
+import { type Conditions, isLoose, type WindComponents } from "@/contract/conditions";
 import type { DatabaseFile, RunwayTables } from "@/contract/database";
-import type { InputRefusal, OutsideDataRefusal, PenaltyRefusal, WindRefusal } from "@/contract/refusal";
+import type { InputRefusal, OutsideDataRefusal, WindRefusal } from "@/contract/refusal";
 
 import { badInput, outOfRange } from "../input";
 import { exceeds, roundUp } from "../numbers";
@@ -9,47 +9,28 @@ import type { TableSet } from "../tables/table-set";
 import type { Choices } from "../tables/terms";
 
 import { isaDeviationC, pressureAltitudeFt, windComponents } from "./air";
+import { checkReport, MAX_WET_DEPTH_MM } from "./codes";
+import { windLimitIfDowngraded } from "./downgrade";
 
-/** Any deeper is a contaminant. */
-const MAX_WET_DEPTH_MM = 3;
 const STANDARD_WIND_CREDIT = { head: 0.5, tail: 1.5 };
 
 export type WindLimits = { tailwind: Lookup; crosswind: Lookup };
 
-export const surfaceOf = ({ condition, contaminant }: Conditions): Surface =>
-	contaminant ?? (condition === "dry" ? "dry" : "wet");
-
 /** Finds the figures that contradict each other. */
-export function checkConditions({
-	windKt,
-	gustKt,
-	condition,
-	contaminant,
-	depthMm,
-}: Conditions): InputRefusal | undefined {
+export function checkConditions(input: Conditions): InputRefusal | undefined {
+	const { windKt, gustKt, condition, contaminant, depthMm } = input;
 	if (typeof gustKt === "number" && gustKt < windKt)
 		return badInput("gustKt", "gustBelowWind", { value: gustKt, min: windKt });
-	if (condition === "contaminated") {
-		if (!contaminant) return badInput("contaminant", "missing");
-		return isLoose(contaminant) && !depthMm ? badInput("depthMm", "missing") : undefined;
-	}
+	if (condition === "contaminated") return contaminant ? checkReport(input) : badInput("contaminant", "missing");
 	if (contaminant) return badInput("contaminant", "notContaminated", { value: contaminant });
 	if (depthMm && depthMm > MAX_WET_DEPTH_MM)
 		return badInput("depthMm", "tooDeep", { value: depthMm, max: MAX_WET_DEPTH_MM });
-	return undefined;
+	return checkReport(input);
 }
 
-/** Two items with one code are refused, since the tables give the cost of one. */
-export function checkPenalties({ penalties }: DatabaseFile, input: Conditions): PenaltyRefusal | undefined {
-	const codes = input.melPenalties;
-	for (const code of codes) {
-		if (!penalties || !Object.hasOwn(penalties, code)) return { refused: "PENALTY", code, reason: "unknown" };
-		const allowed = penalties[code]?.surfaces;
-		if (allowed && !allowed.includes(surfaceOf(input))) return { refused: "PENALTY", code, reason: "surface", allowed };
-		if (codes.indexOf(code) !== codes.lastIndexOf(code)) return { refused: "PENALTY", code, reason: "twice" };
-	}
-	return undefined;
-}
+/** It waits until the tables are chosen, so that its refusal can name the depths that they cover. */
+export const checkDepth = ({ contaminant, depthMm }: Conditions) =>
+	contaminant && isLoose(contaminant) && !depthMm ? badInput("depthMm", "missing") : undefined;
 
 /** Sets the variables that takeoff and landing share. The weight goes up to a whole kg, as every limit is one. */
 export function setConditions(
@@ -70,25 +51,32 @@ export function setConditions(
 	return { wind, pressureAltFt, weightKg };
 }
 
-export function selectWindLimits(tables: TableSet, section: RunwayTables, choices: Choices): WindLimits {
-	return {
-		tailwind: tables.select("maxTailwindKt", section.maxTailwindKt, choices),
-		crosswind: tables.select("maxCrosswindKt", section.maxCrosswindKt, choices),
+export function selectWindLimits(
+	tables: TableSet,
+	section: RunwayTables,
+	choices: Choices,
+	isDowngraded: boolean,
+): WindLimits {
+	const select = (name: "maxTailwindKt" | "maxCrosswindKt") => {
+		const lookup = tables.select(name, section[name], choices);
+		return isDowngraded ? windLimitIfDowngraded(lookup) : lookup;
 	};
+	return { tailwind: select("maxTailwindKt"), crosswind: select("maxCrosswindKt") };
 }
 
+/** The limits, if the wind is within them. */
 export function checkWind(
 	{ tailwind, crosswind }: WindLimits,
 	wind: WindComponents,
-): WindRefusal | OutsideDataRefusal | undefined {
-	const maxTailKt = tailwind.read();
-	const maxCrossKt = crosswind.read();
-	if (exceeds(wind.tailwindKt, maxTailKt))
-		return { refused: "TAILWIND", componentKt: wind.tailwindKt, limitKt: maxTailKt };
-	if (exceeds(wind.crosswindKt, maxCrossKt))
-		return { refused: "CROSSWIND", componentKt: wind.crosswindKt, limitKt: maxCrossKt };
-	if (Number.isNaN(maxTailKt)) return tailwind.explain();
-	return Number.isNaN(maxCrossKt) ? crosswind.explain() : undefined;
+): { tailwindKt: number; crosswindKt: number } | WindRefusal | OutsideDataRefusal {
+	const tailwindKt = tailwind.read();
+	const crosswindKt = crosswind.read();
+	if (exceeds(wind.tailwindKt, tailwindKt))
+		return { refused: "TAILWIND", componentKt: wind.tailwindKt, limitKt: tailwindKt };
+	if (exceeds(wind.crosswindKt, crosswindKt))
+		return { refused: "CROSSWIND", componentKt: wind.crosswindKt, limitKt: crosswindKt };
+	if (Number.isNaN(tailwindKt)) return tailwind.explain();
+	return Number.isNaN(crosswindKt) ? crosswind.explain() : { tailwindKt, crosswindKt };
 }
 
 export function checkMinWeight({ limits: { minKg } }: DatabaseFile, weightKg: number): OutsideDataRefusal | undefined {

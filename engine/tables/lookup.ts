@@ -1,10 +1,10 @@
 import type { Term } from "@/contract/database";
 import type { OutsideDataRefusal } from "@/contract/refusal";
 
-import { noData, outOfRange } from "../input";
-import { sum as total } from "../numbers";
+import { noData, type NoDataReason, outOfRange } from "../input";
+import { finiteOrNull, sum as total } from "../numbers";
 
-import type { Variable } from "./axis";
+import type { Axis, Variable } from "./axis";
 import type { Table } from "./table";
 import { isBase } from "./terms";
 
@@ -14,7 +14,8 @@ const derive = ({ variable, lookup }: Prerequisite) => variable.set(lookup.read(
 
 /** A formula cut down to the terms of one configuration, with its plain numbers folded. */
 export class Lookup {
-	private readonly hasBase: boolean;
+	readonly hasBase: boolean;
+	private withoutBase: NoDataReason = "configuration";
 	private readonly sum: number;
 	private readonly product: number;
 	private readonly floor: number;
@@ -25,15 +26,16 @@ export class Lookup {
 
 	constructor(
 		readonly name: string,
-		terms: Term[],
-		tableOf: (term: Term) => Table,
+		readonly terms: Term[],
+		/** The table of each term that has axes. */
+		tableOf: ReadonlyMap<Term, Table>,
 		/** The derived variables to work out first, each after those that it reads. */
 		private readonly prerequisites?: Prerequisite[],
 	) {
 		const split = (...ops: Term["op"][]) => {
 			const own = terms.filter(({ op }) => ops.includes(op));
 			return {
-				tables: own.filter(({ axes }) => axes?.length).map(tableOf),
+				tables: own.flatMap((term) => tableOf.get(term) ?? []),
 				numbers: own
 					.filter(({ axes }) => !axes?.length)
 					.map(({ values }) => (typeof values === "number" ? values : NaN)),
@@ -48,6 +50,19 @@ export class Lookup {
 		this.tables = [...adds.tables, ...times.tables, ...floors.tables];
 		this.addsEnd = adds.tables.length;
 		this.timesEnd = this.addsEnd + times.tables.length;
+	}
+
+	/** Stands in for a formula that must not answer. */
+	static lacking(name: string, reason: NoDataReason): Lookup {
+		const lookup = new Lookup(name, [], new Map());
+		lookup.withoutBase = reason;
+		return lookup;
+	}
+
+	/** Those of its tables, and of the derived formulas that they read. */
+	axes(): Axis[] {
+		const lookups = [this, ...(this.prerequisites ?? []).map(({ lookup }) => lookup)];
+		return lookups.flatMap(({ tables }) => tables.flatMap(({ grid }) => grid.axes));
 	}
 
 	/** At the variables' present values. NaN outside the data. */
@@ -73,13 +88,13 @@ export class Lookup {
 	/** Why a read at the variables' present values gives NaN. */
 	explain(): OutsideDataRefusal {
 		this.read();
-		if (!this.hasBase) return noData(this.name, "configuration");
+		if (!this.hasBase) return noData(this.name, this.withoutBase);
 		const failed = this.prerequisites?.find(({ variable }) => Number.isNaN(variable.value));
 		if (failed) return { ...failed.lookup.explain(), table: this.name };
 		const axis = this.tables.flatMap(({ grid }) => grid.axes).find(({ share }) => Number.isNaN(share));
 		if (!axis) return noData(this.name, "blank");
-		const bound = (end: number) => (Number.isFinite(end) ? end : null);
 		const { name, value } = axis.variable;
-		return outOfRange(this.name, { variable: name, value, min: bound(axis.min), max: bound(axis.max) });
+		if (name === "macPct" && Number.isNaN(value)) return noData(this.name, "cg");
+		return outOfRange(this.name, { variable: name, value, min: finiteOrNull(axis.min), max: finiteOrNull(axis.max) });
 	}
 }

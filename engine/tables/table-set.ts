@@ -54,12 +54,8 @@ export class TableSet {
 				const lookup = prepare(of, inner, false);
 				prerequisites.push({ variable: this.variable(of), lookup });
 			}
-			return new Lookup(
-				title,
-				terms,
-				(term) => this.table(term),
-				isOuter && prerequisites.length > 0 ? prerequisites : undefined,
-			);
+			for (const term of terms) if (term.axes?.length) this.keepTable(term, term.axes);
+			return new Lookup(title, terms, this.tables, isOuter && prerequisites.length > 0 ? prerequisites : undefined);
 		};
 		return prepare(name, this.ignoresDepth(name, formula, choices) ? [] : formula, true);
 	}
@@ -84,7 +80,7 @@ export class TableSet {
 		return remember(this.grids, JSON.stringify(axes), () => new Grid(axes.map((axis) => this.axis(axis))));
 	}
 
-	private table(term: Term) {
-		return remember(this.tables, term, () => new Table(this.grid(term.axes ?? []), this.cells.get(term) ?? []));
+	private keepTable(term: Term, axes: AxisFile[]) {
+		remember(this.tables, term, () => new Table(this.grid(axes), this.cells.get(term) ?? []));
 	}
 }

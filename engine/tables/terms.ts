@@ -1,23 +1,12 @@
-import type { Surface } from "@/contract/conditions";
+import { RUNWAY_CODES, SURFACES } from "@/contract/conditions";
 import type { Formula, Term, When } from "@/contract/database";
-import type { LandingPhase } from "@/contract/landing";
 
-/** What `when` is matched against. */
-export type Choices = {
-	flap?: string;
-	surface?: Surface;
-	penalties?: string[];
-	antiIce?: boolean;
-	packsOn?: boolean;
-	braking?: string;
-	reversers?: boolean;
-	phase?: LandingPhase;
-};
+import { canHaveCode } from "../runway/codes";
+
+/** What `when` is matched against: one value for each choice and option, and any number of penalties. */
+export type Choices = { penalty?: string[] } & Record<string, string | number | string[] | undefined>;
 
 export type Derived = Map<string, Formula>;
-
-/** The choices that have one value at a time. Any number of penalties can be active together. */
-const SINGLE_CHOICES = ["flap", "surface", "antiIce", "packsOn", "braking", "reversers", "phase"] as const;
 
 export const OBSTACLE_VARIABLES = ["obstacleDistanceM", "obstacleHeightFt"];
 
@@ -31,14 +20,24 @@ export const isBase = (term: Term) => (term.op ?? "base") === "base";
 const allows = (listed: unknown[] | undefined, choice: unknown) => !listed || listed.includes(choice);
 
 export function applies({ when }: Term, choices: Choices): boolean {
-	if (!when) return true;
-	if (when.penalty && !when.penalty.some((code) => choices.penalties?.includes(code))) return false;
-	return SINGLE_CHOICES.every((key) => allows(when[key], choices[key]));
+	for (const key in when) {
+		const isMet =
+			key === "penalty"
+				? (when.penalty?.some((code) => choices.penalty?.includes(code)) ?? true)
+				: allows(when[key], choices[key]);
+		if (!isMet) return false;
+	}
+	return true;
 }
 
-/** Whether some configuration satisfies both. */
+/** Whether some configuration satisfies both. Any penalties can be active together, but no runway is dry at code 3. */
 export function overlap(a: When = {}, b: When = {}): boolean {
-	return SINGLE_CHOICES.every((key) => a[key]?.some((choice) => allows(b[key], choice)) ?? true);
+	const shared = Object.keys(a).filter((key) => key !== "penalty" && Object.hasOwn(b, key));
+	if (!shared.every((key) => a[key]?.some((choice) => allows(b[key], choice)) ?? true)) return false;
+	if (!a.rwycc && !b.rwycc) return true;
+	const both = (key: string) => (choice: unknown) => allows(a[key], choice) && allows(b[key], choice);
+	const codes = RUNWAY_CODES.filter(both("rwycc"));
+	return SURFACES.filter(both("surface")).some((surface) => codes.some((code) => canHaveCode(surface, code)));
 }
 
 /** The terms, and those of every derived formula that they read, at any depth. */

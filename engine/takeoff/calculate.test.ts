@@ -4,7 +4,7 @@ import { CALM_DAY, runwayOf, smallDatabase, table } from "@/testing/small-databa
 import { calculateTakeoff } from "..";
 
 const database = smallDatabase();
-const DAY = { ...CALM_DAY, flap: "auto", antiIce: false, packsOn: true };
+const DAY = { ...CALM_DAY, flap: "auto" };
 const takeOff = (changes = {}, on = database) => calculateTakeoff(on, { ...DAY, ...changes });
 const SLUSH = { condition: "contaminated", contaminant: "slush", depthMm: 6 };
 const withObstacle = runwayOf(3600, {
@@ -22,7 +22,7 @@ test("a result names its place, its database and what was not checked, and drops
 });
 
 test.each([
-	[{ antiIce: undefined }, { field: "antiIce", reason: "missing" }],
+	[{ flap: undefined }, { field: "flap", reason: "missing" }],
 	[{ gustKts: 30 }, { field: "gustKts", reason: "unknown" }],
 	[{ oatC: NaN }, { field: "oatC", reason: "invalid" }],
 	[{ flap: "25" }, { field: "flap", reason: "unknown", value: "25" }],
@@ -68,7 +68,7 @@ test.each([
 	],
 	[{ weightKg: 40_500 }, { refused: "VMCG", v1MinKt: 113.5 }],
 	[{ weightKg: 6000 }, { refused: "OUTSIDE_DATA", variable: "weightKg", value: 6000, min: 41_000 }],
-	[{ oatC: -31 }, { refused: "OUTSIDE_DATA", variable: "tempC", value: -31, min: -30, max: 60 }],
+	[{ oatC: -31 }, { refused: "OUTSIDE_DATA", variable: "oatC", value: -31, min: -30, max: 60 }],
 	[
 		{ ...SLUSH, depthMm: 14 },
 		{ refused: "OUTSIDE_DATA", variable: "depthMm", max: 13 },

@@ -1,25 +1,47 @@
-import type { DatabaseFile } from "@/contract/database";
+import { WET_CODE } from "@/contract/conditions";
+import type { TakeoffTables } from "@/contract/database";
 import { isRefusal, type Refusal } from "@/contract/refusal";
-import { AUTO_FLAP, type TakeoffInput, takeoffInputSchema, type TakeoffResult } from "@/contract/takeoff";
+import {
+	AUTO_FLAP,
+	type TakeoffInput,
+	takeoffInputSchema,
+	type TakeoffResult,
+	type TakeoffRun,
+} from "@/contract/takeoff";
 
 import type { Database } from "../database/database";
 import { badInput, noData, readInput } from "../input";
 import { roundDown } from "../numbers";
-import { checkConditions, checkMinWeight, checkPenalties, checkWind, setConditions } from "../runway/conditions";
+import { checkConditions, checkDepth, checkMinWeight, checkWind, setConditions } from "../runway/conditions";
+import type { Configuration } from "../runway/configuration";
+import { withTrueRange } from "../runway/coverage";
 import { takeoffRun } from "../runway/declared";
+import { noOutputs, readOutputs } from "../runway/outputs";
 
 import { type FlapChoice, hottestFlap, strongestFlap } from "./choose-flap";
-import { takeoffSetup } from "./setup";
-import { Solver } from "./solver";
+import { type FlapSetup, takeoffRoutes, type TakeoffSetup, takeoffSetup } from "./setup";
+import { obstaclesOf, Solver } from "./solver";
 import { describeSpeeds, NO_SPEEDS, type Speeds } from "./speeds";
 
 type NoAssumedTempReason = TakeoffResult["noAssumedTempReason"];
 
+/** An input that can be true, with the tables and the flaps that it asks about. */
+type Question = {
+	section: TakeoffTables;
+	input: TakeoffInput;
+	run: TakeoffRun;
+	setup: TakeoffSetup;
+	flaps: FlapSetup[];
+	hasObstacles: boolean;
+};
+
+const NO_FIELD = { requiredM: null, field: null };
+
 /** Why thrust may not be reduced, whatever the weight. */
-function fullThrustReason({ penalties }: DatabaseFile, input: TakeoffInput): NoAssumedTempReason {
+function fullThrustReason({ choices, barsAssumedTemp }: Configuration, input: TakeoffInput): NoAssumedTempReason {
 	if (input.condition === "contaminated") return "contaminated";
-	if (input.melPenalties.some((code) => penalties?.[code]?.noAssumedTemp)) return "penalty";
-	return input.fullThrust ? "fullThrust" : null;
+	if (choices.rwycc < WET_CODE) return "runwayCode";
+	return barsAssumedTemp ?? (input.fullThrust ? "fullThrust" : null);
 }
 
 /** The assumed temperature under the crew's cap, or why there is none. */
@@ -42,37 +64,25 @@ function invalidReason({ v1Sel, v1Default, overrun }: Speeds, hasObstacles: bool
 	return hasObstacles && v1Sel < v1Default ? "v1BelowDefault" : null;
 }
 
-export function calculateTakeoff(database: Database, typed: TakeoffInput): TakeoffResult | Refusal {
-	const input = readInput(takeoffInputSchema, typed);
-	if (isRefusal(input)) return input;
-	const run = checkConditions(input) ?? takeoffRun(input.runway, input.shortening, input.intersection);
-	if (isRefusal(run)) return run;
-	const { file, tables } = database;
-	const section = file.tables?.takeoff;
-	if (!section) return noData("takeoff", "section");
-	const isAuto = input.flap === AUTO_FLAP;
-	if (!isAuto && !section.flaps.includes(input.flap)) return badInput("flap", "unknown", { value: input.flap });
-	const barred = checkPenalties(file, input);
-	if (barred) return barred;
+/** Being too light for every flap outranks a gap in the data. */
+function orTooLight(refusal: Refusal, solver: Solver, flaps: FlapSetup[]): Refusal {
+	const skip = refusal.refused === "OUTSIDE_DATA" ? strongestFlap(solver, flaps) : refusal;
+	return isRefusal(skip) && skip.refused === "VMCG" ? skip : refusal;
+}
 
-	// Only the TOR can show that the aircraft lifts off before the clearway.
-	if (section.torM === undefined) run.todaM = Math.min(run.todaM, run.toraM);
-	const setup = takeoffSetup(database, section, input);
-	const flaps = isAuto ? setup.flaps : setup.flaps.filter(({ flap }) => flap === input.flap);
+function solve(database: Database, { section, input, run, setup, flaps, hasObstacles }: Question) {
+	const { file, tables } = database;
+	const { configuration } = setup;
 	const { wind, pressureAltFt, weightKg } = setConditions(tables, section, input);
 	const solver = new Solver(database, section, input, run, weightKg, flaps[0]!);
-	const hasObstacles = !!input.runway.obstacles?.length;
-	const refusal =
-		checkWind(setup.windLimits, wind) ??
+	const windLimits = checkWind(setup.windLimits, wind);
+	if (isRefusal(windLimits)) return orTooLight(windLimits, solver, flaps);
+	const gap =
 		checkMinWeight(file, input.weightKg) ??
 		(hasObstacles && !setup.readsObstacles ? noData("weightLimits", "obstacles") : undefined);
-	if (refusal) {
-		// Being too light for every flap outranks a gap in the data.
-		const skip = refusal.refused === "OUTSIDE_DATA" ? strongestFlap(solver, flaps) : refusal;
-		return isRefusal(skip) && skip.refused === "VMCG" ? skip : refusal;
-	}
+	if (gap) return orTooLight(gap, solver, flaps);
 
-	const notReduced = fullThrustReason(file, input);
+	const notReduced = fullThrustReason(configuration, input);
 	const choice = (notReduced ? undefined : hottestFlap(solver, flaps)) ?? strongestFlap(solver, flaps);
 	if (isRefusal(choice)) return choice;
 	const { flap, limitKg } = choice;
@@ -80,8 +90,13 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 	const assumed = notReduced
 		? { tempC: null, why: notReduced }
 		: assume(solver, choice, input.maxAssumedTempC ?? Infinity);
-	const speeds = choice.works ? describeSpeeds(solver.open(flap, assumed.tempC ?? input.oatC), input.v1Sel) : NO_SPEEDS;
+	const tempC = assumed.tempC ?? input.oatC;
+	const hasDistances = section.todM !== undefined;
+	const { requiredM, field } = choice.works && !hasDistances ? solver.fieldNeeded(flap, tempC) : NO_FIELD;
+	const speeds = choice.works ? describeSpeeds(solver.open(flap, tempC), input.v1Sel) : NO_SPEEDS;
 	if (isRefusal(speeds)) return speeds;
+	const read = choice.works ? readOutputs(flap.outputs) : noOutputs(flap.outputs);
+	if (isRefusal(read)) return read;
 	const invalid = invalidReason(speeds, hasObstacles);
 
 	const verdict = {
@@ -94,10 +109,18 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 		assumedTempC: assumed.tempC,
 		highestAssumedTempC: choice.assumedC,
 		noAssumedTempReason: assumed.why,
+		requiredM,
+		field,
+		outputs: read.outputs,
+		outputLabels: setup.outputLabels,
+		options: configuration.options,
+		ratingOption: setup.ratingOption,
+		runwayCode: configuration.choices.rwycc,
 		declared: run,
 		obstaclesChecked: input.runway.obstacles !== undefined,
-		hasDistances: section.todM !== undefined,
+		hasDistances,
 		wind,
+		windLimits,
 		pressureAltFt,
 		perfDbVersion: file.version,
 		forFlight: file.forFlight,
@@ -105,4 +128,27 @@ export function calculateTakeoff(database: Database, typed: TakeoffInput): Takeo
 	};
 	// A spread is slow enough to show in a whole airport's analysis.
 	return Object.assign(verdict, speeds);
+}
+
+export function calculateTakeoff(database: Database, typed: TakeoffInput): TakeoffResult | Refusal {
+	const input = readInput(takeoffInputSchema, typed);
+	if (isRefusal(input)) return input;
+	const run = checkConditions(input) ?? takeoffRun(input.runway, input.shortening, input.intersection);
+	if (isRefusal(run)) return run;
+	const section = database.file.tables?.takeoff;
+	if (!section) return checkDepth(input) ?? noData("takeoff", "section");
+	const isAuto = input.flap === AUTO_FLAP;
+	if (!isAuto && !section.flaps.includes(input.flap)) return badInput("flap", "unknown", { value: input.flap });
+	const setup = takeoffSetup(database, section, input);
+	if (isRefusal(setup)) return setup;
+
+	// Only the TOR can show that the aircraft lifts off before the clearway.
+	if (section.torM === undefined) run.todaM = Math.min(run.todaM, run.toraM);
+	const flaps = isAuto ? setup.flaps : setup.flaps.filter(({ flap }) => flap === input.flap);
+	const hasObstacles = obstaclesOf(input).length > 0;
+	const answer =
+		checkDepth(input) ??
+		setup.configuration.bar ??
+		solve(database, { section, input, run, setup, flaps, hasObstacles });
+	return isRefusal(answer) ? withTrueRange(answer, database, input, takeoffRoutes(setup, flaps, hasObstacles)) : answer;
 }

@@ -41,6 +41,13 @@ const contaminated = fc.tuple(fc.constantFrom(...CONTAMINANTS), between(3, 14)).
 	depthMm: isLoose(contaminant) ? depthMm : undefined,
 }));
 
+const anyOptions = ({ options = {} }) =>
+	fc.record(
+		Object.fromEntries(
+			Object.entries(options).map(([id, { values }]) => [id, fc.constantFrom(...values.map(({ id }) => id))]),
+		),
+	);
+
 const inputsFor = ({ tables, penalties }) =>
 	fc
 		.tuple(
@@ -56,8 +63,7 @@ const inputsFor = ({ tables, penalties }) =>
 				melPenalties: sometimes(fc.subarray(Object.keys(penalties)), []),
 				weightKg: between(40_000, 80_500),
 				flap: sometimes(fc.constantFrom(...tables.takeoff.flaps), "auto"),
-				antiIce: fc.boolean(),
-				packsOn: fc.boolean(),
+				options: anyOptions(tables.takeoff),
 				fullThrust: sometimes(fc.boolean()),
 				maxAssumedTempC: sometimes(between(20, 60)),
 			}),

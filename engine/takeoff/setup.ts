@@ -1,11 +1,19 @@
+import { DRY_CODE } from "@/contract/conditions";
 import type { TakeoffTables } from "@/contract/database";
+import { type InputRefusal, isRefusal } from "@/contract/refusal";
 import type { TakeoffInput } from "@/contract/takeoff";
 
 import { type Database, lookupCache } from "../database/database";
-import { selectWindLimits, surfaceOf, type WindLimits } from "../runway/conditions";
+import { selectWindLimits } from "../runway/conditions";
+import { type Configuration, configurationKey, configure } from "../runway/configuration";
+import type { Routes } from "../runway/coverage";
+import { stoppingIfDowngraded } from "../runway/downgrade";
+import { labelOutputs, type OutputSetup, requiredLookups, selectOutputs } from "../runway/outputs";
 import type { Lookup } from "../tables/lookup";
 import type { TableSet } from "../tables/table-set";
 import { type Choices, OBSTACLE_VARIABLES, reads, termsOf } from "../tables/terms";
+
+import { ratingOption } from "./declarations";
 
 /** The takeoff tables of one flap on one surface. */
 export type SurfaceSetup = ReturnType<typeof selectSurface>;
@@ -15,11 +23,13 @@ export type FlapSetup = {
 	actual: SurfaceSetup;
 	/** The actual surface and, off a dry runway, the dry one: no surface may allow more than it. */
 	surfaces: SurfaceSetup[];
+	outputs: OutputSetup[];
 };
 
-type TakeoffSetup = { windLimits: WindLimits; flaps: FlapSetup[]; readsObstacles: boolean };
+/** The takeoff tables of one configuration. */
+export type TakeoffSetup = ReturnType<typeof selectFlaps>;
 
-function selectSurface(tables: TableSet, section: TakeoffTables, choices: Choices) {
+function selectSurface(tables: TableSet, section: TakeoffTables, choices: Choices, isDowngraded: boolean) {
 	const select = (name: "vrKt" | "v2Kt" | "v1MinKt") => tables.select(name, section[name], choices);
 	const optional = (
 		name: "v1MaxKt" | "v1Kt" | "assumedMinC" | "assumedMaxC" | "todM" | "torM" | "asdM",
@@ -27,9 +37,13 @@ function selectSurface(tables: TableSet, section: TakeoffTables, choices: Choice
 		const formula = section[name];
 		return formula === undefined ? undefined : tables.select(name, formula, choices);
 	};
+	const stopping = section.asdM === undefined ? "FIELD" : "asdM";
+	const guarded = (lookup: Lookup) =>
+		isDowngraded && lookup.name === stopping ? stoppingIfDowngraded(lookup) : lookup;
+	const asd = optional("asdM");
 	return {
 		limits: Object.entries(section.weightLimits).map(([code, formula]) => ({
-			lookup: tables.select(code, formula, choices),
+			lookup: guarded(tables.select(code, formula, choices)),
 			perObstacle: reads(termsOf(formula), tables.derived, OBSTACLE_VARIABLES),
 		})),
 		vr: select("vrKt"),
@@ -41,27 +55,46 @@ function selectSurface(tables: TableSet, section: TakeoffTables, choices: Choice
 		assumedMax: optional("assumedMaxC"),
 		tod: optional("todM"),
 		tor: optional("torM"),
-		asd: optional("asdM"),
+		asd: asd && guarded(asd),
 	};
 }
 
-const setups = lookupCache<TakeoffSetup>();
-
-export function takeoffSetup(database: Database, section: TakeoffTables, input: TakeoffInput): TakeoffSetup {
-	const { antiIce, packsOn, melPenalties: penalties } = input;
-	const surface = surfaceOf(input);
-	return setups(database, `${surface} ${antiIce} ${packsOn} ${penalties.join("\n")}`, () => {
-		const { tables } = database;
-		const choices = { surface, antiIce, packsOn, penalties };
-		const flaps = section.flaps.map((flap) => {
-			const actual = selectSurface(tables, section, { ...choices, flap });
-			const dry = surface === "dry" ? [] : [selectSurface(tables, section, { ...choices, flap, surface: "dry" })];
-			return { flap, actual, surfaces: [actual, ...dry] };
-		});
-		return {
-			windLimits: selectWindLimits(tables, section, choices),
-			flaps,
-			readsObstacles: flaps.some(({ actual }) => actual.limits.some(({ perObstacle }) => perObstacle)),
-		};
+function selectFlaps({ tables }: Database, section: TakeoffTables, configuration: Configuration) {
+	const { isDowngraded } = configuration;
+	const flaps = section.flaps.map((flap): FlapSetup => {
+		const choices = { ...configuration.choices, flap };
+		const actual = selectSurface(tables, section, choices, isDowngraded);
+		const dry = { ...choices, surface: "dry", rwycc: DRY_CODE };
+		const surfaces = choices.surface === "dry" ? [actual] : [actual, selectSurface(tables, section, dry, false)];
+		return { flap, actual, surfaces, outputs: selectOutputs(tables, section, choices) };
 	});
+	return {
+		configuration,
+		flaps,
+		windLimits: selectWindLimits(tables, section, configuration.choices, isDowngraded),
+		readsObstacles: flaps.some(({ actual }) => actual.limits.some(({ perObstacle }) => perObstacle)),
+		outputLabels: labelOutputs(tables, section),
+		ratingOption: ratingOption(section),
+	};
+}
+
+const setups = lookupCache<TakeoffSetup | InputRefusal>();
+
+export const takeoffSetup = (database: Database, section: TakeoffTables, input: TakeoffInput) =>
+	setups(database, configurationKey(input), () => {
+		const configuration = configure(database.file, section, input);
+		return isRefusal(configuration) ? configuration : selectFlaps(database, section, configuration);
+	});
+
+/** One flap with data is enough for an answer. */
+export function takeoffRoutes({ windLimits }: TakeoffSetup, flaps: FlapSetup[], hasObstacles: boolean): Routes {
+	const lookupsOf = ({ limits, vr, v2, v1Min, v1Max, fixedV1, tod, tor, asd }: SurfaceSetup) => [
+		...limits.filter(({ perObstacle }) => hasObstacles || !perObstacle).map(({ lookup }) => lookup),
+		...[vr, v2, v1Min, v1Max, fixedV1, tod, tor, asd].filter((lookup) => lookup !== undefined),
+	];
+	return flaps.map(({ surfaces, outputs }) => [
+		...Object.values(windLimits),
+		...surfaces.flatMap(lookupsOf),
+		...requiredLookups(outputs),
+	]);
 }

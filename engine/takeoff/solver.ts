@@ -1,13 +1,15 @@
+import type { Obstacle } from "@/contract/airport";
 import type { TakeoffTables } from "@/contract/database";
 import type { OutsideDataRefusal, VmcgRefusal } from "@/contract/refusal";
-import type { TakeoffInput, TakeoffRun } from "@/contract/takeoff";
+import type { TakeoffInput, TakeoffResult, TakeoffRun } from "@/contract/takeoff";
 
 import type { Database } from "../database/database";
+import { findEdge } from "../find-edge";
+import { maximaOf } from "../maxima";
 import { exceeds, NOISE, roundDown, roundUp } from "../numbers";
 import type { Lookup } from "../tables/lookup";
 import type { TableSet } from "../tables/table-set";
 
-import { findEdge } from "./find-edge";
 import type { FlapSetup, SurfaceSetup } from "./setup";
 import { V1Range } from "./v1-range";
 
@@ -15,6 +17,9 @@ import { V1Range } from "./v1-range";
 const USUAL_KG_PER_C = 700;
 const USUAL_M_PER_C = 30;
 const USUAL_M_PER_KG = 0.06;
+
+export const obstaclesOf = ({ runway: { obstacles = [] }, addedObstacles }: TakeoffInput) =>
+	addedObstacles ? [...obstacles, ...addedObstacles] : obstacles;
 
 /** Asks the tables about one runway in one weather, at any flap, weight and temperature. */
 export class Solver {
@@ -24,7 +29,8 @@ export class Solver {
 	private readonly maxKg: number;
 	private readonly oatC: number;
 	private readonly depthMm: number;
-	private readonly obstacles: { distanceM: number; heightFt: number }[];
+	private readonly obstacles: Obstacle[];
+	private readonly field: { lineUpM: number; lengthM: number };
 	/** From the start of the roll to where the obstacles are measured from: the end of the published TORA. */
 	private readonly obstacleOriginM: number;
 	/** What the last `ceilingKg` came from, or stopped at for want of data. Nothing for the structural maximum. */
@@ -40,13 +46,17 @@ export class Solver {
 	) {
 		this.tables = tables;
 		this.minKg = file.limits.minKg;
-		this.maxKg = file.limits.maxTakeoffKg;
+		this.maxKg = maximaOf(file.limits, input.limits).maxTakeoffKg;
 		this.oatC = input.oatC;
 		this.depthMm = input.depthMm ?? 0;
-		this.obstacles = input.runway.obstacles ?? [];
+		this.obstacles = obstaclesOf(input);
 		this.obstacleOriginM = input.runway.toraM - run.startM;
 		this.range = new V1Range(anyFlap.actual, tables.v1Ratio, run, lineUpM);
-		tables.fieldM.set(Math.min(run.toraM - lineUpM.tod, run.asdaM - lineUpM.asd));
+		const go = { lineUpM: lineUpM.tod, lengthM: run.toraM - lineUpM.tod };
+		const stop = { lineUpM: lineUpM.asd, lengthM: run.asdaM - lineUpM.asd };
+		this.field = go.lengthM < stop.lengthM ? go : stop;
+		tables.fieldM.set(this.field.lengthM);
+		tables.macPct.set(input.macPct ?? NaN);
 		tables.tempC.set(input.oatC);
 	}
 
@@ -117,6 +127,21 @@ export class Solver {
 		return hottestC < lowC ? null : hottestC;
 	}
 
+	/** For a database with no distances: the least field that carries the real weight, which this field must. */
+	fieldNeeded(flap: FlapSetup, tempC: number): Pick<TakeoffResult, "requiredM" | "field"> {
+		const { field, tables } = this;
+		const overKg = (lengthM: number) => {
+			tables.fieldM.set(lengthM);
+			const limitKg = Math.min(...flap.surfaces.map((surface) => this.fieldLimitKg(flap, surface, tempC)));
+			// The tables start at the manual's shortest field. A weight exactly on the limit is carried.
+			return Number.isNaN(limitKg) ? Infinity : this.weightKg - limitKg - 2 * NOISE;
+		};
+		const longestM = roundDown(field.lengthM);
+		const requiredM = findEdge(0, longestM, longestM, 1 / USUAL_M_PER_KG, overKg) + 1;
+		tables.fieldM.set(field.lengthM);
+		return { requiredM, field: { ...field, marginM: Math.max(0, longestM - requiredM) } };
+	}
+
 	/** The V1 range on the actual surface at the real weight. */
 	open(flap: FlapSetup, tempC: number): V1Range {
 		this.enter(flap, flap.actual, tempC);
@@ -158,6 +183,12 @@ export class Solver {
 			}
 		}
 		return leastKg;
+	}
+
+	private fieldLimitKg(flap: FlapSetup, surface: SurfaceSetup, tempC: number): number {
+		const { lookup, perObstacle } = surface.limits.find((limit) => limit.lookup.name === "FIELD")!;
+		this.enter(flap, surface, tempC);
+		return perObstacle ? this.overObstaclesKg(lookup) : lookup.read();
 	}
 
 	/** The least of one limit over all the obstacles. It stops at the first that has no data, with NaN. */

@@ -1,10 +1,10 @@
 import type { OutsideDataRefusal } from "@/contract/refusal";
 import type { TakeoffResult } from "@/contract/takeoff";
 
+import { findEdge } from "../find-edge";
 import { noData, outOfRange } from "../input";
 import { clamp, exceeds, NOISE, roundDown, roundUp } from "../numbers";
 
-import { findEdge } from "./find-edge";
 import { type Distances, USUAL_GAP_M_PER_KT, type V1Range } from "./v1-range";
 
 export const NO_SPEEDS = {

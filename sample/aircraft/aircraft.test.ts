@@ -25,19 +25,18 @@ const takeoff = (change = {}, from = database) =>
 		...at("LFPG", "09R"),
 		weightKg: 64_200,
 		flap: "auto",
-		antiIce: false,
-		packsOn: true,
 		...change,
 	});
 
 const landing = (change = {}) =>
-	calculateLanding(database, { ...at("XMID", "06"), weightKg: 61_200, flap: "30", reversers: true, ...change });
+	calculateLanding(database, { ...at("XMID", "06"), weightKg: 61_200, flap: "30", ...change });
 
 const loadsheet = (change = {}) =>
 	calculateLoadsheet(database, {
 		dow: 42_300,
 		doi: 41.5,
-		crew: 6,
+		crew: { deck: 2, cabin: 4 },
+		fuelDensity: 0.8,
 		paxByZone: [45, 55, 50],
 		cargoByHoldKg: [400, 800, 1000, 300],
 		blockFuelKg: 7000,
@@ -87,6 +86,29 @@ describe("takeoff", () => {
 		});
 	});
 
+	test("each derate lowers N1, the lowest V1 and the limit weight", () => {
+		const day = { ...at("XSEA", "13"), weightKg: 55_000, flap: "5", fullThrust: true };
+		const results = ["TO", "TO-1", "TO-2"].map((thrust) => takeoff({ ...day, options: { thrust } }));
+		for (const figure of [({ outputs }) => outputs.n1, ({ v1Min }) => v1Min, ({ limitWeightKg }) => limitWeightKg]) {
+			const [full, first, second] = results.map(figure);
+			expect([first < full, second < first]).toEqual([true, true]);
+		}
+	});
+
+	test("the trim is the loadsheet's at the first flap, and less at the others", () => {
+		const sheet = loadsheet();
+		const trims = ["1", "5", "15"].map((flap) => takeoff({ flap, macPct: sheet.cgTow }).outputs.trim);
+		expect(trims[0]).toBeCloseTo(sheet.trim, 1);
+		expect([trims[1] < trims[0], trims[2] < trims[1]]).toEqual([true, true]);
+	});
+
+	test("a derate on slush at 2/2/2 is valid, and a slippery wet runway costs weight", () => {
+		const slush = { ...surface("slush"), oatC: 0, rwycc: [2, 2, 2], options: { thrust: "TO-1", antiIce: "on" } };
+		expect(takeoff(slush)).toMatchObject({ valid: true, runwayCode: 2 });
+		const wet = { ...at("XSEA", "13"), condition: "wet", weightKg: 55_000 };
+		expect(takeoff({ ...wet, rwycc: [5, 3, 3] }).limitWeightKg).toBeLessThan(takeoff(wet).limitWeightKg);
+	});
+
 	test("anti-skid bars an assumed temperature and a wet runway", () => {
 		const melPenalties = ["ANTI_SKID"];
 		expect(takeoff({ melPenalties })).toMatchObject({ valid: true, noAssumedTempReason: "penalty" });
@@ -104,7 +126,12 @@ describe("takeoff", () => {
 	// The engine's search relies on this, and validation sees only the base tables, not their corrections.
 	test("on every surface, weight lengthens both distances, and V1 trades TOD for ASD", () => {
 		const conditions = fc.record({
-			runwayState: fc.constantFrom({}, { condition: "wet" }, ...CONTAMINANTS.map(surface)),
+			runwayState: fc.constantFrom(
+				{},
+				{ condition: "wet" },
+				{ condition: "wet", rwycc: [2, 2, 2] },
+				...CONTAMINANTS.map(surface),
+			),
 			weightKg: fc.integer({ min: 45_000, max: 66_000 }),
 			flap: fc.constantFrom("1", "5", "15"),
 			oatC: fc.integer({ min: -20, max: 35 }),
@@ -145,6 +172,59 @@ describe("landing", () => {
 		});
 	});
 
+	const anyLanding = fc.record({
+		weightKg: fc.integer({ min: 41_000, max: 78_000 }),
+		flap: fc.constantFrom("30", "40"),
+		elevationFt: fc.integer({ min: 0, max: 8000 }),
+		oatC: fc.integer({ min: -30, max: 40 }),
+		windKt: fc.nat(30),
+		runway: fc.integer({ min: -2, max: 2 }).map((slopePct) => ({ ...at("XMID", "06").runway, slopePct })),
+		melPenalties: fc.subarray(["BRAKE", "REVERSER", "FAIRING"]),
+		options: fc.record({
+			reversers: fc.constantFrom("used", "idle", "none"),
+			failure: fc.constantFrom("none", "flapsStuck"),
+		}),
+	});
+	const BEST_FIRST = [{}, { condition: "wet" }, ...["compactSnow", "drySnow", "standingWater", "ice"].map(surface)];
+	const metres = (change) => landing(change).distances.map(({ meters }) => meters);
+	const expectNoLonger = (shorter, longer) => expect(shorter.filter((each, at) => !(each <= longer[at]))).toEqual([]);
+
+	test("no braking beats a harder one, and no surface beats a better one", () => {
+		fc.assert(
+			fc.property(anyLanding, (day) => {
+				const rows = BEST_FIRST.map((state) => metres({ ...day, ...state }));
+				for (const row of rows) expectNoLonger(row.slice(1), row);
+				rows.slice(1).forEach((row, at) => expectNoLonger(rows[at], row));
+			}),
+		);
+	});
+
+	test("a dead reverser costs something only where reverse is used, and never more than using none", () => {
+		fc.assert(
+			fc.property(anyLanding, fc.constantFrom(...BEST_FIRST), (day, state) => {
+				const run = (reversers, ...melPenalties) => metres({ ...day, ...state, melPenalties, options: { reversers } });
+				expect(run("none", "REVERSER")).toEqual(run("none"));
+				expect(run("used", "REVERSER").at(-1)).toBeGreaterThan(run("used").at(-1));
+				expectNoLonger(run("used", "REVERSER"), run("none"));
+			}),
+		);
+	});
+
+	test("stuck flaps raise the speed, the distance and the cooling, and a hydraulic failure leaves manual braking", () => {
+		const [normal, stuck] = [landing(), landing({ options: { failure: "flapsStuck" } })];
+		expect(stuck.vref).toBeGreaterThan(normal.vref + 5);
+		expect(stuck.distances.at(-1).meters).toBeGreaterThan(normal.distances.at(-1).meters);
+		expect(stuck.outputs.cooling).toBeGreaterThan(normal.outputs.cooling);
+		expect(metres({ options: { failure: "hydraulics" } })).toEqual([null, null, null, null, expect.any(Number)]);
+	});
+
+	test("a landing that overruns shows the weight that would fit", () => {
+		const day = { ...at("XSEA", "13"), condition: "wet", phase: "dispatch", flap: "40" };
+		const { maxWeightKg, ...result } = landing({ ...day, weightKg: 65_635 });
+		expect(result).toMatchObject({ valid: false, maxWeightCode: "FIELD", maxWeightMarginKg: maxWeightKg - 65_635 });
+		expect([0, 1].map((overKg) => landing({ ...day, weightKg: maxWeightKg + overKg }).valid)).toEqual([true, false]);
+	});
+
 	test("dispatch asks for more margin than a check in flight", () => {
 		expect([landing().factor, landing({ phase: "dispatch" }).factor]).toEqual([1.15, 1.67]);
 	});
@@ -156,7 +236,7 @@ describeShared("beside the 737-800's tables", () => {
 
 	test.each(days)("the limit weight at %i °C on %i m is within 10 %", (oatC, lengthM) => {
 		const runway = { headingDeg: 90, toraM: lengthM, todaM: lengthM, asdaM: lengthM, ldaM: lengthM, slopePct: 0 };
-		const day = { runway, elevationFt: 0, qnhHpa: 1013.25, windKt: 0, oatC, flap: "5" };
+		const day = { runway, options: {}, elevationFt: 0, qnhHpa: 1013.25, windKt: 0, oatC, flap: "5" };
 		expect(Math.abs(takeoff(day).limitWeightKg / takeoff(day, boeing).limitWeightKg - 1)).toBeLessThan(0.1);
 	});
 });

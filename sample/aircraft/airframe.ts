@@ -13,16 +13,16 @@ export const LIMITS = {
 
 export const WIND_LIMITS: Pick<RunwayTables, "maxTailwindKt" | "maxCrosswindKt"> = {
 	maxTailwindKt: [
-		{ when: { surface: ["dry", "wet"] }, values: 15 },
-		{ when: { surface: ["compactSnow", "drySnow", "wetSnow", "slush", "standingWater"] }, values: 10 },
-		{ when: { surface: ["ice"] }, values: 0 },
+		{ when: { rwycc: [6, 5] }, values: 15 },
+		{ when: { rwycc: [4, 3, 2] }, values: 10 },
+		{ when: { rwycc: [1] }, values: 0 },
 	],
 	maxCrosswindKt: [
-		{ when: { surface: ["dry"] }, values: 34 },
-		{ when: { surface: ["wet"] }, values: 28 },
-		{ when: { surface: ["compactSnow", "drySnow", "wetSnow"] }, values: 22 },
-		{ when: { surface: ["slush", "standingWater"] }, values: 16 },
-		{ when: { surface: ["ice"] }, values: 10 },
+		{ when: { rwycc: [6] }, values: 34 },
+		{ when: { rwycc: [5] }, values: 28 },
+		{ when: { rwycc: [4, 3] }, values: 22 },
+		{ when: { rwycc: [2] }, values: 16 },
+		{ when: { rwycc: [1] }, values: 10 },
 	],
 };
 
@@ -53,8 +53,8 @@ export const ENGINE = {
 	flatRatedIsaDevC: 15,
 	lossPerDegree: 0.0078,
 	lossPerMps: 0.0032,
-	antiIceShare: 0.99,
-	packsOffShare: 1.016,
+	/** The fan speed that gives the static thrust at sea level, on a standard day. */
+	n1Pct: 95,
 	reverseShare: 0.17,
 };
 

@@ -1,13 +1,14 @@
 import type { Case } from "@/contract/case";
 import type { Conditions } from "@/contract/conditions";
+import type { Position } from "@/contract/database";
 
 import { BRAKINGS } from "./airframe";
 import { landingDistanceM, vrefKt } from "./landing-model";
 import { IN_FLIGHT_FACTOR } from "./landing-tables";
-import { LOADING } from "./loading";
+import { LOADING, STANDARD_DENSITY } from "./loading";
 import { heaviestKg, type State } from "./physics";
 import { REFERENCE, roundTo } from "./tabulate";
-import { asdM, todM, v2Kt, vrKt } from "./takeoff-model";
+import { asdM, n1Pct, todM, v2Kt, vrKt } from "./takeoff-model";
 import { LINE_UP_M } from "./takeoff-tables";
 
 /** Each answer comes straight from the model, between grid points. The tolerances allow for interpolation. */
@@ -34,8 +35,6 @@ const conditions = (state: State, lengthM: number): Conditions => ({
 
 const takeoffInput = (state: State, lengthM: number) => ({
 	...conditions(state, lengthM),
-	antiIce: state.antiIce,
-	packsOn: state.packsOn,
 	fullThrust: true,
 });
 
@@ -49,10 +48,11 @@ function speedsCheck(name: string, state: State, v1Sel: number): Case {
 			valid: true,
 			vr: Math.ceil(vrKt(state)),
 			v2: Math.ceil(v2Kt(state)),
+			outputs: { n1: roundTo(n1Pct(state), 1) },
 			todM: Math.ceil(todM(atV1) + LINE_UP_M.tod),
 			asdM: Math.ceil(asdM(atV1) + LINE_UP_M.asd),
 		},
-		tolerance: { vr: 1, v2: 1, todM: 70, asdM: 30 },
+		tolerance: { vr: 1, v2: 1, n1: 0.6, todM: 70, asdM: 30 },
 	};
 }
 
@@ -77,7 +77,7 @@ function landingCheck(name: string, state: State): Case {
 	return {
 		name,
 		kind: "landing",
-		input: { ...conditions(state, 3500), reversers: state.reversers },
+		input: conditions(state, 3500),
 		expect: { vref: Math.ceil(vrefKt(state)), distances },
 		tolerance: { vref: 1, meters: 30 },
 	};
@@ -87,10 +87,11 @@ function landingCheck(name: string, state: State): Case {
 function loadsheetCheck(name: string, load: { dow: number; doi: number; adults: number; holdKg: number }): Case {
 	const { dow, doi, adults, holdKg } = load;
 	const { index, mac, crew, zones, holds, passengerMassKg } = LOADING;
+	const armOf = ({ armM, indexPerKg = 0 }: Position) => armM ?? index.referenceArmM + indexPerKg * index.constant;
 	const masses = [
 		{ kg: dow, armM: index.referenceArmM + ((doi - index.offset) * index.constant) / dow },
 		...zones.map(({ armM }) => ({ kg: adults * passengerMassKg.adult, armM })),
-		...holds.map(({ armM }) => ({ kg: holdKg, armM })),
+		...holds.map((hold) => ({ kg: holdKg, armM: armOf(hold) })),
 	];
 	const zfw = masses.reduce((sum, { kg }) => sum + kg, 0);
 	const cgArmM = masses.reduce((sum, { kg, armM }) => sum + kg * armM, 0) / zfw;
@@ -100,12 +101,13 @@ function loadsheetCheck(name: string, load: { dow: number; doi: number; adults: 
 		input: {
 			dow,
 			doi,
-			crew: crew.inDow,
+			crew: Object.fromEntries(crew.map(({ id, inDow }) => [id, inDow])),
 			paxByZone: zones.map(() => adults),
 			cargoByHoldKg: holds.map(() => holdKg),
 			blockFuelKg: 7000,
 			taxiFuelKg: 200,
 			tripFuelKg: 3000,
+			fuelDensity: STANDARD_DENSITY,
 		},
 		expect: { zfw, cgZfw: roundTo((100 * (cgArmM - mac.leadingEdgeM)) / mac.lengthM, 2), blocks: [] },
 		tolerance: { cgZfw: 0.01 },

@@ -6,19 +6,22 @@ import { ENGINE, type Flap, FLAPS, GEAR_DRAG, INDUCED_DRAG, SPOILER_DRAG, WING_A
 export interface State {
 	flap: Flap;
 	surface: Surface;
+	rwycc: number;
 	depthMm: number;
 	weightKg: number;
 	tempC: number;
 	pressureAltFt: number;
 	windKt: number;
 	slopePct: number;
-	antiIce: boolean;
-	packsOn: boolean;
+	/** What a derate or the bleeds leave of the thrust. */
+	thrustShare: number;
 	v1Ratio: number;
 	obstacleDistanceM: number;
 	obstacleHeightFt: number;
 	brakingMps2: number;
-	reversers: boolean;
+	/** From none at 0 to full reverse at 1. */
+	reverseSelected: number;
+	extraFlareSeconds: number;
 	vappAddKt: number;
 	/** These three describe a defect: the share that is left of the brakes and of reverse thrust, and added drag. */
 	brakeShare: number;
@@ -50,9 +53,12 @@ const RUNWAY: Record<Surface, { friction: number; densityKgM3: number }> = {
 	ice: { friction: 0.06, densityKgM3: 0 },
 };
 
+/** The most braking friction that a runway reported at each code can have. */
+const FRICTION_BY_CODE = [0, 0.06, 0.12, 0.16, 0.19, 0.24, 0.36];
+
 export const isaTempC = (pressureAltFt: number) => 15 - 0.0019812 * pressureAltFt;
 
-const pressureRatio = (state: State) => (1 - 6.8756e-6 * state.pressureAltFt) ** 5.2559;
+export const pressureRatio = (state: State) => (1 - 6.8756e-6 * state.pressureAltFt) ** 5.2559;
 
 const densityRatio = (state: State) => (pressureRatio(state) * 288.15) / (state.tempC + 273.15);
 
@@ -69,8 +75,7 @@ export const stallKt = ({ weightKg, flap }: State) =>
 /** Of one engine, standing still. */
 export function staticThrustN(state: State): number {
 	const heatC = Math.max(0, state.tempC - isaTempC(state.pressureAltFt) - ENGINE.flatRatedIsaDevC);
-	const bleed = (state.antiIce ? ENGINE.antiIceShare : 1) * (state.packsOn ? 1 : ENGINE.packsOffShare);
-	return ENGINE.staticThrustN * pressureRatio(state) ** 0.7 * (1 - ENGINE.lossPerDegree * heatC) * bleed;
+	return ENGINE.staticThrustN * pressureRatio(state) ** 0.7 * (1 - ENGINE.lossPerDegree * heatC) * state.thrustShare;
 }
 
 /** On one engine with the gear up, at a multiple of the stall speed. */
@@ -104,9 +109,9 @@ export function acceleration(state: State, engines: 1 | 2): ByGroundSpeed {
 	return (mps) => thrustPerKg * (1 - ENGINE.lossPerMps * (mps + state.windKt * MPS_PER_KT)) - resist(mps);
 }
 
-/** With the spoilers up and full braking. */
-export function deceleration(state: State, enginesInReverse: number): ByGroundSpeed {
-	const friction = RUNWAY[state.surface].friction * state.brakeShare;
+/** With the spoilers up and full braking, or that share of it. */
+export function deceleration(state: State, enginesInReverse: number, pedal = 1): ByGroundSpeed {
+	const friction = Math.min(RUNWAY[state.surface].friction, FRICTION_BY_CODE[state.rwycc]!) * state.brakeShare * pedal;
 	const resist = resistance(state, { lift: 0, drag: FLAPS[state.flap].drag + SPOILER_DRAG, friction });
 	const reversePerKg = (enginesInReverse * ENGINE.reverseShare * staticThrustN(state)) / state.weightKg;
 	return (mps) => resist(mps) + reversePerKg;

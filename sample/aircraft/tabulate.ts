@@ -2,6 +2,7 @@ import type { Surface } from "@/contract/conditions";
 import type { Axis, Cells, Term, When } from "@/contract/database";
 
 import { DEFECTS } from "./airframe";
+import type { ModelOption } from "./options";
 import { isaTempC, type State } from "./physics";
 
 /** What the model gives in a state: a speed, a distance or a weight. */
@@ -14,19 +15,20 @@ export type ModelAxis = Axis & { of: Quantity | "oatC" | "isaDevC" };
 export const REFERENCE: State = {
 	flap: "5",
 	surface: "dry",
+	rwycc: 6,
 	depthMm: 0,
 	weightKg: 64_000,
 	tempC: 15,
 	pressureAltFt: 0,
 	windKt: 0,
 	slopePct: 0,
-	antiIce: false,
-	packsOn: true,
+	thrustShare: 1,
 	v1Ratio: 0.95,
 	obstacleDistanceM: 5000,
 	obstacleHeightFt: 250,
 	brakingMps2: Infinity,
-	reversers: true,
+	reverseSelected: 1,
+	extraFlareSeconds: 0,
 	vappAddKt: 0,
 	brakeShare: 1,
 	reverseShare: 1,
@@ -79,9 +81,19 @@ export function correction(
 }
 
 /** One term for each penalty that moves the figure. */
-export const penaltyCorrections = (figure: Figure, { when, at }: Table = {}): Term[] =>
-	Object.entries(DEFECTS).flatMap(([code, change]) =>
+export const penaltyCorrections = (
+	figure: Figure,
+	{ when, at }: Table = {},
+	defects: Record<string, Partial<State>> = DEFECTS,
+): Term[] =>
+	Object.entries(defects).flatMap(([code, change]) =>
 		correction(figure, { when: { ...when, penalty: [code] }, at, change }),
+	);
+
+/** One term for each value of an option that moves the figure. */
+export const optionCorrections = (figure: Figure, options: Record<string, ModelOption>, { when, at }: Table = {}) =>
+	Object.entries(options).flatMap(([option, { values }]) =>
+		values.flatMap(({ id, change }) => correction(figure, { when: { ...when, [option]: [id] }, at, change })),
 	);
 
 function fill(state: State, [axis, ...inner]: ModelAxis[], figure: Figure): Cells {

@@ -8,6 +8,7 @@ import {
 	indicatedKt,
 	M_PER_FT,
 	MPS_PER_KT,
+	pressureRatio,
 	rollM,
 	stallKt,
 	type State,
@@ -35,6 +36,12 @@ export const vrKt = (state: State) =>
 
 /** The rudder must hold the live engine, and its force grows with the square of the speed. */
 export const v1MinKt = (state: State) => SEA_LEVEL_VMCG_KT * Math.sqrt(staticThrustN(state) / ENGINE.staticThrustN);
+
+/** Thin air and warm air each need a faster fan for the same thrust. */
+export function n1Pct(state: State): number {
+	const effort = staticThrustN(state) / ENGINE.staticThrustN / pressureRatio(state);
+	return ENGINE.n1Pct * effort ** 0.45 * Math.sqrt((state.tempC + 273.15) / 288.15);
+}
 
 /** The fastest stop whose energy the brakes can take. */
 export const v1MaxKt = (state: State) => indicatedKt(state, Math.sqrt((2 * BRAKE_ENERGY_J) / state.weightKg));

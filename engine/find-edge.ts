@@ -1,4 +1,4 @@
-import { NOISE } from "../numbers";
+import { NOISE } from "./numbers";
 
 /** After this many estimates the search halves instead, which bounds it whatever the tables hold. */
 const MAX_ESTIMATES = 8;
