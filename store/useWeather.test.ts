@@ -6,7 +6,7 @@ import { flushStores } from "./persisted";
 import { syncNow } from "./sync";
 import { setFlight } from "./useCockpit";
 import { useSession } from "./useSession";
-import { refreshWeather, setWeatherSource, useWeather, watchAirports, weatherFreshness } from "./useWeather";
+import { tryWeather, setWeatherSource, useWeather, watchAirports, weatherFreshness } from "./useWeather";
 
 const report = (icao) => ({
 	icao,
@@ -37,7 +37,7 @@ test.each([
 test("the fetch time is this device's, whatever the age of the report", async () => {
 	await signedIn();
 	setWeatherSource(fixedWeather([report("EGLL"), report("LFPG")]));
-	expect(await refreshWeather(["EGLL"])).toBe(true);
+	expect(await tryWeather(["EGLL"])).toBeNull();
 	const { EGLL, LFPG } = useWeather.getState().reports;
 	expect(weatherFreshness(EGLL.fetchedAt, new Date())).toBe("fresh");
 	expect([EGLL.metarTime, LFPG]).toEqual(["2025-01-10T12:50:00.000Z", undefined]);
@@ -52,7 +52,7 @@ test("sync fetches the flight's airports and the watched ones, which stay offlin
 	const before = useWeather.getState();
 
 	server.isReachable = false;
-	expect(await refreshWeather(["EGLL"])).toBe(false);
+	expect(await tryWeather(["EGLL"])).toBe("unreachable");
 	await startApp();
 	expect(cached()).toEqual(["EGLL", "LFPG", "LOWI"]);
 	expect(useWeather.getState()).toEqual(before);
@@ -63,7 +63,7 @@ test("the cache drops the oldest airports, but no watched one", async () => {
 	const others = Array.from({ length: 12 }, (_, index) => `K0${index + 10}`);
 	setWeatherSource(fixedWeather(["EGLL", ...others].map(report)));
 	watchAirports(["EGLL"]);
-	for (const icao of ["EGLL", ...others]) await refreshWeather([icao]);
+	for (const icao of ["EGLL", ...others]) await tryWeather([icao]);
 	expect(cached()).toEqual(["EGLL", ...others.slice(2)]);
 });
 
@@ -71,7 +71,7 @@ test("more NOTAMs than Android can read back do not lock the user out", async ()
 	await signedIn();
 	const notam = { id: "A1/27", text: "TWY A CLSD ".repeat(100), start: null, end: null, endKind: "permanent" };
 	setWeatherSource(fixedWeather([{ ...report("EGLL"), notams: Array(2000).fill(notam) }]));
-	await refreshWeather(["EGLL"]);
+	await tryWeather(["EGLL"]);
 	await flushStores();
 	await startApp();
 	expect(useSession.getState().status).toBe("signedIn");

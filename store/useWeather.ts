@@ -61,9 +61,6 @@ export async function fetchWeather(icaos: string[], signal?: AbortSignal): Promi
 	});
 }
 
-/** Resolves to whether the cache was renewed. */
-export const refreshWeather = async (icaos: string[]) => (await tryWeather(icaos)) === null;
-
 /** Always asks the server. Resolves to why the cache was not renewed, or to `null` if it was. */
 export const tryWeather = (icaos: string[]): Promise<FailureCause | null> =>
 	fetchWeather(icaos).then(() => null, reasonOf);

@@ -9,7 +9,7 @@ import { useNow } from "@/hooks/useNow";
 import { useReportTime } from "@/hooks/useReportTime";
 import { text } from "@/i18n";
 import { useOnline } from "@/store/useSync";
-import { refreshWeather, useWeather, weatherFreshness } from "@/store/useWeather";
+import { tryWeather, useWeather, weatherFreshness } from "@/store/useWeather";
 
 import { fillFromMetar } from "../form/changes";
 import type { ConditionsForm, Edit } from "../form/conditions-form";
@@ -28,7 +28,7 @@ const TONES = { fresh: "accent", amber: "caution", red: "danger" } as const;
 const cachedMetar = (icao: string) => latestMetar(useWeather.getState().reports[icao]);
 
 async function renewMetar(icao: string) {
-	const renewal = refreshWeather([icao]);
+	const renewal = tryWeather([icao]);
 	if (!cachedMetar(icao)) return renewal;
 	return Promise.race([renewal, new Promise((resolve) => setTimeout(resolve, PATIENCE_MS))]);
 }
