@@ -4,7 +4,7 @@ import { Command, Option } from "commander";
 
 import type { LengthUnit } from "@/contract/units";
 
-import { readFileWith } from "./read-file";
+import { readFileWith, readSourceWith } from "./read-file";
 
 type Options = { out?: string; icao?: string; unit?: LengthUnit; airports?: string; runways?: string; osm?: string[] };
 
@@ -30,7 +30,7 @@ async function openPublicData({ airports, runways, osm = [] }: Options) {
 async function run(sheet: string, options: Options) {
 	const { importAirports } = await import("@/formats/airports/airport-file");
 	const surveyOf = await openPublicData(options);
-	const { file, notes } = await readFileWith(sheet, (text) => importAirports(text, { ...options, surveyOf }));
+	const { file, notes } = await readSourceWith(sheet, (source) => importAirports(source, { ...options, surveyOf }));
 
 	const json = `${JSON.stringify(file)}\n`;
 	if (options.out) await writeFile(options.out, json);
@@ -44,7 +44,7 @@ async function run(sheet: string, options: Options) {
 
 export const importAirportsCommand = new Command("import-airports")
 	.description("build the airport file from a spreadsheet of declared distances")
-	.argument("<sheet>", "the runway spreadsheet, saved as CSV")
+	.argument("<sheet>", "the runway spreadsheet, as .xlsx or CSV")
 	.option("-o, --out <file>", "where to write the airport file (default: standard output)")
 	.option("--icao <code>", "the airport, for a sheet with no ICAO column")
 	.addOption(new Option("--unit <unit>", "the unit of distances whose heading names none").choices(["m", "ft"]))

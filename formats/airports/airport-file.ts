@@ -2,6 +2,7 @@ import { type Airport, type AirportFile, airportFileOf, airportFileSchema } from
 
 import { duplicatesIn, entriesOf, type Entry, groupBy } from "../entries";
 import { accept, acceptUnless, andThen, looksLikeJson, quote, type ParseResult, readJsonWith } from "../read";
+import type { Source } from "../sheet/cell";
 
 import { assembleAirport, type Findings } from "./assemble";
 import { contradictions } from "./contradictions";
@@ -13,10 +14,10 @@ type ImportOptions = SheetOptions & { surveyOf?: (icao: string) => Survey | unde
 
 /** Builds the airport file from the operator's runway spreadsheet, with notes on what to check. */
 export function importAirports(
-	text: string,
+	source: Source,
 	options: ImportOptions,
 ): ParseResult<{ file: AirportFile; notes: string[] }> {
-	return andThen(readRunwaySheet(text, options), (lines) => {
+	return andThen(readRunwaySheet(source, options), (lines) => {
 		const findings: Findings = { problems: [], notes: [] };
 		const airports = [...groupBy(lines, ({ value }) => value.icao)].flatMap(([icao, own]) => {
 			const survey = options.surveyOf?.(icao);
@@ -41,9 +42,9 @@ function jsonAirportProblems(airport: Entry<Airport>) {
 }
 
 /** Reads the airport file, or a runway spreadsheet that holds every figure itself. */
-export function readAirportFile(text: string): ParseResult<AirportFile> {
-	if (!looksLikeJson(text)) return andThen(importAirports(text, {}), ({ file }) => accept(file));
-	return andThen(readJsonWith(airportFileSchema, text), (file) => {
+export function readAirportFile(source: Source): ParseResult<AirportFile> {
+	if (!looksLikeJson(source)) return andThen(importAirports(source, {}), ({ file }) => accept(file));
+	return andThen(readJsonWith(airportFileSchema, source), (file) => {
 		const airports = entriesOf("airports", file.airports);
 		const duplicates = duplicatesIn(airports, "airport", ({ icao }) => icao);
 		return acceptUnless([...duplicates, ...airports.flatMap(jsonAirportProblems)], airportFileOf(file.airports));

@@ -3,6 +3,7 @@ import { icaoSchema } from "@/contract/common";
 import type { LengthUnit } from "@/contract/units";
 
 import { readDecimal } from "../numbers";
+import type { Source } from "../sheet/cell";
 import { type Column, keyword, type Layout } from "../sheet/header";
 import type { Row } from "../sheet/row";
 import { readSheet } from "../sheet/sheet";
@@ -186,5 +187,5 @@ export type SheetLine = ReturnType<typeof readRow>;
 export type SheetRunway = NonNullable<SheetLine["runway"]>;
 export type SheetIntersection = NonNullable<SheetLine["intersection"]>;
 
-export const readRunwaySheet = (text: string, options: SheetOptions) =>
-	readSheet(text, LAYOUT, (row) => readRow(row, options));
+export const readRunwaySheet = (source: Source, options: SheetOptions) =>
+	readSheet(source, LAYOUT, (row) => readRow(row, options));
