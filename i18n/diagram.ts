@@ -9,23 +9,26 @@ export const diagram = {
 	runwayAlone: "Drawn from declared distances",
 	clearway: (length: string) => `Clearway ${length}`,
 	stopway: (length: string) => `Stopway ${length}`,
+	closed: "Runway closed",
 	closedStart: (length: string) => `First ${length} closed`,
 	closedEnd: (length: string) => `Last ${length} closed`,
 
 	takeoff: {
 		distances: { tod: "TOD", tor: "TOR", asd: "ASD" },
 		lineEnd: "Roll line ends at",
-		over: (length: string) => `${length} over`,
+		over: (mark: string, length: string) => `${mark} · ${length} over`,
 		rollEnds: (mark: string) => `Takeoff roll ends at ${mark}`,
 		balanced: (v1: number, tod: string, asd: string) => `Balanced V1 ${v1} kt: TOD ${tod}, ASD ${asd}`,
-		noDistances: "This database gives no TOD or ASD",
-		overweight: "Overweight: no TOD or ASD",
+		required: (length: string) => `Required ${length}`,
+		noDistances: "This database gives one V1, and no TOD or ASD",
+		overweight: "Overweight: no distances",
 	},
 
 	landing: {
-		lda: (length: string) => `LDA ${length}`,
 		exceedsLda: (length: string) => `${length} (exceeds LDA)`,
 		chosen: "chosen",
+		lowestThatFits: (setting: string) => `Lowest that fits: ${setting}`,
+		noneFits: "No setting stops within the LDA",
 		unavailable: (settings: string) => `Unavailable: ${settings}`,
 	},
 
@@ -40,7 +43,6 @@ export const diagram = {
 		belowDefault: (v1: number) => `Not valid below ${v1} kt: a later lift-off may not clear the obstacles`,
 		waiting: "V1 comes with the result",
 		overweight: "No V1: the aircraft is overweight",
-		fixed: "Fixed: this database gives one V1, and no distances to move it by",
 		reset: (v1: number) => `V1 reset to ${v1} kt: an input changed`,
 	},
 };

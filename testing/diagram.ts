@@ -26,8 +26,6 @@ export const takeoffAt = (airport, ident, changes = {}) =>
 		...conditionsAt(airport, ident),
 		weightKg: 70_000,
 		flap: "auto",
-		antiIce: false,
-		packsOn: true,
 		...changes,
 	});
 
@@ -36,16 +34,17 @@ export const landingAt = (airport, ident, changes = {}) =>
 		...conditionsAt(airport, ident),
 		weightKg: 61_000,
 		flap: "30",
-		reversers: true,
 		...changes,
 	});
 
-/** What a manual without distances gives: one V1. */
+/** What a manual without distances gives: one V1, and a field length. */
 export const withoutDistances = (result) => ({
 	...result,
 	...Object.fromEntries(["v1Min", "v1Max", "v1FitMin", "v1FitMax"].map((key) => [key, result.v1Sel])),
 	...Object.fromEntries(["todM", "torM", "asdM", "balancedTodM", "balancedAsdM"].map((key) => [key, null])),
 	hasDistances: false,
+	requiredM: 2000,
+	field: { lineUpM: 25, lengthM: result.declared.toraM - 25, marginM: result.declared.toraM - 2025 },
 });
 
 /** Jest lays nothing out, so a test says how large a view is. Gestures take the size a moment later. */

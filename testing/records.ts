@@ -1,18 +1,19 @@
 import { randomUUID } from "node:crypto";
 
+import { RECORD_FORMAT } from "@/contract/records/header";
 import { calculateLoadsheet, calculateTakeoff, loadDatabase } from "@/engine";
 
-import { sample } from "./stand-in-server";
+import { sample } from "./test-server";
 
 let loaded;
 const database = () => (loaded ??= loadDatabase(sample().database).database);
 
-/** As if the stand-in server's pilot had saved it on its first aircraft. */
+/** As if the server's pilot had saved it on its first aircraft. */
 function header(server) {
 	const [{ id, registration, typeCode, perfDbId }] = server.aircraft;
 	const { version, checksum, forFlight } = server.files.find((file) => file.id === perfDbId);
 	return {
-		format: 1,
+		format: RECORD_FORMAT,
 		id: randomUUID(),
 		userId: server.users.pilot.id,
 		username: "pilot",
@@ -30,7 +31,7 @@ export function takeoffRecord(server, change = {}) {
 	const { icao, elevationFt, runways } = sample().airports.airports[0];
 	const result = calculateTakeoff(database(), {
 		...{ icao, elevationFt, runway: runways[0], windDir: 0, windKt: 0, oatC: 15, qnhHpa: 1013, condition: "dry" },
-		...{ melPenalties: [], weightKg: 65_000, flap: "auto", antiIce: false, packsOn: true },
+		...{ melPenalties: [], weightKg: 65_000, flap: "auto" },
 	});
 	return { ...header(server), kind: "takeoff", airport: icao, runway: runways[0].ident, result, ...change };
 }
@@ -39,8 +40,14 @@ export function loadsheetRecord(server, change = {}) {
 	const { loading, envelope } = sample().database;
 	const [{ dow, doi }] = server.aircraft;
 	const result = calculateLoadsheet(database(), {
-		...{ dow, doi, crew: 6, paxByZone: loading.zones.map(() => 30), cargoByHoldKg: loading.holds.map(() => 400) },
-		...{ blockFuelKg: 8000, taxiFuelKg: 200, tripFuelKg: 4000 },
+		...{
+			dow,
+			doi,
+			crew: { deck: 2, cabin: 4 },
+			paxByZone: loading.zones.map(() => 30),
+			cargoByHoldKg: loading.holds.map(() => 400),
+		},
+		...{ blockFuelKg: 8000, taxiFuelKg: 200, tripFuelKg: 4000, fuelDensity: 0.8 },
 	});
 	return {
 		...header(server),

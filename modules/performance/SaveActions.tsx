@@ -9,7 +9,6 @@ import type { LandingRecord } from "@/contract/records/landing";
 import type { TakeoffRecord } from "@/contract/records/takeoff";
 import { newRecordHeader } from "@/hooks/record-header";
 import { useScopeKey } from "@/hooks/useAircraft";
-import { useStableCallback } from "@/hooks/useStableCallback";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 import { saveRecord, useRecords } from "@/store/useRecords";
@@ -17,14 +16,14 @@ import { saveRecord, useRecords } from "@/store/useRecords";
 import { fingerprint } from "./fingerprint";
 import type { CheckedForm } from "./useCheckedForm";
 
-const words = text.performance.actions;
+const words = text.results.actions;
 
 export type PerformanceRecord = TakeoffRecord | LandingRecord;
 
 type Props = {
 	checkedForm: CheckedForm;
 	/** `null` while there is no result. */
-	content: Pick<TakeoffRecord, "kind" | "result"> | Pick<LandingRecord, "kind" | "result"> | null;
+	content: Pick<TakeoffRecord, "kind" | "result"> | Pick<LandingRecord, "kind" | "result" | "worstCode"> | null;
 	onCalculate: () => void;
 	onSaved?: (record: PerformanceRecord) => void;
 	/** Buttons of the screen's own. */
@@ -48,9 +47,9 @@ export function SaveActions({ checkedForm, content, onCalculate, onSaved, childr
 		onCalculate();
 	}
 
-	const save = useStableCallback(async (confirmed: boolean) => {
+	async function save(confirmed: boolean) {
 		if (!content || !airport || !parsed.runway) return refuse(words.nothingToSave);
-		if (cautions.length > 0) return refuse(text.performance.cautions.first);
+		if (cautions.length > 0) return refuse(words.cautionFirst);
 		if (!content.result.valid && !confirmed) return setStep("confirming");
 
 		setStep("saving");
@@ -66,7 +65,7 @@ export function SaveActions({ checkedForm, content, onCalculate, onSaved, childr
 			() => toast("danger", words.notSaved, words.notSavedHint),
 		);
 		setStep("idle");
-	});
+	}
 
 	return (
 		<>

@@ -1,12 +1,10 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/Card";
 import { GAP } from "@/constants/metrics";
 import type { Airport } from "@/contract/airport";
 import { clamp } from "@/engine/numbers";
-import { useSize } from "@/hooks/useSize";
-import { useStableCallback } from "@/hooks/useStableCallback";
+import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 
 import { Compass, type Wind } from "./Compass";
@@ -15,21 +13,19 @@ import { Key } from "./Key";
 import { BAR, Overlay } from "./Overlay";
 import { TouchLayer } from "./TouchLayer";
 import { ZoomButtons } from "./ZoomButtons";
-import { fitBeside } from "./labels";
+import { fitBeside, heightWithLabels } from "./labels";
 import { type NamedRunway, planOf } from "./plan";
-import type { Choice, Scene } from "./scene";
-import { useZoom } from "./useZoom";
-import { rulerOf, viewportOf } from "./viewport";
+import type { RunwayChoice, Scene } from "./scene";
+import { useViewport } from "./useViewport";
+import { rulerOf } from "./viewport";
 
-/** The runway, a row of two-line labels on each side, and the bars. */
-export const LEAST_HEIGHT = 152 + 2 * BAR;
-
-const UNMEASURED = { width: 0, height: LEAST_HEIGHT };
+/** The runway, a row of labels on each side, and the bars. */
+export const leastHeight = (labelLines: number) => heightWithLabels(labelLines) + 2 * BAR;
 
 export type DiagramProps<Result> = {
 	airport?: Airport | null;
 	/** What is drawn until there is a result, which names its own. */
-	entered?: Partial<Choice> & { wind?: Wind };
+	entered?: Partial<RunwayChoice> & { wind?: Wind };
 	result?: Result | null;
 };
 
@@ -38,26 +34,24 @@ type Props = {
 	runway: NamedRunway;
 	conditions?: Wind & { icao?: string };
 	scene: Scene;
-	/** Stands in the top left corner. */
+	labelLines: number;
+	/** Controls, which stand in a free corner. */
 	children?: ReactNode;
 };
 
-export function AirportView({ airport, runway, conditions, scene, children }: Props) {
-	const { size: frame = UNMEASURED, gauge } = useSize("diagram");
+export function AirportView({ airport, runway, conditions, scene, labelLines, children }: Props) {
 	const place = [conditions?.icao ?? airport?.icao, runway.ident].filter(Boolean).join(" ");
-	const { zoom, zoomBy, reset, gesture, keys } = useZoom(place, frame);
-
-	// `Ground` is left alone only while these two keep their identity.
-	const plan = useMemo(() => planOf(runway, airport), [runway, airport]);
-	const view = useMemo(() => viewportOf(plan, frame, zoom), [plan, frame, zoom]);
+	const plan = planOf(runway, airport);
+	const { view, gauge, factor, zoomBy, reset, gesture, keys } = useViewport(plan, place);
+	const isPhone = useFormFactor() === "phone";
 
 	const ruler = rulerOf(plan, view, Math.max(0, ...scene.marks.map(({ atM }) => atM)));
-	const zoomOnFocus = useStableCallback((by: number) => zoomBy(by, clamp(ruler.xAt(scene.focusM), 0, frame.width)));
-	const measured = frame.width > 0;
+	const focusX = clamp(ruler.xAt(scene.focusM), 0, view.width);
+	const measured = view.width > 0;
 
 	return (
-		<Card style={styles.card}>
-			<View style={styles.frame}>
+		<>
+			<View style={[styles.frame, { minHeight: leastHeight(labelLines) }]}>
 				{gauge}
 				<View
 					{...keys}
@@ -70,8 +64,8 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 					{measured && <Overlay plan={plan} scene={scene} view={view} ruler={ruler} />}
 					<TouchLayer gesture={gesture} />
 				</View>
-				<View style={styles.corner}>{children}</View>
-				<ZoomButtons factor={zoom.factor} onZoom={zoomOnFocus} onReset={reset} />
+				<View style={[styles.controls, isPhone ? styles.topLeft : styles.bottomRight]}>{children}</View>
+				<ZoomButtons factor={factor} onZoom={(by) => zoomBy(by, focusX)} onReset={reset} />
 				{measured && (
 					<Compass
 						northDeg={plan.northDeg}
@@ -86,15 +80,16 @@ export function AirportView({ airport, runway, conditions, scene, children }: Pr
 			</View>
 			<Key
 				scene={scene}
-				legend={measured && !fitBeside(scene.marks, frame.width)}
+				legend={measured && !fitBeside(scene.marks, view.width)}
 				source={plan.surroundings ? plan.surroundings.credit : text.diagram.runwayAlone}
 			/>
-		</Card>
+		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { flexGrow: 1, padding: 0, gap: 0, overflow: "hidden" },
-	frame: { flexGrow: 1, minHeight: LEAST_HEIGHT, overflow: "hidden" },
-	corner: { position: "absolute", top: 0, left: GAP.close, height: BAR, justifyContent: "center" },
+	frame: { flexGrow: 1, overflow: "hidden" },
+	controls: { position: "absolute", height: BAR, justifyContent: "center" },
+	topLeft: { top: 0, left: GAP.close },
+	bottomRight: { bottom: 0, right: GAP.close },
 });

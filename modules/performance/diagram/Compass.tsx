@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
@@ -23,7 +22,7 @@ export type Wind = Pick<Conditions, "windDir" | "windKt" | "gustKt">;
 type Props = Partial<Wind> & { northDeg: number; northIsTrue: boolean; headingDeg: number; pxPerM: number };
 
 /** North, the scale and the wind, which stands last because it comes and goes as it is typed. */
-export const Compass = memo(function Compass(props: Props) {
+export function Compass(props: Props) {
 	const { northDeg, northIsTrue, headingDeg, pxPerM, windDir = null, windKt, gustKt } = props;
 	const styles = useStyles();
 	const palette = usePalette();
@@ -59,7 +58,7 @@ export const Compass = memo(function Compass(props: Props) {
 			)}
 		</Row>
 	);
-});
+}
 
 function Arrow({ shape, turnDeg, colour, testID }: { shape: string; turnDeg: number; colour: string; testID: string }) {
 	return (

@@ -1,5 +1,4 @@
-import { memo, useMemo } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
 import type { Polyline } from "@/contract/airport";
@@ -18,35 +17,30 @@ const pathOf = (lines: Polyline[]) =>
 type Props = { surroundings: Surroundings; view: Viewport };
 
 /** The taxiways and the other runways: a drawing of its own, in metres, that no result touches. */
-export const Ground = memo(function Ground({ surroundings, view }: Props) {
+export function Ground({ surroundings, view }: Props) {
 	const palette = usePalette();
 	const { width, height, x, y, pxPerM } = view;
-	const taxiways = useMemo(() => pathOf(surroundings.taxiways), [surroundings]);
+	const taxiways = pathOf(surroundings.taxiways);
 	return (
-		<View style={[StyleSheet.absoluteFill, ownLayer]}>
-			<Svg width={width} height={height}>
-				<G fill="none" transform={`translate(${x} ${y}) scale(${pxPerM})`}>
+		<Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+			<G fill="none" transform={`translate(${x} ${y}) scale(${pxPerM})`}>
+				<Path
+					testID="taxiways"
+					d={taxiways}
+					stroke={palette.taxiway}
+					strokeWidth={clamp(TAXIWAY_M * pxPerM, 1.25, 12) / pxPerM}
+					strokeLinecap="round"
+					strokeLinejoin="round"
+				/>
+				{surroundings.runways.map(({ ident, line, widthM }) => (
 					<Path
-						testID="taxiways"
-						d={taxiways}
-						stroke={palette.taxiway}
-						strokeWidth={clamp(TAXIWAY_M * pxPerM, 1.25, 12) / pxPerM}
-						strokeLinecap="round"
-						strokeLinejoin="round"
+						key={ident}
+						d={pathOf([line])}
+						stroke={palette.otherRunway}
+						strokeWidth={Math.max(widthM, LEAST_RUNWAY_PX / pxPerM)}
 					/>
-					{surroundings.runways.map(({ ident, line, widthM }) => (
-						<Path
-							key={ident}
-							d={pathOf([line])}
-							stroke={palette.otherRunway}
-							strokeWidth={Math.max(widthM, LEAST_RUNWAY_PX / pxPerM)}
-						/>
-					))}
-				</G>
-			</Svg>
-		</View>
+				))}
+			</G>
+		</Svg>
 	);
-});
-
-// Without it, a browser paints the taxiways again under whatever moves above them.
-const ownLayer = Platform.select<object>({ web: { willChange: "transform" } });
+}

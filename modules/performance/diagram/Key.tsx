@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import Svg, { Path } from "react-native-svg";
 
 import { Column, Row } from "@/components/Layout";
-import { Standby } from "@/components/Standby";
 import { Text } from "@/components/Text";
 import { LETTERING } from "@/constants/lettering";
 import { GAP } from "@/constants/metrics";
@@ -28,9 +27,7 @@ export function Key({ scene: { marks, references, areas, note }, legend, source 
 				{areas.map(({ kind, caption }) => (
 					<AreaEntry key={caption} kind={kind} caption={caption} />
 				))}
-				<Standby readOnly style={styles.words}>
-					{references && <ReferenceEntry caption={references.caption} />}
-				</Standby>
+				{references && <ReferenceEntry caption={references.caption} />}
 				{note && (
 					<Text look="small" style={styles.words}>
 						{note}
@@ -92,7 +89,7 @@ function Entry({ caption, children }: { caption: string; children: ReactNode }) 
 
 const useStyles = paletteStyles((palette) => ({
 	key: { paddingHorizontal: GAP.normal, paddingVertical: GAP.tight, borderTopWidth: 1, borderColor: palette.line },
-	entries: { rowGap: 0 },
+	entries: { rowGap: 0, minHeight: SWATCH },
 	words: { flexShrink: 1 },
 	source: { flexGrow: 1, flexShrink: 1, textAlign: "right", fontSize: FINE.fontSize, lineHeight: FINE.lineHeight },
 	tag: { width: GAP.section },

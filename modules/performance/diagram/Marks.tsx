@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Line, Path, Svg } from "react-native-svg";
 
 import { GAP } from "@/constants/metrics";
@@ -23,7 +24,7 @@ export function Marks({ scene, labels, view: { width, height, y, half }, ruler: 
 	const inkOf = (tone: Mark["tone"]) => palette[tone === "landing" ? "landingLine" : tone];
 	const reach = half + GAP.tight;
 	const chosen = scene.marks.find((mark) => mark.chosen);
-	const roll = chosen && { x1: xAt(scene.run.fromM), x2: xAt(chosen.atM), y1: y, y2: y };
+	const roll = chosen && { x1: xAt(scene.lineFromM ?? scene.run.fromM), x2: xAt(chosen.atM), y1: y, y2: y };
 	const references = scene.references?.ticks.map(
 		({ atM, side }) => `M${xAt(atM)} ${y}v${side * (half + REFERENCE_REACH)}`,
 	);
@@ -38,7 +39,7 @@ export function Marks({ scene, labels, view: { width, height, y, half }, ruler: 
 
 	return (
 		<>
-			<Svg width={width} height={height}>
+			<Svg width={width} height={height} style={StyleSheet.absoluteFill}>
 				{roll && (
 					<>
 						<Line {...roll} stroke={palette.card} strokeWidth={ROLL_WIDTH + RIM} />

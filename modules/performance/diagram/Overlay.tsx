@@ -1,8 +1,4 @@
-import { StyleSheet } from "react-native";
-
-import { Standby } from "@/components/Standby";
 import { TOUCH_TARGET } from "@/constants/metrics";
-import { useDeepMemo } from "@/hooks/useDeepMemo";
 
 import { Marks } from "./Marks";
 import { PlacedPlate } from "./Plate";
@@ -20,15 +16,12 @@ type Props = { plan: Plan; scene: Scene; view: Viewport; ruler: Ruler };
 /** The runway in use, the runways' numbers, and over them all that a result adds. */
 export function Overlay({ plan, scene, view, ruler }: Props) {
 	const { width, height } = view;
-	const layout = useDeepMemo({ run: scene.run, areas: scene.areas });
 	const labels = labelMarks(scene.marks, view, ruler);
 	const bars = [0, height - BAR].map((top) => ({ left: 0, top, width, height: BAR }));
 	return (
 		<>
-			<RunwayStrip plan={plan} layout={layout} view={view} />
-			<Standby readOnly style={StyleSheet.absoluteFill}>
-				{scene.marks.length > 0 && <Marks scene={scene} labels={labels} view={view} ruler={ruler} />}
-			</Standby>
+			<RunwayStrip plan={plan} layout={scene} view={view} />
+			{scene.marks.length > 0 && <Marks scene={scene} labels={labels} view={view} ruler={ruler} />}
 			{labelOtherRunways(plan, view, [...bars, ...labels]).map((label) => (
 				<PlacedPlate key={label.words} {...label} tone="muted" />
 			))}

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { Text } from "@/components/Text";
@@ -29,10 +28,10 @@ export function Plate({ words, tone, kind = "bare", style, ...props }: Props) {
 	);
 }
 
-/** A plate in its place on the drawing. It takes plain figures, so that one that has not moved is not drawn again. */
-export const PlacedPlate = memo(function PlacedPlate({ left, top, width, height, ...props }: Props & Place) {
+/** A plate in its place on the drawing. */
+export function PlacedPlate({ left, top, width, height, ...props }: Props & Place) {
 	return <Plate {...props} style={{ position: "absolute", left, top, width, height }} />;
-});
+}
 
 const styles = StyleSheet.create({
 	plate: { justifyContent: "center", borderRadius: CORNER.mark },

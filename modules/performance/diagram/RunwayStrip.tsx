@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 
@@ -13,7 +12,7 @@ import { rulerOf, type Viewport } from "./viewport";
 type Props = { plan: Plan; layout: RunwayLayout; view: Viewport };
 
 /** The chosen runway, with its centre line dotted on towards the far number. The part in use is darker, between two bars. */
-export const RunwayStrip = memo(function RunwayStrip({ plan, layout: { areas, run }, view }: Props) {
+export function RunwayStrip({ plan, layout: { areas, run }, view }: Props) {
 	const palette = usePalette();
 	const { x, y, half, pxPerM, overrunRoom } = view;
 	const { xAt } = rulerOf(plan, view, plan.endM);
@@ -26,9 +25,20 @@ export const RunwayStrip = memo(function RunwayStrip({ plan, layout: { areas, ru
 			{areas.map(({ kind, caption, fromM, toM }) => (
 				<AreaShape key={caption} kind={kind} left={xAt(fromM)} width={(toM - fromM) * pxPerM} y={y} half={half} />
 			))}
-			<Rect testID="runway-strip" x={start} y={y - half} width={end - start} height={2 * half} fill={palette.runway} />
-			<Path d={`M${start} ${y}H${end}`} stroke={palette.card} strokeDasharray="10 8" />
-			<Path d={bar(start) + bar(end)} stroke={palette.text} strokeWidth={2} />
+			{end > start && (
+				<>
+					<Rect
+						testID="runway-strip"
+						x={start}
+						y={y - half}
+						width={end - start}
+						height={2 * half}
+						fill={palette.runway}
+					/>
+					<Path d={`M${start} ${y}H${end}`} stroke={palette.card} strokeDasharray="10 8" />
+					<Path d={bar(start) + bar(end)} stroke={palette.text} strokeWidth={2} />
+				</>
+			)}
 		</Svg>
 	);
-});
+}

@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import { ChipChoice } from "@/components/Chip";
-import { Standby } from "@/components/Standby";
 import { isRefusal } from "@/contract/refusal";
 import type { TakeoffResult } from "@/contract/takeoff";
 import type { LengthUnit } from "@/contract/units";
@@ -11,7 +10,7 @@ import { text } from "@/i18n";
 
 import { AirportView, type DiagramProps } from "./AirportView";
 import { runwayToDraw } from "./plan";
-import { bareScene, type Choice, wholeRunway } from "./scene";
+import { bareScene, closedRunway, type RunwayChoice, type RunwayLayout } from "./scene";
 import { type LineEnd, longerDistance, takeoffScene, takeoffLayout } from "./takeoff-scene";
 
 const words = text.diagram.takeoff;
@@ -25,19 +24,25 @@ export function TakeoffDiagram({ airport, entered, result }: DiagramProps<Takeof
 	if (!runway) return null;
 
 	const lineEnd = picked ?? (result ? longerDistance(result) : "tod");
-	const scene = result ? takeoffScene(result, lineEnd, unit) : bareScene(siteOf({ ...entered, runway }, unit));
+	const scene = result ? takeoffScene(result, lineEnd, unit) : bareScene(layoutOf({ ...entered, runway }, unit));
 	return (
-		<AirportView airport={airport} runway={runway} conditions={result?.input ?? entered?.wind} scene={scene}>
-			<Standby>
-				{scene.marks.length > 0 && (
-					<ChipChoice label={words.lineEnd} options={LINE_ENDS} value={lineEnd} onChange={setPicked} />
-				)}
-			</Standby>
+		<AirportView
+			airport={airport}
+			runway={runway}
+			conditions={result?.input ?? entered?.wind}
+			scene={scene}
+			labelLines={1}
+		>
+			{scene.marks.length > 1 && (
+				<ChipChoice label={words.lineEnd} options={LINE_ENDS} value={lineEnd} onChange={setPicked} />
+			)}
 		</AirportView>
 	);
 }
 
-function siteOf(choice: Choice, unit: LengthUnit) {
+/** With its intersection closed, what is left of the runway is drawn. */
+function layoutOf(choice: RunwayChoice, unit: LengthUnit): RunwayLayout {
 	const run = takeoffRun(choice.runway, choice.shortening, choice.intersection);
-	return isRefusal(run) ? wholeRunway(choice.runway) : takeoffLayout(choice, run, unit);
+	if (!isRefusal(run)) return takeoffLayout(choice, run, unit);
+	return choice.intersection ? layoutOf({ ...choice, intersection: null }, unit) : closedRunway(choice.runway);
 }

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { landingAt, sampleAirport } from "@/testing/diagram";
 
-import { LEAST_HEIGHT } from "./AirportView";
+import { leastHeight } from "./AirportView";
 import { BAR } from "./Overlay";
 import { fitBeside, isInside, labelMarks, labelOtherRunways, labelRunway, overlap } from "./labels";
 import { landingScene } from "./landing-scene";
@@ -14,7 +14,7 @@ const landing = landingAt(paris, "09R");
 
 const frames = fc.record({
 	width: fc.oneof(fc.integer({ min: 286, max: 400 }), fc.integer({ min: 400, max: 1400 })),
-	height: fc.integer({ min: LEAST_HEIGHT, max: 800 }),
+	height: fc.integer({ min: leastHeight(2), max: 800 }),
 });
 const settings = fc.array(
 	fc.record({

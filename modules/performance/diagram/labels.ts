@@ -4,7 +4,7 @@ import { clamp, sum } from "@/engine/numbers";
 
 import type { Plan } from "./plan";
 import { ABOVE, BELOW, type Mark, type Scene } from "./scene";
-import { IDENT_ROOM, type Ruler, type Viewport } from "./viewport";
+import { IDENT_ROOM, RESTING_HALF_WIDTH, type Ruler, type Viewport } from "./viewport";
 
 const { fontSize, lineHeight } = LETTERING.smallStrong;
 
@@ -35,6 +35,9 @@ const sizeOf = (words: string[]) => ({
 	width: Math.max(...words.map(textWidth)) + PADDING.across,
 	height: words.length * lineHeight + PADDING.down,
 });
+
+/** Of the runway at rest, with a row of labels on each side. */
+export const heightWithLabels = (lines: number) => 2 * (RESTING_HALF_WIDTH + LANE + lines * lineHeight + PADDING.down);
 
 export const overlap = (one: Place, other: Place) =>
 	one.left < other.left + other.width &&

@@ -27,7 +27,7 @@ export type Area = Span & { kind: "clearway" | "stopway" | "closed"; caption: st
 
 /** What is known of the runway before there is a result. */
 export type RunwayLayout = {
-	/** The part of the runway in use. The thick line starts where it starts. */
+	/** The part of the runway in use, which is empty when all is closed. */
 	run: Span;
 	/** The intersection at that start. */
 	entry?: string | null;
@@ -38,6 +38,8 @@ export type RunwayLayout = {
 export type Scene = RunwayLayout & {
 	/** What the zoom buttons close in on. */
 	focusM: number;
+	/** Where the thick line starts, if not with the run. */
+	lineFromM?: number;
 	marks: Mark[];
 	/** Dashed marks to compare with. */
 	references?: { ticks: Pick<Mark, "atM" | "side">[]; caption: string };
@@ -46,7 +48,11 @@ export type Scene = RunwayLayout & {
 	spoken: string[];
 };
 
-export const wholeRunway = ({ toraM }: NamedRunway): RunwayLayout => ({ run: { fromM: 0, toM: toraM }, areas: [] });
+/** A runway of which its shortening leaves nothing. */
+export const closedRunway = ({ toraM }: NamedRunway): RunwayLayout => ({
+	run: { fromM: 0, toM: 0 },
+	areas: [{ kind: "closed", fromM: 0, toM: toraM, caption: text.diagram.closed }],
+});
 
 export const bareScene = (layout: RunwayLayout): Scene => ({
 	...layout,
@@ -56,9 +62,9 @@ export const bareScene = (layout: RunwayLayout): Scene => ({
 });
 
 /** The runway, and what is closed or chosen on it. */
-export type Choice = Pick<Conditions, "runway" | "shortening"> & { intersection?: string | null };
+export type RunwayChoice = Pick<Conditions, "runway" | "shortening"> & { intersection?: string | null };
 
-export function closedAreas({ runway, shortening }: Choice, unit: LengthUnit): Area[] {
+export function closedAreas({ runway, shortening }: RunwayChoice, unit: LengthUnit): Area[] {
 	const { startM = 0, endM = 0 } = shortening ?? {};
 	const length = (metres: number) => formatQuantity(metres, unit, "up");
 	return withLength([

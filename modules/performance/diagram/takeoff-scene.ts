@@ -3,7 +3,19 @@ import type { LengthUnit } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { ABOVE, BELOW, type Choice, closedAreas, type Mark, type Scene, type RunwayLayout, withLength } from "./scene";
+import { requiredField, takeoffDistance } from "../takeoff/distances";
+import { quantity } from "../words/margins";
+
+import {
+	ABOVE,
+	BELOW,
+	type RunwayChoice,
+	closedAreas,
+	type Mark,
+	type Scene,
+	type RunwayLayout,
+	withLength,
+} from "./scene";
 
 export type LineEnd = "tod" | "asd";
 
@@ -11,7 +23,7 @@ const words = text.diagram.takeoff;
 
 export const longerDistance = ({ todM, asdM }: TakeoffResult): LineEnd => ((asdM ?? 0) > (todM ?? 0) ? "asd" : "tod");
 
-export const takeoffLayout = (choice: Choice, declared: TakeoffRun, unit: LengthUnit): RunwayLayout => ({
+export const takeoffLayout = (choice: RunwayChoice, declared: TakeoffRun, unit: LengthUnit): RunwayLayout => ({
 	run: { fromM: declared.startM, toM: declared.startM + declared.toraM },
 	entry: choice.intersection ?? null,
 	areas: [...areasPastTora(declared, unit), ...closedAreas(choice, unit)],
@@ -19,46 +31,51 @@ export const takeoffLayout = (choice: Choice, declared: TakeoffRun, unit: Length
 
 export function takeoffScene(result: TakeoffResult, lineEnd: LineEnd, unit: LengthUnit): Scene {
 	const { input, declared } = result;
-	const marks = marksOf(result, lineEnd, unit);
+	const marks = result.hasDistances ? marksOf(result, lineEnd, unit) : requiredMark(result, unit);
 	const references = balancedOf(result, unit);
 	const spoken = marks.map((mark) => (mark.chosen ? words.rollEnds(mark.words.join(", ")) : mark.words.join(", ")));
-	const whyNoMarks = result.hasDistances ? words.overweight : words.noDistances;
+	const note = result.hasDistances ? undefined : words.noDistances;
 	return {
 		...takeoffLayout(input, declared, unit),
-		focusM: declared.startM + (result.balancedTodM ?? 0),
+		focusM: declared.startM + (result.balancedTodM ?? result.requiredM ?? 0),
+		lineFromM: declared.startM + (result.field?.lineUpM ?? 0),
 		marks,
 		references,
-		note: marks.length === 0 ? whyNoMarks : undefined,
+		note: result.invalidReason === "overweight" ? words.overweight : note,
 		spoken,
 	};
 }
 
 function marksOf(result: TakeoffResult, lineEnd: LineEnd, unit: LengthUnit): Mark[] {
 	const { overrun, declared } = result;
-	const lengths = { tod: result.todM, tor: result.torM, asd: result.asdM };
 	// The TOR matters only when it is what does not fit.
 	const shown = overrun?.distance === "tor" ? (["tod", "tor", "asd"] as const) : (["tod", "asd"] as const);
 	return shown.flatMap((id) => {
-		const lengthM = lengths[id];
-		if (lengthM === null) return [];
-		const overM = overrunOf(result, id);
-		const figure = `${words.distances[id]} ${formatQuantity(lengthM, unit, "up")}`;
+		const lengthM = result[`${id}M`];
+		const distance = takeoffDistance(result, id, unit);
+		if (lengthM === null || !distance) return [];
+		const overruns = distance.margin < 0;
+		const figure = `${words.distances[id]} ${quantity(distance.needed, unit)}`;
 		const liftsOffTooLate = id === "tod" && overrun?.distance === "tor";
 		return {
 			id,
 			atM: declared.startM + lengthM,
 			side: id === "asd" ? BELOW : ABOVE,
-			words: overM > 0 ? [figure, words.over(formatQuantity(overM, unit, "up"))] : [figure],
-			tone: overM > 0 || liftsOffTooLate ? "danger" : "accent",
+			words: [overruns ? words.over(figure, quantity(-distance.margin, unit)) : figure],
+			tone: overruns || liftsOffTooLate ? "danger" : "accent",
 			chosen: id === lineEnd,
 		};
 	});
 }
 
-/** The engine names the worst overrun. Only the TOD and the TOR can overrun together. */
-function overrunOf({ overrun, todM, declared }: TakeoffResult, distance: LineEnd | "tor") {
-	if (overrun?.distance === distance) return overrun.byM;
-	return overrun?.distance === "tor" && distance === "tod" ? (todM ?? 0) - declared.todaM : 0;
+/** A manual without distances gives the field length that is needed, from the end of the line-up. */
+function requiredMark(result: TakeoffResult, unit: LengthUnit): Mark[] {
+	const { declared, field, requiredM } = result;
+	const required = requiredField(result, unit);
+	if (!required || !field || requiredM === null) return [];
+	const label = words.required(quantity(required.needed, unit));
+	const atM = declared.startM + field.lineUpM + requiredM;
+	return [{ id: "required", atM, side: ABOVE, words: [label], tone: "accent", chosen: true }];
 }
 
 function balancedOf({ v1Bal, balancedTodM, balancedAsdM, declared }: TakeoffResult, unit: LengthUnit) {

@@ -9,7 +9,7 @@ import type { Plan } from "./plan";
 export const IDENT_ROOM = 44;
 export const MOST_ZOOM = 8;
 
-const RESTING_HALF_WIDTH = 10;
+export const RESTING_HALF_WIDTH = 10;
 const SCALE_BAR_MOST = 64;
 
 export type Frame = { width: number; height: number };

@@ -1,78 +1,41 @@
-import { createContext, use } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/Card";
-import { Text } from "@/components/Text";
-import { InGroup } from "@/components/VeilGroup";
-import type { BrakingDistance, LandingResult } from "@/contract/landing";
-import type { LengthUnit } from "@/contract/units";
-import { formatQuantity } from "@/formats/figures";
+import { GAP } from "@/constants/metrics";
+import type { LandingResult } from "@/contract/landing";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { SideTable } from "../results/SideTable";
-import { Tile, TileBody, type TileFigures, Tiles } from "../results/Tile";
+import { Tile, Tiles } from "../results/Tile";
 
-import { lowestThatFits } from "./braking";
+import { distanceFigures } from "./distance-tile";
 
-const words = text.landing;
-
-export function distanceFigures(distance: BrakingDistance | undefined, unit: LengthUnit): TileFigures {
-	const { meters = null, marginM = null, exceedsLda } = distance ?? {};
-	if (meters === null || marginM === null) return { figure: words.unavailable, tone: "muted", note: words.noData };
-	const figure = formatQuantity(meters, unit, "up");
-	return exceedsLda
-		? { figure, tone: "danger", note: words.pastLda(formatQuantity(-marginM, unit, "up")), noteTone: "danger" }
-		: { figure, tone: "landing", note: words.margin(formatQuantity(marginM, unit, "down")) };
-}
-
-type Choice = {
+type Props = {
 	settings: { id: string; label: string }[];
 	chosen: string | null;
+	/** Without it the tiles are blank, and can still be chosen. */
+	result: LandingResult | undefined;
 	/** Without it the table is read-only. */
 	onChoose?: (braking: string) => void;
 };
 
-const Result = createContext<LandingResult | null>(null);
-
-type Props = Choice & { result: LandingResult | null; isSettled?: boolean };
-
-/** With no result the tiles are blank, and can still be chosen. */
-export function EverySetting({ result, isSettled = true, settings, chosen, onChoose }: Props) {
-	return (
-		<Card title={words.everySetting}>
-			<SideTable context={Result} question={result} isSettled={isSettled}>
-				<Settings settings={settings} chosen={chosen} onChoose={onChoose} />
-			</SideTable>
-			{result && !lowestThatFits(result) && (
-				<Text look="strong" tone="danger">
-					{words.noneFits}
-				</Text>
-			)}
-		</Card>
-	);
-}
-
-function Settings({ settings, chosen, onChoose }: Choice) {
-	return (
-		<Tiles label={onChoose && words.everySetting}>
-			{settings.map(({ id, label }) => (
-				<Tile key={id} title={label} chosen={id === chosen} onPress={onChoose && (() => onChoose(id))}>
-					<Distance setting={id} />
-				</Tile>
-			))}
-		</Tiles>
-	);
-}
-
-function Distance({ setting }: { setting: string }) {
-	const result = use(Result);
+export function EverySetting({ settings, chosen, result, onChoose }: Props) {
 	const { length } = useUnits();
-	if (!result) return null;
-	const distance = result.distances.find((each) => each.setting === setting);
-	const isLowest = lowestThatFits(result)?.setting === setting;
+	const distanceOf = (id: string) => result?.distances.find(({ setting }) => setting === id);
 	return (
-		<InGroup>
-			<TileBody {...distanceFigures(distance, length)} advice={isLowest ? words.lowestThatFits : undefined} />
-		</InGroup>
+		<View style={styles.table}>
+			<Tiles label={onChoose && text.landing.everySetting}>
+				{settings.map(({ id, label }) => (
+					<Tile
+						key={id}
+						title={label}
+						chosen={id === chosen}
+						figures={result && distanceFigures(result, distanceOf(id), length)}
+						onPress={onChoose && (() => onChoose(id))}
+					/>
+				))}
+			</Tiles>
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({ table: { paddingHorizontal: GAP.close, paddingBottom: GAP.close } });

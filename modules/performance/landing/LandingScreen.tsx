@@ -1,9 +1,11 @@
+import { StyleSheet, View } from "react-native";
+
 import { ChipChoice } from "@/components/Chip";
-import { Worksheet } from "@/components/Worksheet";
+import { GAP } from "@/constants/metrics";
+import type { LandingInput } from "@/contract/landing";
 import { isRefusal } from "@/contract/refusal";
-import { calculateLanding } from "@/engine";
+import { calculateLanding, type Database, worstRunwayCode } from "@/engine";
 import type { AircraftData } from "@/hooks/useDatabase";
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
@@ -14,22 +16,37 @@ import { fingerprint } from "../fingerprint";
 import { LANDING_KINDS, showLanding, useLandingKind } from "../form/landing-form";
 import { useLandingForm } from "../form/useLandingForm";
 import { LandingInputs } from "../inputs/LandingInputs";
+import { CalculationLayout } from "../layout/CalculationLayout";
+import { Details } from "../layout/Details";
 import { Cautions } from "../notices/Cautions";
+import { liveContext } from "../readout/live-context";
 import { NoResult } from "../results/NoResult";
 import { Outcome } from "../results/Outcome";
-import { isTooLight } from "../results/SideTable";
 import { useCalculateButton } from "../useCalculateButton";
+import { useSideTableInput } from "../useSideTableInput";
 
+import { EveryCode } from "./EveryCode";
 import { EverySetting } from "./EverySetting";
-import { LandingFigures } from "./LandingFigures";
 import { WhatIf } from "./WhatIf";
 import { manualBraking } from "./braking";
+import { landingReadout } from "./landing-readout";
 import { landingPenaltyCost } from "./penalty-cost";
 
-const KINDS = LANDING_KINDS.map((value) => ({ value, label: text.landing.kinds[value] }));
+const words = text.landing;
+
+const KINDS = LANDING_KINDS.map((value) => ({ value, label: words.kinds[value] }));
 
 export function LandingScreen() {
 	return <DataGate needs="landing">{(aircraftData) => <Landing aircraftData={aircraftData} />}</DataGate>;
+}
+
+function landingOf(database: Database, input: LandingInput | null) {
+	const answer = input && calculateLanding(database, input);
+	if (!input || !answer || isRefusal(answer)) return { answer, landing: null };
+	return {
+		answer,
+		landing: { kind: "landing", result: answer, worstCode: worstRunwayCode(database, input).code } as const,
+	};
 }
 
 function Landing({ aircraftData }: { aircraftData: AircraftData }) {
@@ -37,68 +54,72 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 	const units = useUnits();
 	const kind = useLandingKind();
 	const checkedForm = useLandingForm(aircraftData, kind);
-	const { form, edit, gaps, input, airport, remarks, deferrals } = checkedForm;
-	const { runway } = checkedForm.parsed;
-	const { worksheet, problems, calculate } = useCalculateButton(gaps);
+	const { form, edit, gaps, input, airport, parsed } = checkedForm;
+	const { layout, problems, calculate } = useCalculateButton(gaps);
 
-	const answer = input && calculateLanding(database, input);
-	const result = answer && !isRefusal(answer) ? answer : null;
-	const isSettled = useDebouncedValue(fingerprint(input)) === fingerprint(input);
-	const settledInput = isSettled ? input : null;
+	const { answer, landing } = landingOf(database, input);
+	const sideInput = useSideTableInput(input, fingerprint(input), answer);
 	const settings = database.file.tables?.landing?.brakings ?? [];
 	const braking = form.braking ?? manualBraking(database);
+	const side = { database, input: sideInput, braking: settings.find(({ id }) => id === braking)?.label ?? "" };
 
 	return (
-		<Worksheet
-			ref={worksheet}
+		<CalculationLayout
+			ref={layout}
 			inputs={
 				<>
-					<ChipChoice label={text.landing.kind} options={KINDS} value={kind} onChange={showLanding} />
+					<View style={styles.kinds}>
+						<ChipChoice label={words.kind} options={KINDS} value={kind} onChange={showLanding} />
+					</View>
 					<LandingInputs
+						key={kind}
 						checkedForm={checkedForm}
 						problems={problems}
-						costOf={settledInput && ((code) => landingPenaltyCost(database, settledInput, code, units))}
+						costOf={sideInput && ((code) => landingPenaltyCost(database, sideInput, code, units))}
 					/>
 				</>
 			}
-			results={
+			result={
 				<>
 					<Cautions screen="landing" checkedForm={checkedForm} />
-					<Outcome
-						figures={result && <LandingFigures result={result} remarks={remarks} deferrals={deferrals} />}
-						instead={<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer} />}
-					/>
-					<LandingDiagram airport={airport} entered={checkedForm.parsed} result={result} />
-					{runway && (
-						<EverySetting
-							settings={settings}
-							chosen={braking}
-							result={result}
-							isSettled={isSettled}
-							onChoose={(chosen) => edit(() => ({ braking: chosen }))}
-						/>
-					)}
-					{runway && (
-						<WhatIf
-							database={database}
-							input={isTooLight(answer) ? null : input}
-							isSettled={isSettled}
-							braking={braking}
-							condition={form.condition}
-							contaminant={form.contaminant}
-							depth={form.depth}
-							edit={edit}
-						/>
-					)}
+					<Outcome readout={landing && landingReadout(landing, liveContext(checkedForm), units)}>
+						<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer} />
+					</Outcome>
 				</>
 			}
-			actions={
-				<SaveActions
-					checkedForm={checkedForm}
-					content={result && { kind: "landing", result }}
-					onCalculate={calculate}
+			details={
+				<Details
+					diagram={
+						parsed.runway && (
+							<>
+								<LandingDiagram airport={airport} entered={parsed} result={landing?.result} />
+								<EverySetting
+									settings={settings}
+									chosen={braking}
+									result={landing?.result}
+									onChoose={(chosen) => edit(() => ({ braking: chosen }))}
+								/>
+							</>
+						)
+					}
+					tables={
+						parsed.runway
+							? [
+									{
+										id: "codes",
+										label: words.codes.title,
+										content: <EveryCode {...side} inUse={landing?.result.runwayCode} />,
+									},
+									{ id: "surfaces", label: words.whatIf, content: <WhatIf {...side} checkedForm={checkedForm} /> },
+								]
+							: []
+					}
 				/>
 			}
+			actions={<SaveActions checkedForm={checkedForm} content={landing} onCalculate={calculate} />}
 		/>
 	);
 }
+
+// The chips' touch targets reach into the gaps around them.
+const styles = StyleSheet.create({ kinds: { marginVertical: -GAP.tight } });

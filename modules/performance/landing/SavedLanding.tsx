@@ -6,11 +6,14 @@ import { useUnits } from "@/hooks/useUnits";
 
 import { LandingDiagram } from "../diagram/LandingDiagram";
 import { duplicateLanding } from "../form/duplicate";
-import { SavedDeferrals } from "../results/SavedDeferrals";
+import { Panel } from "../layout/Details";
+import { ResultCard } from "../results/ResultCard";
+import { PrintCard } from "../saved/PrintCard";
+import { SavedDeferrals } from "../saved/SavedDeferrals";
+import { useCard } from "../saved/useCard";
 import { useAirport } from "../useCheckedForm";
 
 import { EverySetting } from "./EverySetting";
-import { LandingFigures } from "./LandingFigures";
 
 export function SavedLanding() {
 	const units = useUnits();
@@ -21,20 +24,22 @@ export function SavedLanding() {
 	}
 
 	return (
-		<RecordPage kind="landing" onDuplicate={duplicate}>
+		<RecordPage kind="landing" onDuplicate={duplicate} actions={(record) => <PrintCard record={record} />}>
 			{(record) => <AsSaved record={record} />}
 		</RecordPage>
 	);
 }
 
 function AsSaved({ record }: { record: LandingRecord }) {
-	const { result, remarks = {}, deferrals } = record;
+	const { result, deferrals } = record;
 	const settings = result.distances.map(({ setting, label }) => ({ id: setting, label }));
 	return (
 		<>
-			<LandingFigures result={result} remarks={remarks} deferrals={deferrals} />
-			<LandingDiagram airport={useAirport(record.airport)} result={result} />
-			<EverySetting settings={settings} chosen={result.braking} result={result} />
+			<ResultCard readout={useCard(record).readout} />
+			<Panel>
+				<LandingDiagram airport={useAirport(record.airport)} result={result} />
+				<EverySetting settings={settings} chosen={result.braking} result={result} />
+			</Panel>
 			<SavedDeferrals deferrals={deferrals} />
 		</>
 	);

@@ -11,7 +11,7 @@ import { joined } from "../words/figures";
 import { chosenBraking } from "./braking";
 
 const words = text.landing.cost;
-const { noComparison } = text.performance.penalties;
+const { noComparison } = text.results;
 
 function distanceCost({ meters, label }: BrakingDistance, withoutM: number, unit: LengthUnit) {
 	if (meters === null) return words.noData(label);
@@ -30,7 +30,7 @@ export function landingPenaltyCost(database: Database, input: LandingInput, code
 	const withoutM = chosenBraking(without)?.meters;
 	if (!chosen || !withoutM) return noComparison;
 
-	const lostKg = without.limitWeightKg - result.limitWeightKg;
+	const lostKg = result.maxWeightKg === null ? 0 : (without.maxWeightKg ?? 0) - result.maxWeightKg;
 	return joined([
 		distanceCost(chosen, withoutM, units.length),
 		lostKg > 0 && words.limit(formatQuantity(lostKg, units.mass, "up")),

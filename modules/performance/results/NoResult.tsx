@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
@@ -13,13 +14,12 @@ import { text } from "@/i18n";
 
 import type { Edit } from "../form/conditions-form";
 import type { Gap } from "../form/read-conditions";
+import { penaltiesReminder } from "../readout/reminders";
 import type { CheckedForm } from "../useCheckedForm";
 import { describeGaps } from "../words/gaps";
 import { refusalDetail, refusalTitle } from "../words/refusal";
 
-import { PenaltiesBadge } from "./ResultCard";
-
-const words = text.performance;
+const words = text.results;
 
 /** A deeper layer is no longer a wet runway. */
 const WET_MAX_DEPTH_MM = 3;
@@ -31,23 +31,26 @@ export function NoResult({ checkedForm, gaps, answer, children }: Props) {
 	const { aircraftData, edit, remarks, deferrals } = checkedForm;
 	const refusal = answer && isRefusal(answer) ? answer : null;
 	const units = useUnits();
+	const penalties = penaltiesReminder({ remarks, deferrals });
 	const lines = refusal ? [refusalDetail(refusal, aircraftData.database, units)] : describeGaps(gaps);
 	return (
-		<Card role="region" aria-label={words.result.title} signal={refusal ? "danger" : undefined} style={styles.card}>
+		<Card role="region" aria-label={words.title} signal={refusal ? "danger" : undefined} style={styles.card}>
 			<Row wrap gap="wide">
 				<Row align="top" gap="normal" style={styles.cause}>
 					<Icon name={refusal ? "close-circle" : "create-outline"} tone={refusal ? "danger" : "muted"} size={26} />
 					<Column grow gap="tight">
 						<Text look="title" tone={refusal ? "danger" : "text"} role="heading" aria-level={2}>
-							{refusal ? refusalTitle(refusal) : words.result.missing}
+							{refusal ? refusalTitle(refusal) : words.missing}
 						</Text>
 						{lines.map((line) => (
 							<Text key={line}>{line}</Text>
 						))}
 						{refusal && <ThinLayerAdvice refusal={refusal} edit={edit} />}
-						<Row>
-							<PenaltiesBadge remarks={remarks} deferrals={deferrals} />
-						</Row>
+						{penalties && (
+							<Row>
+								<Badge {...penalties} />
+							</Row>
+						)}
 					</Column>
 				</Row>
 				{children}
@@ -76,8 +79,7 @@ function ThinLayerAdvice({ refusal, edit }: { refusal: Refusal; edit: Edit }) {
 }
 
 const styles = StyleSheet.create({
-	// About as high as the first result will be.
-	card: { flexGrow: 1, minHeight: 218, justifyContent: "center", paddingHorizontal: GAP.section },
+	card: { flexGrow: 1, justifyContent: "center", paddingHorizontal: GAP.section },
 	cause: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 	advice: { flexShrink: 1 },
 });

@@ -1,24 +1,23 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
-import { Standby } from "@/components/Standby";
+import type { Readout } from "../readout/readout";
 
-type Props = { figures: ReactNode; /** Shown while there are no figures. */ instead: ReactNode };
+import { ResultCard } from "./ResultCard";
 
-/** Gives both the one place, so that the diagram below holds still while a field is being typed. */
-export function Outcome({ figures, instead }: Props) {
+/** About as high as the first result will be. */
+const USUAL_HEIGHT = 250;
+
+type Props = { readout: Readout | null; /** Shown while there is no result. */ children: ReactNode };
+
+/** A result that gives way is unmounted. Its room is kept, so that the diagram holds still while a field is typed. */
+export function Outcome({ readout, children }: Props) {
+	const [height, setHeight] = useState(USUAL_HEIGHT);
+	if (!readout) return <View style={{ minHeight: height }}>{children}</View>;
 	return (
-		<View style={styles.stack}>
-			<Standby readOnly style={styles.layer}>
-				{figures}
-			</Standby>
-			{!figures && <View style={[styles.layer, styles.over]}>{instead}</View>}
+		// In a browser, a tab that is out of view has no height.
+		<View key="result" onLayout={({ nativeEvent: { layout } }) => setHeight((last) => layout.height || last)}>
+			<ResultCard readout={readout} />
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	stack: { flexDirection: "row", alignItems: "flex-start" },
-	layer: { width: "100%" },
-	over: { marginLeft: "-100%", alignSelf: "stretch" },
-});

@@ -6,10 +6,13 @@ import { useUnits } from "@/hooks/useUnits";
 
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
 import { duplicateTakeoff } from "../form/duplicate";
-import { SavedDeferrals } from "../results/SavedDeferrals";
+import { Panel } from "../layout/Details";
+import { ResultCard } from "../results/ResultCard";
+import { PrintCard } from "../saved/PrintCard";
+import { SavedDeferrals } from "../saved/SavedDeferrals";
+import { useCard } from "../saved/useCard";
 import { useAirport } from "../useCheckedForm";
 
-import { TakeoffFigures } from "./TakeoffFigures";
 import { V1Slider } from "./slider/V1Slider";
 import { forgetChosenV1 } from "./useChosenV1";
 
@@ -23,19 +26,21 @@ export function SavedTakeoff() {
 	}
 
 	return (
-		<RecordPage kind="takeoff" onDuplicate={duplicate}>
+		<RecordPage kind="takeoff" onDuplicate={duplicate} actions={(record) => <PrintCard record={record} />}>
 			{(record) => <AsSaved record={record} />}
 		</RecordPage>
 	);
 }
 
 function AsSaved({ record }: { record: TakeoffRecord }) {
-	const { result, remarks = {}, deferrals } = record;
+	const { result, deferrals } = record;
 	return (
 		<>
-			<TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />
-			<TakeoffDiagram airport={useAirport(record.airport)} result={result} />
-			<V1Slider result={result} />
+			<ResultCard readout={useCard(record).readout} />
+			<Panel>
+				<TakeoffDiagram airport={useAirport(record.airport)} result={result} />
+				{result.hasDistances && <V1Slider result={result} />}
+			</Panel>
 			<SavedDeferrals deferrals={deferrals} />
 		</>
 	);

@@ -23,8 +23,8 @@ import {
 	typed,
 } from "@/testing/performance";
 import { signedIn } from "@/testing/signed-in";
-import { sample } from "@/testing/stand-in-server";
 import { tablet } from "@/testing/tablet/hardware";
+import { sample } from "@/testing/test-server";
 
 import { TakeoffScreen } from "./TakeoffScreen";
 

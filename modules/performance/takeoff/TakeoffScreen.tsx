@@ -1,9 +1,7 @@
-import { Worksheet } from "@/components/Worksheet";
 import { isRefusal } from "@/contract/refusal";
 import { calculateTakeoff } from "@/engine";
 import { useScopeKey } from "@/hooks/useAircraft";
 import type { AircraftData } from "@/hooks/useDatabase";
-import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useUnits } from "@/hooks/useUnits";
 import { reportTakeoffLimit } from "@/store/useHandoff";
 
@@ -13,17 +11,21 @@ import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
 import { fingerprint } from "../fingerprint";
 import { useTakeoffForm } from "../form/useTakeoffForm";
 import { TakeoffInputs } from "../inputs/TakeoffInputs";
+import { CalculationLayout } from "../layout/CalculationLayout";
+import { Details } from "../layout/Details";
 import { Cautions } from "../notices/Cautions";
+import { liveContext } from "../readout/live-context";
 import { NoResult } from "../results/NoResult";
 import { Outcome } from "../results/Outcome";
-import { isTooLight } from "../results/SideTable";
+import { Setting } from "../results/ResultCard";
 import { useCalculateButton } from "../useCalculateButton";
+import { useSideTableInput } from "../useSideTableInput";
 
-import { RunwayAnalysis } from "./RunwayAnalysis";
-import { NotPermitted, TakeoffFigures } from "./TakeoffFigures";
 import { ToLanding } from "./ToLanding";
 import { takeoffPenaltyCost } from "./penalty-cost";
+import { takeoffSideTables } from "./side-tables";
 import { V1Slider } from "./slider/V1Slider";
+import { NOT_PERMITTED, takeoffReadout } from "./takeoff-readout";
 import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
 
 export function TakeoffScreen() {
@@ -33,18 +35,18 @@ export function TakeoffScreen() {
 function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 	const { database } = aircraftData;
 	const scope = useScopeKey();
-	const { mass } = useUnits();
+	const units = useUnits();
 	const checkedForm = useTakeoffForm(aircraftData);
-	const { form, gaps, input, airport, remarks, deferrals } = checkedForm;
+	const { form, gaps, input, airport } = checkedForm;
 	const { runway, shortening, wind } = checkedForm.parsed;
-	const { worksheet, problems, calculate } = useCalculateButton(gaps);
+	const { layout, problems, calculate } = useCalculateButton(gaps);
 
 	const inputsKey = fingerprint([aircraftData.entry.checksum, input]);
 	const v1 = useChosenV1(inputsKey);
 	const answer = input && calculateTakeoff(database, { ...input, v1Sel: v1.knots });
 	const result = answer && !isRefusal(answer) ? answer : null;
-	const isSettled = useDebouncedValue(inputsKey) === inputsKey;
-	const settledInput = isSettled ? input : null;
+	const sideInput = useSideTableInput(input, inputsKey, answer);
+	const hasSlider = database.file.tables?.takeoff?.todM !== undefined;
 
 	function onSaved(record: PerformanceRecord) {
 		acceptV1Reset();
@@ -52,45 +54,41 @@ function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 	}
 
 	return (
-		<Worksheet
-			ref={worksheet}
+		<CalculationLayout
+			ref={layout}
 			inputs={
 				<TakeoffInputs
 					checkedForm={checkedForm}
 					problems={problems}
-					costOf={settledInput && ((code) => takeoffPenaltyCost(database, settledInput, code, mass))}
+					costOf={sideInput && ((code) => takeoffPenaltyCost(database, sideInput, code, units.mass))}
 				/>
 			}
-			results={
+			result={
 				<>
 					<Cautions screen="takeoff" checkedForm={checkedForm} />
-					<Outcome
-						figures={result && <TakeoffFigures result={result} remarks={remarks} deferrals={deferrals} />}
-						instead={
-							<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer}>
-								{form.condition === "contaminated" && <NotPermitted reason="contaminated" />}
-							</NoResult>
-						}
-					/>
-					<TakeoffDiagram
-						airport={airport}
-						entered={{ runway, shortening, wind, intersection: form.intersection }}
-						result={result}
-					/>
-					{runway && <V1Slider result={result} onChange={v1.choose} wasReset={v1.wasReset} />}
-					{airport && (
-						<RunwayAnalysis
-							database={database}
-							input={isTooLight(answer) ? null : input}
-							isSettled={isSettled}
-							airport={airport}
-							flap={result?.flap ?? form.flap}
-							runway={form.runway}
-							intersection={form.intersection}
-							closures={form.closures}
-						/>
-					)}
+					<Outcome readout={result && takeoffReadout(result, liveContext(checkedForm), units)}>
+						<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer}>
+							{form.condition === "contaminated" && <Setting {...NOT_PERMITTED} />}
+						</NoResult>
+					</Outcome>
 				</>
+			}
+			details={
+				<Details
+					diagram={
+						runway && (
+							<>
+								<TakeoffDiagram
+									airport={airport}
+									entered={{ runway, shortening, wind, intersection: form.intersection }}
+									result={result}
+								/>
+								{hasSlider && <V1Slider result={result} onChange={v1.choose} wasReset={v1.wasReset} />}
+							</>
+						)
+					}
+					tables={takeoffSideTables({ checkedForm, input: sideInput }, result?.flap ?? form.flap)}
+				/>
 			}
 			actions={
 				<SaveActions

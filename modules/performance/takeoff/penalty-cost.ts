@@ -19,7 +19,7 @@ export function takeoffPenaltyCost(database: Database, input: TakeoffInput, code
 	if (isRefusal(result)) return undefined;
 	// Auto might take another flap without it, whose limit would say nothing of the penalty.
 	const without = calculateTakeoff(database, { ...withoutPenalty(input, code), flap: result.flap });
-	if (isRefusal(without)) return text.performance.penalties.noComparison;
+	if (isRefusal(without)) return text.results.noComparison;
 	if (result.limitWeightKg === null && without.limitWeightKg !== null) return words.noLimit;
 
 	const limitKg = change(result.limitWeightKg, without.limitWeightKg);

@@ -1,6 +1,7 @@
 import type { Conditions } from "@/contract/conditions";
+import type { LandingResult } from "@/contract/landing";
 import type { Units } from "@/contract/units";
-import { formatNumber, formatQnh } from "@/formats/figures";
+import { formatNumber, formatQnh, type Rounding } from "@/formats/figures";
 import { text } from "@/i18n";
 
 import { windText } from "../form/from-record";
@@ -12,6 +13,8 @@ export const NO_FIGURE = "—";
 
 /** With a decimal only where the value has one. */
 const plain = (value: number) => formatNumber(value, Number.isInteger(value) ? 0 : 1);
+
+export const knots = (value: number, rounding: Rounding) => formatNumber(value, 1, rounding).replace(/\.0$/, "");
 
 export const celsius = (value: number) => `${plain(value)} °C`;
 
@@ -25,5 +28,21 @@ export function describeSurface({ condition, contaminant, depthMm }: SurfaceInpu
 	return words.contaminants[contaminant] + (typeof depthMm === "number" ? ` ${plain(depthMm)} mm` : "");
 }
 
-export const describeWeather = (input: Conditions, units: Units) =>
-	words.air.summary(windText(input), celsius(input.oatC), formatQnh(input.qnhHpa, units.pressure));
+/** The tailwind and the crosswind stand beside their limits. */
+export function describeWeather(
+	{ input, wind, windLimits }: Pick<LandingResult, "wind" | "windLimits"> & { input: Conditions },
+	units: Units,
+) {
+	const { weather } = text.results;
+	const limited = (component: string, limitKt: number | undefined) =>
+		limitKt === undefined ? component : weather.withLimit(component, knots(limitKt, "down"));
+	return [
+		weather.wind(windText(input)),
+		wind.tailwindKt > 0
+			? limited(weather.tailwind(knots(wind.tailwindKt, "up")), windLimits?.tailwindKt)
+			: weather.headwind(knots(wind.headwindKt, "down")),
+		limited(weather.crosswind(knots(wind.crosswindKt, "up")), windLimits?.crosswindKt),
+		weather.oat(celsius(input.oatC)),
+		weather.qnh(formatQnh(input.qnhHpa, units.pressure)),
+	];
+}

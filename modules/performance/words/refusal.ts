@@ -1,5 +1,5 @@
 import type { Surface } from "@/contract/conditions";
-import type { InputRefusal, OutsideDataRefusal, PenaltyRefusal, Refusal } from "@/contract/refusal";
+import type { InputRefusal, OutsideDataRefusal, PenaltyRefusal, Refusal, RunwayBar } from "@/contract/refusal";
 import type { Units } from "@/contract/units";
 import type { Database } from "@/engine";
 import { formatNumber, formatQuantity, type Rounding } from "@/formats/figures";
@@ -7,8 +7,8 @@ import { text } from "@/i18n";
 
 import { penaltyLabel } from "./penalty-label";
 
-const words = text.performance.refusals;
-const { conditions, contaminants, fields } = text.performance;
+const words = text.results.refusals;
+const { conditions, contaminants } = text.performance;
 
 const SURFACES: Record<Surface, string> = { ...conditions, ...contaminants };
 
@@ -19,6 +19,7 @@ const UNITS: [ending: RegExp, unit: string, decimals: number][] = [
 	[/(Kt|^v1Sel)$/, " kt", 1],
 	[/Pct$/, " %", 2],
 	[/Mm$/, " mm", 1],
+	[/Hpa$/, " hPa", 0],
 ];
 
 /** The database chooses some of these names, and those stand as they are. */
@@ -31,33 +32,54 @@ function figureOf(variable: string, value: number, rounding: Rounding, units: Un
 	return formatNumber(value, decimals, rounding).replace(/\.0+$/, "") + unit;
 }
 
-/** The value is rounded away from the range, and the range inwards, so that the two never look alike. */
+/** Rounded inwards, so that a value outside it never looks like one of its ends. */
+function rangeOf(variable: string, { min, max }: { min?: number | null; max?: number | null }, units: Units) {
+	const least = typeof min === "number" && figureOf(variable, min, "up", units);
+	const most = typeof max === "number" && figureOf(variable, max, "down", units);
+	if (least && most) return words.between(least, most);
+	return least ? words.from(least) : most && words.upTo(most);
+}
+
 function outsideData(refusal: OutsideDataRefusal, units: Units) {
 	if (refusal.reason !== "range") return words.noData[refusal.reason](named(words.tables, refusal.table));
-	const { variable, value, min, max } = refusal;
-	const least = min === null ? "" : figureOf(variable, min, "up", units);
-	const most = max === null ? "" : figureOf(variable, max, "down", units);
-	const oneSided = least ? words.from(least) : words.upTo(most);
+	const { variable, value, min } = refusal;
 	return words.outOfRange(
 		named(words.variables, variable),
 		figureOf(variable, value, min !== null && value < min ? "down" : "up", units),
-		least && most ? words.between(least, most) : oneSided,
+		rangeOf(variable, refusal, units) || "",
 	);
+}
+
+function barred(what: string, { reason, allowed, leastCode }: RunwayBar) {
+	const surfaces = allowed.map((surface) => SURFACES[surface].toLowerCase());
+	return reason === "surface" ? words.barredSurface(what, surfaces) : words.barredCode(what, leastCode);
 }
 
 function penalty(refusal: PenaltyRefusal, database: Database) {
 	const label = penaltyLabel(database, refusal.code);
-	if (refusal.reason !== "surface") {
-		return refusal.reason === "twice" ? words.penaltyTwice(label) : words.penaltyUnknown(refusal.code);
-	}
-	const allowed = refusal.allowed.map((surface) => SURFACES[surface].toLowerCase());
-	return words.penaltySurface(label, allowed);
+	if ("allowed" in refusal) return barred(label, refusal);
+	return refusal.reason === "twice" ? words.penaltyTwice(label) : words.penaltyUnknown(refusal.code);
 }
 
-function input({ field, reason, value }: InputRefusal) {
-	if (reason === "closed") return words.closedDetail;
-	const name = named({ ...words.variables, ...fields }, field);
-	return reason === "unknown" ? words.gone(name, String(value)) : words.impossible(name);
+function input(refusal: InputRefusal, units: Units) {
+	const { field, reason, value, max } = refusal;
+	const name = named(words.variables, field);
+	const range = rangeOf(field, refusal, units);
+	switch (reason) {
+		case "closed":
+			return words.closedDetail;
+		case "gustBelowWind":
+		case "dryDowngraded":
+			return words[reason];
+		case "aboveSurface":
+			return words.aboveSurface(Number(max));
+		case "unknown":
+			return words.gone(name, String(value));
+		case "missing":
+			return range ? words.neededWithin(name, range) : words.needed(name);
+		default:
+			return range ? words.within(name, range) : words.impossible(name);
+	}
 }
 
 /** A few words, which also fit a tile of a side table. */
@@ -67,6 +89,10 @@ export function refusalTitle(refusal: Refusal): string {
 			return refusal.reason === "closed" ? words.closed : words.input;
 		case "PENALTY":
 			return words.penalty;
+		case "OPTION":
+			return words.option;
+		case "NIL_BRAKING":
+			return words.nilBraking;
 		case "VMCG":
 			return words.vmcg;
 		case "OUTSIDE_DATA":
@@ -81,9 +107,13 @@ export function refusalDetail(refusal: Refusal, database: Database, units: Units
 	const knots = (value: number, rounding: Rounding) => figureOf("windKt", value, rounding, units);
 	switch (refusal.refused) {
 		case "INPUT":
-			return input(refusal);
+			return input(refusal, units);
 		case "PENALTY":
 			return penalty(refusal, database);
+		case "OPTION":
+			return barred(words.chosen(refusal.option.label, refusal.option.valueLabel), refusal);
+		case "NIL_BRAKING":
+			return words.nilBrakingDetail;
 		case "VMCG":
 			return words.vmcgDetail(refusal.flap, knots(refusal.vrKt, "down"), knots(refusal.v1MinKt, "up"));
 		case "OUTSIDE_DATA":

@@ -73,7 +73,7 @@ const useStyles = paletteStyles((palette) => ({
 	max: { ...onRail(LINE), right: GAP.tight },
 	rail: { ...onRail(3), left: RAIL_INSET, right: RAIL_INSET, backgroundColor: palette.danger },
 	fixed: { backgroundColor: palette.track },
-	empty: { ...onRail(3), left: RAIL_INSET, right: RAIL_INSET, marginTop: GAP.close, backgroundColor: palette.track },
+	empty: { ...onRail(3), left: RAIL_INSET, right: RAIL_INSET, backgroundColor: palette.track },
 	band: { ...onRail(10), borderRadius: CORNER.mark, backgroundColor: palette.good },
 	tick: { ...onRail(THUMB), width: 2, backgroundColor: palette.text },
 	above: { ...caption, top: 0 },

@@ -1,16 +1,14 @@
-import { type AccessibilityProps, Platform, StyleSheet, View } from "react-native";
+import { type AccessibilityProps, Platform, View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 
 import { IconButton } from "@/components/Button";
-import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
-import { Standby } from "@/components/Standby";
 import { Text } from "@/components/Text";
-import { CORNER, GAP } from "@/constants/metrics";
+import { CORNER, GAP, TOUCH_TARGET } from "@/constants/metrics";
 import type { TakeoffResult } from "@/contract/takeoff";
 import { clamp } from "@/engine/numbers";
+import { paletteStyles } from "@/hooks/usePalette";
 import { useSize } from "@/hooks/useSize";
-import { useStableCallback } from "@/hooks/useStableCallback";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
@@ -19,7 +17,7 @@ import { TouchLayer } from "../../diagram/TouchLayer";
 import { keyPresses } from "../../diagram/key-presses";
 
 import { EmptyRail, RAIL_INSET, Track, TRACK_HEIGHT } from "./Track";
-import { speedAt, type V1Range, v1RangeOf, verdictOf } from "./v1-range";
+import { speedAt, type V1Range, v1RangeOf, messageOf } from "./v1-range";
 
 const words = text.diagram.slider;
 
@@ -38,27 +36,32 @@ type Props = {
 export function V1Slider({ result, onChange, wasReset = false }: Props) {
 	const unit = useUnits().length;
 	const range = v1RangeOf(result);
-	const verdict = verdictOf(result, range, wasReset, unit);
-	const valid = verdict.tone !== "danger";
-	const choose = result?.hasDistances ? onChange : undefined;
+	const message = messageOf(result, range, wasReset, unit);
+	const valid = message.tone !== "danger";
+	// Measured out here, so that the track is complete in the render that brings it back.
+	const { size, gauge } = useSize("v1-rail");
+	const styles = useStyles();
 	return (
-		<Card signal={valid ? undefined : "danger"} style={styles.card}>
-			{!range && <EmptyRail />}
-			<Standby style={styles.control}>
-				{range && <Control range={range} valid={valid} verdict={verdict.words} onChange={choose} />}
-			</Standby>
-			<Text look={verdict.tone === "muted" ? "small" : "smallStrong"} tone={verdict.tone} style={styles.verdict}>
-				{verdict.words}
+		<View style={styles.slider}>
+			<View style={styles.control}>
+				<View style={styles.rail}>{gauge}</View>
+				{range ? (
+					<Control range={range} width={size?.width ?? 0} valid={valid} message={message.words} onChange={onChange} />
+				) : (
+					<EmptyRail />
+				)}
+			</View>
+			<Text look={message.tone === "muted" ? "small" : "smallStrong"} tone={message.tone} style={styles.message}>
+				{message.words}
 			</Text>
-		</Card>
+		</View>
 	);
 }
 
-type ControlProps = Pick<Props, "onChange"> & { range: V1Range; valid: boolean; verdict: string };
+type ControlProps = Pick<Props, "onChange"> & { range: V1Range; width: number; valid: boolean; message: string };
 
-function Control({ range, valid, verdict, onChange }: ControlProps) {
-	const { size, gauge } = useSize("v1-rail");
-	const width = size?.width ?? 0;
+function Control({ range, width, valid, message, onChange }: ControlProps) {
+	const styles = useStyles();
 	const { min, max, v1 } = range;
 	const fixed = !onChange;
 
@@ -68,8 +71,8 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 		haptics.step();
 		onChange(next);
 	};
-	const step = useStableCallback((knots: number) => choose(v1 + knots));
-	const follow = useStableCallback((x: number) => choose(speedAt((x - RAIL_INSET) / (width - 2 * RAIL_INSET), range)));
+	const step = (knots: number) => choose(v1 + knots);
+	const follow = (x: number) => choose(speedAt((x - RAIL_INSET) / (width - 2 * RAIL_INSET), range));
 
 	const keys = keyPresses({
 		ArrowLeft: () => step(-1),
@@ -93,10 +96,9 @@ function Control({ range, valid, verdict, onChange }: ControlProps) {
 				aria-valuemin={min}
 				aria-valuemax={max}
 				aria-valuenow={v1}
-				aria-valuetext={`${words.speed(v1)}. ${verdict}`}
+				aria-valuetext={`${words.speed(v1)}. ${message}`}
 				style={styles.track}
 			>
-				{gauge}
 				{width > 0 && <Track range={range} width={width} valid={valid} />}
 				<Finger onMove={follow} />
 			</View>
@@ -134,9 +136,10 @@ function Finger({ onMove }: { onMove: (x: number) => void }) {
 	return <TouchLayer gesture={Gesture.Race(drag, tap)} />;
 }
 
-const styles = StyleSheet.create({
-	card: { gap: 0, paddingVertical: GAP.tight + GAP.hair },
-	control: { minHeight: TRACK_HEIGHT },
+const useStyles = paletteStyles((palette) => ({
+	slider: { paddingHorizontal: GAP.normal, paddingVertical: GAP.tight, borderTopWidth: 1, borderColor: palette.line },
+	control: { height: TRACK_HEIGHT },
+	rail: { position: "absolute", inset: 0, marginHorizontal: TOUCH_TARGET + GAP.hair },
 	track: { flex: 1, height: TRACK_HEIGHT, borderRadius: CORNER.control },
-	verdict: { textAlign: "center" },
-});
+	message: { textAlign: "center" },
+}));

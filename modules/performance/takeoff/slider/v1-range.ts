@@ -2,8 +2,10 @@ import type { Tone } from "@/constants/palettes";
 import type { TakeoffResult } from "@/contract/takeoff";
 import type { LengthUnit } from "@/contract/units";
 import { clamp } from "@/engine/numbers";
-import { formatQuantity } from "@/formats/figures";
 import { text } from "@/i18n";
+
+import { quantity } from "../../words/margins";
+import { takeoffDistance } from "../distances";
 
 const words = text.diagram.slider;
 
@@ -27,8 +29,7 @@ export function v1RangeOf(result: TakeoffResult | null): V1Range | undefined {
 		min,
 		max,
 		v1,
-		// Without distances there is nothing to balance.
-		balanced: result.hasDistances ? v1Bal : null,
+		balanced: v1Bal,
 		validMin: (hasObstacles ? v1Default : v1FitMin) ?? v1,
 		validMax: v1FitMax ?? v1,
 	};
@@ -40,20 +41,20 @@ export const shareOf = (speed: number, { min, max }: V1Range) =>
 
 export const speedAt = (share: number, { min, max }: V1Range) => Math.round(min + share * (max - min));
 
-export type Verdict = { words: string; tone: Tone };
+export type SliderMessage = { words: string; tone: Tone };
 
-export function verdictOf(
+export function messageOf(
 	result: TakeoffResult | null,
 	range: V1Range | undefined,
 	wasReset: boolean,
 	unit: LengthUnit,
-): Verdict {
+): SliderMessage {
 	if (!result || !range) return { words: result ? words.overweight : words.waiting, tone: "muted" };
-	const { overrun, invalidReason, hasDistances } = result;
-	if (!hasDistances) return { words: words.fixed, tone: "muted" };
+	const { overrun, invalidReason } = result;
 	if (overrun) {
 		const distance = text.diagram.takeoff.distances[overrun.distance];
-		return { words: words.doesNotFit(distance, formatQuantity(overrun.byM, unit, "up")), tone: "danger" };
+		const margin = takeoffDistance(result, overrun.distance, unit)?.margin ?? 0;
+		return { words: words.doesNotFit(distance, quantity(-margin, unit)), tone: "danger" };
 	}
 	if (invalidReason === "v1BelowDefault") return { words: words.belowDefault(range.validMin), tone: "danger" };
 	if (wasReset) return { words: words.reset(range.v1), tone: "caution" };

@@ -1,14 +1,20 @@
 import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 
+import { useSize } from "@/hooks/useSize";
+
 import { keyPresses } from "./key-presses";
-import { AT_REST, type Frame, magnify, shift } from "./viewport";
+import type { Plan } from "./plan";
+import { AT_REST, magnify, shift, viewportOf } from "./viewport";
 
 const DRAG_SLOP = 8;
 const KEY_STEP = 48;
+const UNMEASURED = { width: 0, height: 0 };
 
-/** Pinch, drag and arrow keys. The zoom belongs to one place, and is dropped when the place changes. */
-export function useZoom(place: string, frame: Frame) {
+/** The plan in its frame, under pinch, drag and arrow keys. The zoom belongs to one place, and is dropped when the place changes. */
+export function useViewport(plan: Plan, place: string) {
+	const { size, gauge } = useSize("diagram");
+	const frame = size ?? UNMEASURED;
 	const [zoom, setZoom] = useState(AT_REST);
 	const [zoomedPlace, setZoomedPlace] = useState(place);
 	if (place !== zoomedPlace) {
@@ -42,7 +48,9 @@ export function useZoom(place: string, frame: Frame) {
 	});
 
 	return {
-		zoom,
+		view: viewportOf(plan, frame, zoom),
+		gauge,
+		factor: zoom.factor,
 		zoomBy,
 		reset: () => setZoom(AT_REST),
 		gesture: Gesture.Simultaneous(pinch, drag),

@@ -1,0 +1,54 @@
+import { StyleSheet } from "react-native";
+
+import { EMPTY_LINE, Text } from "@/components/Text";
+import type { LandingResult } from "@/contract/landing";
+import { isRefusal, type Refusal } from "@/contract/refusal";
+import { worstRunwayCode } from "@/engine";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+
+import { Tile, Tiles } from "../results/Tile";
+import { knots } from "../words/figures";
+
+import { SurfaceTable, type SurfaceTableProps } from "./SurfaceTable";
+import { answerFigures } from "./distance-tile";
+
+const words = text.landing.codes;
+
+const CODES = [6, 5, 4, 3, 2, 1];
+
+function crosswindLimitOf(answer: LandingResult | Refusal) {
+	if (!isRefusal(answer)) return answer.windLimits?.crosswindKt;
+	return answer.refused === "CROSSWIND" ? answer.limitKt : undefined;
+}
+
+/** The distance and the crosswind limit at each runway condition code. */
+export function EveryCode({ database, input, braking, inUse }: SurfaceTableProps & { inUse?: number | null }) {
+	const { length } = useUnits();
+	const answers = input && worstRunwayCode(database, input).byCode;
+	return (
+		<SurfaceTable braking={braking}>
+			<Tiles>
+				{CODES.map((code) => {
+					const answer = answers?.find((each) => each.code === code)?.answer;
+					const limitKt = answer && crosswindLimitOf(answer);
+					return (
+						<Tile
+							key={code}
+							title={words.code(code, words.names[code])}
+							chosen={code === inUse}
+							figures={answer && answerFigures(answer, length)}
+							style={styles.tile}
+						>
+							<Text look="small" tone="muted">
+								{limitKt === undefined ? EMPTY_LINE : words.crosswindLimit(knots(limitKt, "down"))}
+							</Text>
+						</Tile>
+					);
+				})}
+			</Tiles>
+		</SurfaceTable>
+	);
+}
+
+const styles = StyleSheet.create({ tile: { flexBasis: "30%", minWidth: 150 } });

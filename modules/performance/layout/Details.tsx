@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
+
+import { Card } from "@/components/Card";
+import { ChipChoice } from "@/components/Chip";
+import { KEYBOARD_AWARE } from "@/components/Page";
+import { Text } from "@/components/Text";
+import { GAP } from "@/constants/metrics";
+import { useFormFactor } from "@/hooks/useFormFactor";
+import { text } from "@/i18n";
+
+const words = text.results.views;
+
+const DIAGRAM = "diagram";
+
+export type SideTable = { id: string; label: string; content: ReactNode };
+
+type Props = { /** `null` until there is a runway to draw. */ diagram: ReactNode; tables: SideTable[] };
+
+/** The diagram or one side table, each a tap away. A phone has them one under another. */
+export function Details({ diagram, tables }: Props) {
+	const [chosen, setChosen] = useState(DIAGRAM);
+	const table = tables.find(({ id }) => id === chosen);
+	if (useFormFactor() === "phone") {
+		return (
+			<>
+				{diagram && <Panel>{diagram}</Panel>}
+				{tables.map(({ id, content }) => (
+					<Panel key={id}>{content}</Panel>
+				))}
+			</>
+		);
+	}
+	const views = [{ value: DIAGRAM, label: words.diagram }, ...tables.map(({ id, label }) => ({ value: id, label }))];
+	return (
+		<Panel style={StyleSheet.absoluteFill}>
+			<View style={[styles.views, !table && styles.overDiagram]}>
+				<ChipChoice label={words.title} options={views} value={table?.id ?? DIAGRAM} onChange={setChosen} />
+			</View>
+			<ScrollView {...KEYBOARD_AWARE} key={table?.id} tabIndex={0} contentContainerStyle={styles.content}>
+				{table?.content ?? diagram ?? (
+					<Text tone="muted" style={styles.hint}>
+						{words.needsRunway}
+					</Text>
+				)}
+			</ScrollView>
+		</Panel>
+	);
+}
+
+/** A card whose content reaches its edges. */
+export function Panel({ style, ...props }: ViewProps) {
+	return <Card {...props} style={[styles.panel, style]} />;
+}
+
+const styles = StyleSheet.create({
+	panel: { padding: 0, gap: 0, overflow: "hidden" },
+	views: { paddingHorizontal: GAP.close },
+	overDiagram: { position: "absolute", zIndex: 1 },
+	content: { flexGrow: 1 },
+	hint: { margin: "auto" },
+});

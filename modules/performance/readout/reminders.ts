@@ -1,0 +1,55 @@
+import type { Shortening } from "@/contract/conditions";
+import type { ChosenOption } from "@/contract/options";
+import type { LengthUnit, Units } from "@/contract/units";
+import { formatQuantity } from "@/formats/figures";
+import { formatUtcTime } from "@/formats/utc";
+import { text } from "@/i18n";
+
+import type { Flag, ReadoutContext, RunwayResult } from "./readout";
+
+const words = text.results.reminders;
+
+const SHEET_SIGNALS = { preliminary: "caution", blocked: "danger", final: undefined } as const;
+const DECLARED = { toraM: "TORA", todaM: "TODA", asdaM: "ASDA", ldaM: "LDA" } as const;
+
+export const caution = (label: string): Flag => ({ label, signal: "caution" });
+
+/** Drops the entries that do not apply. */
+export const applicable = <Entry>(entries: (Entry | false | null | undefined)[]) =>
+	entries.filter((entry): entry is Entry => Boolean(entry));
+
+export const describeOption = ({ label, valueLabel }: ChosenOption) => text.results.option(label, valueLabel);
+
+function describeShortening({ startM, endM, declared }: Shortening, unit: LengthUnit) {
+	const distances = (["toraM", "todaM", "asdaM", "ldaM"] as const).map((key) => {
+		const metres = declared?.[key];
+		return metres !== undefined && `${DECLARED[key]} ${formatQuantity(metres, unit, "down")}`;
+	});
+	return words.shortened(
+		applicable([
+			startM > 0 && words.start(formatQuantity(startM, unit, "up")),
+			endM > 0 && words.end(formatQuantity(endM, unit, "up")),
+			...distances,
+		]),
+	);
+}
+
+export function penaltiesReminder({ remarks, deferrals }: Pick<ReadoutContext, "remarks" | "deferrals">) {
+	const deferred = deferrals.filter(({ perfPenalty }) => perfPenalty).map(({ number }) => number);
+	const penalties = [...deferred, ...(remarks.addedPenalties ?? [])];
+	return penalties.length > 0 ? caution(words.penalties(penalties)) : undefined;
+}
+
+/** Where the inputs came from, and what was not checked. */
+export function remindersOf({ input, forFlight }: RunwayResult, context: ReadoutContext, units: Units): Flag[] {
+	const { typedRunway, unchecked = [], sheet, metar } = context.remarks;
+	return applicable<Flag>([
+		typedRunway && caution(words.typedRunway),
+		input.shortening && caution(describeShortening(input.shortening, units.length)),
+		penaltiesReminder(context),
+		unchecked.length > 0 && caution(words.unchecked(unchecked)),
+		sheet && { label: words.sheet[sheet.standing](sheet.edition), signal: SHEET_SIGNALS[sheet.standing] },
+		metar && { label: words.metar(formatUtcTime(metar.observedAt), metar.sample) },
+		!forFlight && { label: text.common.notForFlight },
+	]);
+}

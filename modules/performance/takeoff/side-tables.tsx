@@ -1,0 +1,111 @@
+import type { Runway } from "@/contract/airport";
+import { isRefusal } from "@/contract/refusal";
+import type { TakeoffInput } from "@/contract/takeoff";
+import { ratingOption, takeoffRun } from "@/engine";
+import { formatQuantity } from "@/formats/figures";
+import { useUnits } from "@/hooks/useUnits";
+import { text } from "@/i18n";
+
+import { chooseOption } from "../form/changes";
+import { runwayFor } from "../form/read-runway";
+import type { SideTable } from "../layout/Details";
+import type { CheckedForm } from "../useCheckedForm";
+
+import { Alternative, Alternatives } from "./Alternatives";
+
+const words = text.takeoff.tables;
+
+type Props = {
+	checkedForm: CheckedForm;
+	/** `null` while the inputs are incomplete or still being typed: the tables are then blank. */
+	input: TakeoffInput | null;
+};
+
+/** `flapInUse` is the one that the result has, also when Auto chose it. */
+export function takeoffSideTables(props: Props, flapInUse: string | null): SideTable[] {
+	const { airport, aircraftData } = props.checkedForm;
+	const section = aircraftData.database.file.tables?.takeoff;
+	if (!airport || !section) return [];
+	const ratingId = ratingOption(section);
+	const rating = ratingId === null ? undefined : section.options?.[ratingId];
+	const tables = [
+		{ id: "runways", label: words.runways, content: <EveryRunway {...props} runways={airport.runways} /> },
+		{ id: "flaps", label: words.flaps, content: <EveryFlap {...props} flaps={section.flaps} inUse={flapInUse} /> },
+	];
+	if (ratingId === null || !rating) return tables;
+	return [
+		...tables,
+		{ id: "ratings", label: rating.label, content: <EveryRating {...props} {...rating} id={ratingId} /> },
+	];
+}
+
+function EveryFlap({ checkedForm, input, flaps, inUse }: Props & { flaps: string[]; inUse: string | null }) {
+	return (
+		<Alternatives label={words.everyFlap} changing={words.setting}>
+			{flaps.map((flap) => (
+				<Alternative
+					key={flap}
+					name={words.flapSetting(flap)}
+					chosen={flap === inUse}
+					onPress={() => checkedForm.edit(() => ({ flap }))}
+					database={checkedForm.aircraftData.database}
+					input={input && { ...input, flap }}
+				/>
+			))}
+		</Alternatives>
+	);
+}
+
+type Rating = { id: string; default?: string; values: { id: string; label: string }[] };
+
+function EveryRating({ checkedForm, input, id, values, ...rating }: Props & Rating) {
+	const inUse = checkedForm.form.options[id] ?? rating.default;
+	return (
+		<Alternatives label={words.everyRating} changing={words.rating}>
+			{values.map((value) => (
+				<Alternative
+					key={value.id}
+					name={value.label}
+					chosen={value.id === inUse}
+					onPress={() => checkedForm.edit(chooseOption(id, value.id))}
+					database={checkedForm.aircraftData.database}
+					input={input && { ...input, options: { ...input.options, [id]: value.id } }}
+				/>
+			))}
+		</Alternatives>
+	);
+}
+
+function EveryRunway({ runways, ...props }: Props & { runways: Runway[] }) {
+	return (
+		<Alternatives label={words.everyRunway} changing={words.runway}>
+			{runways.map((runway) => (
+				<Entries key={runway.ident} {...props} runway={runway} />
+			))}
+		</Alternatives>
+	);
+}
+
+/** One runway's full length, and each of its intersections. */
+function Entries({ checkedForm, input, runway }: Props & { runway: Runway }) {
+	const { length } = useUnits();
+	const { form, edit, closedRunways, aircraftData } = checkedForm;
+	const { ident } = runway;
+	const asEntered = runwayFor(checkedForm, runway);
+	const closed = closedRunways.includes(ident) ? words.closed : undefined;
+	return [null, ...(runway.intersections ?? []).map(({ name }) => name)].map((intersection) => {
+		const run = asEntered && takeoffRun(asEntered.runway, asEntered.shortening, intersection);
+		return (
+			<Alternative
+				key={intersection ?? ""}
+				name={words.entry(ident, intersection)}
+				detail={run && !isRefusal(run) ? formatQuantity(run.toraM, length, "down") : undefined}
+				warning={closed ?? (asEntered ? undefined : words.unreadable)}
+				chosen={ident === form.runway && intersection === form.intersection}
+				onPress={() => edit(() => ({ runway: ident, intersection }))}
+				database={aircraftData.database}
+				input={input && asEntered && { ...input, ...asEntered, intersection }}
+			/>
+		);
+	});
+}
