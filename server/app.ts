@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import Fastify, { type FastifyInstance } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
@@ -8,6 +9,7 @@ import { deferralRoutes } from "./deferrals/routes";
 import { fleetRoutes } from "./fleets/routes";
 import { requireRole, requireSession } from "./http/access";
 import { sendError, validateWithSchema } from "./http/errors";
+import { guardJsonBodies } from "./http/json-body";
 import { describeApi } from "./http/openapi";
 import type { Routes } from "./http/routes";
 import { SECURITY_HEADERS } from "./http/security-headers";
@@ -43,6 +45,7 @@ export function buildServer(backend: Backend, { webRoot, trustProxy }: HttpSetti
 	app.setValidatorCompiler(validateWithSchema);
 	app.setSerializerCompiler(serializerCompiler);
 	app.setErrorHandler(sendError);
+	guardJsonBodies(app);
 	app.decorateRequest("caller");
 
 	app.register(async (root) => {
@@ -62,6 +65,9 @@ const apiRoutes: Routes = async (api, backend) => {
 			for (const routes of resources) await scope.register(routes, backend);
 		});
 	const session = requireSession(backend.db);
+
+	// Replies only: a compressed request could unpack to any size.
+	await api.register(compress, { encodings: ["gzip"], globalDecompression: false });
 
 	api.addHook("onRequest", async (_, reply) => void reply.header("cache-control", "no-store"));
 	await guarded([], [signInRoutes]);

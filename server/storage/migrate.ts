@@ -1,11 +1,15 @@
 import { type Migration, Migrator } from "kysely";
 
 import { createFirstTables } from "./first-tables";
+import { addAdminColumns } from "./migrations/admin";
+import { createLogTable } from "./migrations/log";
 import type { Db } from "./tables";
 
 /** Forward only. Never edit one that has been released: add the next. */
 const MIGRATIONS: Record<string, Migration> = {
 	"0001-first-tables": { up: createFirstTables },
+	"0002-admin-columns": { up: addAdminColumns },
+	"0003-log": { up: createLogTable },
 };
 
 /** Brings the tables up to date. Servers that start at once take turns. */

@@ -1,16 +1,17 @@
 import type { Kysely } from "kysely";
 
 import type { Operator, Role } from "@/contract/account";
-import type { Aircraft } from "@/contract/aircraft";
 import type { PackageKind } from "@/contract/package";
 import type { Notam } from "@/contract/weather";
+
+import type { AdminTables } from "./admin-tables";
 
 /** SQLite takes no booleans or dates, so both databases hold flags as numbers and instants as ISO text. */
 type Flag = 0 | 1;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
-export interface Tables {
+export interface Tables extends AdminTables {
 	/** `revision` is renewed by each change that a manifest could show. */
 	operators: Operator & { revision: string };
 	users: {
@@ -30,9 +31,7 @@ export interface Tables {
 	/** An ended session stays, so that its tablet can still be told that the account is disabled. */
 	sessions: { tokenHash: string; userId: string; epoch: number; expiresAt: string };
 	signInAttempts: { key: string; count: number; lastAt: string };
-	fleets: { id: string; operatorId: string; name: string };
 	memberships: { userId: string; fleetId: string };
-	aircraft: Aircraft;
 	packages: {
 		id: string;
 		operatorId: string;
