@@ -1,9 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { text } from "node:stream/consumers";
 
-import { createOperator, findOperator, openBackend } from "@/server";
+import Sqlite from "better-sqlite3";
+
 import { clientOf } from "@/testing/api";
 import { emptyStorage } from "@/testing/api-storage";
 
@@ -32,17 +34,15 @@ test("with no command it serves the sample on loopback, whatever HOST and DATABA
 	expect(reply).toMatchObject({ status: 200, body: { role: "pilot" } });
 });
 
-test("it adds no sample account to a real operator's folder", async () => {
-	const backend = await openBackend(storage);
-	await createOperator(
-		backend,
-		{ code: "ACME", name: "Acme", units: "metric" },
-		{ username: "a", password: "not-shared" },
-	);
+test("it refuses a real operator's folder, and leaves it as its own release can open it", async () => {
+	const database = new Sqlite(path.join(storage.dataDir, "database.sqlite"));
+	database.exec(readFileSync(path.join(__dirname, "../server/storage/fixtures/release-0.1/database.sql"), "utf8"));
+	const content = () => ["sqlite_schema", "operators"].map((table) => database.prepare(`select * from ${table}`).all());
+	const before = content();
 
 	runWithNoCommand();
 	const [complaint, [status]] = await Promise.all([text(child.stderr), once(child, "exit")]);
-	expect([status, complaint]).toEqual([1, expect.stringContaining("belongs to the operator ACME")]);
-	expect(await findOperator(backend, "DEMO")).toBeUndefined();
-	await backend.close();
+	expect([status, complaint]).toEqual([1, expect.stringContaining("belongs to the operator OLD")]);
+	expect(content()).toEqual(before);
+	database.close();
 });

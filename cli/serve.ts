@@ -16,8 +16,8 @@ export const serveCommand = withNetworkOptions(new Command("serve"))
 	.addOption(dataDirOption())
 	.addOption(databaseUrlOption())
 	.action(async (settings: ServerSettings) => {
-		const guard = isForThisMachine(settings) ? undefined : (await import("@/sample")).refuseSampleOperators;
-		const { url } = await runServer(settings, guard);
+		const checkOperators = isForThisMachine(settings) ? undefined : (await import("@/sample")).refuseSampleOperators;
+		const { url } = await runServer({ ...settings, checkOperators });
 		console.log(`Listening on ${url}`);
 		console.log(`Data in ${path.resolve(settings.dataDir)}${settings.databaseUrl ? " and PostgreSQL" : ""}`);
 	});

@@ -1,17 +1,20 @@
 import { z } from "zod";
 
-import { fleetSchema, operatorSchema, roleSchema, signInRequestSchema } from "./account";
+import { fleetSchema, operatorSchema, roleSchema, signInRequestSchema, userSchema } from "./account";
 import { aircraftSchema } from "./aircraft";
 import { idSchema, label, typeCodeSchema } from "./common";
-import { packageFileSchema, type PackageKind } from "./package";
+import type { PackageKind } from "./package";
 
 const MIN_PASSWORD_LENGTH = 8;
 
 export const MAX_DOCUMENT_MB = 100;
 const MAX_DATA_FILE_MB = 50;
+/** A tablet lays Markdown out whole, where it reads a PDF page by page. */
+export const MAX_MARKDOWN_MB = 1;
 
+export const megabytes = (count: number) => count * 1024 * 1024;
 export const maxUploadMb = (kind: PackageKind) => (kind === "document" ? MAX_DOCUMENT_MB : MAX_DATA_FILE_MB);
-export const maxUploadBytes = (kind: PackageKind) => maxUploadMb(kind) * 1024 * 1024;
+export const maxUploadBytes = (kind: PackageKind) => megabytes(maxUploadMb(kind));
 
 export const passwordSchema = z
 	.string()
@@ -34,11 +37,26 @@ export const newUserSchema = z.strictObject({
 });
 
 /** What is left out stays as it is. Disabling a user, or a new password, ends their sessions. */
-export const userChangeSchema = newUserSchema.omit({ username: true }).extend({ disabled: z.boolean() }).partial();
+export const userChangeSchema = newUserSchema
+	.omit({ username: true })
+	.extend({
+		disabled: z.boolean(),
+		/** The user as the sender last read them. If they have changed since, the change is refused. */
+		expected: userSchema.pick({ role: true, fleetIds: true, disabled: true }),
+	})
+	.partial();
 
 export const fleetRequestSchema = fleetSchema.omit({ id: true });
 
+export const fleetEditSchema = fleetRequestSchema.extend({ expected: fleetRequestSchema.optional() });
+
 export const aircraftRequestSchema = aircraftSchema.omit({ id: true, operatorId: true });
+
+/** With no `limits`, the aircraft keeps its own: `{}` removes them. */
+export const aircraftEditSchema = aircraftRequestSchema.extend({
+	/** The aircraft as the sender last read it. If it has changed since, the edit is refused. */
+	expected: aircraftRequestSchema.optional(),
+});
 
 const version = label(40);
 
@@ -54,12 +72,6 @@ export const publishRequestSchema = z.discriminatedUnion("kind", [
 	z.object({ kind: z.literal("checklists"), typeCode: typeCodeSchema, version }),
 	z.object({ kind: z.literal("document"), manual: label(120), title: label(200), version }),
 ]);
-
-export const publishReplySchema = z.object({
-	file: packageFileSchema,
-	/** The file is published, but the admin should read these: a MEL penalty that a database lacks, for one. */
-	warnings: z.array(z.string()),
-});
 
 const rawReports = z.array(z.string().max(20_000)).max(10_000).optional();
 
@@ -83,8 +95,9 @@ export type NewOperator = z.infer<typeof newOperatorSchema>;
 export type NewUser = z.infer<typeof newUserSchema>;
 export type UserChange = z.infer<typeof userChangeSchema>;
 export type FleetRequest = z.infer<typeof fleetRequestSchema>;
+export type FleetEdit = z.infer<typeof fleetEditSchema>;
+export type AircraftEdit = z.infer<typeof aircraftEditSchema>;
 export type AircraftRequest = z.infer<typeof aircraftRequestSchema>;
 export type PublishRequest = z.infer<typeof publishRequestSchema>;
-export type PublishReply = z.infer<typeof publishReplySchema>;
 export type WeatherFeed = z.infer<typeof weatherFeedSchema>;
 export type WeatherFeedReply = z.infer<typeof weatherFeedReplySchema>;

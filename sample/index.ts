@@ -18,15 +18,15 @@ export async function seedSampleOperator(backend: Backend) {
 	await seedOperator(backend, EMPTY_OPERATOR, async () => ({ publications: [], fleets: [] }));
 }
 
-const listOperators = (backend: Backend) => backend.db.selectFrom("operators").select(["code", "name"]).execute();
+type NamedOperator = Pick<Operator, "code" | "name">;
 
 /** The name tells a sample operator from a real one that took its code. */
-const isSample = ({ code, name }: Pick<Operator, "code" | "name">) =>
+const isSample = ({ code, name }: NamedOperator) =>
 	[DEMO_OPERATOR, EMPTY_OPERATOR].some((sample) => sample.code === code && sample.name === name);
 
 /** For a server that other machines can reach. */
-export async function refuseSampleOperators(backend: Backend) {
-	if ((await listOperators(backend)).some(isSample)) {
+export function refuseSampleOperators(operators: NamedOperator[]) {
+	if (operators.some(isSample)) {
 		throw new Error(
 			"This data holds the sample accounts, whose password is public, so it is served to this machine only. " +
 				"Give serve another DATA_DIR, or leave out HOST and TRUST_PROXY.",
@@ -35,8 +35,8 @@ export async function refuseSampleOperators(backend: Backend) {
 }
 
 /** The sample accounts have a published password, so they never join a real operator's data. */
-export async function refuseRealOperators(backend: Backend) {
-	const real = (await listOperators(backend)).find((operator) => !isSample(operator));
+export function refuseRealOperators(operators: NamedOperator[]) {
+	const real = operators.find((operator) => !isSample(operator));
 	if (real) {
 		throw new Error(
 			`This data folder belongs to the operator ${real.code}, and takes no sample accounts. ` +

@@ -1,6 +1,6 @@
 import timers from "node:timers/promises";
 
-import { createOperator, startServer } from "@/server";
+import { createOperator, openBackend, startServer } from "@/server";
 import { deleteAircraft } from "@/server/aircraft/changes";
 import { withdraw } from "@/server/publishing/queries";
 import { clientOf } from "@/testing/api";
@@ -81,7 +81,9 @@ test.each([
 
 test.each(["ACME", "DEMO"])("a folder with the real operator %s is refused", async (code) => {
 	await createOperator(backend, { code, name: "Acme", units: "metric" }, { username: "admin", password: "not-shared" });
-	await expect(refuseRealOperators(backend)).rejects.toThrow(`belongs to the operator ${code}`);
+	await expect(openBackend({ ...storage, checkOperators: refuseRealOperators })).rejects.toThrow(
+		`belongs to the operator ${code}`,
+	);
 });
 
 test("the weather is marked as a sample, and is still fresh the next day", async () => {

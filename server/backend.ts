@@ -3,27 +3,38 @@ import path from "node:path";
 
 import { Kysely } from "kysely";
 
+import type { Operator } from "@/contract/account";
+
 import { FileStore } from "./storage/file-store";
 import { migrate } from "./storage/migrate";
 import { postgresDialect } from "./storage/postgres";
 import { sqliteDialect } from "./storage/sqlite";
 import type { Db, Tables } from "./storage/tables";
+import { Workers } from "./workers/pool";
 
 export interface StorageSettings {
 	/** Holds the published files, and the SQLite file where there is one. */
 	dataDir: string;
 	/** Selects PostgreSQL. */
 	databaseUrl?: string;
+	/** Throws if the data is not for this server. It runs before any migration, so a refusal changes nothing. */
+	checkOperators?: (operators: Pick<Operator, "code" | "name">[]) => void;
 }
 
 /** All of a server's state. A process keeps none of its own. */
 export interface Backend {
 	db: Db;
 	files: FileStore;
+	workers: Workers;
 	close(): Promise<void>;
 }
 
-export async function openBackend({ dataDir, databaseUrl }: StorageSettings): Promise<Backend> {
+async function operatorsIn(db: Db) {
+	const isNew = !(await db.introspection.getTables()).some(({ name }) => name === "operators");
+	return isNew ? [] : db.selectFrom("operators").select(["code", "name"]).execute();
+}
+
+export async function openBackend({ dataDir, databaseUrl, checkOperators }: StorageSettings): Promise<Backend> {
 	await mkdir(dataDir, { recursive: true, mode: 0o700 });
 	const files = await FileStore.open(path.resolve(dataDir, "files"));
 	const dialect = databaseUrl
@@ -31,10 +42,12 @@ export async function openBackend({ dataDir, databaseUrl }: StorageSettings): Pr
 		: await sqliteDialect(path.join(dataDir, "database.sqlite"));
 	const db = new Kysely<Tables>({ dialect });
 	try {
+		checkOperators?.(await operatorsIn(db));
 		await migrate(db);
 	} catch (error) {
 		await db.destroy();
 		throw error;
 	}
-	return { db, files, close: () => db.destroy() };
+	const workers = new Workers();
+	return { db, files, workers, close: () => workers.close().finally(() => db.destroy()) };
 }

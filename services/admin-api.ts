@@ -5,12 +5,12 @@ import {
 	type AircraftRequest,
 	type FleetRequest,
 	type NewUser,
-	publishReplySchema,
 	type PublishRequest,
 	type UserChange,
 } from "@/contract/admin";
 import { aircraftSchema } from "@/contract/aircraft";
 import { packageFileSchema } from "@/contract/package";
+import { publishReplySchema } from "@/contract/publishing";
 
 import { request } from "./api";
 import { asFormData, type PickedFile } from "./file-picker";

@@ -5,8 +5,8 @@ import { notFound } from "../http-error";
 import { sortedBy } from "../names";
 import type { Db } from "../storage/tables";
 
-/** An aircraft has no database while its own is withdrawn, and has it again with the next version. */
-export async function listAircraft(db: Db, operatorId: string): Promise<Aircraft[]> {
+/** Each with the id of its database, even while that is withdrawn. */
+export async function listAircraftRows(db: Db, operatorId: string) {
 	const rows = await db
 		.selectFrom("aircraft")
 		.leftJoin("packages", "packages.id", "aircraft.perfDbId")
@@ -14,8 +14,16 @@ export async function listAircraft(db: Db, operatorId: string): Promise<Aircraft
 		.select("currentVersion")
 		.where("aircraft.operatorId", "=", operatorId)
 		.execute();
-	const aircraft = rows.map(({ currentVersion, ...row }) => (currentVersion ? row : { ...row, perfDbId: null }));
-	return sortedBy(aircraft, ({ registration }) => registration);
+	return sortedBy(rows, ({ registration }) => registration);
+}
+
+/** An aircraft has no database while its own is withdrawn, and has it again with the next version. */
+export async function listAircraft(db: Db, operatorId: string): Promise<Aircraft[]> {
+	return (await listAircraftRows(db, operatorId)).map(({ currentVersion, limits, ...row }) => ({
+		...row,
+		perfDbId: currentVersion ? row.perfDbId : null,
+		...(limits && { limits: JSON.parse(limits) }),
+	}));
 }
 
 /** An aircraft of one of this user's fleets. */

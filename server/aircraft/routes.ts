@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { aircraftRequestSchema } from "@/contract/admin";
+import { aircraftEditSchema, aircraftRequestSchema } from "@/contract/admin";
 import { aircraftSchema } from "@/contract/aircraft";
 
 import { idParams, noContent, type Routes } from "../http/routes";
 
-import { deleteAircraft, saveAircraft } from "./changes";
+import { deleteAircraft, requirePlausible, saveAircraft } from "./changes";
 import { listAircraft } from "./queries";
 
 export const aircraftRoutes: Routes = async (api, backend) => {
@@ -18,7 +18,10 @@ export const aircraftRoutes: Routes = async (api, backend) => {
 	api.post(
 		"/admin/aircraft",
 		{ schema: { summary: "Add an aircraft", body: aircraftRequestSchema, response: { 201: aircraftSchema } } },
-		async ({ caller, body }, reply) => reply.code(201).send(await saveAircraft(backend, caller.operatorId, body)),
+		async ({ caller, body }, reply) => {
+			await requirePlausible(backend, caller.operatorId, body);
+			return reply.code(201).send(await saveAircraft(backend, caller.operatorId, body));
+		},
 	);
 
 	api.put(
@@ -27,11 +30,14 @@ export const aircraftRoutes: Routes = async (api, backend) => {
 			schema: {
 				summary: "Edit an aircraft",
 				params: idParams,
-				body: aircraftRequestSchema,
+				body: aircraftEditSchema,
 				response: { 200: aircraftSchema },
 			},
 		},
-		({ caller, params, body }) => saveAircraft(backend, caller.operatorId, body, params.id),
+		async ({ caller, params, body }) => {
+			await requirePlausible(backend, caller.operatorId, body);
+			return saveAircraft(backend, caller.operatorId, body, params.id);
+		},
 	);
 
 	api.delete(

@@ -1,11 +1,11 @@
 import { z } from "zod";
 
 import { fleetSchema } from "@/contract/account";
-import { fleetRequestSchema } from "@/contract/admin";
+import { fleetEditSchema, fleetRequestSchema } from "@/contract/admin";
 
-import { idParams, type Routes } from "../http/routes";
+import { idParams, noContent, type Routes } from "../http/routes";
 
-import { createFleet, listFleets, renameFleet } from "./queries";
+import { createFleet, deleteFleet, listFleets, renameFleet } from "./queries";
 
 export const fleetRoutes: Routes = async (api, backend) => {
 	api.get(
@@ -24,8 +24,17 @@ export const fleetRoutes: Routes = async (api, backend) => {
 	api.put(
 		"/admin/fleets/:id",
 		{
-			schema: { summary: "Rename a fleet", params: idParams, body: fleetRequestSchema, response: { 200: fleetSchema } },
+			schema: { summary: "Rename a fleet", params: idParams, body: fleetEditSchema, response: { 200: fleetSchema } },
 		},
-		({ caller, params, body }) => renameFleet(backend, caller.operatorId, { id: params.id, name: body.name }),
+		({ caller, params, body }) => renameFleet(backend, caller.operatorId, params.id, body),
+	);
+
+	api.delete(
+		"/admin/fleets/:id",
+		{ schema: { summary: "Delete a fleet that has no aircraft", params: idParams, response: noContent } },
+		async ({ caller, params }, reply) => {
+			await deleteFleet(backend, caller.operatorId, params.id);
+			return reply.code(204).send();
+		},
 	);
 };

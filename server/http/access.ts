@@ -13,10 +13,12 @@ declare module "fastify" {
 	}
 }
 
-export const requireSession = (db: Db) => async (request: FastifyRequest) => {
-	const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-	request.caller = await identify(db, token);
-};
+export const requireSession =
+	(db: Db, findCaller = identify) =>
+	async (request: FastifyRequest) => {
+		const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+		request.caller = await findCaller(db, token);
+	};
 
 export const requireRole = (role: Role) => async (request: FastifyRequest) => {
 	if (request.caller.role !== role) throw new HttpError("FORBIDDEN", `This needs the ${role} role`);

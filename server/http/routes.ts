@@ -11,3 +11,8 @@ export type Routes = FastifyPluginAsyncZod<Backend>;
 export const idParams = z.object({ id: idSchema });
 
 export const noContent = { 204: z.undefined().describe("Done") };
+
+/** The response of a route that sends a file. */
+export const download = (type: string, description: string) => ({
+	200: { description, content: { [type]: { schema: z.unknown() } } },
+});

@@ -1,53 +1,80 @@
+import { readFile } from "node:fs/promises";
+
 import type { PublishRequest } from "@/contract/admin";
 import { loadDatabase } from "@/engine";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
 import { readMelFile } from "@/formats/mel-file";
-import { accept, type ParseResult, readJson, readText, refuse } from "@/formats/read";
+import { accept, andThen, type ParseResult, readJson, refuse } from "@/formats/read";
+import type { Source } from "@/formats/sheet/cell";
+
+import { type WeightData, weightDataOf } from "../aircraft/plausibility";
+import { readSource } from "../xlsx/source";
 
 import type { Edition } from "./queries";
-import { unfit } from "./upload";
 
 type DataRequest = Exclude<PublishRequest, { kind: "document" }>;
 
-function orRefuse<T>(read: ParseResult<T>): T {
-	if (!read.ok) throw unfit(read.problems);
-	return read.value;
+/** An upload that has passed validation. */
+export interface CheckedFile {
+	edition: Edition;
+	/** The format of the JSON that tablets will get. */
+	format?: number;
+	weightData?: WeightData;
 }
 
-/** Validates an upload, JSON or CSV, and gives the `data` that tablets will get in its place. */
-export function readDataFile(request: DataRequest, bytes: Uint8Array): Edition & { data: unknown } {
-	const text = orRefuse(readText(bytes));
+type Converted = CheckedFile & { data: { format: number } };
 
+function readDatabase(source: Source, request: Extract<DataRequest, { kind: "database" }>): ParseResult<Converted> {
+	if (typeof source !== "string") return refuse("A database must be JSON.");
+	return andThen(readJson(source), (json) => {
+		const loaded = loadDatabase(json);
+		if (!loaded.ok) return refuse(loaded.problems);
+		const { file } = loaded.database;
+		const { typeCode, version, forFlight } = file;
+		const title = request.variant ? `${file.title} (${request.variant})` : file.title;
+		const edition = {
+			identity: [typeCode, request.variant ?? ""],
+			details: { ...request, title, typeCode, version, forFlight },
+			penaltyIndex: { codes: Object.keys(file.penalties ?? {}) },
+		};
+		// In the format that it came in, so that tablets with an earlier release can read it wherever possible.
+		return accept({ data: loaded.source, edition, weightData: weightDataOf(file) });
+	});
+}
+
+function convert(source: Source, request: DataRequest): ParseResult<Converted> {
 	switch (request.kind) {
-		case "database": {
-			const loaded = loadDatabase(orRefuse(readJson(text)));
-			const { file } = orRefuse(loaded.ok ? accept(loaded.database) : refuse(loaded.problems));
-			const { typeCode, version, forFlight } = file;
-			const title = request.variant ? `${file.title} (${request.variant})` : file.title;
-			return {
-				data: file,
-				identity: [typeCode, request.variant ?? ""],
-				details: { ...request, title, typeCode, version, forFlight },
-				penaltyIndex: { codes: Object.keys(file.penalties ?? {}) },
-			};
-		}
+		case "database":
+			return readDatabase(source, request);
 		case "airports":
-			return { data: orRefuse(readAirportFile(text)), identity: [], details: { ...request, title: "Airports" } };
-		case "mel": {
-			const data = orRefuse(readMelFile(text, request.typeCode));
-			return {
-				data,
-				identity: [request.typeCode],
-				details: { ...request, title: `${request.typeCode} MEL/CDL` },
-				penaltyIndex: { items: data.items.map((item) => [item.number, item.perfPenalty ?? null]) },
-			};
-		}
+			return andThen(readAirportFile(source), (data) =>
+				accept({ data, edition: { identity: [], details: { ...request, title: "Airports" } } }),
+			);
+		case "mel":
+			return andThen(readMelFile(source, request.typeCode), (data) => {
+				const edition: Edition = {
+					identity: [request.typeCode],
+					details: { ...request, title: `${request.typeCode} MEL/CDL` },
+					penaltyIndex: { items: data.items.map((item) => [item.number, item.perfPenalty ?? null]) },
+				};
+				return accept({ data, edition });
+			});
 		case "checklists":
-			return {
-				data: orRefuse(readChecklistFile(text, request.typeCode)),
-				identity: [request.typeCode],
-				details: { ...request, title: `${request.typeCode} checklists` },
-			};
+			return andThen(readChecklistFile(source, request.typeCode), (data) => {
+				const details = { ...request, title: `${request.typeCode} checklists` };
+				return accept({ data, edition: { identity: [request.typeCode], details } });
+			});
 	}
+}
+
+/** Validates an upload, and gives the JSON that tablets will get in its place. */
+export async function readDataFile(
+	request: DataRequest,
+	path: string,
+): Promise<ParseResult<CheckedFile & { json: Uint8Array }>> {
+	const converted = andThen(await readSource(await readFile(path)), (source) => convert(source, request));
+	return andThen(converted, ({ data, ...checked }) =>
+		accept({ ...checked, format: data.format, json: new TextEncoder().encode(JSON.stringify(data)) }),
+	);
 }

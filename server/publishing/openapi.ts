@@ -2,6 +2,7 @@ import type { SwaggerTransform } from "@fastify/swagger";
 import { z } from "zod";
 
 import { publishRequestSchema } from "@/contract/admin";
+import { publishConditionsSchema } from "@/contract/publishing";
 
 import { describeRoute } from "../http/openapi";
 
@@ -11,7 +12,7 @@ export const describeUpload: SwaggerTransform = (route) => {
 	const querystring = z
 		.object(Object.fromEntries(kinds.flatMap(({ fields }) => Object.entries(fields))))
 		.partial()
-		.extend({ kind: z.enum(kinds.map(({ kind }) => kind)) });
+		.extend({ kind: z.enum(kinds.map(({ kind }) => kind)), ...publishConditionsSchema.shape });
 
 	return describeRoute({
 		...route,

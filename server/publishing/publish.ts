@@ -1,44 +1,77 @@
-import { buffer } from "node:stream/consumers";
-
-import type { PublishReply, PublishRequest } from "@/contract/admin";
+import type { PublishRequest } from "@/contract/admin";
+import type { PublishConditions, PublishPreview, PublishReply } from "@/contract/publishing";
 
 import type { Backend } from "../backend";
 import { keepingDeferrals } from "../deferrals/protection";
 import { changeOperator } from "../operators/queries";
-import type { StagedFile } from "../storage/file-store";
+import type { Db } from "../storage/tables";
 
-import { readDataFile } from "./data-files";
-import { readDocumentFormat } from "./document-format";
-import { type Edition, makeCurrent } from "./queries";
-import { type Upload, withinLimit } from "./upload";
+import { type CheckedUpload, withCheckedUpload } from "./check-upload";
+import { effectOf } from "./effect";
+import { documentEdition, makeCurrent } from "./queries";
+import type { Upload } from "./upload";
 import { missingPenalties } from "./warnings";
 
+async function apply(db: Db, operatorId: string, checked: CheckedUpload, conditions: PublishConditions) {
+	const effect = await effectOf(db, operatorId, checked, conditions);
+	const file = await keepingDeferrals(db, operatorId, () =>
+		makeCurrent(db, operatorId, checked.edition, checked.staged),
+	);
+	const warnings = [...checked.leftOut, ...effect.warnings, ...(await missingPenalties(db, operatorId, file))];
+	return { ...effect, file, warnings };
+}
+
 /** Validates a file and makes it the current version of its package. A refusal changes nothing. */
-export async function publish(
+export function publish(
 	backend: Backend,
 	operatorId: string,
 	request: PublishRequest,
 	upload: Upload,
+	conditions: PublishConditions = {},
 ): Promise<PublishReply> {
-	const chunks = withinLimit(upload, request.kind);
-
-	// A document streams to disk. A data file has to be read whole to be validated.
-	if (request.kind === "document") {
-		return backend.files.stage(chunks, async (staged) => {
-			const details = { ...request, format: await readDocumentFormat(staged, upload.name) };
-			return commit(backend, operatorId, { identity: [request.manual, request.title], details }, staged);
-		});
-	}
-	const { data, ...edition } = readDataFile(request, await buffer(chunks));
-	const normalised = Buffer.from(JSON.stringify(data));
-	return backend.files.stage([normalised], (staged) => commit(backend, operatorId, edition, staged));
+	return withCheckedUpload(backend, request, upload, (checked) =>
+		changeOperator(backend, operatorId, async (db) => {
+			const reply = await apply(db, operatorId, checked, conditions);
+			// After the last check and before the commit: no row ever names a file that is not in the store.
+			await backend.files.keep(checked.staged);
+			return reply;
+		}),
+	);
 }
 
-function commit(backend: Backend, operatorId: string, edition: Edition, staged: StagedFile) {
-	return changeOperator(backend, operatorId, async (db) => {
-		const file = await keepingDeferrals(db, operatorId, () => makeCurrent(db, operatorId, edition, staged));
-		// After the last check and before the commit: no row ever names a file that is not in the store.
-		await backend.files.keep(staged);
-		return { file, warnings: await missingPenalties(db, operatorId, file) };
+async function rehearse<T>({ db }: Backend, change: (db: Db) => Promise<T>): Promise<T> {
+	const transaction = await db.startTransaction().execute();
+	try {
+		return await change(transaction);
+	} finally {
+		await transaction.rollback().execute();
+	}
+}
+
+/** Takes every step of `publish`, and undoes them. A document is large and tells nothing here, so it is not asked for. */
+export async function previewPublish(
+	backend: Backend,
+	operatorId: string,
+	request: PublishRequest,
+	receive: () => Promise<Upload>,
+	conditions: PublishConditions,
+): Promise<PublishPreview> {
+	if (request.kind === "document") {
+		const effect = await effectOf(
+			backend.db,
+			operatorId,
+			{ edition: documentEdition(request, { format: "pdf" }) },
+			conditions,
+		);
+		return { ...effect, title: request.title, version: request.version };
+	}
+	return withCheckedUpload(backend, request, await receive(), async (checked) => {
+		const { file, ...effect } = await rehearse(backend, (db) => apply(db, operatorId, checked, conditions));
+		const inUse = effect.replaces && backend.files.pathOf(effect.replaces.checksum);
+		const runwayChanges =
+			inUse && file.kind === "airports"
+				? await backend.workers.run("compareAirportFiles", inUse, checked.staged.path)
+				: undefined;
+		return { ...effect, title: file.title, version: file.version, runwayChanges };
 	});
 }

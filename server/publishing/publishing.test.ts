@@ -1,14 +1,17 @@
-import { readdirSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { maxUploadBytes } from "@/contract/admin";
 import { describeApi, refusal } from "@/testing/api";
 import { AIRPORTS, databaseFile, melCsv, pdfOfSize, TYPE } from "@/testing/api-files";
 import { recordFor } from "@/testing/api-record";
+import { workbookOf } from "@/testing/workbooks";
 
 const DATABASE = { kind: "database" };
 const MEL = { kind: "mel", typeCode: TYPE, version: "2" };
 const DOCUMENT = { kind: "document", manual: "OM-A", title: "General", version: "1" };
+
+const fixture = (name) => readFileSync(path.join(__dirname, "fixtures", name));
 
 describeApi("publishing", (air) => {
 	const state = async () => ({
@@ -72,6 +75,60 @@ describeApi("publishing", (air) => {
 		});
 	});
 
+	test.each([
+		[
+			MEL,
+			[
+				["Number", "Title", "Category", "Interval"],
+				["21-01-01", "Pack", "C", 10],
+			],
+		],
+		[
+			{ ...MEL, kind: "checklists" },
+			[
+				["Checklist", "Kind", "Item", "Response"],
+				["Taxi", "normal", "Flaps", 5],
+			],
+		],
+		[
+			{ kind: "airports", version: "2" },
+			[
+				[
+					"ICAO",
+					"Elevation (ft)",
+					"Variation",
+					"Runway",
+					"Heading",
+					"Slope",
+					"TORA (m)",
+					"TODA (m)",
+					"ASDA (m)",
+					"LDA (m)",
+				],
+				["XAAA", -11, "2W", 9, 92, -0.4, 3200, 3400, 3200, 2900],
+			],
+		],
+	])("a workbook gives the same file as its CSV: %j", async (details, rows) => {
+		const fromCsv = await air.admin.publish(details, rows.join("\n"));
+		const fromWorkbook = await air.admin.publish(details, await workbookOf({ Sheet1: rows }));
+		expect([fromWorkbook.status, fromWorkbook.body.file]).toEqual([201, fromCsv.body.file]);
+	});
+
+	test("a database reaches tablets in the format that it came in", async () => {
+		expect(JSON.parse((await air.pilot.get(`/package/${air.database.id}`)).body)).toEqual(databaseFile());
+	});
+
+	test("a .txt file is marked as plain text", async () => {
+		expect((await air.admin.publish(DOCUMENT, "* A", "a.TXT")).body.file).toMatchObject({
+			format: "md",
+			isPlainText: true,
+		});
+	});
+
+	test("a PDF that only bars printing is taken", async () => {
+		expect((await air.admin.publish(DOCUMENT, fixture("no-printing.pdf"))).status).toBe(201);
+	});
+
 	test("a database that fails its own checks is refused", async () => {
 		const { input, vref } = recordFor(air.aircraft).result;
 		const checked = (expect) =>
@@ -90,6 +147,10 @@ describeApi("publishing", (air) => {
 		["an empty file", DOCUMENT, "", "a.md", /empty/],
 		["a web page named as a PDF", DOCUMENT, "<html>Sign in</html>", "a.pdf", /not a PDF/],
 		["half a PDF", DOCUMENT, pdfOfSize(4000).subarray(0, 2000), "a.pdf", /cut short/],
+		["a PDF with a password", DOCUMENT, fixture("needs-password.pdf"), "a.pdf", /needs a password/],
+		["a very long Markdown file", DOCUMENT, "word ".repeat(220_000), "a.md", /too large for a tablet/],
+		["deep JSON", DATABASE, `{"checks":${"[".repeat(1e6)}`, "a.json", /nested more than/],
+		["a key given twice", DATABASE, '{"version": "1", "version": "2"}', "a.json", /"version" is given twice/],
 		["a picture", DOCUMENT, Buffer.from([0x89, 0x50, 0x4e, 0x47, 0]), "a.md", /PDF, or Markdown/],
 		["a web page", DOCUMENT, "<html></html>", "a.html", /PDF, or Markdown/],
 	])("%s is refused with its cause, and changes nothing", async (_, details, content, name, cause) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { PublishRequest } from "@/contract/admin";
 import type { PackageFile } from "@/contract/package";
 
 import type { Backend } from "../backend";
@@ -11,6 +12,8 @@ import { readListing } from "../packages/queries";
 import type { StagedFile } from "../storage/file-store";
 import type { Db } from "../storage/tables";
 
+import type { DocumentFormat } from "./document-format";
+
 type DetailsOf<File> = File extends unknown ? Omit<File, "id" | "checksum" | "size" | "publishedAt"> : never;
 
 /** One version of a package, validated but not yet published. */
@@ -19,6 +22,26 @@ export interface Edition {
 	identity: string[];
 	details: DetailsOf<PackageFile>;
 	penaltyIndex?: PenaltyIndex;
+}
+
+export const documentEdition = (
+	request: Extract<PublishRequest, { kind: "document" }>,
+	format: DocumentFormat,
+): Edition => ({
+	identity: [request.manual, request.title],
+	details: { ...request, ...format },
+});
+
+const identityKey = (identity: string[]) => JSON.stringify(identity.map(nameKey));
+
+/** The id of the package that an edition is a version of, unless it is the first. */
+export async function findPackage(db: Db, operatorId: string, { identity, details }: Edition) {
+	const found = await db
+		.selectFrom("packages")
+		.select("id")
+		.where((eb) => eb.and({ operatorId, kind: details.kind, identity: identityKey(identity) }))
+		.executeTakeFirst();
+	return found?.id;
 }
 
 /** Makes the edition its package's current version. Publishing an earlier file again goes back to it. */
@@ -58,7 +81,7 @@ async function savePackage(db: Db, operatorId: string, { identity, details }: Ed
 			id: randomUUID(),
 			operatorId,
 			kind: details.kind,
-			identity: JSON.stringify(identity.map(nameKey)),
+			identity: identityKey(identity),
 			typeCode: "typeCode" in details ? details.typeCode : null,
 			currentVersion,
 		})

@@ -2,23 +2,28 @@ import multipart from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
-import { maxUploadBytes, publishReplySchema, publishRequestSchema } from "@/contract/admin";
+import { maxUploadBytes, publishRequestSchema } from "@/contract/admin";
 import { packageFileSchema, type PackageKind } from "@/contract/package";
+import { publishConditionsSchema, publishPreviewSchema, publishReplySchema } from "@/contract/publishing";
 
 import { idParams, noContent, type Routes } from "../http/routes";
 import { listFiles } from "../packages/queries";
 
 import { describeUpload } from "./openapi";
-import { publish } from "./publish";
+import { previewPublish, publish } from "./publish";
 import { withdraw } from "./queries";
 import { tooLarge, unfit, type Upload } from "./upload";
 
 /** More than the boundaries and headers around a file can take. */
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
+const uploadQuery = publishRequestSchema.and(publishConditionsSchema);
+
 export const publishingRoutes: Routes = async (api, backend) => {
 	// The parser would cut a long file short without an error, so `publish` does the counting.
 	await api.register(multipart, { limits: { fileSize: Infinity, parts: 20 } });
+	// A browser reads the reply only when it has sent everything, so the rest is read and dropped.
+	api.addHook("onSend", async ({ raw }) => void raw.unpipe().resume());
 
 	api.get(
 		"/admin/publish",
@@ -30,20 +35,30 @@ export const publishingRoutes: Routes = async (api, backend) => {
 		"/admin/publish",
 		{
 			config: { swaggerTransform: describeUpload },
-			schema: {
-				summary: "Publish a file",
-				querystring: publishRequestSchema,
-				response: { 201: publishReplySchema },
-			},
+			schema: { summary: "Publish a file", querystring: uploadQuery, response: { 201: publishReplySchema } },
 		},
 		async (request, reply) => {
-			try {
-				const upload = await receiveUpload(request, request.query.kind);
-				return reply.code(201).send(await publish(backend, request.caller.operatorId, request.query, upload));
-			} finally {
-				// A browser reads the reply only when it has sent everything, so the rest is read and dropped.
-				request.raw.unpipe().resume();
-			}
+			const { caller, query } = request;
+			const upload = await receiveUpload(request, query.kind);
+			const published = await publish(backend, caller.operatorId, publishRequestSchema.parse(query), upload, query);
+			return reply.code(201).send(published);
+		},
+	);
+
+	api.post(
+		"/admin/publish/preview",
+		{
+			config: { swaggerTransform: describeUpload },
+			schema: {
+				summary: "Say what publishing a file would do, and change nothing. A document needs no body",
+				querystring: uploadQuery,
+				response: { 200: publishPreviewSchema },
+			},
+		},
+		(request) => {
+			const { caller, query } = request;
+			const receive = () => receiveUpload(request, query.kind);
+			return previewPublish(backend, caller.operatorId, publishRequestSchema.parse(query), receive, query);
 		},
 	);
 

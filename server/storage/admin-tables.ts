@@ -3,7 +3,8 @@ import type { Aircraft } from "@/contract/aircraft";
 export interface AdminTables {
 	/** A deleted fleet keeps its row, since what was shared within it still names it. */
 	fleets: { id: string; operatorId: string; name: string; deletedAt: string | null };
-	aircraft: Aircraft;
+	/** `limits` is JSON. */
+	aircraft: Omit<Aircraft, "limits"> & { limits: string | null };
 	suspectConfirmations: {
 		packageId: string;
 		version: string;

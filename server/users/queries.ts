@@ -4,11 +4,13 @@ import type { User } from "@/contract/account";
 import type { NewUser, UserChange } from "@/contract/admin";
 
 import type { Backend } from "../backend";
-import { setMemberships } from "../fleets/queries";
+import { fleetNamer, setMemberships } from "../fleets/queries";
 import { notFound, HttpError } from "../http-error";
 import { nameKey, sortedBy } from "../names";
-import { changeOperator, findOperator } from "../operators/queries";
+import { changeOperator, findOperator, getOperator } from "../operators/queries";
+import { liftSignInWait } from "../sessions/attempts";
 import { hashPassword } from "../sessions/passwords";
+import { refuseStaleEdit, type Wording } from "../stale-edit";
 import { type Db, flag } from "../storage/tables";
 
 export async function listUsers(db: Db, operatorId: string, onlyId?: string): Promise<User[]> {
@@ -70,6 +72,7 @@ export async function changeUser(backend: Backend, operatorId: string, id: strin
 
 	return changeOperator(backend, operatorId, async (db) => {
 		const user = await getUser(db, operatorId, id);
+		if (change.expected) refuseStaleEdit(user.username, await wording(db, operatorId), change.expected, user);
 		await db
 			.updateTable("users")
 			.set({ passwordHash, role: change.role, disabled: flag(change.disabled ?? user.disabled) })
@@ -78,6 +81,7 @@ export async function changeUser(backend: Backend, operatorId: string, id: strin
 			.execute();
 		if (change.fleetIds) await setMemberships(db, operatorId, id, change.fleetIds);
 		await requireAnAdmin(db, operatorId);
+		if (passwordHash) await liftSignInWait(db, (await getOperator(db, operatorId)).code, user.username);
 		return getUser(db, operatorId, id);
 	});
 }
@@ -89,6 +93,15 @@ export async function setPassword(backend: Backend, operatorCode: string, userna
 	const user = (await listUsers(backend.db, operator.id)).find((each) => nameKey(each.username) === nameKey(username));
 	if (!user) throw notFound(`user ${username} at ${operator.code}`);
 	await changeUser(backend, operator.id, user.id, { password });
+}
+
+async function wording(db: Db, operatorId: string): Promise<Wording<NonNullable<UserChange["expected"]>>> {
+	const nameFleet = await fleetNamer(db, operatorId);
+	return {
+		"The role": ({ role }) => role,
+		"The list of fleets": ({ fleetIds }) => fleetIds.map(nameFleet).sort().join(", "),
+		"The account": ({ disabled }) => (disabled ? "disabled" : "enabled"),
+	};
 }
 
 function requireAnAdmin(db: Db, operatorId: string) {

@@ -52,4 +52,24 @@ describeApi("users", (air) => {
 		);
 		expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 409]);
 	});
+
+	test("a form opened before another admin's change cannot undo it, and is told what changed", async () => {
+		const expected = { role: "pilot", fleetIds: [air.fleet.id], disabled: false };
+		expect((await air.changeUser(air.pilot, { fleetIds: [air.fleet.id, air.otherFleet.id], expected })).status).toBe(
+			200,
+		);
+		expect((await air.changeUser(air.pilot, { fleetIds: [], expected })).body).toMatchObject({
+			code: "CONFLICT",
+			problems: ["The list of fleets is now Long haul, Short haul (it was Short haul)"],
+		});
+	});
+
+	test("a new password lifts the wait after failed sign-ins", async () => {
+		const signIn = (password) =>
+			air.anonymous.post("/auth/sign-in", { operatorCode: air.operator.code, username: "pilot", password });
+		for (let attempt = 0; attempt < 5; attempt++) await signIn("forgotten");
+		expect(await signIn(PASSWORD)).toMatchObject(refusal("TOO_MANY_ATTEMPTS"));
+		await air.changeUser(air.pilot, { password: "a new password" });
+		expect((await signIn("a new password")).status).toBe(200);
+	});
 });

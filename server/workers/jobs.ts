@@ -1,7 +1,10 @@
 import { readWeightData } from "../aircraft/plausibility";
+import { compareAirportFiles } from "../publishing/runway-changes";
+import { readDataFile } from "../publishing/data-files";
+import { readDocumentFormat } from "../publishing/document-format";
 
 /** Arguments and results are copied between threads, so they are plain data. A job returns its refusal. */
-const JOBS = { readWeightData };
+const JOBS = { readDataFile, readDocumentFormat, compareAirportFiles, readWeightData };
 
 export type Jobs = typeof JOBS;
 
