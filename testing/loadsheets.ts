@@ -8,7 +8,7 @@ import { withSeatRows } from "./seat-rows";
 
 /** The sample aircraft's loading data alone. */
 export const LOADING_FILE = {
-	...{ format: 1, typeCode: "TN18", version: "1", title: "Loading only", forFlight: false },
+	...{ format: 2, typeCode: "TN18", version: "1", title: "Loading only", forFlight: false },
 	...{ limits: LIMITS, loading: LOADING, envelope: ENVELOPE },
 };
 
@@ -34,8 +34,14 @@ export function loadingDatabase(change = {}) {
 
 /** ZFW 57,400, TOW 64,200 and LW 61,200 kg, within every limit. */
 const ORDINARY_INPUT = {
-	...{ dow: 42_300, doi: 41.5, crew: 6, paxByZone: [45, 55, 50], cargoByHoldKg: [400, 800, 1000, 300] },
-	...{ blockFuelKg: 7000, taxiFuelKg: 200, tripFuelKg: 3000 },
+	...{
+		dow: 42_300,
+		doi: 41.5,
+		crew: { deck: 2, cabin: 4 },
+		paxByZone: [45, 55, 50],
+		cargoByHoldKg: [400, 800, 1000, 300],
+	},
+	...{ blockFuelKg: 7000, taxiFuelKg: 200, tripFuelKg: 3000, fuelDensity: 0.8 },
 };
 
 export const sheetWith = (change = {}, database = loadingDatabase()) =>
@@ -52,7 +58,9 @@ export function anyInput({ zones, holds }, unitKg = 1) {
 	return fc.record({
 		dow: fc.integer({ min: 41_000, max: 47_000 }),
 		doi: fc.noBias(fc.integer({ min: 20, max: 65 })),
-		crew: fc.integer({ min: 4, max: 8 }),
+		crew: fc.record({ deck: fc.integer({ min: 2, max: 4 }), cabin: fc.nat(6) }),
+		options: fc.record({ pantry: fc.constantFrom("A", "B", "ferry"), water: fc.constantFrom("full", "half") }),
+		fuelDensity: fc.constantFrom(0.77, 0.8, 0.83),
 		paxByZone: fc.tuple(...zones.map(people)),
 		cargoByHoldKg: fc.tuple(
 			...holds.map(({ maxKg }) => fc.oneof(fc.constant(0), mass(0, maxKg * 1.05), mass(0, maxKg))),

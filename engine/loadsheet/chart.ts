@@ -1,8 +1,10 @@
 import type { CgLimits, DatabaseFile } from "@/contract/database";
 import type { ChartPoint, LoadsheetResult } from "@/contract/loadsheet";
+import { isRefusal } from "@/contract/refusal";
 
 import { type Balance, edgeAt, macPctOf, withFuel } from "./balance";
 import { ENVELOPE_PHASES, heaviestKg, lightestKg, risingWithin } from "./curve";
+import { fuelTable } from "./fuel";
 
 export type EnvelopeOutline = { phase: (typeof ENVELOPE_PHASES)[number]; points: ChartPoint[] };
 
@@ -54,8 +56,10 @@ export function envelopeOutlines(
 /** The CG from takeoff, through the landing, to empty tanks. Empty when the fuel figures are impossible. */
 export function burnPath({ file: { loading } }: Charted, sheet: LoadsheetResult): ChartPoint[] {
 	if (!loading || sheet.cgTow === null) return [];
+	const fuel = fuelTable(loading, sheet.input.fuelDensity);
+	if (isRefusal(fuel)) return [];
 	const dry = { weightKg: sheet.phases.zeroFuel.weightKg, index: sheet.indexZfw, fuelKg: 0 };
-	const bendsKg = [sheet.takeoffFuelKg, sheet.landingFuelKg, ...loading.fuelIndex.map(([kg]) => kg)];
+	const bendsKg = [sheet.takeoffFuelKg, sheet.landingFuelKg, ...fuel.index.map(([kg]) => kg)];
 	const weightsKg = risingWithin(bendsKg, 0, sheet.takeoffFuelKg).map((kg) => dry.weightKg + kg);
-	return trace(weightsKg, (kg) => macPctOf(loading, kg, withFuel(loading, dry, kg - dry.weightKg).index)).reverse();
+	return trace(weightsKg, (kg) => macPctOf(loading, kg, withFuel(fuel.index, dry, kg - dry.weightKg).index)).reverse();
 }

@@ -4,7 +4,7 @@ import type { LoadChange } from "@/contract/records/loadsheet";
 
 import { NOISE } from "../numbers";
 
-import { byCategory } from "./payload";
+import { byCategory, byPart } from "./payload";
 
 /** The input with load put on and taken off. Taking off more than is there leaves a figure that is refused. */
 export function changeLoad(
@@ -17,8 +17,10 @@ export function changeLoad(
 	for (const change of changes) {
 		if ("hold" in change) {
 			const at = holds.findIndex(({ id }) => id === change.hold);
-			const massKg = (cargoByHoldKg[at] ?? 0) + change.massKg;
-			cargoByHoldKg[at] = Math.abs(massKg) < NOISE ? 0 : massKg;
+			const load = cargoByHoldKg[at] ?? 0;
+			const massKg = (byPart(load).cargo ?? 0) + change.massKg;
+			const cargo = Math.abs(massKg) < NOISE ? 0 : massKg;
+			cargoByHoldKg[at] = typeof load === "number" ? cargo : { ...load, cargo };
 		} else {
 			const at = zones.findIndex(({ id }) => id === change.zone);
 			const counts = byCategory(paxByZone[at] ?? 0);

@@ -4,7 +4,7 @@ import { isRefusal } from "@/contract/refusal";
 import type { Database } from "../database/database";
 import { roundDown, roundUp } from "../numbers";
 
-import { type Balance, edgeAt, indexChange } from "./balance";
+import { type Balance, edgeAt, indexPerKg } from "./balance";
 import { calculateLoadsheet } from "./calculate";
 import { ENVELOPE_PHASES } from "./curve";
 import { changeLoad } from "./load-changes";
@@ -25,12 +25,13 @@ const SLACK = 0.01;
 function cargoMoves({ loading }: Balance, sheet: LoadsheetResult, stepKg: number) {
 	const moves: Move[] = [];
 	const offloads: Move[] = [];
-	loading.holds.forEach(({ id: from, armM }, at) => {
-		const mostSteps = roundDown(sheet.holds[at]!.massKg / stepKg);
-		const removed = indexChange(loading, -stepKg, armM);
+	loading.holds.forEach((hold, at) => {
+		const from = hold.id;
+		const mostSteps = roundDown(sheet.holds[at]!.partsKg.cargo / stepKg);
+		const removed = -stepKg * indexPerKg(loading, hold);
 		offloads.push({ from, stepKg, mostSteps, indexPerStep: removed });
 		for (const to of loading.holds.filter(({ id }) => id !== from)) {
-			moves.push({ from, to: to.id, stepKg, mostSteps, indexPerStep: removed + indexChange(loading, stepKg, to.armM) });
+			moves.push({ from, to: to.id, stepKg, mostSteps, indexPerStep: removed + stepKg * indexPerKg(loading, to) });
 		}
 	});
 	return { moves, offloads };
@@ -38,18 +39,25 @@ function cargoMoves({ loading }: Balance, sheet: LoadsheetResult, stepKg: number
 
 function seatMoves({ loading }: Balance, { zones, input }: LoadsheetResult): Move[] {
 	const vacancies = loading.zones
-		.map(({ id, armM, seats }, at) => ({ id, armM, free: seats - zones[at]!.seatsTaken }))
+		.map((zone, at) => ({ id: zone.id, perKg: indexPerKg(loading, zone), free: zone.seats - zones[at]!.seatsTaken }))
 		.filter(({ free }) => free > 0);
 	const moves: Move[] = [];
-	loading.zones.forEach(({ id: from, armM }, at) => {
+	loading.zones.forEach((zone, at) => {
+		const from = zone.id;
 		for (const [category, count] of Object.entries(byCategory(input.paxByZone[at]!))) {
 			if (count === 0 || category === INFANT) continue;
 			const stepKg = loading.passengerMassKg[category]!;
-			const indexPerM = stepKg / loading.index.constant;
-			for (const { id: to, armM: toM, free } of vacancies) {
+			for (const { id: to, perKg, free } of vacancies) {
 				if (to === from) continue;
 				const mostSteps = Math.min(count, free);
-				moves.push({ from, to, category, stepKg, mostSteps, indexPerStep: indexPerM * (toM - armM) });
+				moves.push({
+					from,
+					to,
+					category,
+					stepKg,
+					mostSteps,
+					indexPerStep: stepKg * (perKg - indexPerKg(loading, zone)),
+				});
 			}
 		}
 	});
@@ -85,6 +93,7 @@ function stepsToClear(reason: BlockReason, move: Move, edgeSlope: number): numbe
 			return category && reason.zone === from ? reason.overSeats : Infinity;
 		case "TRIM":
 			return 1;
+		case "CREW_SEATS":
 		case "FUEL_MAX":
 		case "FUEL_PLAN":
 			return Infinity;

@@ -53,7 +53,8 @@ export function readEntries(entries: Entries, aircraft: Aircraft, loading: Loadi
 	const input = {
 		dow: entries.dow ? required("dow", readMass(entries.dow)) : aircraft.dow,
 		doi: entries.doi === null ? aircraft.doi : required("doi", readDecimal(entries.doi)),
-		crew: entries.crew === null ? loading.crew.inDow : required("crew", readWholeNumber(entries.crew)),
+		crew: Object.fromEntries(loading.crew.map(({ id, inDow }) => [id, inDow])),
+		fuelDensity: loading.fuelByDensity?.[Math.floor((loading.fuelByDensity.length - 1) / 2)]?.density,
 		paxByZone: loading.zones.map(({ id }) => seated(id)),
 		cargoByHoldKg: loading.holds.map(({ id }) =>
 			optional(holdField(id), words.hold(id), readMass(entries.cargo[id] ?? NO_MASS)),

@@ -20,8 +20,8 @@ import {
 	type,
 } from "@/testing/loadsheet-screen";
 import { LOADING_FILE, sheetWith } from "@/testing/loadsheets";
-import { StandInServer } from "@/testing/stand-in-server";
 import { tablet } from "@/testing/tablet/hardware";
+import { TestServer } from "@/testing/test-server";
 
 jest.mock("expo-router", () => ({ router: { navigate: jest.fn() } }));
 
@@ -167,7 +167,7 @@ describe("faults that others have shipped", () => {
 		const holds = loading.holds.map((hold) => (hold.id === "3" ? { ...hold, maxKg: 3402 } : hold));
 		await openWithLoad(
 			{ "Hold 1": 1100, "Hold 4": 0 },
-			{ server: new StandInServer().publishSample({ loading: { ...loading, holds } }) },
+			{ server: new TestServer().publishSample({ loading: { ...loading, holds } }) },
 		);
 		act(() => setUnits({ mass: "lb" }));
 		type({ "Hold 3": "7,000" });
@@ -201,7 +201,7 @@ describe("faults that others have shipped", () => {
 
 	test("a breach of 0.001 blocks, and shows the digits that say why", async () => {
 		const zeroFuel = { ...LOADING_FILE.envelope.zeroFuel, forward: [40_000, 62_000].map((kg) => [kg, 40.857]) };
-		const server = new StandInServer().publishSample({ checks: [], envelope: { ...LOADING_FILE.envelope, zeroFuel } });
+		const server = new TestServer().publishSample({ checks: [], envelope: { ...LOADING_FILE.envelope, zeroFuel } });
 		await openWithLoad({ DOI: (48 - onTrna().indexZfw + 40.856).toFixed(5) }, { server });
 		expectFigure("ZFW", /Index 40\.856 \(40\.857 to/);
 		shows(/^Zero-fuel CG is 0\.000\d %MAC forward of its limit of 21\.\d{4}\.$/);
@@ -216,7 +216,7 @@ describe("faults that others have shipped", () => {
 	test("a new DOW leaves what was typed, is named in a banner, and ends a signing", async () => {
 		const server = await openWithLoad();
 		await tap("Finalise");
-		server.aircraft[0] = { ...server.aircraft[0], dow: 42_900 };
+		server.editAircraft({ dow: 42_900 });
 		await act(syncNow);
 		shows(/DOW.*42,600 kg.*42,900 kg/);
 		expect(screen.queryByLabelText("Commander")).toBeNull();

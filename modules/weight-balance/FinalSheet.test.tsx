@@ -134,7 +134,7 @@ test("a new edition can be given up, and a deleted edition's number is not used 
 test("a later sync leaves a final sheet as it was, and bars last-minute changes", async () => {
 	const server = await openWithLoad();
 	await finalise();
-	server.aircraft[0] = { ...server.aircraft[0], dow: 42_900 };
+	server.editAircraft({ dow: 42_900 });
 	server.publishDatabase({ version: "2" });
 	await act(syncNow);
 	await screen.findByText(/has changed since this sheet was finalised/);
@@ -226,7 +226,7 @@ describe("after a restart, with its tab unopened, a sheet is still reported", ()
 		const server = await openWithLoad();
 		await tap("Send TOW to Takeoff");
 		const told = await restart();
-		server.aircraft[0] = { ...server.aircraft[0], dow: 42_900 };
+		server.editAircraft({ dow: 42_900 });
 		await act(syncNow);
 		await waitFor(() => expect(told.current.sheet).toMatchObject({ standing: "preliminary", towKg: 64_800 }));
 

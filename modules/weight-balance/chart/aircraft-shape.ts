@@ -1,4 +1,5 @@
-import type { LoadingData } from "@/contract/database";
+import type { LoadingData, Position } from "@/contract/database";
+import { indexPerKg } from "@/engine/loadsheet/balance";
 
 /** Shares of the drawing's width. */
 const CABIN = { from: 0.1, to: 0.86 };
@@ -28,7 +29,13 @@ function extents<Station extends { armM: number }>(stations: Station[], mostM: n
 }
 
 /** Each zone and hold as a box centred on its arm. A database gives no lengths, so they come from the spacing. */
-export function compartments({ zones, holds, mac }: LoadingData, width: number) {
+export function compartments(loading: LoadingData, width: number) {
+	const { index, mac } = loading;
+	const withArm = <Place extends Position>(place: Place) => ({
+		...place,
+		armM: index.referenceArmM + indexPerKg(loading, place) * index.constant,
+	});
+	const [zones, holds] = [loading.zones.map(withArm), loading.holds.map(withArm)];
 	const armsM = [...zones, ...holds].map(({ armM }) => armM);
 	const spanM = Math.max(mac.lengthM, Math.max(...armsM) - Math.min(...armsM));
 	const cabin = extents(zones, spanM);

@@ -4,12 +4,12 @@ import { calculateLoadsheet } from "@/engine";
 import { fromUnit } from "@/formats/units";
 import { anyInput, loadingDatabase, sheetWith } from "@/testing/loadsheets";
 import { loadsheetRecord } from "@/testing/records";
-import { StandInServer } from "@/testing/stand-in-server";
+import { TestServer } from "@/testing/test-server";
 
 import { sheetPage } from "./sheet-page";
 
 const database = loadingDatabase();
-const saved = loadsheetRecord(new StandInServer().publishSample(), { standard: { dow: 42_300, doi: 41.5 } });
+const saved = loadsheetRecord(new TestServer().publishSample(), { standard: { dow: 42_300, doi: 41.5 } });
 
 const printed = (change, unit = "kg", superseded = false) =>
 	sheetPage({ ...saved, ...change }, unit, superseded)
