@@ -15,14 +15,13 @@ const LANDING = {
 	qnhHpa: 1013,
 	weightKg: 20_000,
 	flap: "30",
-	reversers: true,
 	melPenalties: [],
 };
 
 /** A valid landing, as a dispatcher's tablet would share it. */
 export const recordFor = (aircraft, changes = {}) =>
 	savedRecordSchema.parse({
-		format: 1,
+		format: 2,
 		kind: "landing",
 		id: randomUUID(),
 		userId: randomUUID(),
