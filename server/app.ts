@@ -14,6 +14,7 @@ import { describeApi } from "./http/openapi";
 import type { Routes } from "./http/routes";
 import { SECURITY_HEADERS } from "./http/security-headers";
 import { serveWebApp } from "./http/web-app";
+import { logRoutes } from "./log/routes";
 import { packageRoutes } from "./packages/routes";
 import { publishingRoutes } from "./publishing/routes";
 import { signInRoutes, signOutRoutes } from "./sessions/routes";
@@ -30,7 +31,7 @@ export interface HttpSettings {
 
 const FOR_EVERY_ROLE = [signOutRoutes, packageRoutes, deferralRoutes, inboxRoutes, weatherRoutes];
 const FOR_DISPATCHERS = [sendingRoutes];
-const FOR_ADMINS = [userRoutes, fleetRoutes, aircraftRoutes, publishingRoutes, weatherFeedRoutes];
+const FOR_ADMINS = [userRoutes, fleetRoutes, aircraftRoutes, publishingRoutes, weatherFeedRoutes, logRoutes];
 
 /** Long enough for the largest document over a slow link. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000;

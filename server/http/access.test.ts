@@ -43,6 +43,10 @@ const ROUTES = {
 	"GET /admin/publish": [ADMIN, OWN],
 	"POST /admin/publish": [ADMIN, OWN, () => ({ query: "?kind=airports&version=1", body: formWith(AIRPORTS) })],
 	"DELETE /admin/publish/:id": [ADMIN, OPERATORS, (air) => ({ id: air.mel.id })],
+	"POST /admin/publish/preview": [ADMIN, OWN, () => ({ query: "?kind=airports&version=1", body: formWith(AIRPORTS) })],
+	"DELETE /admin/fleets/:id": [ADMIN, OPERATORS, (air) => ({ id: air.otherFleet.id })],
+	"GET /admin/log": [ADMIN, OWN],
+	"GET /admin/log/export": [ADMIN, OWN],
 	"POST /admin/weather": [ADMIN, OWN, () => ({ body: {} })],
 };
 

@@ -2,7 +2,9 @@ import { type Migration, Migrator } from "kysely";
 
 import { createFirstTables } from "./first-tables";
 import { addAdminColumns } from "./migrations/admin";
+import { createFlightTables } from "./migrations/flights";
 import { createLogTable } from "./migrations/log";
+import { addSyncTables } from "./migrations/sync";
 import type { Db } from "./tables";
 
 /** Forward only. Never edit one that has been released: add the next. */
@@ -10,6 +12,8 @@ const MIGRATIONS: Record<string, Migration> = {
 	"0001-first-tables": { up: createFirstTables },
 	"0002-admin-columns": { up: addAdminColumns },
 	"0003-log": { up: createLogTable },
+	"0004-flights": { up: createFlightTables },
+	"0005-sync": { up: addSyncTables },
 };
 
 /** Brings the tables up to date. Servers that start at once take turns. */

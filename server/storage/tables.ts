@@ -4,6 +4,10 @@ import type { Operator, Role } from "@/contract/account";
 import type { PackageKind } from "@/contract/package";
 import type { Notam } from "@/contract/weather";
 
+import type { FlightTables } from "../flights/tables";
+import type { RestoreTables } from "../restores/tables";
+import type { TabletTables } from "../tablets/tables";
+
 import type { AdminTables } from "./admin-tables";
 
 /** SQLite takes no booleans or dates, so both databases hold flags as numbers and instants as ISO text. */
@@ -11,7 +15,7 @@ type Flag = 0 | 1;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
-export interface Tables extends AdminTables {
+export interface Tables extends AdminTables, FlightTables, RestoreTables, TabletTables {
 	/** `revision` is renewed by each change that a manifest could show. */
 	operators: Operator & { revision: string };
 	users: {

@@ -4,13 +4,10 @@ import { userSchema } from "@/contract/account";
 import { newUserSchema, userChangeSchema } from "@/contract/admin";
 
 import { idParams, type Routes } from "../http/routes";
-import { logRoutes } from "../log/routes";
 
 import { changeUser, createUser, listUsers } from "./queries";
 
 export const userRoutes: Routes = async (api, backend) => {
-	await api.register(logRoutes, backend);
-
 	api.get(
 		"/admin/users",
 		{ schema: { summary: "List the operator's users", response: { 200: z.array(userSchema) } } },
