@@ -54,7 +54,8 @@ export const takeoff = {
 		thrust: "Thrust",
 		entry: (runway: string, intersection: string | null) => `${runway} ${intersection ?? "full"}`,
 		flapSetting: (flap: string) => `Flaps ${flap}`,
-		closed: "Closed",
+		closed: "Closed by NOTAM",
+		shortened: "Shortened by NOTAM",
 		unreadable: "Check its entries",
 	},
 	cost: {

@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 
 import { toast } from "@/components/Toasts";
 
-import type { Gap } from "./form/read-conditions";
+import type { Gap } from "./form/gaps";
 import type { LayoutHandle } from "./layout/CalculationLayout";
 import { describeGaps, problemsOf } from "./words/gaps";
 

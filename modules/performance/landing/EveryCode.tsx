@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { EMPTY_LINE, Text } from "@/components/Text";
+import { RUNWAY_CODES } from "@/contract/conditions";
 import type { LandingResult } from "@/contract/landing";
 import { isRefusal, type Refusal } from "@/contract/refusal";
 import { worstRunwayCode } from "@/engine";
@@ -15,8 +16,6 @@ import { answerFigures } from "./distance-tile";
 
 const words = text.landing.codes;
 
-const CODES = [6, 5, 4, 3, 2, 1];
-
 function crosswindLimitOf(answer: LandingResult | Refusal) {
 	if (!isRefusal(answer)) return answer.windLimits?.crosswindKt;
 	return answer.refused === "CROSSWIND" ? answer.limitKt : undefined;
@@ -29,7 +28,7 @@ export function EveryCode({ database, input, braking, inUse }: SurfaceTableProps
 	return (
 		<SurfaceTable braking={braking}>
 			<Tiles>
-				{CODES.map((code) => {
+				{RUNWAY_CODES.map((code) => {
 					const answer = answers?.find((each) => each.code === code)?.answer;
 					const limitKt = answer && crosswindLimitOf(answer);
 					return (

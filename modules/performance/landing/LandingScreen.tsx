@@ -81,7 +81,7 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 			}
 			result={
 				<>
-					<Cautions screen="landing" checkedForm={checkedForm} />
+					<Cautions checkedForm={checkedForm} />
 					<Outcome readout={landing && landingReadout(landing, liveContext(checkedForm), units)}>
 						<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer} />
 					</Outcome>

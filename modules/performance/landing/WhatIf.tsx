@@ -2,7 +2,8 @@ import { calculateLanding } from "@/engine";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { gapsIn, readDepth } from "../form/read-conditions";
+import { gapsIn } from "../form/gaps";
+import { readDepth } from "../form/read-conditions";
 import { ContaminantFields } from "../inputs/SurfaceFields";
 import { Tile, type TileFigures, Tiles } from "../results/Tile";
 import type { CheckedForm } from "../useCheckedForm";

@@ -13,7 +13,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import type { Edit } from "../form/conditions-form";
-import type { Gap } from "../form/read-conditions";
+import type { Gap } from "../form/gaps";
 import { penaltiesReminder } from "../readout/reminders";
 import type { CheckedForm } from "../useCheckedForm";
 import { describeGaps } from "../words/gaps";

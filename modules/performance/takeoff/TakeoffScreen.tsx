@@ -65,7 +65,7 @@ function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 			}
 			result={
 				<>
-					<Cautions screen="takeoff" checkedForm={checkedForm} />
+					<Cautions checkedForm={checkedForm} />
 					<Outcome readout={result && takeoffReadout(result, liveContext(checkedForm), units)}>
 						<NoResult checkedForm={checkedForm} gaps={gaps} answer={answer}>
 							{form.condition === "contaminated" && <Setting {...NOT_PERMITTED} />}

@@ -89,10 +89,14 @@ function EveryRunway({ runways, ...props }: Props & { runways: Runway[] }) {
 /** One runway's full length, and each of its intersections. */
 function Entries({ checkedForm, input, runway }: Props & { runway: Runway }) {
 	const { length } = useUnits();
-	const { form, edit, closedRunways, aircraftData } = checkedForm;
+	const { form, edit, closedRunways, shortenedRunways, aircraftData } = checkedForm;
 	const { ident } = runway;
 	const asEntered = runwayFor(checkedForm, runway);
-	const closed = closedRunways.includes(ident) ? words.closed : undefined;
+	const warning = [
+		closedRunways.includes(ident) && words.closed,
+		!asEntered && words.unreadable,
+		shortenedRunways.includes(ident) && words.shortened,
+	].find(Boolean);
 	return [null, ...(runway.intersections ?? []).map(({ name }) => name)].map((intersection) => {
 		const run = asEntered && takeoffRun(asEntered.runway, asEntered.shortening, intersection);
 		return (
@@ -100,7 +104,7 @@ function Entries({ checkedForm, input, runway }: Props & { runway: Runway }) {
 				key={intersection ?? ""}
 				name={words.entry(ident, intersection)}
 				detail={run && !isRefusal(run) ? formatQuantity(run.toraM, length, "down") : undefined}
-				warning={closed ?? (asEntered ? undefined : words.unreadable)}
+				warning={warning || undefined}
 				chosen={ident === form.runway && intersection === form.intersection}
 				onPress={() => edit(() => ({ runway: ident, intersection }))}
 				database={aircraftData.database}
