@@ -18,7 +18,9 @@ export type FieldProblem =
 	| "looksLikeHpa"
 	| "qnhRangeHpa"
 	| "qnhRangeInHg"
-	| "notIcao";
+	| "notIcao"
+	| "notThousands"
+	| "notCodes";
 
 export type ParsedField<Value> = FieldResult<Value, FieldProblem>;
 
@@ -34,6 +36,25 @@ export function readQuantity({ text, unit }: Typed<MassUnit | LengthUnit>): Pars
 	const reading = readWholeNumber(figure);
 	return reading.state === "ok" ? ok(fromUnit(reading.value, unit)) : reading;
 }
+
+/** An aircraft's weight as kg: in full, or in thousands with one decimal, as a flight computer shows it. */
+export function readWeight(typed: Typed<MassUnit>): ParsedField<number> {
+	const [, thousands, hundreds, tonnes] = /^([1-9]\d{0,2})[.,](\d) ?(T)?$/.exec(tidy(typed.text)) ?? [];
+	if (tonnes && typed.unit !== "kg") return wrong("otherUnit");
+	if (thousands) return ok(fromUnit(Number(`${thousands}${hundreds}00`), typed.unit));
+	const reading = readQuantity(typed);
+	return reading.state === "wrong" && reading.problem === "notWhole" ? wrong("notThousands") : reading;
+}
+
+/** A runway condition code for each third: `3/3/2`, `3 3 2` or `332`. */
+export function readRunwayCodes(text: string): ParsedField<number[]> {
+	const typed = tidy(text);
+	if (typed === "") return EMPTY;
+	const codes = /^([0-6]) ?[/,.-]? ?([0-6]) ?[/,.-]? ?([0-6])$/.exec(typed);
+	return codes ? ok(codes.slice(1).map(Number)) : wrong("notCodes");
+}
+
+export const writeRunwayCodes = (codes: readonly number[]) => codes.join("/");
 
 const WIND_APART = /^(VRB|\d{1,3})°? ?[/ ] ?(\d{1,3})(?: ?(?:KT)? ?[G/] ?(\d{1,3}))? ?(KTS?|MPS)?$/;
 const WIND_JOINED = /^(VRB(?=\d)|\d{3}(?=\d\d))(\d{1,3})(?: ?G ?(\d{1,3}))? ?(KTS?|MPS)?$/;

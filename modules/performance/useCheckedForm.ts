@@ -1,99 +1,77 @@
-import { useLayoutEffect, useMemo } from "react";
+import { useLayoutEffect } from "react";
 
 import type { Airport } from "@/contract/airport";
-import type { MelItem } from "@/contract/mel";
-import type { Caution, Remarks } from "@/contract/records/remarks";
 import { readIcao } from "@/formats/fields";
+import { useFlight } from "@/hooks/useAircraft";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useAirports } from "@/hooks/usePublished";
-import { useUnits } from "@/hooks/useUnits";
-import type { SheetState } from "@/store/useHandoff";
-import { useWeather } from "@/store/useWeather";
 
-import { checkWeather, checkWeight, isAcknowledged } from "./cross-check";
-import { type SheetWeight, takeSheetWeight, typeAirport } from "./form/changes";
-import type { Change, ConditionsForm, Edit } from "./form/conditions-form";
-import { addedTo, type ParsedConditions, readConditions, valueOf } from "./form/read-conditions";
-import { type LatestMetar, latestMetar } from "./latest-metar";
-import { useHandoffInView } from "./useHandoffInView";
-import { penaltyLabel } from "./words/penalty-label";
+import { followSheet, typeAirport } from "./form/changes";
+import type { ConditionsForm, Edit } from "./form/conditions-form";
+import { valueOf } from "./form/gaps";
+import { useLegSheet } from "./form/leg-sheet";
+import { checkForm, type Role, screenOf, sheetWeightOf } from "./notices/check-form";
+import { closes, noticesFor, type RunwayNotice, shortens } from "./notices/runway-notices";
+import { useAirportReports } from "./notices/useAirportReports";
 
-type FormContext = {
-	aircraftData: AircraftData;
-	form: ConditionsForm;
-	edit: Edit;
-	airport: Airport | undefined;
-	metar: LatestMetar | undefined;
-	sheet: SheetState | null;
-	sheetWeight: SheetWeight;
-};
+type Props = { aircraftData: AircraftData; role: Role; form: ConditionsForm; edit: Edit; typedCg?: number };
 
 /** A form, read and held against everything else that the device knows. */
-export type CheckedForm = FormContext & {
-	parsed: ParsedConditions;
-	deferrals: MelItem[];
-	/** The idents that a notice closes. */
-	closedRunways: string[];
-	/** Those not yet acknowledged. */
-	cautions: Caution[];
-	remarks: Remarks;
-};
+export function useCheckedForm({ aircraftData, role, form, edit, typedCg }: Props) {
+	const code = valueOf(readIcao(form.airport));
+	const published = useAirport(code);
+	const icao = form.typedRunway ? code : published?.icao;
+	const reports = useAirportReports(icao, published?.magVarDeg);
+	const sheets = useLegSheet(aircraftData);
+	const flight = useFlight();
+	const checked = checkForm({ aircraftData, role, form, typedCg, published, flight, sheets, reports });
+	const [screen, sheetWeight] = [screenOf(role), sheetWeightOf(role)];
 
-type Editor = { edit: Edit; take: (sendId: string, change: Change) => void };
-
-export function useCheckedForm(
-	aircraftData: AircraftData,
-	form: ConditionsForm,
-	draft: Editor,
-	sheetWeight: SheetWeight,
-): CheckedForm {
-	const { edit, take } = draft;
-	const airport = useAirport(valueOf(readIcao(form.airport)));
 	// A code that was typed before its airport was published becomes a change of airport only now.
-	const arrived = airport?.icao === form.enteredFor ? undefined : airport?.icao;
+	const arrived = role !== "return" && published?.icao !== form.enteredFor ? published?.icao : undefined;
 	useLayoutEffect(() => {
 		if (arrived) edit(typeAirport(arrived, arrived));
 	}, [arrived, edit]);
 
-	const report = useWeather(({ reports }) => airport && reports[airport.icao]);
-	const metar = useMemo(() => latestMetar(report), [report]);
-
-	const { sheet, sheetForTakeoff, sheetForLanding } = useHandoffInView();
-	const sent = sheetWeight === "towKg" ? sheetForTakeoff : sheetForLanding;
-	const { mass } = useUnits();
+	// Once there are figures, the sheet behind them is noted, so that a later change to it can be announced.
+	const { followedSheet, parsed, cautions } = checked;
+	const isNoted = form.seenSheet?.isDraft === (followedSheet?.recordId === null);
+	const isAnnouncing = cautions.some(({ kind }) => kind === "sheetChanged");
+	const toNote = role !== "return" && parsed.conditions && !isNoted && !isAnnouncing ? followedSheet : null;
 	useLayoutEffect(() => {
-		if (sent) take(sent.sendId, takeSheetWeight(sent, sheetWeight, mass));
-	}, [mass, sent, sheetWeight, take]);
+		if (toNote) edit(followSheet(toNote, sheetWeight));
+	}, [edit, sheetWeight, toNote]);
 
-	return useMemo(
-		() => assess({ aircraftData, form, edit, airport, metar, sheet, sheetWeight }),
-		[airport, aircraftData, edit, form, metar, sheet, sheetWeight],
-	);
-}
+	const { notams, period } = reports;
+	const runwaysWith = (isMatch: (notice: RunwayNotice) => boolean) =>
+		(published?.runways ?? [])
+			.map(({ ident }) => ident)
+			.filter((ident) => noticesFor(notams, ident, period).some(isMatch));
 
-function assess(context: FormContext): CheckedForm {
-	const { aircraftData, form, airport, metar, sheet, sheetWeight } = context;
-	const { filledFrom, acknowledged } = form;
-	const parsed = readConditions(form, airport, aircraftData.melPenalties);
-	const weight = checkWeight(form, parsed.weightKg, sheet, sheetWeight);
-	const raised = [...weight.cautions, ...checkWeather(parsed, metar)];
 	return {
-		...context,
-		parsed,
-		closedRunways: [],
+		...checked,
+		aircraftData,
+		role,
+		screen,
+		form,
+		edit,
+		/** The airport's code, once it is one that can be calculated for. */
+		icao,
+		published,
+		/** The published airport, or one made of a typed runway. */
+		airport: parsed.airport,
+		reports,
+		/** The sheet in force or, with none, the draft. */
+		sheet: sheets.sheet,
+		sheetWeight,
 		deferrals: aircraftData.deferrals.map(({ item }) => item),
-		cautions: raised.filter((caution) => !isAcknowledged(caution, acknowledged)),
-		remarks: {
-			sheet: weight.sheet,
-			trim: weight.trim,
-			metar: filledFrom ? { observedAt: filledFrom.observedAt, sample: filledFrom.sample } : undefined,
-			addedPenalties: addedTo(aircraftData.melPenalties, form.addedPenalties).map((code) =>
-				penaltyLabel(aircraftData.database, code),
-			),
-			acknowledged: raised.filter((caution) => isAcknowledged(caution, acknowledged)),
-		},
+		/** The idents that a notice closes, and those that one shortens. */
+		closedRunways: runwaysWith((notice) => closes(notice, screen)),
+		shortenedRunways: runwaysWith(shortens),
 	};
 }
+
+export type CheckedForm = ReturnType<typeof useCheckedForm>;
 
 export function useAirport(icao: string | undefined): Airport | undefined {
 	const airports = useAirports();

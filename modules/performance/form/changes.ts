@@ -1,54 +1,62 @@
-import type { Airport } from "@/contract/airport";
-import type { Caution } from "@/contract/records/remarks";
-import type { MassUnit } from "@/contract/units";
-import { reciprocal } from "@/formats/airports/ident";
-import { writeTyped, writeWind } from "@/formats/fields";
-import { figureIn } from "@/formats/figures";
-import { magneticWind } from "@/formats/weather/metar";
-import type { SheetState } from "@/store/useHandoff";
+import type { RunwayCondition } from "@/contract/conditions";
+import { type Caution, WEATHER_FIELDS } from "@/contract/records/remarks";
+import { readIcao, writeTyped, writeWind } from "@/formats/fields";
 
+import type { SheetFigures } from "../form/leg-sheet";
 import type { LatestMetar } from "../latest-metar";
 
-import {
-	type Change,
-	type Closure,
-	type ConditionsForm,
-	NO_WEIGHT,
-	NOTHING_LOCAL,
-	sourceSheet,
-	WEATHER_FIELDS,
-	type WeatherField,
-} from "./conditions-form";
+import { type Change, type ConditionsForm, NOTHING_LOCAL, type WeatherField } from "./conditions-form";
+import { valueOf } from "./gaps";
+import type { TemporaryObstacle } from "./obstacles";
+import { asSeen, type SheetWeight } from "./sheet-weight";
+import { type Closure, withClosure } from "./shortening";
+import { BLANK_RUNWAY } from "./typed-runway";
 
 // Each change that touches more than its own field. Any other leaves the rest of the form alone.
 
-const WEIGHT_CAUTIONS: Caution["kind"][] = ["weight", "sheetChanged", "sheetBlocked"];
+const WEIGHT_CAUTIONS: Caution["kind"][] = ["weight", "sheetBlocked"];
+const ACKNOWLEDGEMENTS_KEPT = 40;
 
 const lapse = ({ acknowledged }: ConditionsForm, kinds: readonly string[]) =>
 	acknowledged.filter(({ kind }) => !kinds.includes(kind));
 
-/** `icao` is the published airport that the text names, if any. Another airport starts afresh. */
+/** Another airport starts afresh, but for a weight that is the loadsheet's. */
+function enterAirport(form: ConditionsForm, icao: string | undefined): Partial<ConditionsForm> {
+	if (!icao || icao === form.enteredFor) return {};
+	return form.enteredFor ? { enteredFor: icao, ...NOTHING_LOCAL, weight: null } : { enteredFor: icao };
+}
+
+/** `published` is the published airport that the text names, if any. Beside a typed runway, any code is an airport. */
 export const typeAirport =
-	(airport: string, icao: string | undefined): Change =>
-	(form) => {
-		if (!icao || icao === form.enteredFor) return { airport };
-		if (!form.enteredFor) return { airport, enteredFor: icao };
-		return { airport, enteredFor: icao, ...NOTHING_LOCAL, ...(!sourceSheet(form) && NO_WEIGHT) };
-	};
+	(airport: string, published: string | undefined): Change =>
+	(form) => ({ airport, ...enterAirport(form, form.typedRunway ? valueOf(readIcao(airport)) : published) });
+
+export const startTypedRunway: Change = (form) => ({
+	...enterAirport(form, valueOf(readIcao(form.airport))),
+	runway: null,
+	typedRunway: BLANK_RUNWAY,
+});
 
 export const chooseRunway =
 	(runway: string): Change =>
 	(form) => ({ runway, intersection: runway === form.runway ? form.intersection : null });
 
-/** Works close the pavement for both directions, so the opposite runway gets the mirror image. */
 export const closeRunway =
 	(ident: string, closure: Closure | null): Change =>
-	({ closures }) => {
-		const opposite = reciprocal(ident);
-		const { [ident]: _own, [opposite]: _mirrored, ...others } = closures;
-		if (!closure) return { closures: others };
-		return { closures: { ...others, [opposite]: { start: closure.end, end: closure.start }, [ident]: closure } };
-	};
+	({ closures }) => ({ closures: withClosure(closures, ident, closure) });
+
+export const setObstacles =
+	(ident: string, added: TemporaryObstacle[]): Change =>
+	({ obstacles }) => ({ obstacles: { ...obstacles, [ident]: added } });
+
+/** A dry runway has no codes to show, and none may linger unseen. */
+export const chooseCondition =
+	(condition: RunwayCondition): Change =>
+	({ codes }) => ({ condition, codes: condition === "dry" ? "" : codes });
+
+export const chooseOption =
+	(id: string, value: string): Change =>
+	({ options }) => ({ options: { ...options, [id]: value } });
 
 export const typeWeather =
 	<Field extends WeatherField>(field: Field, typed: ConditionsForm[Field]): Change =>
@@ -61,37 +69,36 @@ export const typeWeather =
 		};
 	};
 
-/** A value that the report lacks is emptied, so that an older one cannot pass for it. */
+/**
+ * A value that the report lacks is emptied, so that an older one cannot pass for it. `asked` is the form as it was at
+ * the tap: whatever has been typed since then stays.
+ */
 export const fillFromMetar =
-	({ wind, oatC, qnhHpa, pressure, observedAt, sample }: LatestMetar, airport: Airport): Change =>
+	({ station, magneticWind, oatC, qnhHpa, pressure, observedAt, sample }: LatestMetar, asked: ConditionsForm): Change =>
 	(form) => {
-		// The airport may have changed while the report was being fetched.
-		if (form.enteredFor !== airport.icao) return {};
-		const magnetic = wind && magneticWind(wind, airport.magVarDeg);
-		return {
-			wind: magnetic
-				? writeWind({ windDir: magnetic.directionDeg, windKt: magnetic.speedKt, gustKt: magnetic.gustKt })
-				: "",
+		const fields = WEATHER_FIELDS.filter((field) => form[field] === asked[field]);
+		if (form.enteredFor !== station || fields.length === 0) return {};
+		const reported = {
+			wind: magneticWind ? writeWind(magneticWind) : "",
 			oat: oatC === undefined ? "" : String(oatC),
 			qnh: qnhHpa && pressure ? writeTyped(qnhHpa, pressure.unit) : NOTHING_LOCAL.qnh,
-			filledFrom: { observedAt, sample, fields: [...WEATHER_FIELDS] },
-			acknowledged: lapse(form, WEATHER_FIELDS),
+		};
+		return {
+			...Object.fromEntries(fields.map((field) => [field, reported[field]])),
+			filledFrom: { source: "metar", observedAt, sample, fields },
+			acknowledged: lapse(form, fields),
 		};
 	};
 
-/** Rounded up, as the loadsheet and the result show it. */
-export const writeWeight = (kg: number, unit: MassUnit) => ({ text: figureIn(kg, unit, "up"), unit });
+export const typeWeight =
+	(weight: NonNullable<ConditionsForm["weight"]>): Change =>
+	(form) => ({ weight, seenSheet: null, acknowledged: lapse(form, WEIGHT_CAUTIONS) });
 
-export const setWeight =
-	(weight: ConditionsForm["weight"], weightFrom: ConditionsForm["weightFrom"] = null): Change =>
-	(form) => ({ weight, weightFrom, acknowledged: lapse(form, WEIGHT_CAUTIONS) });
-
-/** Which of a loadsheet's weights a screen works with. */
-export type SheetWeight = "towKg" | "lwKg";
-
-export const takeSheetWeight = (sheet: SheetState, which: SheetWeight, unit: MassUnit) =>
-	setWeight(writeWeight(sheet[which], unit), sheet);
+/** The weight follows this loadsheet from now on. */
+export const followSheet =
+	(sheet: SheetFigures, which: SheetWeight): Change =>
+	() => ({ weight: null, seenSheet: asSeen(sheet, which) });
 
 export const acknowledge =
 	(caution: Caution): Change =>
-	(form) => ({ acknowledged: [...lapse(form, [caution.kind]), caution] });
+	({ acknowledged }) => ({ acknowledged: [...acknowledged, caution].slice(-ACKNOWLEDGEMENTS_KEPT) });

@@ -2,15 +2,23 @@ import { z } from "zod";
 
 import { icaoSchema, instantSchema } from "@/contract/common";
 import { CONTAMINANTS, RUNWAY_CONDITIONS } from "@/contract/conditions";
-import { cautionSchema } from "@/contract/records/remarks";
+import { optionChoicesSchema } from "@/contract/options";
+import { cautionSchema, WEATHER_FIELDS } from "@/contract/records/remarks";
 import { unitsSchema } from "@/contract/units";
-import { sheetStateSchema } from "@/store/useHandoff";
+
+import { temporaryObstacleSchema } from "./obstacles";
+import { closureSchema } from "./shortening";
+import { typedRunwaySchema } from "./typed-runway";
 
 const typed = <Unit extends z.ZodType>(unit: Unit) => z.object({ text: z.string(), unit });
 
-const closureSchema = z.object({ start: typed(unitsSchema.shape.length), end: typed(unitsSchema.shape.length) });
-
-export const WEATHER_FIELDS = ["wind", "oat", "qnh"] as const;
+/** A loadsheet as the crew last saw it here. It is never calculated with: it only tells what has changed. */
+const seenSheetSchema = z.object({
+	isDraft: z.boolean(),
+	kg: z.number(),
+	trim: z.number().nullable(),
+	macPct: z.number().nullable(),
+});
 
 /** What the crew has typed and chosen, as far as Takeoff and Landing ask the same. */
 export const conditionsFormSchema = z.object({
@@ -18,47 +26,60 @@ export const conditionsFormSchema = z.object({
 	/** The airport that the rest was entered for. It outlasts a half-typed code. */
 	enteredFor: icaoSchema.nullable(),
 	runway: z.string().nullable(),
+	/** In place of `runway`. Only a landing has one. */
+	typedRunway: typedRunwaySchema.nullable(),
 	/** Only a takeoff has one. */
 	intersection: z.string().nullable(),
-	/** Temporary shortenings, by runway. */
+	/** By runway, as are the obstacles. */
 	closures: z.record(z.string(), closureSchema),
+	obstacles: z.record(z.string(), z.array(temporaryObstacleSchema)),
 	condition: z.enum(RUNWAY_CONDITIONS).nullable(),
 	contaminant: z.enum(CONTAMINANTS).nullable(),
 	depth: z.string(),
+	codes: z.string(),
 	wind: z.string(),
 	oat: z.string(),
 	qnh: typed(unitsSchema.shape.pressure),
-	/** `fields` are those that have not been edited since the fill. */
 	filledFrom: z
-		.object({ observedAt: instantSchema, sample: z.boolean(), fields: z.array(z.enum(WEATHER_FIELDS)) })
+		.object({
+			/** A METAR, or a saved record in which the weather had been typed. */
+			source: z.enum(["metar", "record"]),
+			observedAt: instantSchema,
+			sample: z.boolean(),
+			/** Those that have not been edited since. */
+			fields: z.array(z.enum(WEATHER_FIELDS)),
+		})
 		.nullable(),
-	weight: typed(unitsSchema.shape.mass),
-	/** `null` for a weight that was typed. */
-	weightFrom: z.union([sheetStateSchema, z.literal("takeoff")]).nullable(),
+	/** `null` leaves it to the loadsheet. */
+	weight: typed(unitsSchema.shape.mass).nullable(),
+	seenSheet: seenSheetSchema.nullable(),
 	flap: z.string().nullable(),
+	/** Only what the crew chose: the database's defaults fill the rest. */
+	options: optionChoicesSchema,
 	/** Codes of the database's penalties. */
 	addedPenalties: z.array(z.string()),
 	acknowledged: z.array(cautionSchema),
 });
 
 export type ConditionsForm = z.infer<typeof conditionsFormSchema>;
-export type Closure = z.infer<typeof closureSchema>;
+export type SeenSheet = z.infer<typeof seenSheetSchema>;
 export type WeatherField = (typeof WEATHER_FIELDS)[number];
 
 /** Gives the fields to replace, from the form as it stands. */
 export type Change<Form = ConditionsForm> = (form: Form) => Partial<Form>;
 export type Edit<Form = ConditionsForm> = (change: Change<Form>) => void;
 
-export const NO_WEIGHT = { weight: { text: "", unit: "kg" }, weightFrom: null } satisfies Partial<ConditionsForm>;
-
 /** All that is true of one airport only. */
 export const NOTHING_LOCAL = {
 	runway: null,
+	typedRunway: null,
 	intersection: null,
 	closures: {},
+	obstacles: {},
 	condition: null,
 	contaminant: null,
 	depth: "",
+	codes: "",
 	wind: "",
 	oat: "",
 	qnh: { text: "", unit: "hPa" },
@@ -68,12 +89,11 @@ export const NOTHING_LOCAL = {
 
 export const blankConditions = (icao: string | undefined): ConditionsForm => ({
 	...NOTHING_LOCAL,
-	...NO_WEIGHT,
 	airport: icao ?? "",
 	enteredFor: icao ?? null,
+	weight: null,
+	seenSheet: null,
 	flap: null,
+	options: {},
 	addedPenalties: [],
 });
-
-/** The loadsheet that the weight was taken from, as it stood then. */
-export const sourceSheet = ({ weightFrom }: ConditionsForm) => (weightFrom === "takeoff" ? null : weightFrom);

@@ -1,8 +1,7 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { z } from "zod";
 import { useStore } from "zustand";
 
-import { idSchema } from "@/contract/common";
 import type { Flight } from "@/contract/flight";
 import { useFlight } from "@/hooks/useAircraft";
 import { onForeground } from "@/services/device";
@@ -13,15 +12,12 @@ import type { Change } from "./conditions-form";
 
 /** Inputs outlast a restart during a turnaround, and never until another duty. */
 const KEPT_FOR_MS = 3 * 60 * 60_000;
-const SENDINGS_KEPT = 40;
 
 type Kept<Form> = {
 	/** The aircraft and the flight that `form` was entered for. */
 	subject: string;
 	form: Form | null;
 	editedAt: number;
-	/** The loadsheet's sendings that have been taken, so that each is taken once. */
-	taken: string[];
 };
 
 /** One screen's inputs. They belong to one aircraft and flight, and are emptied when either changes. */
@@ -29,8 +25,7 @@ export type Draft<Form> = {
 	store: PersistedStore<Kept<Form>>;
 	blank: (flight: Flight | null) => Form;
 	edit: (change: Change<Form>) => void;
-	/** As `edit`, but only the first time for each `sendId`. */
-	take: (sendId: string, change: Change<Form>) => void;
+	read: () => Form;
 };
 
 const subjectOf = ({ aircraftId, flight }: { aircraftId: string | null; flight: Flight | null }) =>
@@ -41,38 +36,46 @@ export const useSubject = () => useCockpit(subjectOf);
 const unlessExpired = <Form>(kept: Kept<Form>): Kept<Form> =>
 	kept.form && Math.abs(Date.now() - kept.editedAt) > KEPT_FOR_MS ? { ...kept, form: null } : kept;
 
-export function createDraft<Form>(name: string, schema: z.ZodType<Form>, blank: Draft<Form>["blank"]): Draft<Form> {
+export function createDraft<Form>({
+	name,
+	schema,
+	blank,
+	upgrade = (form) => form,
+}: {
+	name: string;
+	schema: z.ZodType<Form>;
+	blank: Draft<Form>["blank"];
+	upgrade?: (stored: unknown) => unknown;
+	shortLived: true;
+}): Draft<Form> {
 	const store = createUserStore<Kept<Form>>({
 		name,
-		format: 1,
-		schema: z
-			.object({ subject: z.string(), form: schema.nullable(), editedAt: z.number(), taken: z.array(idSchema) })
-			.transform(unlessExpired),
-		initial: { subject: "", form: null, editedAt: 0, taken: [] },
+		format: 2,
+		upgrade: (data) => z.looseObject({ form: z.looseObject({}).transform(upgrade).nullable() }).parse(data),
+		schema: z.object({ subject: z.string(), form: schema.nullable(), editedAt: z.number() }).transform(unlessExpired),
+		initial: { subject: "", form: null, editedAt: 0 },
 	});
 	// A tablet sleeps between duties far more often than it restarts.
 	onForeground(() => store.setState(unlessExpired));
 
+	function read() {
+		const [kept, cockpit] = [store.getState(), useCockpit.getState()];
+		return kept.subject === subjectOf(cockpit) && kept.form ? kept.form : blank(cockpit.flight);
+	}
+
 	function edit(change: Change<Form>) {
-		const cockpit = useCockpit.getState();
-		const subject = subjectOf(cockpit);
-		store.setState((kept) => {
-			const form = kept.subject === subject && kept.form ? kept.form : blank(cockpit.flight);
-			return { subject, form: { ...form, ...change(form) }, editedAt: Date.now() };
+		const form = read();
+		store.setState({
+			subject: subjectOf(useCockpit.getState()),
+			form: { ...form, ...change(form) },
+			editedAt: Date.now(),
 		});
 	}
 
-	function take(sendId: string, change: Change<Form>) {
-		const { taken } = store.getState();
-		if (taken.includes(sendId)) return;
-		store.setState({ taken: [...taken, sendId].slice(-SENDINGS_KEPT) });
-		edit(change);
-	}
-
-	return { store, blank, edit, take };
+	return { store, blank, edit, read };
 }
 
-export function useDraftForm<Form>({ store, blank }: Draft<Form>): Form {
+export function useDraft<Form>({ store, blank }: Draft<Form>): Form {
 	const subject = useSubject();
 	const flight = useFlight();
 	const form = useStore(store, (kept) => (kept.subject === subject ? kept.form : null));
@@ -82,5 +85,5 @@ export function useDraftForm<Form>({ store, blank }: Draft<Form>): Form {
 		if (store.getState().subject !== subject) store.setState({ subject, form: null });
 	}, [store, subject]);
 
-	return useMemo(() => form ?? blank(flight), [blank, flight, form]);
+	return form ?? blank(flight);
 }

@@ -1,10 +1,12 @@
 import { z } from "zod";
-import { create } from "zustand";
 
+import type { Flight } from "@/contract/flight";
 import { landingPhaseSchema } from "@/contract/landing";
 
+import { createDraft, useDraft } from "../form/draft";
+
 import { blankConditions, conditionsFormSchema } from "./conditions-form";
-import { createDraft } from "./draft";
+import { upgradeForm } from "./upgrade-form";
 
 export const LANDING_KINDS = ["destination", "return", "alternate"] as const;
 export type LandingKind = (typeof LANDING_KINDS)[number];
@@ -12,8 +14,10 @@ export type LandingKind = (typeof LANDING_KINDS)[number];
 const landingFormSchema = conditionsFormSchema.extend({
 	/** `null` is manual braking, whatever the database calls it. */
 	braking: z.string().nullable(),
-	reversers: z.boolean(),
 	phase: landingPhaseSchema,
+	vappAdd: z.string(),
+	/** In a return: for each part that the crew has changed, what Takeoff had at the time. */
+	changedFrom: z.record(z.string(), z.string()),
 });
 
 export type LandingForm = z.infer<typeof landingFormSchema>;
@@ -21,17 +25,36 @@ export type LandingForm = z.infer<typeof landingFormSchema>;
 const blank = (icao?: string): LandingForm => ({
 	...blankConditions(icao),
 	braking: null,
-	reversers: true,
 	phase: "inFlight",
+	vappAdd: "",
+	changedFrom: {},
 });
 
+const landingDraft = (name: string, airportOf?: (flight: Flight) => string) =>
+	createDraft<LandingForm>({
+		name,
+		schema: landingFormSchema,
+		blank: (flight) => blank(flight ? airportOf?.(flight) : undefined),
+		upgrade: (stored) => upgradeForm(stored, blank(), "lwKg"),
+		shortLived: true,
+	});
+
 export const landingDrafts = {
-	destination: createDraft("landing", landingFormSchema, (flight) => blank(flight?.destination)),
-	return: createDraft("landing-return", landingFormSchema, (flight) => blank(flight?.departure)),
-	alternate: createDraft("landing-alternate", landingFormSchema, () => blank()),
+	destination: landingDraft("landing", ({ destination }) => destination),
+	return: landingDraft("return"),
+	alternate: landingDraft("alternate"),
 };
 
-const useShown = create<{ kind: LandingKind }>(() => ({ kind: "destination" }));
+const shownDraft = createDraft<{ kind: LandingKind }>({
+	name: "landing-shown",
+	schema: z.object({ kind: z.enum(LANDING_KINDS) }),
+	blank: () => ({ kind: "destination" }),
+	shortLived: true,
+});
 
-export const useLandingKind = () => useShown(({ kind }) => kind);
-export const showLanding = (kind: LandingKind) => useShown.setState({ kind });
+/** Which of the flight's landings is on screen. */
+export const useLandingKind = () => useDraft(shownDraft).kind;
+export const showLanding = (kind: LandingKind) => shownDraft.edit(() => ({ kind }));
+
+/** Drops what the crew changed in the return. */
+export const followTakeoff = () => landingDrafts.return.edit(() => ({ changedFrom: {} }));

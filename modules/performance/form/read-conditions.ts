@@ -1,60 +1,43 @@
 import type { Airport, Runway } from "@/contract/airport";
 import { type Conditions, isLoose, type Shortening } from "@/contract/conditions";
-import {
-	type FieldProblem,
-	readIcao,
-	readQnh,
-	readQuantity,
-	readTemperature,
-	readWind,
-	type Wind,
-} from "@/formats/fields";
-import { EMPTY, ok, readDecimal, type FieldResult, wrong } from "@/formats/numbers";
-import type { text } from "@/i18n";
+import type { OptionChoices } from "@/contract/options";
+import { fillOptions } from "@/engine";
+import { readIcao, readQnh, readRunwayCodes, readTemperature, readWeight, readWind, type Wind } from "@/formats/fields";
+import { ok, readDecimal, wrong } from "@/formats/numbers";
+import type { AircraftData } from "@/hooks/useDatabase";
 
-import type { Closure, ConditionsForm } from "./conditions-form";
+import type { ConditionsForm } from "./conditions-form";
+import { chosen, type Gap, gapsIn, optional, valueOf } from "./gaps";
+import { runwayFor } from "./read-runway";
+import { readShortening, type Screen } from "./shortening";
+import { readTypedRunway } from "./typed-runway";
 
-export type FieldName = keyof typeof text.performance.fields;
-
-/** A field that stands between the form and a result. */
-export type Gap = { field: FieldName; problem: FieldProblem | "empty" | "unknownAirport" };
-
-type AnyParsedField<Value> = FieldResult<Value, Exclude<Gap["problem"], "empty">>;
+export { type Gap, gapsIn } from "./gaps";
 
 /** What could be read. `conditions` is there only when there is no gap. */
 export type ParsedConditions = {
 	gaps: Gap[];
 	conditions: Conditions | null;
+	/** The published airport, or one made of a typed runway. */
+	airport?: Airport;
 	runway?: Runway;
 	shortening?: Shortening | null;
 	wind?: Wind;
 	oatC?: number;
 	qnhHpa?: number;
 	weightKg?: number;
+	/** With the database's defaults. */
+	options: OptionChoices;
 };
 
-export const valueOf = <Value>(parsed: AnyParsedField<Value>) => (parsed.state === "ok" ? parsed.value : undefined);
-
-const chosen = <Value>(value: Value | null | undefined) => (value === null || value === undefined ? EMPTY : ok(value));
-
-export function gapsIn(readings: [FieldName, AnyParsedField<unknown>][]): Gap[] {
-	return readings.flatMap(([field, parsed]) =>
-		parsed.state === "ok" ? [] : { field, problem: parsed.state === "wrong" ? parsed.problem : "empty" },
-	);
-}
-
-function readClosed(typed: Closure["start"] | undefined) {
-	const parsed = typed ? readQuantity(typed) : EMPTY;
-	return parsed.state === "empty" ? ok(0) : parsed;
-}
-
-/** `null` where nothing is closed, and `undefined` where the text cannot be read. */
-export function readShortening(closure: Closure | undefined): Shortening | null | undefined {
-	const startM = valueOf(readClosed(closure?.start));
-	const endM = valueOf(readClosed(closure?.end));
-	if (startM === undefined || endM === undefined) return undefined;
-	return startM + endM > 0 ? { startM, endM } : null;
-}
+type Context = {
+	screen: Screen;
+	aircraftData: AircraftData;
+	/** The airport of the airport file that the form names. */
+	published: Airport | undefined;
+	/** The weight of the loadsheet that the form follows. */
+	sheetKg: number | undefined;
+};
 
 export function readDepth({ contaminant, depth }: Pick<ConditionsForm, "contaminant" | "depth">) {
 	if (!contaminant || !isLoose(contaminant)) return ok(null);
@@ -62,63 +45,103 @@ export function readDepth({ contaminant, depth }: Pick<ConditionsForm, "contamin
 	return parsed.state === "ok" && parsed.value < 0 ? wrong("negative") : parsed;
 }
 
-function readAirport(typed: string, airport: Airport | undefined): AnyParsedField<Airport> {
-	if (airport) return ok(airport);
-	const code = readIcao(typed);
-	return code.state === "ok" ? wrong("unknownAirport") : code;
+function readPlace(
+	form: ConditionsForm,
+	published: Airport | undefined,
+): Pick<ParsedConditions, "gaps" | "airport" | "runway"> {
+	const code = readIcao(form.airport);
+	if (form.typedRunway) {
+		if (code.state !== "ok") return { gaps: gapsIn([["airport", code]]) };
+		const typed = readTypedRunway(form.typedRunway, code.value, published);
+		return { ...typed, runway: typed.airport?.runways[0] };
+	}
+	const runway = published?.runways.find(({ ident }) => ident === form.runway);
+	const gaps = gapsIn([
+		["airport", code.state === "ok" && !published ? wrong("unknownAirport") : code],
+		["runway", chosen(runway)],
+	]);
+	return { gaps, airport: published, runway };
+}
+
+function readSurface(form: ConditionsForm) {
+	const { condition } = form;
+	const contaminant = condition === "contaminated" ? chosen(form.contaminant) : ok(null);
+	const depth = condition === "contaminated" ? readDepth(form) : ok(null);
+	const codes = optional(readRunwayCodes(condition === "dry" ? "" : form.codes));
+	return {
+		gaps: gapsIn([
+			["condition", chosen(condition)],
+			["contaminant", contaminant],
+			["depth", depth],
+			["codes", codes],
+		]),
+		surface: condition && {
+			condition,
+			contaminant: valueOf<Conditions["contaminant"]>(contaminant),
+			depthMm: valueOf<number | null>(depth),
+			rwycc: valueOf(codes),
+		},
+	};
+}
+
+/** A choice that a new database no longer offers is asked for again: its default may be the less safe one. */
+function readOptions(choices: OptionChoices, { screen, aircraftData }: Context) {
+	const declared = aircraftData.database.file.tables?.[screen]?.options ?? {};
+	const filled = Object.entries(fillOptions(declared, choices));
+	const options = Object.fromEntries(filled.filter(([id, value]) => (choices[id] ?? value) === value));
+	const gaps = Object.entries(declared).flatMap(([id, { label }]): Gap[] =>
+		Object.hasOwn(options, id) ? [] : [{ field: `options.${id}`, label, problem: "empty" }],
+	);
+	return { gaps, options };
 }
 
 /** A penalty that was added, and then deferred too, is one fault. */
 export const addedTo = (deferred: string[], added: string[]) => added.filter((code) => !deferred.includes(code));
 
-export function readConditions(
-	form: ConditionsForm,
-	airport: Airport | undefined,
-	deferredPenalties: string[],
-): ParsedConditions {
-	const runway = airport?.runways.find(({ ident }) => ident === form.runway);
-	const closure = runway && form.closures[runway.ident];
-	const contaminated = form.condition === "contaminated";
-	const depth = contaminated ? readDepth(form) : ok(null);
+export function readConditions(form: ConditionsForm, context: Context): ParsedConditions {
+	const { screen, aircraftData, published, sheetKg } = context;
+	const { airport, runway, ...place } = readPlace(form, published);
+	const shortened = runway && readShortening(form.closures[runway.ident], runway, screen);
+	const { surface, ...onRunway } = readSurface(form);
+	const { options, ...configured } = readOptions(form.options, context);
 	const wind = readWind(form.wind);
 	const oat = readTemperature(form.oat);
 	const qnh = readQnh(form.qnh);
-	const weight = readQuantity(form.weight);
+	const weight = form.weight ? readWeight(form.weight) : chosen(sheetKg);
 
-	const gaps = gapsIn([
-		["airport", readAirport(form.airport, airport)],
-		["runway", chosen(runway)],
-		["closedStart", readClosed(closure?.start)],
-		["closedEnd", readClosed(closure?.end)],
-		["condition", chosen(form.condition)],
-		["contaminant", contaminated ? chosen(form.contaminant) : ok(null)],
-		["depth", depth],
-		["wind", wind],
-		["oat", oat],
-		["qnh", qnh],
-		["weight", weight],
-		["flap", chosen(form.flap)],
-	]);
-	const shortening = readShortening(closure);
+	const gaps = [
+		...place.gaps,
+		...(shortened?.gaps ?? []),
+		...onRunway.gaps,
+		...gapsIn([
+			["wind", wind],
+			["oat", oat],
+			["qnh", qnh],
+			["weight", weight],
+			["flap", chosen(form.flap)],
+		]),
+		...configured.gaps,
+	];
 	const figures = { wind: valueOf(wind), oatC: valueOf(oat), qnhHpa: valueOf(qnh), weightKg: valueOf(weight) };
-	const partial = { ...figures, gaps, runway, shortening, conditions: null };
+	const partial = { ...figures, gaps, airport, runway, shortening: shortened?.shortening, options, conditions: null };
 
-	if (gaps.length > 0 || !airport || !runway || !form.condition || !form.flap) return partial;
+	const inUse = runway && runwayFor({ form, airport, screen }, runway);
+	if (gaps.length > 0 || !airport || !inUse || !surface || !form.flap) return partial;
 	if (wind.state !== "ok" || oat.state !== "ok" || qnh.state !== "ok" || weight.state !== "ok") return partial;
+	const { aircraft, melPenalties } = aircraftData;
 	const conditions: Conditions = {
 		icao: airport.icao,
 		elevationFt: airport.elevationFt,
-		runway,
-		shortening,
+		...inUse,
+		...surface,
 		...wind.value,
 		oatC: oat.value,
 		qnhHpa: qnh.value,
-		condition: form.condition,
-		contaminant: contaminated ? form.contaminant : null,
-		depthMm: valueOf<number | null>(depth),
-		melPenalties: [...deferredPenalties, ...addedTo(deferredPenalties, form.addedPenalties)],
+		melPenalties: [...melPenalties, ...addedTo(melPenalties, form.addedPenalties)],
 		weightKg: weight.value,
 		flap: form.flap,
+		options,
+		limits: aircraft.limits,
 	};
 	return { ...partial, conditions };
 }

@@ -1,20 +1,59 @@
 import type { LandingInput } from "@/contract/landing";
+import { readWholeNumber } from "@/formats/numbers";
 import type { AircraftData } from "@/hooks/useDatabase";
 
+import { useDraft } from "../form/draft";
+import { useSentWeight } from "../form/leg-sheet";
 import { useCheckedForm } from "../useCheckedForm";
 
-import { useDraftForm } from "./draft";
-import { landingDrafts, type LandingKind } from "./landing-form";
+import { followSheet } from "./changes";
+import type { Edit } from "./conditions-form";
+import { changeReturn, ownParts, returnForm, withTakeoffPenalties } from "./from-takeoff";
+import { gapsIn, optional, valueOf } from "./gaps";
+import { landingDrafts, type LandingForm, type LandingKind, showLanding } from "./landing-form";
+import { takeoffDraft } from "./takeoff-form";
+import { useTakeoffInView } from "./useTakeoffInView";
 
 /** One of the flight's landings, with the engine's input. */
 export function useLandingForm(aircraftData: AircraftData, kind: LandingKind) {
 	const draft = landingDrafts[kind];
-	const form = useDraftForm(draft);
-	const checkedForm = useCheckedForm(aircraftData, form, draft, kind === "return" ? "towKg" : "lwKg");
-	const { gaps, conditions } = checkedForm.parsed;
-	const { braking, reversers, phase } = form;
-	const input: LandingInput | null = conditions && { ...conditions, braking, reversers, phase };
-	return { ...checkedForm, form, edit: draft.edit, gaps, input };
+	const stored = useDraft(draft);
+	const takeoff = useTakeoffInView();
+	const isReturn = kind === "return";
+	const form = withTakeoffPenalties(isReturn ? returnForm(stored, takeoff) : stored, takeoff);
+
+	// Takeoff's penalties are stored with each change, since its form is gone before a long flight lands.
+	const edit: Edit<LandingForm> = (change) =>
+		draft.edit((before) => {
+			const now = takeoffDraft.read();
+			const penalised = withTakeoffPenalties(before, now);
+			return { ...penalised, ...(isReturn ? changeReturn(change, now) : change)(penalised) };
+		});
+
+	useSentWeight("landing", (sheet) => {
+		landingDrafts.destination.edit(followSheet(sheet, "lwKg"));
+		showLanding("destination");
+	});
+
+	const checkedForm = useCheckedForm({ aircraftData, role: kind, form, edit });
+	const { conditions } = checkedForm.parsed;
+	const additive = optional(readWholeNumber(form.vappAdd.replace(/^\s*\+/, "")));
+	const gaps = [...checkedForm.parsed.gaps, ...gapsIn([["vappAdd", additive]])];
+	const input: LandingInput | null =
+		conditions && gaps.length === 0
+			? { ...conditions, braking: form.braking, phase: form.phase, vappAddKt: valueOf(additive) }
+			: null;
+
+	return {
+		...checkedForm,
+		form,
+		edit,
+		gaps,
+		input,
+		takeoffPenalties: takeoff.addedPenalties,
+		/** In a return, the parts that differ from Takeoff. */
+		ownParts: isReturn ? ownParts(stored, takeoff) : [],
+	};
 }
 
 export type CheckedLanding = ReturnType<typeof useLandingForm>;

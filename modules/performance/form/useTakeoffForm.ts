@@ -1,15 +1,48 @@
+import type { TakeoffInput } from "@/contract/takeoff";
+import { readsCg } from "@/engine";
+import { readTemperature } from "@/formats/fields";
+import { readDecimal } from "@/formats/numbers";
 import type { AircraftData } from "@/hooks/useDatabase";
 
+import { useDraft } from "../form/draft";
+import { useSentWeight } from "../form/leg-sheet";
 import { useCheckedForm } from "../useCheckedForm";
 
-import { useDraftForm } from "./draft";
-import { readTakeoff, takeoffDraft } from "./takeoff-form";
+import { followSheet } from "./changes";
+import { gapsIn, optional, valueOf } from "./gaps";
+import { mayAssume, takeoffDraft } from "./takeoff-form";
+
+const { edit } = takeoffDraft;
 
 /** The takeoff's form, with the engine's input at the default V1. */
 export function useTakeoffForm(aircraftData: AircraftData) {
-	const form = useDraftForm(takeoffDraft);
-	const checkedForm = useCheckedForm(aircraftData, form, takeoffDraft, "towKg");
-	return { ...checkedForm, form, edit: takeoffDraft.edit, ...readTakeoff(form, checkedForm.parsed) };
+	const form = useDraft(takeoffDraft);
+	useSentWeight("takeoff", (sheet) => edit((sent) => ({ ...followSheet(sheet, "towKg")(sent), cg: "" })));
+
+	const needsCg = readsCg(aircraftData.database);
+	const cg = optional(readDecimal(needsCg ? form.cg.replace("%", "") : ""));
+	const cap = optional(readTemperature(mayAssume(form) ? form.maxAssumed : ""));
+	const checkedForm = useCheckedForm({ aircraftData, role: "takeoff", form, edit, typedCg: valueOf(cg) ?? undefined });
+	const { parsed, matchingSheet } = checkedForm;
+
+	const gaps = [
+		...parsed.gaps,
+		...gapsIn([
+			["cg", cg],
+			["maxAssumed", cap],
+		]),
+	];
+	const input: TakeoffInput | null =
+		parsed.conditions && gaps.length === 0
+			? {
+					...parsed.conditions,
+					intersection: form.intersection,
+					macPct: needsCg ? (valueOf(cg) ?? matchingSheet?.macPct) : undefined,
+					fullThrust: form.fullThrust,
+					maxAssumedTempC: valueOf(cap),
+				}
+			: null;
+	return { ...checkedForm, form, edit, needsCg, gaps, input };
 }
 
 export type CheckedTakeoff = ReturnType<typeof useTakeoffForm>;

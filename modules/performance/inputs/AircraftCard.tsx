@@ -1,22 +1,20 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { type ReactNode, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import type { Option } from "@/components/Chip";
-import { Row } from "@/components/Layout";
+import { Field } from "@/components/Field";
 import { Select } from "@/components/Select";
 import { Text } from "@/components/Text";
-import { UnitField } from "@/components/UnitField";
-import { formatQuantity } from "@/formats/figures";
+import { figureIn, formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
-import { setWeight, takeSheetWeight, writeWeight } from "../form/changes";
-import { sourceSheet } from "../form/conditions-form";
+import { followSheet, typeWeight } from "../form/changes";
 import type { CheckedForm } from "../useCheckedForm";
-import { joined } from "../words/figures";
 import type { Problems } from "../words/gaps";
+
+import { Cell, FieldRow } from "./FieldRow";
 
 const words = text.performance;
 
@@ -29,64 +27,87 @@ type Props = {
 	/** The screen's own field, beside the weight and the flaps. */
 	field?: ReactNode;
 	children: ReactNode;
+	/** Folded away unless it is in use. */
+	rare: ReactNode;
+	isRareInUse: boolean;
 };
 
-export function AircraftCard({ checkedForm, problems, flaps, field, children }: Props) {
-	const { form, edit, sheet, sheetWeight, remarks } = checkedForm;
-	const { weightKg } = checkedForm.parsed;
+export function AircraftCard({ checkedForm, problems, flaps, field, children, rare, isRareInUse }: Props) {
+	const { form, edit, role, sheet, followedSheet, sheetWeight } = checkedForm;
 	const { mass } = useUnits();
-	const source = sourceSheet(form);
-	const origin = source && remarks.sheet;
-	const changed = source && source[sheetWeight] !== sheet?.[sheetWeight];
-	const converted = weightKg !== undefined && form.weight.unit !== mass;
+	const [unfolded, setUnfolded] = useState(false);
+	// It stays open when its last entry is cleared, or the field would vanish under the finger.
+	if (isRareInUse && !unfolded) setUnfolded(true);
+	const offered = role !== "return" && sheet !== followedSheet ? sheet : null;
 
 	return (
 		<Card
 			title={words.cards.aircraft}
 			action={
-				sheet &&
-				(!source || changed) && (
-					<Button
-						kind="link"
-						label={words.weight.offer(formatQuantity(sheet[sheetWeight], mass, "up"))}
-						onPress={() => edit(takeSheetWeight(sheet, sheetWeight, mass))}
-					/>
-				)
+				<>
+					{offered && (
+						<Button
+							kind="link"
+							label={words.weight.offer(formatQuantity(offered[sheetWeight], mass, "up"))}
+							onPress={() => edit(followSheet(offered, sheetWeight))}
+						/>
+					)}
+					{!isRareInUse && (
+						<Button
+							kind="link"
+							label={unfolded ? words.fewer : words.more}
+							aria-expanded={unfolded}
+							onPress={() => setUnfolded(!unfolded)}
+						/>
+					)}
+				</>
 			}
 		>
-			<Row align="top">
-				<UnitField
-					label={words.fields.weight}
-					unit={mass}
-					value={converted ? writeWeight(weightKg, mass) : form.weight}
-					problem={problems.weight}
-					atFault={origin?.standing === "blocked"}
-					onChange={(typed) => edit(setWeight(typed))}
-					style={styles.weight}
-				/>
-				<Select
-					grow
-					label={words.fields.flap}
-					options={flaps}
-					value={form.flap}
-					problem={problems.flap}
-					onChange={(flap) => edit(() => ({ flap }))}
-				/>
+			<FieldRow>
+				<Cell width={128}>
+					<WeightField checkedForm={checkedForm} problem={problems.weight} />
+				</Cell>
+				<Cell width={88}>
+					<Select
+						label={words.fields.flap}
+						options={flaps}
+						value={form.flap}
+						problem={problems.flap}
+						onChange={(flap) => edit(() => ({ flap }))}
+					/>
+				</Cell>
 				{field}
-			</Row>
-			{origin && (
-				<Text look="small" tone={STANDING_SIGNALS[origin.standing] ?? (changed ? "caution" : "muted")}>
-					{joined([words.weight.source[origin.standing](origin.edition), changed && words.weight.changed])}
-				</Text>
-			)}
-			{form.weightFrom === "takeoff" && (
-				<Text look="small" tone="muted">
-					{words.weight.fromTakeoff}
+			</FieldRow>
+			{followedSheet && (
+				<Text look="small" tone={STANDING_SIGNALS[followedSheet.standing] ?? "muted"}>
+					{words.weight.source[followedSheet.standing](`edition ${followedSheet.edition}`)}
 				</Text>
 			)}
 			{children}
+			{unfolded && rare}
 		</Card>
 	);
 }
 
-const styles = StyleSheet.create({ weight: { flex: 1.2 } });
+function WeightField({ checkedForm, problem }: { checkedForm: CheckedForm; problem?: string }) {
+	const { form, edit, followedSheet } = checkedForm;
+	const { weightKg } = checkedForm.parsed;
+	const { mass } = useUnits();
+	// What was typed keeps its own unit until it is edited. Text that cannot be read is shown as it was typed.
+	const asTyped = form.weight && (form.weight.unit === mass || (weightKg === undefined && form.weight.text !== ""));
+	const inFull = weightKg === undefined ? "" : figureIn(weightKg, mass, "up");
+	const shown = asTyped && form.weight ? form.weight : { text: inFull, unit: mass };
+	const isInThousands = inFull !== "" && inFull.replace(/\D/g, "").length > shown.text.replace(/\D/g, "").length;
+	return (
+		<Field
+			label={words.fields.weight}
+			keypad="decimal"
+			suffix={shown.unit}
+			value={shown.text}
+			note={isInThousands ? `${inFull} ${mass}` : undefined}
+			problem={problem}
+			atFault={followedSheet?.standing === "blocked"}
+			onChange={(typed) => edit(typeWeight({ text: typed, unit: typed.length <= 1 ? mass : shown.unit }))}
+		/>
+	);
+}

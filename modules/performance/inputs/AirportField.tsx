@@ -15,12 +15,12 @@ const MOST_SUGGESTIONS = 5;
 
 type Props = { typed: string; edit: Edit };
 
-export function AirportField({ typed, problem, edit }: Props & { problem?: string }) {
+export function AirportField({ typed, problem, fixed, edit }: Props & { problem?: string; fixed: boolean }) {
 	const airports = useAirports();
 	const published = (code: string) => (airports.status === "ready" ? airports.value.find(tidy(code))?.icao : undefined);
 	return (
 		<Field
-			grow
+			readOnly={fixed}
 			selectTextOnFocus
 			label={words.fields.airport}
 			keypad="code"

@@ -11,16 +11,15 @@ import { PenaltiesCard } from "./PenaltiesCard";
 import { RunwayCard } from "./RunwayCard";
 import { WeatherCard } from "./WeatherCard";
 
-type Props = Pick<ComponentProps<typeof PenaltiesCard>, "costOf"> & {
+type Props = Pick<ComponentProps<typeof PenaltiesCard>, "costOf" | "takeoffPenalties"> & {
 	checkedForm: CheckedForm;
 	problems: Problems;
-	withIntersection?: boolean;
 	/** The screen's own aircraft card. */
 	children: ReactNode;
 };
 
 /** In portrait they stand two abreast, which leaves the result in view below them. */
-export function InputCards({ checkedForm, problems, withIntersection, costOf, children }: Props) {
+export function InputCards({ checkedForm, problems, takeoffPenalties, costOf, children }: Props) {
 	const { aircraftData, form, edit } = checkedForm;
 	const abreast = useFormFactor() === "portrait";
 	// With nothing to cost, the card need not follow the keystrokes.
@@ -28,7 +27,7 @@ export function InputCards({ checkedForm, problems, withIntersection, costOf, ch
 	return (
 		<Column style={abreast && styles.abreast}>
 			<Column grow={abreast}>
-				<RunwayCard checkedForm={checkedForm} problems={problems} withIntersection={withIntersection} />
+				<RunwayCard checkedForm={checkedForm} problems={problems} />
 				<WeatherCard checkedForm={checkedForm} problems={problems} />
 			</Column>
 			<Column grow={abreast}>
@@ -36,6 +35,7 @@ export function InputCards({ checkedForm, problems, withIntersection, costOf, ch
 				<PenaltiesCard
 					aircraftData={aircraftData}
 					addedPenalties={form.addedPenalties}
+					takeoffPenalties={takeoffPenalties}
 					edit={edit}
 					costOf={penalised ? costOf : null}
 				/>

@@ -22,13 +22,15 @@ const words = text.performance.penalties;
 type Props = {
 	aircraftData: AircraftData;
 	addedPenalties: string[];
+	/** Those of `addedPenalties` that only Takeoff can remove. */
+	takeoffPenalties?: string[];
 	edit: Edit;
 	/** What a penalty takes from the result on screen, where there is one. */
 	costOf: ((code: string) => string | undefined) | null;
 };
 
 /** The deferred items, which only MEL / CDL can clear, and those that the crew has added here. */
-export function PenaltiesCard({ aircraftData, addedPenalties, edit, costOf }: Props) {
+export function PenaltiesCard({ aircraftData, addedPenalties, takeoffPenalties, edit, costOf }: Props) {
 	const { database, deferrals, melPenalties } = aircraftData;
 	const [adding, setAdding] = useState(false);
 	const added = addedTo(melPenalties, addedPenalties);
@@ -65,12 +67,19 @@ export function PenaltiesCard({ aircraftData, addedPenalties, edit, costOf }: Pr
 				</Penalty>
 			))}
 			{added.map((code) => (
-				<Penalty key={code} title={penaltyLabel(database, code)} detail={words.added} cost={costOf?.(code) ?? ""}>
-					<IconButton
-						icon="close"
-						label={words.remove(penaltyLabel(database, code))}
-						onPress={() => edit(() => ({ addedPenalties: added.filter((each) => each !== code) }))}
-					/>
+				<Penalty
+					key={code}
+					title={penaltyLabel(database, code)}
+					detail={takeoffPenalties?.includes(code) ? words.addedOnTakeoff : words.added}
+					cost={costOf?.(code) ?? ""}
+				>
+					{!takeoffPenalties?.includes(code) && (
+						<IconButton
+							icon="close"
+							label={words.remove(penaltyLabel(database, code))}
+							onPress={() => edit(() => ({ addedPenalties: added.filter((each) => each !== code) }))}
+						/>
+					)}
 				</Penalty>
 			))}
 			{adding && (

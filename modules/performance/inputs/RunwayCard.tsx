@@ -1,134 +1,149 @@
-import { StyleSheet } from "react-native";
+import { useState } from "react";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { Select } from "@/components/Select";
-import { Text } from "@/components/Text";
-import { UnitField } from "@/components/UnitField";
 import type { Runway } from "@/contract/airport";
-import { useFormFactor } from "@/hooks/useFormFactor";
-import { useUnits } from "@/hooks/useUnits";
+import type { Shortening } from "@/contract/conditions";
+import { isRefusal } from "@/contract/refusal";
+import { takeoffRun } from "@/engine";
 import { text } from "@/i18n";
 
-import { chooseRunway, closeRunway } from "../form/changes";
-import type { Closure, Edit } from "../form/conditions-form";
+import { chooseRunway, closeRunway, startTypedRunway } from "../form/changes";
+import type { Edit } from "../form/conditions-form";
+import { NOTHING_CLOSED } from "../form/shortening";
+import { RunwayNotices } from "../notices/RunwayNotices";
 import type { CheckedForm } from "../useCheckedForm";
 import type { Problems } from "../words/gaps";
 
 import { AirportField, AirportSuggestions } from "./AirportField";
-import { ConditionSelect, ContaminantFields } from "./SurfaceFields";
+import { Cell, FieldRow } from "./FieldRow";
+import { ObstaclesDialog } from "./ObstaclesDialog";
+import { ShorteningFields } from "./ShorteningFields";
+import { SurfaceFields } from "./SurfaceFields";
+import { TypedRunwayFields } from "./TypedRunwayFields";
 
 const words = text.performance;
-
-const NOTHING_CLOSED: Closure = { start: { text: "", unit: "m" }, end: { text: "", unit: "m" } };
 
 /** No intersection has an empty name. */
 const FULL_LENGTH = "";
 
-type Props = { checkedForm: CheckedForm; problems: Problems; withIntersection?: boolean };
+/** More would push the other fields out of view. */
+const MOST_RUNWAY_CHIPS = 12;
 
-export function RunwayCard({ checkedForm, problems, withIntersection }: Props) {
-	const { form, edit, airport } = checkedForm;
-	const { runway } = checkedForm.parsed;
+type Props = { checkedForm: CheckedForm; problems: Problems };
+
+export function RunwayCard({ checkedForm, problems }: Props) {
+	const { form, edit, role, screen, published, closedRunways } = checkedForm;
+	const { runway, shortening } = checkedForm.parsed;
+	const { typedRunway } = form;
 	const closure = runway && form.closures[runway.ident];
-	const conditionFits = useFormFactor() !== "phone" && !withIntersection;
-	const condition = { condition: form.condition, problem: problems.condition, edit };
+	const idents = (published?.runways ?? []).map(({ ident }) => ident);
+	const nameOf = (ident: string) => (closedRunways.includes(ident) ? words.notices.closedRunway(ident) : ident);
+
 	return (
-		<Card
-			title={airport?.name ?? words.cards.runway}
-			action={
-				runway && (
-					<Button
-						kind="link"
-						label={closure ? words.shortening.remove : words.shortening.open}
-						onPress={() => edit(closeRunway(runway.ident, closure ? null : NOTHING_CLOSED))}
-					/>
-				)
-			}
-		>
-			<Row align="top">
-				<AirportField typed={form.airport} problem={problems.airport} edit={edit} />
-				<RunwaySelect runways={airport?.runways} ident={form.runway} problem={problems.runway} edit={edit} />
-				{withIntersection && <IntersectionSelect runway={runway} name={form.intersection} edit={edit} />}
-				{conditionFits && <ConditionSelect {...condition} style={styles.wide} />}
-			</Row>
-			{!airport && <AirportSuggestions typed={form.airport} edit={edit} />}
-			{!conditionFits && <ConditionSelect {...condition} />}
-			{form.condition === "contaminated" && (
-				<ContaminantFields
-					labels={words.fields}
-					contaminant={form.contaminant}
-					depth={form.depth}
-					contaminantProblem={problems.contaminant}
-					depthProblem={problems.depth}
-					edit={edit}
-				/>
+		<Card title={published?.name ?? words.cards.runway} action={<RunwayActions checkedForm={checkedForm} />}>
+			<FieldRow>
+				<Cell width={80}>
+					<AirportField typed={form.airport} problem={problems.airport} edit={edit} fixed={role === "return"} />
+				</Cell>
+				{typedRunway ? (
+					<TypedRunwayFields typed={typedRunway} needsElevation={!published} problems={problems} edit={edit} />
+				) : (
+					<Cell width={runway && closedRunways.includes(runway.ident) ? 140 : 92}>
+						<Select
+							label={words.fields.runway}
+							options={idents.map((ident) => ({ value: ident, label: nameOf(ident) }))}
+							value={form.runway}
+							disabled={!published}
+							problem={problems.runway}
+							onChange={(chosen) => edit(chooseRunway(chosen))}
+						/>
+					</Cell>
+				)}
+				{screen === "takeoff" && (
+					<Cell width={92}>
+						<IntersectionSelect runway={runway} shortening={shortening} name={form.intersection} edit={edit} />
+					</Cell>
+				)}
+				<SurfaceFields form={form} problems={problems} edit={edit} />
+			</FieldRow>
+			{!published && !typedRunway && role !== "return" && <AirportSuggestions typed={form.airport} edit={edit} />}
+			{!runway && !typedRunway && idents.length > 0 && idents.length <= MOST_RUNWAY_CHIPS && (
+				<Row wrap gap="tight">
+					{idents.map((ident) => (
+						<Chip
+							key={ident}
+							label={nameOf(ident)}
+							aria-label={`${words.fields.runway} ${nameOf(ident)}`}
+							tone={closedRunways.includes(ident) ? "danger" : undefined}
+							onPress={() => edit(chooseRunway(ident))}
+						/>
+					))}
+				</Row>
 			)}
-			{runway && closure && <ClosureFields ident={runway.ident} closure={closure} problems={problems} edit={edit} />}
+			{runway && <RunwayNotices ident={runway.ident} checkedForm={checkedForm} />}
+			{runway && closure && <ShorteningFields ident={runway.ident} closure={closure} problems={problems} edit={edit} />}
 		</Card>
 	);
 }
 
-type RunwayProps = { runways: Runway[] | undefined; ident: string | null; problem?: string; edit: Edit };
-
-function RunwaySelect({ runways, ident, problem, edit }: RunwayProps) {
+function RunwayActions({ checkedForm }: Pick<Props, "checkedForm">) {
+	const { form, edit, role, screen, airport } = checkedForm;
+	const { runway } = checkedForm.parsed;
+	const [listing, setListing] = useState(false);
+	const added = (runway && form.obstacles[runway.ident]) ?? [];
 	return (
-		<Select
-			grow
-			label={words.fields.runway}
-			options={(runways ?? []).map((runway) => ({ value: runway.ident, label: runway.ident }))}
-			value={ident}
-			disabled={!runways}
-			problem={problem}
-			onChange={(chosen) => edit(chooseRunway(chosen))}
-		/>
+		<>
+			{screen === "takeoff" && runway && (
+				<Button kind="link" label={words.obstacles.open(added.length)} onPress={() => setListing(true)} />
+			)}
+			{screen === "landing" && role !== "return" && (
+				<Button
+					kind="link"
+					label={form.typedRunway ? words.typedRunway.stop : words.typedRunway.start}
+					onPress={() => edit(form.typedRunway ? () => ({ typedRunway: null }) : startTypedRunway)}
+				/>
+			)}
+			{runway && !form.typedRunway && !form.closures[runway.ident] && (
+				<Button
+					kind="link"
+					label={words.shortening.open}
+					onPress={() => edit(closeRunway(runway.ident, NOTHING_CLOSED))}
+				/>
+			)}
+			{listing && airport && runway && (
+				<ObstaclesDialog
+					airport={airport}
+					runway={runway}
+					added={added}
+					edit={edit}
+					onClose={() => setListing(false)}
+				/>
+			)}
+		</>
 	);
 }
 
-function IntersectionSelect({ runway, name, edit }: { runway: Runway | undefined; name: string | null; edit: Edit }) {
-	const entries = (runway?.intersections ?? []).map((entry) => ({ value: entry.name, label: entry.name }));
+type IntersectionProps = { runway?: Runway; shortening?: Shortening | null; name: string | null; edit: Edit };
+
+/** One that a shortening has closed is not offered, but stays while it is chosen, so that the refusal can be read. */
+function IntersectionSelect({ runway, shortening, name, edit }: IntersectionProps) {
+	const open = (runway?.intersections ?? []).filter(
+		(entry) => entry.name === name || (runway && !isRefusal(takeoffRun(runway, shortening, entry.name))),
+	);
 	return (
 		<Select
-			grow
 			label={words.fields.intersection}
-			options={[{ value: FULL_LENGTH, label: text.takeoff.fullLength }, ...entries]}
+			options={[
+				{ value: FULL_LENGTH, label: words.fullLength },
+				...open.map((entry) => ({ value: entry.name, label: entry.name })),
+			]}
 			value={runway ? (name ?? FULL_LENGTH) : null}
 			disabled={!runway}
 			onChange={(chosen) => edit(() => ({ intersection: chosen === FULL_LENGTH ? null : chosen }))}
 		/>
 	);
 }
-
-const ENDS = [
-	["start", "closedStart"],
-	["end", "closedEnd"],
-] as const;
-
-type ClosureProps = { ident: string; closure: Closure; problems: Problems; edit: Edit };
-
-function ClosureFields({ ident, closure, problems, edit }: ClosureProps) {
-	const { length } = useUnits();
-	return (
-		<>
-			<Row align="top">
-				{ENDS.map(([end, field]) => (
-					<UnitField
-						key={end}
-						grow
-						label={words.fields[field]}
-						unit={length}
-						value={closure[end]}
-						problem={problems[field]}
-						onChange={(typed) => edit(closeRunway(ident, { ...closure, [end]: typed }))}
-					/>
-				))}
-			</Row>
-			<Text look="small" tone="muted">
-				{words.shortening.bothWays}
-			</Text>
-		</>
-	);
-}
-
-const styles = StyleSheet.create({ wide: { flex: 1.7 } });

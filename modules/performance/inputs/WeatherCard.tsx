@@ -13,6 +13,7 @@ import { text } from "@/i18n";
 
 import { typeWeather } from "../form/changes";
 import type { Edit, WeatherField } from "../form/conditions-form";
+import { varyingTailwind } from "../notices/check-weather";
 import type { CheckedForm } from "../useCheckedForm";
 import { joined } from "../words/figures";
 import type { Problems } from "../words/gaps";
@@ -21,8 +22,10 @@ import { MetarButton, MetarNotes } from "./MetarFill";
 
 const words = text.performance;
 
+const knots = (value: number) => `${formatNumber(value, 1)} kt`;
+const direction = (degrees: number) => `${String(degrees).padStart(3, "0")}°`;
+
 function describeWind({ headwindKt, tailwindKt, crosswindKt, crosswindFrom }: WindComponents) {
-	const knots = (value: number) => `${formatNumber(value, 1)} kt`;
 	return joined([
 		tailwindKt > 0 ? words.air.tailwind(knots(tailwindKt)) : words.air.headwind(knots(headwindKt)),
 		words.air.crosswind(knots(crosswindKt), crosswindFrom),
@@ -30,21 +33,25 @@ function describeWind({ headwindKt, tailwindKt, crosswindKt, crosswindFrom }: Wi
 }
 
 export function WeatherCard({ checkedForm, problems }: { checkedForm: CheckedForm; problems: Problems }) {
-	const { form, edit, airport, metar } = checkedForm;
+	const { form, edit, airport, published } = checkedForm;
+	const { metar, now } = checkedForm.reports;
 	const { runway, wind, qnhHpa } = checkedForm.parsed;
 	const { pressure } = useUnits();
 	const components = runway && wind && windComponents(wind, runway.headingDeg);
 	const windLine = components && describeWind(components);
 	const hasTailwind = !!components?.tailwindKt;
 	const altitudeFt = airport && qnhHpa !== undefined ? pressureAltitudeFt(airport.elevationFt, qnhHpa) : null;
+	const varying =
+		metar && published && runway && wind && varyingTailwind(metar, published.magVarDeg, runway.headingDeg, wind);
 
 	function source(field: WeatherField, typed: string) {
 		if (!form.filledFrom?.fields.includes(field)) return undefined;
-		return typed === "" ? words.metar.lacking : words.metar.source;
+		if (typed !== "") return words.metar.source[form.filledFrom.source];
+		return field === "wind" && metar?.wind ? words.metar.trueWind : words.metar.lacking;
 	}
 
 	return (
-		<Card title={words.cards.weather} action={<MetarButton airport={airport} metar={metar} edit={edit} />}>
+		<Card title={words.cards.weather} action={<MetarButton checkedForm={checkedForm} />}>
 			<Row align="top">
 				<AirField name="wind" typed={form.wind} note={source("wind", form.wind)} problem={problems.wind} edit={edit} />
 				<AirField name="oat" typed={form.oat} note={source("oat", form.oat)} problem={problems.oat} edit={edit} />
@@ -60,12 +67,15 @@ export function WeatherCard({ checkedForm, problems }: { checkedForm: CheckedFor
 			</Row>
 			<Column gap="hair">
 				<Text look="small" tone={hasTailwind ? "caution" : "muted"}>
-					{windLine ?? EMPTY_LINE}
+					{joined([windLine, altitudeFt !== null && words.air.pressureAltitude(`${formatNumber(altitudeFt)} ft`)]) ||
+						EMPTY_LINE}
 				</Text>
-				<Text look="small" tone="muted">
-					{altitudeFt === null ? EMPTY_LINE : words.air.pressureAltitude(`${formatNumber(altitudeFt)} ft`)}
-				</Text>
-				{form.filledFrom && <MetarNotes filledFrom={form.filledFrom} metar={metar} />}
+				{varying && (
+					<Text look="small" tone="caution">
+						{words.metar.varies(direction(varying.fromDeg), direction(varying.toDeg), knots(varying.tailwindKt))}
+					</Text>
+				)}
+				{form.filledFrom && <MetarNotes filledFrom={form.filledFrom} metar={metar} now={now} />}
 			</Column>
 		</Card>
 	);

@@ -1,0 +1,57 @@
+import type { Runway } from "@/contract/airport";
+import type { Conditions } from "@/contract/conditions";
+import type { Caution } from "@/contract/records/remarks";
+
+import type { Change, ConditionsForm } from "../form/conditions-form";
+import type { Screen } from "../form/shortening";
+
+import { isBetterThanReport, isReportEntered, reportedFields } from "./condition-report";
+import { describeEntered, describeReport } from "./describe-notice";
+import { closes, isConditionReport, type RunwayNotice, shortens } from "./runway-notices";
+import { applyShortening, compareShortening, noticedShortening } from "./shortening-notice";
+
+type InUse = {
+	screen: Screen;
+	form: ConditionsForm;
+	runway: Runway;
+	shortening: Conditions["shortening"];
+	conditions: Conditions | null;
+};
+
+/** A notice of the runway in use, and what the crew can do about it. */
+export type CheckedNotice = RunwayNotice & {
+	cautions: Caution[];
+	/** Enters what was read of it. There is none once the inputs agree, or where nothing was read. */
+	apply?: Change;
+};
+
+export function checkNotice(
+	notice: RunwayNotice,
+	{ screen, form, runway, shortening, conditions }: InUse,
+): CheckedNotice {
+	const { effect, expired } = notice;
+	const { id, start, end, endKind } = notice.notam;
+	const about = { runway: runway.ident, notam: { id, start, end, endKind } };
+	const cautions: Caution[] = closes(notice, screen) ? [{ kind: "closed", ...about }] : [];
+	const changes: Change[] = [];
+
+	if (shortens(notice)) {
+		const noticed = noticedShortening(effect, screen);
+		const shortfall = noticed ? compareShortening(runway, shortening, noticed, screen) : {};
+		if (shortfall) cautions.push({ kind: "shortened", ...about, ...shortfall });
+		if (noticed && shortfall) changes.push(applyShortening(runway, noticed, screen));
+	}
+	if (isConditionReport(effect) && !expired) {
+		if (conditions && isBetterThanReport(conditions, effect))
+			cautions.push({
+				kind: "surface",
+				...about,
+				entered: describeEntered(conditions),
+				reported: describeReport(effect),
+			});
+		if (!isReportEntered(form, effect)) changes.push(() => reportedFields(effect));
+	}
+
+	const apply: Change = (now) => Object.assign({}, ...changes.map((change) => change(now)));
+	return { ...notice, cautions, apply: changes.length > 0 ? apply : undefined };
+}
