@@ -1,10 +1,11 @@
 import { readWeightData } from "../aircraft/plausibility";
-import { compareAirportFiles } from "../publishing/runway-changes";
 import { readDataFile } from "../publishing/data-files";
 import { readDocumentFormat } from "../publishing/document-format";
+import { compareAirportFiles } from "../publishing/runway-changes";
+import { readWeatherFeed } from "../weather/read-feed";
 
 /** Arguments and results are copied between threads, so they are plain data. A job returns its refusal. */
-const JOBS = { readDataFile, readDocumentFormat, compareAirportFiles, readWeightData };
+const JOBS = { readDataFile, readDocumentFormat, compareAirportFiles, readWeightData, readWeatherFeed };
 
 export type Jobs = typeof JOBS;
 
