@@ -1,5 +1,8 @@
 import { execFileSync } from "node:child_process";
-import { existsSync, readFileSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { rootCertificates } from "node:tls";
 
 const ask = (program, ...command) =>
 	JSON.parse(
@@ -29,7 +32,14 @@ const { manifest } = config._internal.modResults.android.manifest;
 const linked = { ios: linkedLibraries("ios"), android: linkedLibraries("android") };
 
 it.each(["ios", "android"])("links the native libraries on %s, although they are devDependencies", (platform) => {
-	const needed = ["react-native-pdf", "react-native-blob-util", "expo-secure-store", "expo-file-system", "expo-print"];
+	const needed = [
+		"react-native-pdf",
+		"react-native-blob-util",
+		"expo-secure-store",
+		"expo-file-system",
+		"expo-print",
+		"expo-keep-awake",
+	];
 	expect(linked[platform]).toEqual(expect.arrayContaining(needed));
 });
 
@@ -54,4 +64,54 @@ it("runs on a tablet in either orientation", () => {
 	expect(config.ios.supportsTablet).toBe(true);
 	expect(infoPlist["UISupportedInterfaceOrientations~ipad"]).toHaveLength(4);
 	expect(manifest.application[0].activity[0].$["android:screenOrientation"]).toBe("unspecified");
+});
+
+it("trusts only the system's certificate authorities unless it is told of another", () => {
+	expect(manifest.application[0].$).not.toHaveProperty("android:networkSecurityConfig");
+});
+
+describe("the generated projects", () => {
+	const [authority] = rootCertificates;
+	const copy = mkdtempSync(path.join(tmpdir(), "efb-prebuild-"));
+	const generated = (file) => readFileSync(path.join(copy, file), "utf8");
+
+	function prebuild(authorityFile, ...options) {
+		writeFileSync(path.join(copy, "authority.pem"), authorityFile);
+		execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "prebuild", "--no-install", ...options], {
+			cwd: copy,
+			env: { ...process.env, EXPO_OFFLINE: "1", SERVER_CA_FILE: "authority.pem" },
+			stdio: "pipe",
+		});
+	}
+
+	beforeAll(() => {
+		for (const name of ["app.json", "assets", "package.json", "plugins"]) {
+			cpSync(name, path.join(copy, name), { recursive: true });
+		}
+		symlinkSync(path.resolve("node_modules"), path.join(copy, "node_modules"), "junction");
+		prebuild(`${authority}\nA private key may follow.\n`);
+	}, 180_000);
+	afterAll(() => rmSync(copy, { recursive: true }));
+
+	it("adopt the scene life cycle, without which an iPad ends an app built with Xcode 27 at launch", () => {
+		expect(generated("ios/FlightCrewPerformance/Info.plist")).toContain("EXExpoAppSceneDelegate");
+		const delegate = generated("ios/FlightCrewPerformance/AppDelegate.swift");
+		expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+		expect(delegate).not.toContain("UIWindow(frame:");
+	});
+
+	it("trust the operator's one authority on Android, never the user's, and allow plain HTTP only in development", () => {
+		const rules = (variant) => generated(`android/app/src/${variant}/res/xml/network_security_config.xml`);
+		expect(generated("android/app/src/main/AndroidManifest.xml")).toContain('"@xml/network_security_config"');
+		expect(rules("main").match(/(?<=certificates src=")[^"]+/g)).toEqual(["system", "@raw/server_authority"]);
+		expect(generated("android/app/src/main/res/raw/server_authority.pem").replace(/\s/g, "")).toBe(
+			authority.replace(/\s/g, ""),
+		);
+		expect(rules("main")).toContain('cleartextTrafficPermitted="false"');
+		expect(rules("debug")).toContain('cleartextTrafficPermitted="true"');
+	});
+
+	it("are not made with an authority file that holds no certificate", () => {
+		expect(() => prebuild("Not a certificate", "--platform=android")).toThrow("SERVER_CA_FILE must name a certificate");
+	});
 });
