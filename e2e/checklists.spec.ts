@@ -1,4 +1,5 @@
 import { buildSampleChecklists } from "@/sample/library/checklists";
+import { LONG_CHECKLIST } from "@/testing/long-checklist";
 
 import {
 	button,
@@ -98,4 +99,26 @@ test("a revision clears the ticks of the checklist that it changes", async ({ pa
 	await row(page, "Smoke").click();
 	await page.reload();
 	await expect(page.getByRole("heading", { name: "Smoke / fumes 100% (A&B) #2?" })).toBeVisible();
+});
+
+test("a long checklist keeps its next item in view through ticks, a reopening, a reset and its undoing", async ({
+	page,
+	server,
+}) => {
+	await publish(await server.apiAs("admin"), { kind: "checklists", typeCode: "TN18", version: "2" }, LONG_CHECKLIST);
+	await sync(page);
+	await chooseAircraft(page, "F-DEMA");
+	await openChecklist(page, "Cockpit preparation");
+	await item(page, 0).dblclick();
+	await expect(shown(page, "1 of 45 ticked")).toBeVisible();
+	await tick(page, 1, 30);
+	await expect(item(page, 30)).toBeInViewport({ ratio: 1 });
+
+	await button(page, "Back").click();
+	await row(page, "Cockpit preparation").click();
+	await expect(item(page, 30)).toBeInViewport({ ratio: 1 });
+	await button(page, "Reset").click();
+	await expect(item(page, 0)).toBeInViewport({ ratio: 1 });
+	await button(page, "Undo").click();
+	await expect(item(page, 30)).toBeInViewport({ ratio: 1 });
 });

@@ -9,6 +9,8 @@ export const checklists = {
 	completedAt: (time: string) => `Completed ${time}`,
 	reset: "Reset",
 	resetAll: "Reset all",
+	allReset: "All checklists are reset",
+	undo: "Undo",
 	revised: "Revised",
 	revisedSince: { title: "This checklist has been revised", detail: "Your ticks were cleared. Start from the top." },
 	noFlight: {

@@ -1,7 +1,8 @@
-import { Pressable } from "react-native";
+import type { Ref } from "react";
+import { Pressable, type View } from "react-native";
 
 import { Icon } from "@/components/Icon";
-import { Row } from "@/components/Layout";
+import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Checklist } from "@/contract/checklist";
@@ -13,14 +14,16 @@ type Props = {
 	isNext: boolean;
 	isLocked: boolean;
 	onPress: () => void;
+	ref?: Ref<View>;
 };
 
 /** Not a `Touchable`, which fades when it is disabled: a crew reads ahead. */
-export function ChecklistItem({ item, isTicked, isNext, isLocked, onPress }: Props) {
+export function ChecklistItem({ item, isTicked, isNext, isLocked, onPress, ref }: Props) {
 	const styles = useStyles();
 	const tone = isTicked ? "good" : "text";
 	return (
 		<Pressable
+			ref={ref}
 			role="checkbox"
 			aria-checked={isTicked}
 			disabled={isLocked}
@@ -32,14 +35,17 @@ export function ChecklistItem({ item, isTicked, isNext, isLocked, onPress }: Pro
 				size={28}
 				tone={isTicked ? "good" : isNext ? "accent" : "muted"}
 			/>
-			<Row grow wrap spread style={styles.words}>
-				<Text look="heading" tone={tone} style={styles.challenge}>
-					{item.text}
-				</Text>
-				<Text look="heading" tone={isNext ? "accent" : tone} style={styles.response}>
-					{item.response}
-				</Text>
-			</Row>
+			<Column grow gap="tight">
+				<Row wrap spread style={styles.words}>
+					<Text look="heading" tone={tone} style={styles.challenge}>
+						{item.text}
+					</Text>
+					<Text look="heading" tone={isNext ? "accent" : tone} style={styles.response}>
+						{item.response}
+					</Text>
+				</Row>
+				{item.remarks && <Text>{item.remarks}</Text>}
+			</Column>
 		</Pressable>
 	);
 }

@@ -15,7 +15,7 @@ import { text } from "@/i18n";
 
 import { ChecklistsGate } from "./ChecklistsGate";
 import { checklistId } from "./checklist-id";
-import { type Progress, progressOf, resetRuns, useRuns } from "./useRuns";
+import { type Progress, progressOf, resetRuns, restoreRuns, type Run, useRuns } from "./useRuns";
 
 const words = text.checklists;
 
@@ -35,13 +35,7 @@ function ChecklistList({ checklists }: { checklists: Checklist[] }) {
 			toolbar={
 				<>
 					<ChipChoice label={words.kind} options={KINDS} value={kind} onChange={setKind} />
-					{!flight && runs.length > 0 && (
-						<Banner
-							signal="caution"
-							{...words.noFlight}
-							action={<Button label={words.resetAll} onPress={() => resetRuns(scope)} />}
-						/>
-					)}
+					{!flight && <NoFlightNotice key={scope} scope={scope} hasTicks={runs.length > 0} />}
 				</>
 			}
 			topOn={kind}
@@ -51,6 +45,18 @@ function ChecklistList({ checklists }: { checklists: Checklist[] }) {
 			ListEmptyComponent={<EmptyState icon="checkbox-outline" title={words.noneOfKind[kind]} />}
 		/>
 	);
+}
+
+function NoFlightNotice({ scope, hasTicks }: { scope: string; hasTicks: boolean }) {
+	const [resetOnes, setResetOnes] = useState<Run[]>([]);
+	// Ticks that are made after a reset put it beyond undoing.
+	if (hasTicks && resetOnes.length > 0) setResetOnes([]);
+	if (hasTicks) {
+		const reset = <Button label={words.resetAll} onPress={() => setResetOnes(resetRuns(scope))} />;
+		return <Banner signal="caution" {...words.noFlight} action={reset} />;
+	}
+	const undo = <Button label={words.undo} onPress={() => restoreRuns(resetOnes)} />;
+	return resetOnes.length > 0 && <Banner signal="accent" title={words.allReset} action={undo} />;
 }
 
 function ChecklistRow({ checklist, progress }: { checklist: Checklist; progress: Progress }) {

@@ -14,7 +14,10 @@ import { checklistId } from "./checklist-id";
 
 jest.mock("expo-router", () => ({ router: {}, useLocalSearchParams: jest.fn() }));
 
-const press = (...indexes) => indexes.forEach((index) => fireEvent.press(screen.getAllByRole("checkbox")[index]));
+const tap = (index) => fireEvent.press(screen.getAllByRole("checkbox")[index]);
+const pause = () => act(() => jest.advanceTimersByTime(500));
+const press = (...indexes) => indexes.forEach((index) => [tap(index), pause()]);
+const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 const ticks = () => screen.queryAllByRole("checkbox", { checked: true }).length;
 
 async function openAfterStart() {
@@ -24,7 +27,7 @@ async function openAfterStart() {
 }
 
 async function publishRevision(server, change) {
-	const file = JSON.parse(JSON.stringify(sample().checklists));
+	const file = { ...JSON.parse(JSON.stringify(sample().checklists)), format: 2 };
 	change(file.checklists);
 	server.publish({ kind: "checklists", title: "Checklists", typeCode: file.typeCode, version: "2" }, file);
 	await act(syncNow);
@@ -54,8 +57,43 @@ it("takes ticks in order only, and gives back only the last", async () => {
 	expect(ticks()).toBe(3);
 	press(2, 1);
 	expect(ticks()).toBe(1);
-	fireEvent.press(screen.getByRole("button", { name: "Reset" }));
+});
+
+it("takes a double tap as one, and a quick tap on the next item as another", async () => {
+	await signedIn();
+	await openAfterStart();
+	[0, 0, 1, 1].forEach(tap);
+	expect(ticks()).toBe(2);
+	pause();
+	[1, 1].forEach(tap);
+	expect(ticks()).toBe(1);
+});
+
+it("undoes a reset, stamp and all, until the next tick", async () => {
+	setClock("2027-03-01T10:00:00Z");
+	await signedIn();
+	await openAfterStart();
+	press(0, 1, 2, 3);
+	setClock("2027-03-01T10:30:00Z");
+	pressButton("Reset");
 	expect(ticks()).toBe(0);
+	pressButton("Undo");
+	expect(screen.getByText("Completed 1 Mar 2027 10:00 UTC")).toBeOnTheScreen();
+
+	pressButton("Reset");
+	press(0, 0);
+	expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+});
+
+it("shows the remarks of a checklist and of its items", async () => {
+	const server = await signedIn();
+	await openAfterStart();
+	await publishRevision(server, ([, list]) => {
+		list.remarks = "Both engines are stable.";
+		list.items[0].remarks = "If one is off line:\nreset it once.";
+	});
+	expect(screen.getByText("Both engines are stable.")).toBeOnTheScreen();
+	expect(screen.getAllByRole("checkbox")[0]).toHaveTextContent(/If one is off line: reset it once/);
 });
 
 it("stamps a complete run in UTC, keeps it over a restart and lets it lapse after a day", async () => {
@@ -98,13 +136,16 @@ it("warns of ticks that belong to no flight, and resets them all", async () => {
 	render(<ChecklistsScreen />);
 	expect(screen.getByText("No flight is set")).toBeOnTheScreen();
 	expect(screen.getByText("Complete")).toBeOnTheScreen();
-	fireEvent.press(screen.getByRole("button", { name: "Reset all" }));
+	pressButton("Reset all");
 	expect(screen.queryByText("Complete")).toBeNull();
+	pressButton("Undo");
+	expect(screen.getByText("Complete")).toBeOnTheScreen();
 });
 
 it.each([
 	["adds an item", 0, (lists) => lists[1].items.push({ text: "Wipers", response: "Off" })],
 	["changes a response", 0, (lists) => (lists[1].items[0].response = "Off")],
+	["adds a remark", 0, (lists) => (lists[1].items[0].remarks = "Check both")],
 	["reorders the items", 0, (lists) => lists[1].items.reverse()],
 	["withdraws another checklist", 2, (lists) => lists.shift()],
 ])("after a revision that %s, %i ticks are left", async (_change, left, change) => {

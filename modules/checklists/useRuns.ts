@@ -21,7 +21,7 @@ const runSchema = z.object({
 	lastTickAt: instantSchema,
 });
 
-type Run = z.infer<typeof runSchema>;
+export type Run = z.infer<typeof runSchema>;
 
 const useRunStore = createUserStore<{ runs: Run[] }>({
 	name: "checklist-runs",
@@ -37,7 +37,10 @@ export interface Progress {
 	wasRevised: boolean;
 }
 
-const wordingOf = ({ items }: Checklist) => JSON.stringify(items.map(({ text, response }) => [text, response]));
+function wordingOf({ items, remarks }: Checklist): string {
+	const lines = items.map((item) => [item.text, item.response, ...(item.remarks ? [item.remarks] : [])]);
+	return JSON.stringify(remarks ? [remarks, ...lines] : lines);
+}
 
 const isCurrent = (run: Run, now: Date) => differenceInHours(now, run.lastTickAt) < LAPSE_HOURS;
 
@@ -55,17 +58,24 @@ export function useRuns(): Run[] {
 	return useRunStore(({ runs }) => runs).filter((run) => run.scope === scope && isCurrent(run, now));
 }
 
-function replaceRuns(isReplaced: (run: Run) => boolean, added: Run[] = []): void {
+/** Returns the runs that it has taken away. */
+function replaceRuns(isReplaced: (run: Run) => boolean, added: Run[] = []): Run[] {
 	const now = new Date();
-	useRunStore.setState(({ runs }) => ({
-		runs: [...runs.filter((run) => !isReplaced(run) && isCurrent(run, now)), ...added],
-	}));
+	const current = useRunStore.getState().runs.filter((run) => isCurrent(run, now));
+	useRunStore.setState({ runs: [...current.filter((run) => !isReplaced(run)), ...added] });
+	return current.filter(isReplaced);
 }
+
+const isSameRun = (a: Run, b: Run) => a.scope === b.scope && a.title === b.title;
 
 export function setTicked(scope: string, checklist: Checklist, ticked: number): void {
 	const { title } = checklist;
 	const run = { scope, title, items: wordingOf(checklist), ticked, lastTickAt: new Date().toISOString() };
-	replaceRuns((other) => other.scope === scope && other.title === title, ticked > 0 ? [run] : []);
+	replaceRuns((other) => isSameRun(other, run), ticked > 0 ? [run] : []);
 }
 
-export const resetRuns = (scope: string) => replaceRuns((run) => run.scope === scope);
+/** Clears the ticks of one checklist, or of all. What it returns can be handed to `restoreRuns`. */
+export const resetRuns = (scope: string, only?: Checklist) =>
+	replaceRuns((run) => run.scope === scope && (!only || run.title === only.title));
+
+export const restoreRuns = (runs: Run[]) => replaceRuns((other) => runs.some((run) => isSameRun(run, other)), runs);
