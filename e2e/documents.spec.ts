@@ -4,7 +4,7 @@ import { createServer } from "node:http";
 import { buildSamplePdf, PDF_MANUAL_TITLE } from "@/sample/library/pdf-manual";
 
 import { button, expectAccessible, field, goOffline, openTab, shown, signIn, sync } from "./support/crew";
-import { activePdf, damaged, scannedPdf, SCANS } from "./support/pdfs";
+import { activePdf, damaged, pdfWithLandscapeCover, scannedPdf, SCANS } from "./support/pdfs";
 import { publish } from "./support/server";
 import { expect, test } from "./support/test";
 
@@ -125,6 +125,54 @@ test("a 1,000-page PDF draws only the pages near the window", async ({ page, ser
 	await goToPage(page, 1000);
 	await expect(sheet(page, 1000)).toBeInViewport();
 	await expect(button(page, "Next page")).toBeDisabled();
+});
+
+test("a PDF with a landscape cover shows its other pages at full width, and reopens where it was left", async ({
+	page,
+	server,
+}) => {
+	await publishDocument(server, "Covered", await pdfWithLandscapeCover(12));
+	await openLibrary(page);
+	await row(page, "Covered").click();
+	await goToPage(page, 7);
+	await expect(sheet(page, 7)).toContainText("Sheet 7");
+	const drawnWidth = await sheet(page, 7)
+		.locator("canvas")
+		.evaluate(({ width }) => width);
+	expect(drawnWidth).toBeGreaterThan((await sheet(page, 7).boundingBox()).width - 2);
+
+	await button(page, "Back").click();
+	await row(page, "Covered").click();
+	await expect(field(page, "Go to page")).toHaveValue("7");
+	await expect(sheet(page, 7)).toBeInViewport({ ratio: 0.3 });
+});
+
+test("the mouse wheel reaches the end of a long Markdown manual", async ({ page, server }) => {
+	const sections = Array.from(
+		{ length: 120 },
+		(_, n) => `## Section ${n}\n\n${"Words to read. ".repeat(1 + (n % 7) * 9)}`,
+	);
+	await publishDocument(server, "Long text", `${sections.join("\n\n")}\n\nThe very end`);
+	await openLibrary(page);
+	await row(page, "Long text").click();
+	await expect(shown(page, "Section 0")).toBeVisible();
+	await page.mouse.move(600, 500);
+	await expect(async () => {
+		await page.mouse.wheel(0, 1500);
+		await expect(shown(page, "The very end")).toBeInViewport({ timeout: 50 });
+	}).toPass({ intervals: [0], timeout: 40_000 });
+});
+
+test("a text file keeps its line ends and its asterisks", async ({ page, server }) => {
+	const form = new FormData();
+	form.append("file", new Blob(["\uFEFF*** FUEL ***\r\nLFPG   2 * 300 * 4\r\n\r\n# 7 closed"]), "notice.txt");
+	await (
+		await server.apiAs("admin")
+	)("POST", "/admin/publish?kind=document&manual=Notices&title=Telex&version=1", form);
+	await openLibrary(page);
+	await row(page, "Telex").click();
+	expect(await shown(page, "FUEL").innerText()).toBe("*** FUEL ***\nLFPG   2 * 300 * 4");
+	await expect(shown(page, "# 7 closed")).toBeVisible();
 });
 
 test("scanned pages are drawn offline, and one that cannot be drawn says so", async ({ page, server }) => {

@@ -19,11 +19,14 @@ export type DocumentContent = { format: "md"; text: string } | { format: "pdf"; 
 /** The documents that are on the device. */
 export const useDocuments = (): DocumentFile[] => usePackageFiles("document");
 
+/** Android leaves it in the text, where it would hide a heading on the first line. */
+const BYTE_ORDER_MARK = /^\uFEFF/;
+
 async function open(userId: string, file: DocumentFile): Promise<Loadable<DocumentContent>> {
 	try {
 		const value: DocumentContent =
 			file.format === "md"
-				? { format: "md", text: await readVerifiedText(userId, file) }
+				? { format: "md", text: (await readVerifiedText(userId, file)).replace(BYTE_ORDER_MARK, "") }
 				: { format: "pdf", source: await packageFileSource(userId, file) };
 		return { status: "ready", value };
 	} catch (error) {

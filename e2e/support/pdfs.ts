@@ -53,3 +53,11 @@ export async function activePdf(url) {
 	page.node.addAnnot(context.register(context.obj(link)));
 	return pdf.save();
 }
+
+export async function pdfWithLandscapeCover(pageCount) {
+	const pdf = await PDFDocument.create();
+	for (let number = 1; number <= pageCount; number++) {
+		pdf.addPage(number === 1 ? [842, 595] : [595, 842]).drawText(`Sheet ${number}`, { x: 60, y: 500 });
+	}
+	return pdf.save();
+}

@@ -11,6 +11,7 @@ import { type DocumentFile, useDocumentContent, useDocuments } from "@/hooks/use
 import { text } from "@/i18n";
 
 import { DocumentBar } from "./DocumentBar";
+import { PlainTextViewer } from "./PlainTextViewer";
 import { ViewerFailure } from "./ViewerFailure";
 import { markOpened } from "./useOpened";
 
@@ -36,29 +37,35 @@ export function DocumentScreen() {
 			</EmptyState>
 		);
 	}
+	// The user may be on another screen when a revision arrives, so it stays new until they open it themselves.
+	const wasReplaced = firstVersion !== undefined && firstVersion !== file.version;
+	function onShown() {
+		if (file && !wasReplaced) markOpened(file);
+	}
 	return (
 		<>
-			{firstVersion && firstVersion !== file.version && (
-				<Banner signal="caution" title={words.revisedWhileOpen(file.version)} style={styles.notice} />
-			)}
+			{wasReplaced && <Banner signal="caution" title={words.revisedWhileOpen(file.version)} style={styles.notice} />}
 			<Suspense fallback={<Spinner />}>
-				<Viewer key={file.version} file={file} />
+				<Viewer key={file.version} file={file} onShown={onShown} />
 			</Suspense>
 		</>
 	);
 }
 
-function Viewer({ file }: { file: DocumentFile }) {
+function Viewer({ file, onShown }: { file: DocumentFile; onShown: () => void }) {
 	const content = useDocumentContent(file);
 	if (content.status !== "ready") return <Unavailable status={content.status} />;
 
 	const { value } = content;
-	const onShown = () => markOpened(file);
 	if (value.format === "pdf") return <PdfViewer file={file} source={value.source} onShown={onShown} />;
 	return (
 		<>
 			<DocumentBar file={file} />
-			<MarkdownViewer markdown={value.text} onShown={onShown} />
+			{file.isPlainText ? (
+				<PlainTextViewer text={value.text} onShown={onShown} />
+			) : (
+				<MarkdownViewer markdown={value.text} onShown={onShown} />
+			)}
 		</>
 	);
 }

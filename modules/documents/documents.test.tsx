@@ -87,6 +87,17 @@ describe("the library", () => {
 	});
 });
 
+it("keeps a revision new that arrived while its document was open", async () => {
+	await open("First");
+	server.isReachable = true;
+	server.publishDocument("Notice", "Second", "2");
+	await act(syncNow);
+	await screen.findByText("Second");
+	screen.unmount();
+	render(<DocumentsScreen />);
+	expect(screen.getByText("New")).toBeOnTheScreen();
+});
+
 describe("a Markdown document", () => {
 	it("keeps its characters, its tables and the numbers of its steps", async () => {
 		await open("Category (C), +-5 kt\n\n| Flap | VREF |\n|---|---|\n| 30 | 138 |\n\n- Then:\n\n  3. Gear\n  4. Flaps");
@@ -94,12 +105,19 @@ describe("a Markdown document", () => {
 		for (const words of ["VREF", "138", "3.", "4."]) expect(screen.getByText(words)).toBeOnTheScreen();
 	});
 
+	it("starts with its heading although the file starts with a byte-order mark", async () => {
+		await open("\uFEFF# Fuel policy");
+		expect(await screen.findByRole("heading", { name: "Fuel policy" })).toBeOnTheScreen();
+	});
+
 	it("shows only the pictures that it holds, and opens no link", async () => {
 		const embedded = "data:image/png;base64,AAAA";
+		jest.spyOn(Image, "getSize").mockImplementation((_uri, answer) => answer(120, 480));
 		await open(`![Chart](https://efb.test/a.png)\n\n![Logo](${embedded})\n\n[More](https://efb.test/more)`);
 		fireEvent.press(await screen.findByText("More"));
 		expect(Linking.openURL).not.toHaveBeenCalled();
 		expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)).toEqual([embedded]);
+		expect(screen.getByLabelText("Logo")).toHaveStyle({ maxWidth: 120, aspectRatio: 1 / 4 });
 		expect(screen.getByText("Picture not included in this document: Chart")).toBeOnTheScreen();
 	});
 
@@ -142,6 +160,31 @@ describe("a PDF on a tablet", () => {
 		expect(pdfView.shown.page).toBe(7);
 		for (const typed of ["0", "11", "2.5", "x", ""]) goTo(typed);
 		expect(pdfView.shown.page).toBe(7);
+	});
+
+	it("turns pages without loading the file again, also after a zoom", async () => {
+		await open("%PDF-", "pdf");
+		const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
+		["Next page", "Next page"].forEach(press);
+		expect(pdfView.shown).toMatchObject({ page: 3, loadCount: 1 });
+		["Zoom in", "Previous page"].forEach(press);
+		expect(pdfView.shown).toMatchObject({ page: 2, loadCount: 2 });
+	});
+
+	it("reopens after a restart where it was left, and a new revision at its start", async () => {
+		await open("%PDF-", "pdf");
+		await scrollTo(6);
+		screen.unmount();
+		await startApp();
+		render(inTheme(lightPalette));
+		await screen.findByText("of 10");
+		expect(pdfView.shown.page).toBe(6);
+
+		server.isReachable = true;
+		server.publishDocument("Notice", "%PDF-2", "2", "pdf");
+		await act(syncNow);
+		await screen.findByDisplayValue("1");
+		expect(pdfView.shown.page).toBe(1);
 	});
 
 	it("keeps its page through a zoom and a change of theme", async () => {

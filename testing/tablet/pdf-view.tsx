@@ -9,19 +9,25 @@ export const pdfView = { pageCount: 10, error: null, shown: null };
 
 class NativePdfView extends Component {
 	page = 1;
+	loadCount = 0;
 
 	send = (...parts) => this.props.onChange({ nativeEvent: { message: parts.join("|") } });
 
 	componentDidMount() {
 		pdfView.shown = this;
+		this.load();
+	}
+
+	/** Any change of a prop that reaches the native side loads the file again, and on iOS goes back to `page`. */
+	componentDidUpdate(before) {
+		if (JSON.stringify(before) !== JSON.stringify(this.props)) this.load();
+	}
+
+	load() {
+		this.loadCount++;
 		if (pdfView.error) return this.send("error", pdfView.error);
 		this.send("loadComplete", pdfView.pageCount, 595, 842, "[]");
 		this.turnTo(this.props.page);
-	}
-
-	/** On iOS, any change of a prop that reaches the native side goes back to `page`. */
-	componentDidUpdate(before) {
-		if (JSON.stringify(before) !== JSON.stringify(this.props)) this.turnTo(this.props.page);
 	}
 
 	turnTo(page) {

@@ -1,13 +1,10 @@
-import { Image, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { type ASTNode, type RenderFunction, type RenderRules, renderRules } from "react-native-markdown-display";
 
-import { Banner } from "@/components/Banner";
 import { ListPage } from "@/components/Page";
 import { Text } from "@/components/Text";
-import { lightPalette } from "@/constants/palettes";
-import { text } from "@/i18n";
 
-const EMBEDDED_IMAGE = /^data:image\/(png|jpeg|gif|webp);base64,/i;
+import { Picture } from "./Picture";
 
 /** A table with more columns than fit scrolls sideways. */
 const LEAST_COLUMN_WIDTH = 104;
@@ -18,7 +15,7 @@ const heading =
 	(level: number): RenderFunction =>
 	// eslint-disable-next-line react/display-name -- A rule is not a component.
 	(node, children, _parents, sheet) => (
-		<View key={node.key} role="heading" aria-level={level} style={sheet[`_VIEW_SAFE_${node.type}`]}>
+		<View key={node.key} accessible role="heading" aria-level={level} style={sheet[`_VIEW_SAFE_${node.type}`]}>
 			{children}
 		</View>
 	);
@@ -60,21 +57,13 @@ export const RULES: RenderRules = {
 		</ScrollView>
 	),
 
-	// A document fetches nothing: a link is only its words, and a picture shows only if it is part of the file.
+	// A document fetches nothing: a link is only its words.
 	link: (_node, children) => children,
 	blocklink: (_node, children) => children,
-	image: ({ key, attributes: { src, alt } }) =>
-		EMBEDDED_IMAGE.test(src) ? (
-			<Image key={key} source={{ uri: src }} aria-label={alt} resizeMode="contain" style={styles.picture} />
-		) : (
-			<Banner key={key} signal="accent" title={text.documents.imageLeftOut(alt)} style={styles.wide} />
-		),
+	image: ({ key, attributes }) => <Picture key={key} uri={attributes.src} description={attributes.alt} />,
 };
 
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	marker: { minWidth: 20, textAlign: "right" },
-	// A chart with a clear background is drawn for white paper.
-	picture: { width: "100%", aspectRatio: 3 / 2, backgroundColor: lightPalette.ground },
-	wide: { width: "100%" },
 });

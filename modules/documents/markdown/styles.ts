@@ -1,8 +1,10 @@
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { FONT, LETTERING } from "@/constants/lettering";
 import { CORNER, GAP } from "@/constants/metrics";
 import type { Palette } from "@/constants/palettes";
+
+import { MONOSPACE } from "../monospace";
 
 /** The keys are the library's names for the parts of a document. */
 export function markdownStyles(palette: Palette) {
@@ -10,7 +12,7 @@ export function markdownStyles(palette: Palette) {
 	const minorHeading = { ...heading, ...LETTERING.strong };
 	const cell = { padding: GAP.close };
 	const code = {
-		fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
+		fontFamily: MONOSPACE,
 		borderColor: palette.line,
 		backgroundColor: palette.card,
 	};

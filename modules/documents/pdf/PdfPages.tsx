@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
 
@@ -9,16 +9,16 @@ import { type PdfPagesProps, ZOOMS } from "./pages-props";
 const FIT_WIDTH = 0;
 
 /**
- * Any change of a native prop makes Android load the file again, and iOS go back to `page`.
- * So those props follow the controls alone, and neither the scrolling nor the theme.
+ * Any change of a native prop loads the whole file again, and on iOS goes back to `page`. Only a zoom needs that,
+ * so pages are turned by command, and neither the scrolling nor the theme touches a prop.
  */
 export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPagesProps) {
 	const pdf = useRef<PdfRef>(null);
-	const opening = useRef(target);
-	// The prop alone would miss a second request for the same page. No command may reach a view that is still loading.
+	const [loadedAt, setLoadedAt] = useState(target);
+	if (target.zoom !== loadedAt.zoom) setLoadedAt(target);
 	useEffect(() => {
-		if (target !== opening.current) pdf.current?.setPage(target.page);
-	}, [target]);
+		if (target !== loadedAt) pdf.current?.setPage(target.page);
+	}, [target, loadedAt]);
 
 	return (
 		<Pdf
@@ -26,8 +26,8 @@ export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPages
 			source={"uri" in source ? source : {}}
 			trustAllCerts={false}
 			fitPolicy={FIT_WIDTH}
-			page={target.page}
-			scale={target.zoom}
+			page={loadedAt.page}
+			scale={loadedAt.zoom}
 			minScale={ZOOMS.least}
 			maxScale={ZOOMS.most}
 			renderActivityIndicator={() => <Spinner />}

@@ -39,7 +39,7 @@ export function PdfPages({ source, target, onLoad, onPage, onFailure }: PdfPages
 
 type ScrollerProps = Pick<PdfPagesProps, "target" | "onPage"> & { pdf: OpenPdf; frame: Size };
 
-/** Every page has a slot of the first page's shape, so that the place of each is known without reading it. */
+/** Every page has a slot of the same shape, so that the place of each is known without reading it. */
 function Scroller({ pdf, frame, target, onPage }: ScrollerProps) {
 	const pageCount = pdf.document.numPages;
 	const width = Math.min(frame.width - 2 * GAP.wide, WIDTH.page) * target.zoom;
@@ -50,7 +50,7 @@ function Scroller({ pdf, frame, target, onPage }: ScrollerProps) {
 	/** How many pages lie above the window's top edge. */
 	const position = useRef(0);
 	const lastZoom = useRef(target.zoom);
-	const [topPage, setTopPage] = useState(1);
+	const [topPage, setTopPage] = useState(target.page);
 
 	// A request for a page goes to its top. A zoom keeps the place within the page.
 	useLayoutEffect(() => {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/Button";
@@ -14,6 +14,7 @@ import { DocumentBar } from "../DocumentBar";
 import { type FailureReason, ViewerFailure } from "../ViewerFailure";
 
 import { PdfPages } from "./PdfPages";
+import { bookmarkOf, setBookmark } from "./bookmarks";
 import { ZOOMS } from "./pages-props";
 
 const words = text.documents.pdf;
@@ -23,10 +24,11 @@ type Props = { file: DocumentFile; source: FileSource; onShown: () => void };
 export function PdfViewer({ file, source, onShown }: Props) {
 	const palette = usePalette();
 	const [pageCount, setPageCount] = useState(0);
-	const [page, setPage] = useState(1);
-	const [target, setTarget] = useState({ page: 1, zoom: 1 });
+	const [page, setPage] = useState(() => bookmarkOf(file));
+	const [target, setTarget] = useState({ page, zoom: 1 });
 	const [failure, setFailure] = useState<FailureReason>();
 	const { zoom } = target;
+	useEffect(() => setBookmark(file, page), [file, page]);
 
 	function goTo(wanted: number) {
 		setPage(wanted);

@@ -10,7 +10,7 @@ const MAX_CANVAS_PIXELS = 16_000_000;
 
 export interface OpenPdf {
 	document: PdfJs.PDFDocumentProxy;
-	/** The first page's height over its width. */
+	/** A usual page's height over its width. */
 	aspect: number;
 }
 
@@ -34,11 +34,18 @@ export async function openPdf(bytes: Uint8Array, signal: AbortSignal): Promise<O
 	signal.addEventListener("abort", () => void loading.destroy());
 	try {
 		const document = await loading.promise;
-		const { width, height } = (await document.getPage(1)).getViewport({ scale: 1 });
-		return { document, aspect: height / width };
+		return { document, aspect: await usualAspect(document) };
 	} catch (error) {
 		return error instanceof Error && error.name === "PasswordException" ? "locked" : "broken";
 	}
+}
+
+/** The median of a few pages from all through the file, so that a cover or a fold-out does not decide. */
+async function usualAspect(pdf: PdfJs.PDFDocumentProxy): Promise<number> {
+	const numbers = new Set([0.1, 0.3, 0.5, 0.7, 0.9].map((share) => Math.ceil(share * pdf.numPages)));
+	const pages = await Promise.all([...numbers].map((number) => pdf.getPage(number)));
+	const aspects = pages.map((page) => page.getViewport({ scale: 1 })).map(({ width, height }) => height / width);
+	return aspects.sort((a, b) => a - b)[Math.floor(aspects.length / 2)] ?? Math.SQRT2;
 }
 
 export interface DrawnPage {

@@ -1,0 +1,3 @@
+import { Platform } from "react-native";
+
+export const MONOSPACE = Platform.select({ ios: "Menlo", default: "monospace" });
