@@ -43,6 +43,7 @@ async function buildCommandLine() {
 }
 
 async function buildWebApp() {
+	console.log("Building the web app");
 	run(`expo export --platform web --output-dir ${WEB}`);
 	for (const file of PDF_FILES) {
 		cpSync(`node_modules/pdfjs-dist/${file}`, `${WEB}/pdfjs/${path.basename(file)}`, {
