@@ -22,7 +22,9 @@ test("the README's first flight, with the server stopped", async ({ pilot, serve
 	await pilot.tap("Confirm and finalise");
 	await pilot.inspect("weight-final");
 	await pilot.tap("Print");
-	expect(tablet.system.printed[0].html).toContain("64,200");
+	const [{ html, margins }] = tablet.system.printed;
+	expect(html).toContain("64,200");
+	expect(Math.min(margins.top, margins.right, margins.bottom, margins.left)).toBeGreaterThan(18);
 
 	await pilot.tap("Send TOW to Takeoff");
 	await pilot.inspect("takeoff-empty");

@@ -1,5 +1,7 @@
+import { readFileSync } from "node:fs";
+
 import { chooseAircraft, goOffline, signIn } from "./support/steps";
-import { test } from "./support/test";
+import { expect, test } from "./support/test";
 
 test("every other screen of a crew opens, with the server stopped", async ({ pilot, server }) => {
 	async function visit(control, name) {
@@ -23,6 +25,12 @@ test("every other screen of a crew opens, with the server stopped", async ({ pil
 
 	await visit(pilot.find("tab", "Documents"), "documents");
 	await visit(/^Loading/, "document");
+	await pilot.tap("Back");
+	await pilot.tap(/performance guide/);
+	const viewer = pilot.window.contents.find(({ node }) => node.type === "RNPDFPdfView");
+	expect(readFileSync(viewer.props.path, "latin1")).toMatch(/^%PDF-/);
+	await pilot.send(viewer, "topChange", { message: "loadComplete|400|595|842" });
+	await pilot.inspect("document-pdf");
 	await pilot.tap("Back");
 
 	await visit(pilot.find("tab", "Checklists"), "checklists");
