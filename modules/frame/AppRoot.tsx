@@ -15,6 +15,7 @@ import { keepAppOffline } from "@/services/offline-shell";
 import { startApp } from "@/store/account";
 import { useSession } from "@/store/useSession";
 
+import { KeepAwake } from "./KeepAwake";
 import { ReadAhead } from "./ReadAhead";
 import { RootStack } from "./RootStack";
 import { ThemeScope } from "./ThemeScope";
@@ -51,6 +52,7 @@ export function AppRoot() {
 					<RootStack signedIn={status === "signedIn"} />
 				</KeyboardAvoidingView>
 				{status === "signedIn" && <ReadAhead />}
+				{status === "signedIn" && <KeepAwake />}
 				<Toasts />
 			</ThemeScope>
 		</GestureHandlerRootView>
