@@ -27,9 +27,7 @@ export async function press(name, role = "button") {
 	await settle();
 }
 
-const PICKERS = /^(Runway.*|From|.*[Cc]ontaminant|Flaps|Autobrake)$/;
-
-const pickerOf = (name) => screen.UNSAFE_getAllByType(Picker).find(({ props }) => props["aria-label"] === name);
+const pickerOf = (name) => screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === name);
 
 /** iOS shows its wheel in a dialog. */
 async function pick(name, label) {
@@ -41,14 +39,17 @@ async function pick(name, label) {
 	if (wheel) fireEvent.press(screen.getByText("Done"));
 }
 
-export const field = (name) => screen.getAllByLabelText(name).find(({ type }) => type === "TextInput");
+export const field = (name) => screen.queryAllByLabelText(name).find(({ type }) => type === "TextInput");
 export const typed = (name) => field(name).props.value;
 
-/** Types or picks each entry, in order, by its label. */
+/** Types, taps or picks each entry, in order, by its label. */
 export async function enter(entries) {
 	for (const [name, value] of Object.entries(entries)) {
-		if (PICKERS.test(name)) await pick(name, value);
-		else await act(async () => fireEvent.changeText(field(name), value));
+		const input = field(name);
+		const chips = screen.queryAllByLabelText(name).find(({ props }) => props.role === "radiogroup");
+		if (input) await act(async () => fireEvent.changeText(input, value));
+		else if (chips) await act(async () => fireEvent.press(within(chips).getByRole("radio", { name: value })));
+		else await pick(name, value);
 	}
 	await settle();
 }

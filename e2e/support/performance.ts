@@ -2,8 +2,6 @@ import { expect } from "@playwright/test";
 
 import { field, figure, openTab, picker } from "./crew";
 
-const PICKERS = ["Runway", "From", "Runway condition", "Contaminant", "Flaps", "Autobrake", "What-if contaminant"];
-
 /** The sample operator's ordinary flight. Its weather is that of the sample METARs, so it raises no caution. */
 export const TAKEOFF = {
 	Airport: "LFPG",
@@ -23,11 +21,16 @@ export const LANDING = {
 	Flaps: "30",
 };
 
-/** Types or picks each entry, in order, by its label. */
+/** Types, taps or picks each entry, in order, by its label. */
 export async function enter(page, entries) {
 	for (const [name, value] of Object.entries(entries)) {
-		if (PICKERS.includes(name)) await picker(page, name).selectOption({ label: String(value) });
-		else await field(page, name).fill(String(value));
+		const words = String(value);
+		const chip = page.getByRole("radiogroup", { name, exact: true }).getByRole("radio", { name: words, exact: true });
+		const control = field(page, name).or(picker(page, name)).or(chip);
+		const tag = await control.evaluate((element) => element.tagName);
+		if (tag === "INPUT") await control.fill(words);
+		else if (tag === "SELECT") await control.selectOption({ label: words });
+		else await control.click();
 	}
 }
 
@@ -45,7 +48,11 @@ export async function fillLanding(page, entries = {}) {
 /** The card with the figures, or with what stands in their way. */
 export const result = (page) => page.getByRole("region", { name: "Result" });
 
-/** A tile of a side table, by the start of its name. */
+/** Shows the diagram or a side table. */
+export const showDetails = (page, name) =>
+	page.getByRole("radiogroup", { name: "Details" }).getByRole("radio", { name, exact: true }).click();
+
+/** A row or tile of a side table, by the start of its name. */
 export const tile = (page, name) => page.getByRole("radio", { name: new RegExp(`^${name}( |$)`) });
 
 export const v1Slider = (page) => page.getByRole("slider", { name: "V1" });
