@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { savedRecordSchema } from "@/contract/records";
 import { calculateLanding, loadDatabase } from "@/engine";
+import release from "@/modules/frame/fixtures/release-0.1.json";
 
 import { databaseFile, RUNWAY } from "./api-files";
 
@@ -38,3 +39,11 @@ export const recordFor = (aircraft, changes = {}) =>
 		result: calculateLanding(loadDatabase(databaseFile()).database, LANDING),
 		...changes,
 	});
+
+/** A record of flight FC214 exactly as the first release saved it, but for its id and aircraft. */
+export function releasedRecord(kind, { id, registration, typeCode }) {
+	const record = Object.values(release.files)
+		.map(({ data }) => data.record)
+		.find((each) => each.kind === kind);
+	return { ...record, id: randomUUID(), aircraft: { id, registration, typeCode } };
+}

@@ -4,7 +4,6 @@ import type { SavedRecord } from "@/contract/records";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 import { useSession } from "@/store/useSession";
-import { useOnline } from "@/store/useSync";
 
 import { Button, IconButton } from "../Button";
 import { toast } from "../Toasts";
@@ -22,22 +21,16 @@ type Props = {
 export function ShareButton({ record }: Props) {
 	const isDispatcher = useSession(({ session }) => session?.user.role === "dispatcher");
 	const isPhone = useFormFactor() === "phone";
-	const online = useOnline();
 	const [sharing, setSharing] = useState<SavedRecord | null>(null);
 	if (!isDispatcher) return null;
 
 	function open() {
-		if (!online) toast("caution", text.common.requiresConnection);
-		else if (!record) toast("caution", words.saveFirst);
+		if (!record) toast("caution", words.saveFirst);
 		else if (!record.valid) toast("danger", words.invalid);
 		else setSharing(record);
 	}
 
-	const button = {
-		icon: online ? "share-outline" : "cloud-offline-outline",
-		label: words.action,
-		onPress: open,
-	} as const;
+	const button = { icon: "share-outline", label: words.action, onPress: open } as const;
 	return (
 		<>
 			{isPhone ? <IconButton outlined {...button} /> : <Button {...button} />}

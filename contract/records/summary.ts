@@ -1,48 +1,59 @@
 import { z } from "zod";
 
 import { idSchema, instantSchema } from "../common";
-import { flightSchema } from "../flight";
+import { flightIdSchema, flightSchema, landingRoleSchema, sheetFiguresSchema } from "../flight";
+import { lineageSchema } from "../flight-file";
 
-import { savedRecordSchema } from "./index";
+import { basisSchema } from "./header";
 
-/** A record as the device keeps it: the user's own, or one that a dispatcher sent. */
-export const keptRecordSchema = z.object({ record: savedRecordSchema, senderName: z.string().nullable() });
-
-const rowSchema = z.object({
+const commonSchema = z.object({
 	id: idSchema,
-	createdAt: instantSchema,
-	registration: z.string(),
+	/** When, and by whom, it was saved or last changed. */
+	at: instantSchema,
+	by: z.string(),
+	/** `null` for the user's own. */
+	senderName: z.string().nullable(),
+	flightId: flightIdSchema,
 	flight: flightSchema.nullable(),
+	aircraftId: idSchema,
+	registration: z.string(),
+	/** A digest of the registration's own maxima. */
+	maxima: z.string(),
+	database: z.object({ version: z.string(), checksum: z.string() }),
 	/** For a loadsheet, its takeoff weight. */
 	weightKg: z.number(),
 	valid: z.boolean(),
-	senderName: z.string().nullable(),
 });
 
-/** Enough for a row of History, which then need not open the records. */
+const sheetSummarySchema = commonSchema.extend({
+	...lineageSchema.shape,
+	kind: z.literal("loadsheet"),
+	figures: sheetFiguresSchema,
+	standard: z.object({ dow: z.number(), doi: z.number() }),
+	commander: z.string(),
+});
+
+const runwaySummarySchema = commonSchema.extend({
+	airport: z.string(),
+	runway: z.string(),
+	intersection: z.string().nullable(),
+	shortenedM: z.number(),
+	/** The most that it allows: 0 where no weight works. */
+	limitWeightKg: z.number(),
+	/** V1, VR and V2, or VREF and VAPP. None where the result has none. */
+	speeds: z.array(z.number()),
+	deferrals: z.array(z.object({ number: z.string(), perfPenalty: z.string().optional() })),
+	earlierSheetIds: z.array(idSchema),
+	basis: basisSchema,
+});
+
+/** Enough to list a record and to say how it stands, without opening it. */
 export const recordSummarySchema = z.discriminatedUnion("kind", [
-	rowSchema.extend({ kind: z.enum(["takeoff", "landing"]), airport: z.string(), runway: z.string() }),
-	rowSchema.extend({
-		kind: z.literal("loadsheet"),
-		sheetId: idSchema,
-		edition: z.int(),
-		/** How many last-minute changes it has. */
-		changes: z.int(),
-		status: z.enum(["draft", "final"]),
-	}),
+	sheetSummarySchema,
+	runwaySummarySchema.extend({ kind: z.literal("takeoff"), trim: z.number().nullable() }),
+	runwaySummarySchema.extend({ kind: z.literal("landing"), role: landingRoleSchema, isDispatch: z.boolean() }),
 ]);
 
-export type KeptRecord = z.infer<typeof keptRecordSchema>;
 export type RecordSummary = z.infer<typeof recordSummarySchema>;
-
-export function summarise({ record, senderName }: KeptRecord): RecordSummary {
-	const { id, createdAt, flight, valid } = record;
-	const row = { id, createdAt, registration: record.aircraft.registration, flight, valid, senderName };
-	if (record.kind === "loadsheet") {
-		const { kind, sheetId, edition, status } = record;
-		const changes = record.lastMinute?.changes.length ?? 0;
-		return { ...row, kind, sheetId, edition, changes, status, weightKg: record.result.tow };
-	}
-	const { kind, airport, runway } = record;
-	return { ...row, kind, airport, runway, weightKg: record.result.input.weightKg };
-}
+export type SheetSummary = z.infer<typeof sheetSummarySchema>;
+export type RunwaySummary = Exclude<RecordSummary, SheetSummary>;

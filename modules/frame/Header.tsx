@@ -6,13 +6,13 @@ import { Button, IconButton } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { FlightNews } from "@/components/cockpit/FlightNews";
 import { goBack } from "@/components/go-back";
 import { GAP } from "@/constants/metrics";
-import { useAircraft, useFlight } from "@/hooks/useAircraft";
+import { useAircraft, useDatabaseEntry, useFlight, useTypeName } from "@/hooks/useAircraft";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
-import { usePackage } from "@/store/usePackage";
 
 import { StorageWarning } from "./StorageWarning";
 import { SyncChip } from "./SyncChip";
@@ -44,6 +44,7 @@ export function Header({ title, canGoBack }: { title: string; canGoBack?: boolea
 			</Row>
 			{!oneRow && <FlightChips />}
 			<StorageWarning />
+			<FlightNews />
 		</View>
 	);
 }
@@ -71,7 +72,8 @@ function Title({ children }: { children: string }) {
 function FlightChips() {
 	const aircraft = useAircraft();
 	const flight = useFlight();
-	const aircraftName = aircraft ? text.common.aircraft(aircraft) : frame.noAircraft;
+	const typeCode = useTypeName(aircraft);
+	const aircraftName = aircraft ? text.common.aircraft({ ...aircraft, typeCode }) : frame.noAircraft;
 	const flightName = flight ? text.common.flight(flight) : frame.noFlight;
 	return (
 		<Row>
@@ -93,9 +95,8 @@ function FlightChips() {
 
 function NotForFlight() {
 	const styles = useStyles();
-	const databaseId = useAircraft()?.perfDbId;
-	const database = usePackage(({ manifest }) => manifest?.files.find(({ id }) => id === databaseId));
-	if (database?.kind !== "database" || database.forFlight) return null;
+	const database = useDatabaseEntry(useAircraft());
+	if (!database || database.forFlight) return null;
 	return (
 		<Text look="smallStrong" tone="caution" style={styles.sample}>
 			{text.common.notForFlight}

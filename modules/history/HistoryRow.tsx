@@ -3,9 +3,12 @@ import { router } from "expo-router";
 import { Badge } from "@/components/Badge";
 import { IconButton } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
-import { formatQuantity } from "@/formats/figures";
+import { Text } from "@/components/Text";
+import { StandingBadge } from "@/components/cockpit/Standing";
+import type { RecordSummary } from "@/contract/records/summary";
 import { formatUtcDateTime } from "@/formats/utc";
-import type { RecordRow } from "@/hooks/useRecordRows";
+import { describeRecord } from "@/hooks/flight/describe";
+import { useSummaryStanding } from "@/hooks/flight/useStanding";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
@@ -13,33 +16,31 @@ const words = text.history;
 
 const ICONS = { loadsheet: "scale-outline", takeoff: "trending-up-outline", landing: "trending-down-outline" } as const;
 
-/** The record that the user has asked to delete. */
-export type Deletion = { id: string; name: string };
+type Deletable = { onDelete: (id: string) => void };
 
-type Deletable = { onDelete: (record: Deletion) => void };
-
-export const rowTitle = (row: RecordRow) =>
-	row.kind === "loadsheet" ? words.loadsheet(row.edition) : words[row.kind](row.airport, row.runway);
-
-export function HistoryRow({ row, onDelete }: Deletable & { row: RecordRow }) {
-	const { mass } = useUnits();
-	const title = `${rowTitle(row)} · ${formatQuantity(row.weightKg, mass, "up")}`;
-	const detail = [row.registration, row.flight && text.common.flight(row.flight), formatUtcDateTime(row.createdAt)];
+export function HistoryRow({ record, onDelete }: Deletable & { record: RecordSummary }) {
+	const standing = useSummaryStanding(record);
+	const title = describeRecord(record, useUnits());
 	return (
 		<ListRow
-			icon={ICONS[row.kind]}
+			icon={ICONS[record.kind]}
 			title={title}
-			detail={detail.filter(Boolean).join(" · ")}
+			detail={`${record.registration} · ${formatUtcDateTime(record.at)}`}
 			badges={
 				<>
-					{row.senderName !== null && <Badge signal="accent" label={words.from(row.senderName)} />}
-					{row.superseded && <Badge signal="caution" label={words.superseded} />}
-					{!row.valid && <Badge signal="danger" label={words.invalid} />}
+					{record.senderName !== null && <Badge signal="accent" label={words.from(record.senderName)} />}
+					<StandingBadge standing={standing} />
 				</>
 			}
-			actions={<DeleteButton id={row.id} name={title} onDelete={onDelete} />}
-			onPress={() => router.push(`/${row.kind}/${row.id}`)}
-		/>
+			actions={<DeleteButton id={record.id} name={title} onDelete={onDelete} />}
+			onPress={() => router.push(`/${record.kind}/${record.id}`)}
+		>
+			{standing.lines.length > 0 && (
+				<Text look="small" tone={standing.signal}>
+					{standing.lines.join(" ")}
+				</Text>
+			)}
+		</ListRow>
 	);
 }
 
@@ -50,8 +51,6 @@ export function UnreadableRow({ id, status, onDelete }: Deletable & { id: string
 	return <ListRow icon="alert-circle-outline" title={title} detail={hint} actions={actions} />;
 }
 
-function DeleteButton({ id, name, onDelete }: Deletion & Deletable) {
-	return (
-		<IconButton icon="trash-outline" tone="muted" label={words.delete(name)} onPress={() => onDelete({ id, name })} />
-	);
+function DeleteButton({ id, name, onDelete }: Deletable & { id: string; name: string }) {
+	return <IconButton icon="trash-outline" tone="muted" label={words.delete(name)} onPress={() => onDelete(id)} />;
 }

@@ -1,17 +1,20 @@
 import { useState } from "react";
 
-import { Button } from "@/components/Button";
 import { ChipChoice } from "@/components/Chip";
-import { EmptyState, Spinner } from "@/components/EmptyState";
+import { EmptyState } from "@/components/EmptyState";
+import { Column } from "@/components/Layout";
 import { SearchField } from "@/components/SearchField";
 import { SearchList } from "@/components/SearchList";
+import { Text } from "@/components/Text";
 import { DeleteRecordDialog } from "@/components/cockpit/DeleteRecordDialog";
-import { type RecordRow, useRecordRows } from "@/hooks/useRecordRows";
+import { GAP } from "@/constants/metrics";
 import { useSearch } from "@/hooks/useSearch";
 import { text } from "@/i18n";
-import { loadRecords } from "@/store/useRecords";
+import { useFlights } from "@/store/flights/files";
+import { useRecords } from "@/store/useRecords";
 
-import { type Deletion, HistoryRow, rowTitle, UnreadableRow } from "./HistoryRow";
+import { HistoryRow, UnreadableRow } from "./HistoryRow";
+import { describeEntry, groupByFlight } from "./groups";
 
 const words = text.history;
 
@@ -20,26 +23,25 @@ const FILTERS = (["all", "loadsheet", "takeoff", "landing"] as const).map((value
 	label: words.filters[value],
 }));
 
-const describe = (row: RecordRow) =>
-	`${rowTitle(row)} ${row.registration} ${row.flight ? text.common.flight(row.flight) : ""}`;
+function useEntries() {
+	const summaries = useRecords((records) => records.summaries);
+	const flights = useFlights((state) => state.flights);
+	return groupByFlight(summaries, flights);
+}
 
 export function HistoryScreen() {
-	const { status, rows, unreadable } = useRecordRows();
+	const entries = useEntries();
+	const unreadable = useRecords((records) => records.unreadable);
 	const [kind, setKind] = useState<(typeof FILTERS)[number]["value"]>("all");
 	const [query, setQuery] = useState("");
-	const found = useSearch(rows, describe, query);
-	const [deleting, setDeleting] = useState<Deletion | null>(null);
+	const found = useSearch(entries, describeEntry, query).filter(({ record }) => kind === "all" || record.kind === kind);
+	const [deletingId, setDeletingId] = useState<string>();
+	if (entries.length + unreadable.length === 0) return <EmptyState icon="time-outline" {...words.empty} />;
 
-	if (status === "loading") return <Spinner />;
-	if (status === "failed") {
-		return (
-			<EmptyState icon="alert-circle-outline" title={words.failed}>
-				<Button label={text.common.tryAgain} onPress={loadRecords} />
-			</EmptyState>
-		);
-	}
-	if (rows.length + unreadable.length === 0) return <EmptyState icon="time-outline" {...words.empty} />;
-
+	const rows = found.map(({ record, heading }, at) => ({
+		record,
+		heading: heading !== found[at - 1]?.heading && heading,
+	}));
 	return (
 		<>
 			<SearchList
@@ -50,17 +52,25 @@ export function HistoryScreen() {
 					</>
 				}
 				sought={`${kind} ${query}`}
-				found={kind === "all" ? found : found.filter((row) => row.kind === kind)}
-				row={(item) => <HistoryRow row={item} onDelete={setDeleting} />}
+				found={rows}
+				row={({ record, heading }) => (
+					<Column>
+						{heading && (
+							<Text look="heading" role="heading" aria-level={2} style={HEADING}>
+								{heading}
+							</Text>
+						)}
+						<HistoryRow record={record} onDelete={setDeletingId} />
+					</Column>
+				)}
 				header={
-					<>
-						{unreadable.map((entry) => (
-							<UnreadableRow key={entry.id} {...entry} onDelete={setDeleting} />
-						))}
-					</>
+					unreadable.length > 0 &&
+					unreadable.map((entry) => <UnreadableRow key={entry.id} {...entry} onDelete={setDeletingId} />)
 				}
 			/>
-			{deleting && <DeleteRecordDialog {...deleting} onClose={() => setDeleting(null)} />}
+			{deletingId && <DeleteRecordDialog id={deletingId} onClose={() => setDeletingId(undefined)} />}
 		</>
 	);
 }
+
+const HEADING = { marginTop: GAP.close };

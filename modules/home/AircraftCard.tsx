@@ -6,10 +6,10 @@ import { Card } from "@/components/Card";
 import { ChipChoice } from "@/components/Chip";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { useAircraft, useFleetAircraft } from "@/hooks/useAircraft";
+import { useAircraftChoice } from "@/components/cockpit/useAircraftChoice";
+import { useAircraft, useFleetAircraft, useTypeName } from "@/hooks/useAircraft";
 import { useOpenDeferrals } from "@/hooks/useOpenDeferrals";
 import { text } from "@/i18n";
-import { selectAircraft } from "@/store/useCockpit";
 
 const words = text.home.aircraft;
 
@@ -19,6 +19,8 @@ const AIRCRAFT_IN_VIEW = 6;
 export function AircraftCard({ style }: ViewProps) {
 	const fleet = useFleetAircraft();
 	const aircraft = useAircraft();
+	const typeName = useTypeName(aircraft);
+	const { choose, dialog } = useAircraftChoice();
 	const open = useOpenDeferrals(aircraft?.id);
 	const deferred = open.status === "ready" ? words.deferred(open.value.length) : "";
 	const hint = fleet.length === 0 ? text.common.nothingPublished : words.choose;
@@ -32,16 +34,17 @@ export function AircraftCard({ style }: ViewProps) {
 				<Text look="figure" tone={aircraft ? "text" : "muted"}>
 					{aircraft?.registration ?? text.frame.noAircraft}
 				</Text>
-				<Text tone="muted">{aircraft ? [aircraft.typeCode, deferred].filter(Boolean).join(" · ") : hint}</Text>
+				<Text tone="muted">{aircraft ? [typeName, deferred].filter(Boolean).join(" · ") : hint}</Text>
 			</Column>
 			{fleet.length > 0 && (
 				<ChipChoice
 					label={words.fleet}
 					options={fleet.slice(0, AIRCRAFT_IN_VIEW).map(({ id, registration }) => ({ value: id, label: registration }))}
 					value={aircraft?.id ?? null}
-					onChange={selectAircraft}
+					onChange={choose}
 				/>
 			)}
+			{dialog}
 		</Card>
 	);
 }

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { Column, Row } from "@/components/Layout";
+import { Column } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { Page } from "@/components/Page";
 import { useFormFactor } from "@/hooks/useFormFactor";
@@ -8,6 +8,7 @@ import { text } from "@/i18n";
 import { useSession } from "@/store/useSession";
 
 import { AircraftCard } from "./AircraftCard";
+import { DispatchedFlights } from "./DispatchedFlights";
 import { FlightCard } from "./FlightCard";
 import { HomeWarnings } from "./HomeWarnings";
 import { ModuleTiles } from "./ModuleTiles";
@@ -17,17 +18,17 @@ import { SyncCard } from "./SyncCard";
 export function HomeScreen() {
 	const formFactor = useFormFactor();
 	const isAdmin = useSession(({ session }) => session?.user.role === "admin");
-	const Pair = formFactor === "phone" ? Column : Row;
-	const Panes = formFactor === "landscape" ? Row : Column;
+	// Only the direction changes as the tablet turns, so that an open dialog keeps what is typed in it.
 	return (
 		<Page wide>
 			<HomeWarnings />
-			<Panes gap="normal" style={STRETCHED}>
+			<Column gap="normal" style={formFactor === "landscape" && SIDE_BY_SIDE}>
 				<Column gap="normal" style={formFactor === "landscape" && MAIN_PANE}>
-					<Pair gap="normal" style={STRETCHED}>
+					<Column gap="normal" style={formFactor !== "phone" && SIDE_BY_SIDE}>
 						<AircraftCard style={formFactor !== "phone" && HALF} />
 						<FlightCard style={formFactor !== "phone" && HALF} />
-					</Pair>
+					</Column>
+					<DispatchedFlights />
 					<ModuleTiles />
 					{isAdmin && <ListRow icon="people-outline" {...text.home.admin} onPress={() => router.navigate("/manage")} />}
 				</Column>
@@ -35,11 +36,11 @@ export function HomeScreen() {
 					<SyncCard />
 					<PackageCard />
 				</Column>
-			</Panes>
+			</Column>
 		</Page>
 	);
 }
 
-const STRETCHED = { alignItems: "stretch" } as const;
+const SIDE_BY_SIDE = { flexDirection: "row" } as const;
 const MAIN_PANE = { flex: 2 };
 const HALF = { flex: 1 };

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 
 import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Layout";
@@ -10,29 +11,37 @@ import { useFormFactor } from "@/hooks/useFormFactor";
 import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
-/** The three calculations lead the list, and get a row to themselves. */
-const CALCULATIONS = 3;
+import { RunwayState, SheetState } from "./LegState";
+
+/** The three calculations lead the list, get a row to themselves, and show the leg. */
+const LEG_STATES: Partial<Record<(typeof MODULES)[number]["id"], ReactElement>> = {
+	"weight-balance": <SheetState />,
+	takeoff: <RunwayState kind="takeoff" />,
+	landing: <RunwayState kind="landing" />,
+};
 
 export function ModuleTiles() {
 	const styles = useStyles();
 	const phone = useFormFactor() === "phone";
 	return (
 		<Row wrap align="stretch" gap="normal">
-			{MODULES.map(({ id, icon, route }, index) => {
-				const leading = index < CALCULATIONS;
-				const tablet = leading ? styles.third : styles.quarter;
+			{MODULES.map(({ id, icon, route }) => {
+				const state = LEG_STATES[id];
+				const tablet = state ? styles.third : styles.quarter;
 				return (
 					<Touchable
 						key={id}
 						onPress={() => router.navigate(route)}
-						style={[styles.tile, leading && styles.leading, phone ? styles.half : tablet]}
+						style={[styles.tile, state && styles.leading, phone ? styles.half : tablet]}
 					>
-						<Icon name={icon} size={leading ? 34 : 28} tone="accent" />
+						<Icon name={icon} size={28} tone="accent" />
 						<Column gap="hair">
-							<Text look={leading && !phone ? "title" : "heading"}>{text.frame.modules[id].title}</Text>
-							<Text look="small" tone="muted">
-								{text.home.tiles[id]}
-							</Text>
+							<Text look={state && !phone ? "title" : "heading"}>{text.frame.modules[id].title}</Text>
+							{state ?? (
+								<Text look="small" tone="muted">
+									{text.home.tiles[id]}
+								</Text>
+							)}
 						</Column>
 					</Touchable>
 				);
@@ -44,7 +53,7 @@ export function ModuleTiles() {
 const useStyles = paletteStyles((palette) => ({
 	tile: {
 		flexGrow: 1,
-		gap: GAP.wide,
+		gap: GAP.close,
 		padding: GAP.wide,
 		borderRadius: CORNER.card,
 		borderWidth: 1,
@@ -53,6 +62,6 @@ const useStyles = paletteStyles((palette) => ({
 	},
 	leading: { backgroundColor: palette.accentSoft },
 	half: { flexBasis: "40%" },
-	third: { flexBasis: "30%", minHeight: 184, justifyContent: "space-between" },
-	quarter: { flexBasis: "20%", minHeight: 148, justifyContent: "space-between" },
+	third: { flexBasis: "30%", minHeight: 184 },
+	quarter: { flexBasis: "20%", minHeight: 112 },
 }));

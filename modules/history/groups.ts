@@ -1,0 +1,31 @@
+import type { RecordSummary } from "@/contract/records/summary";
+import type { FlightIndex } from "@/engine/flight/flight-index";
+import { latestFirst } from "@/engine/flight/leg";
+import { formatUtcDate } from "@/formats/utc";
+import { describeFlight, recordTitle } from "@/hooks/flight/describe";
+import { text } from "@/i18n";
+
+/** A record, with the heading and the day of the flight that it belongs to. With no flight, its own day stands in. */
+export type Entry = { record: RecordSummary; heading: string; day: string };
+
+function entryOf(record: RecordSummary, flights: FlightIndex): Entry {
+	const flight = flights.get(record.flightId).plan?.flight;
+	if (flight) return { record, heading: describeFlight(flight), day: flight.date };
+	const { dated, none } = text.cockpit.flight;
+	return { record, heading: dated(none, formatUtcDate(record.at)), day: record.at.slice(0, 10) };
+}
+
+/** Each flight's records together, the latest first; and the flights by their day, then by their latest record. */
+export function groupByFlight(records: RecordSummary[], flights: FlightIndex): Entry[] {
+	const groups = new Map<string, Entry[]>();
+	for (const record of [...records].sort(latestFirst)) {
+		const entry = entryOf(record, flights);
+		const group = groups.get(entry.heading) ?? [];
+		group.push(entry);
+		groups.set(entry.heading, group);
+	}
+	return [...groups.values()].flat().sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
+}
+
+export const describeEntry = ({ record, heading, day }: Entry) =>
+	[recordTitle(record), record.registration, heading, day, record.senderName].join(" ");

@@ -1,0 +1,67 @@
+import { z } from "zod";
+
+import type { User } from "@/contract/account";
+import { flightIdSchema } from "@/contract/flight";
+import type { FlightFile } from "@/contract/flight-file";
+import type { ApiOutcome } from "@/services/api";
+import { flightApi } from "@/services/flight-api";
+import { readRecord } from "@/services/record-files";
+
+import { defineMessage } from "./pending";
+import { useAccounts } from "../useSession";
+
+import { changeFlight, flightFile } from "./files";
+import { recordsOf } from "./records";
+
+/** A sign-in's first sync runs before its screens show, and so before `useSession` has the user. */
+export function currentUser(): User {
+	const { session } = useAccounts.getState();
+	if (!session) throw new Error("No one is signed in");
+	return session.user;
+}
+
+/** A pilot's sheets go to dispatch by themselves. A dispatcher's wait until they are shared. */
+function unsentSheetIds(file: FlightFile, { role }: User): string[] {
+	if (role !== "pilot") return [];
+	return recordsOf(file)
+		.filter(({ kind, id, senderName }) => kind === "loadsheet" && !senderName && !file.shared?.sheetIds.includes(id))
+		.map(({ id }) => id);
+}
+
+const unsentMarks = ({ marks, shared }: FlightFile) =>
+	marks.filter((mark) => !shared?.marks.some(({ id }) => id === mark.id));
+
+/** Whether this tablet knows something of the flight that the server should. A pilot's own flight stays here. */
+export function hasUnsent(file: FlightFile, user: User): boolean {
+	const { plan, shared } = file;
+	if (!plan?.aircraft) return false;
+	if (!shared) return user.role === "dispatcher";
+	if (![...shared.crew, ...shared.dispatchers].some(({ id }) => id === user.id)) return false;
+	return plan.revision > shared.plan.revision || unsentMarks(file).length + unsentSheetIds(file, user).length > 0;
+}
+
+const NOTHING_TO_SEND: ApiOutcome<void> = { status: "ok", value: undefined, etag: null, serverTime: null };
+const FINAL_REFUSALS = ["INVALID", "FORBIDDEN", "NOT_FOUND", "CONFLICT", "TOO_LARGE"];
+
+/** The message names only the flight, and what is sent is the flight as it then stands. */
+async function send({ flightId }: { flightId: string }, signal: AbortSignal): Promise<ApiOutcome<void>> {
+	const user = currentUser();
+	const file = flightFile(flightId);
+	if (!file.plan || !hasUnsent(file, user)) return NOTHING_TO_SEND;
+	const reads = await Promise.all(unsentSheetIds(file, user).map((id) => readRecord(user.id, id)));
+	const sheets = reads.flatMap((read) => (read.status === "ready" ? [read.value.record] : []));
+	const outcome = await flightApi.report({ ids: file.ids, plan: file.plan, marks: unsentMarks(file), sheets }, signal);
+
+	const refusal = outcome.status === "refused" && FINAL_REFUSALS.includes(outcome.code) ? outcome.message : null;
+	if (outcome.status !== "ok" && refusal === null) return outcome;
+	// A refusal is shown with the flight, and the next change to it tries again.
+	if (refusal !== file.refusal) changeFlight(flightId, () => ({ refusal }));
+	return NOTHING_TO_SEND;
+}
+
+const reports = defineMessage({ kind: "flight", format: 1, schema: z.object({ flightId: flightIdSchema }), send });
+
+/** Tells the server at the next sync. What cannot be queued is found again when the app next starts. */
+export async function reportFlight(flightId: string): Promise<void> {
+	if (hasUnsent(flightFile(flightId), currentUser())) await Promise.allSettled([reports.post({ flightId })]);
+}
