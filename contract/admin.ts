@@ -4,6 +4,7 @@ import { fleetSchema, operatorSchema, roleSchema, signInRequestSchema, userSchem
 import { aircraftSchema } from "./aircraft";
 import { idSchema, label, typeCodeSchema } from "./common";
 import type { PackageKind } from "./package";
+import { syncFactsSchema } from "./tablet";
 
 const MIN_PASSWORD_LENGTH = 8;
 
@@ -45,6 +46,8 @@ export const userChangeSchema = newUserSchema
 		expected: userSchema.pick({ role: true, fleetIds: true, disabled: true }),
 	})
 	.partial();
+
+export const listedUserSchema = userSchema.extend({ lastSync: syncFactsSchema.nullable() });
 
 export const fleetRequestSchema = fleetSchema.omit({ id: true });
 
@@ -93,6 +96,7 @@ export const weatherFeedReplySchema = z.object({
 
 export type NewOperator = z.infer<typeof newOperatorSchema>;
 export type NewUser = z.infer<typeof newUserSchema>;
+export type ListedUser = z.infer<typeof listedUserSchema>;
 export type UserChange = z.infer<typeof userChangeSchema>;
 export type FleetRequest = z.infer<typeof fleetRequestSchema>;
 export type FleetEdit = z.infer<typeof fleetEditSchema>;

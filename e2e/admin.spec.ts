@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 
 import { buildSampleDatabase } from "@/sample/aircraft";
+import { workbookOf } from "@/testing/workbooks";
 
 import {
 	button,
@@ -33,7 +34,12 @@ async function upload(page, name, content) {
 	const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Choose file").click()]);
 	await chooser.setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) });
 	await expect(shown(page, name)).toBeVisible();
+	await button(page, "Continue").click();
+}
+
+async function confirm(page) {
 	await button(page, "Publish").click();
+	await button(page, "Done").click();
 }
 
 async function save(page) {
@@ -59,7 +65,8 @@ newOperator("an admin goes from create-operator to a pilot's first takeoff, on t
 
 	await button(page, "Publish a file").click();
 	await upload(page, "tern.json", JSON.stringify(buildSampleDatabase()));
-	await button(page, "Done").click();
+	await expect(dialog(page)).toContainText(/It replaces nothing.*It reaches no aircraft/);
+	await confirm(page);
 
 	await button(page, "Publish a file").click();
 	await picker(page, "Kind").selectOption({ label: "Airports" });
@@ -68,14 +75,23 @@ newOperator("an admin goes from create-operator to a pilot's first takeoff, on t
 	await expect(dialog(page).getByRole("alert")).toContainText(/Row 4.*TODA/i);
 	await expectAccessible(page);
 	await upload(page, "runways.csv", runwaySheet(3400));
-	await button(page, "Done").click();
+	await confirm(page);
+
+	await page.getByRole("button", { name: /^Airports/ }).click();
+	await fillIn(page, { Version: "2702" });
+	const rows = runwaySheet(3500)
+		.split("\r\n")
+		.map((row) => row.split(";"));
+	await upload(page, "runways.xlsx", await workbookOf({ Runways: rows }));
+	await expect(dialog(page)).toContainText(/It replaces Airports, version 2701.*ZZZZ 09 is longer.*3400 → 3500/);
+	await confirm(page);
 
 	await button(page, "Publish a file").click();
 	await picker(page, "Kind").selectOption({ label: "MEL / CDL" });
 	await fillIn(page, { "Aircraft type": "tn18", Version: "1" });
 	await upload(page, "mel.csv", "Number,Title,Category,Penalty\n21-51-01,Pack,C,PACK_INOP\n");
-	await expect(dialog(page).getByRole("alert")).toContainText("PACK_INOP");
-	await button(page, "Done").click();
+	await expect(dialog(page).getByRole("alert")).toContainText(["It reaches no aircraft", "PACK_INOP"]);
+	await confirm(page);
 
 	await section(page, "Fleets");
 	await button(page, "Add fleet").click();
@@ -89,6 +105,9 @@ newOperator("an admin goes from create-operator to a pilot's first takeoff, on t
 	await fillIn(page, { Registration: "g-acme", DOW: "42.300", DOI: "41,5" });
 	await button(page, "Save").click();
 	await expect(dialog(page).getByRole("alert")).toContainText("Unclear separator");
+	await fillIn(page, { DOW: "4230" });
+	await button(page, "Save").click();
+	await expect(dialog(page).getByRole("alert")).toContainText("DOW 4,230 kg is far below");
 	await fillIn(page, { DOW: "42 300" });
 	await save(page);
 	await expect(shown(page, "Short haul · DOW 42,300 kg · DOI 41.5")).toBeVisible();
@@ -120,7 +139,7 @@ test("an admin edits, disables, revises and withdraws, and is told what cannot b
 	await page.getByRole("button", { name: /^Winter operations/ }).click();
 	await fillIn(page, { Version: "2" });
 	await upload(page, "winter.md", "# Winter operations\n\nRevised.");
-	await button(page, "Done").click();
+	await confirm(page);
 	await expect(page.getByRole("button", { name: /^Winter operations/ })).toContainText("Version 2");
 	await button(page, "Withdraw Winter operations").click();
 	await button(page, "Withdraw").click();

@@ -9,5 +9,6 @@ export function refuseStaleEdit<Thing>(name: string, wording: Wording<Thing>, ex
 		const [was, is] = [word(expected), word(current)];
 		return was === is ? [] : [`${label} is now ${is || "empty"} (it was ${was || "empty"})`];
 	});
-	if (changes.length > 0) throw new HttpError("CONFLICT", `${name} was changed while this form was open`, changes);
+	if (changes.length > 0)
+		throw new HttpError("CONFLICT", `${name} was changed while this form was open. Open it again`, changes);
 }

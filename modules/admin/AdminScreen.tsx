@@ -10,16 +10,24 @@ import { useSession } from "@/store/useSession";
 import { AircraftSection } from "./AircraftSection";
 import { FailureBanner } from "./FailureBanner";
 import { FleetsSection } from "./FleetsSection";
-import { PublishSection } from "./PublishSection";
+import { RestoreBanner } from "./RestoreBanner";
 import { UsersSection } from "./UsersSection";
+import { LogSection } from "./log/LogSection";
+import { PublishSection } from "./publish/PublishSection";
 import { useOperatorData } from "./useOperatorData";
 
 const words = text.admin;
 
-const SECTIONS = { publish: PublishSection, fleets: FleetsSection, aircraft: AircraftSection, users: UsersSection };
+const SECTIONS = {
+	publish: PublishSection,
+	fleets: FleetsSection,
+	aircraft: AircraftSection,
+	users: UsersSection,
+	log: LogSection,
+};
 
 /** In the order in which a new operator is set up. */
-const OPTIONS = (["publish", "fleets", "aircraft", "users"] as const).map((value) => ({
+const OPTIONS = (["publish", "fleets", "aircraft", "users", "log"] as const).map((value) => ({
 	value,
 	label: words[value].section,
 }));
@@ -30,23 +38,30 @@ export function AdminScreen() {
 }
 
 function Sections() {
-	const { data, failure, refresh } = useOperatorData();
+	const { data, failure, reload, refresh } = useOperatorData();
 	const [section, setSection] = useState<keyof typeof SECTIONS>("publish");
+	const tryAgain = <Button label={text.common.tryAgain} onPress={refresh} />;
 	if (!data) {
 		if (!failure) return <Spinner />;
 		return (
 			<EmptyState icon="cloud-offline-outline" title={describeApiFailure(failure)}>
-				<Button label={text.common.tryAgain} onPress={refresh} />
+				{tryAgain}
 			</EmptyState>
 		);
+	}
+
+	function open(next: typeof section) {
+		setSection(next);
+		reload();
 	}
 
 	const Section = SECTIONS[section];
 	const toolbar = (
 		<>
-			<FailureBanner failure={failure} />
-			<ChipChoice label={words.sections} options={OPTIONS} value={section} onChange={setSection} />
+			<FailureBanner failure={failure} action={tryAgain} />
+			<RestoreBanner onChanged={refresh} />
+			<ChipChoice label={words.sections} options={OPTIONS} value={section} onChange={open} />
 		</>
 	);
-	return <Section data={data} toolbar={toolbar} onChanged={refresh} />;
+	return <Section {...{ data, toolbar }} isOffline={failure?.status === "unreachable"} onChanged={refresh} />;
 }

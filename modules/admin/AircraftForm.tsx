@@ -1,60 +1,64 @@
+import { useState } from "react";
+
+import { Button } from "@/components/Button";
 import { Field } from "@/components/Field";
 import { Row } from "@/components/Layout";
 import { Select } from "@/components/Select";
-import { UnitField } from "@/components/UnitField";
+import { Text } from "@/components/Text";
 import { aircraftRequestSchema } from "@/contract/admin";
-import type { Aircraft } from "@/contract/aircraft";
-import type { MassUnit } from "@/contract/units";
-import { type ParsedField, readQuantity, type Typed, writeTyped } from "@/formats/fields";
-import { EMPTY, ok, readDecimal } from "@/formats/numbers";
-import { useUnits } from "@/hooks/useUnits";
+import { type Aircraft, type AircraftLimits, aircraftLimitsSchema } from "@/contract/aircraft";
+import { readDecimal } from "@/formats/numbers";
 import { text } from "@/i18n";
 import { adminApi } from "@/services/admin-api";
 
 import { FormDialog, type FormProps } from "./FormDialog";
+import { kgOf, type MassEntry, MassField } from "./MassField";
 import { useAdminForm } from "./useAdminForm";
 import type { OperatorData } from "./useOperatorData";
 
 const words = text.admin.aircraft;
 
 const NO_DATABASE = "none";
+const MAXIMA = aircraftLimitsSchema.keyof().options;
 
-type Entry = Pick<Aircraft, "registration" | "typeCode" | "engine" | "notes"> & {
-	fleetId: string | null;
-	perfDbId: string;
-	/** `null` until it is typed, so that a weight shown in lb is not rounded by being saved again. */
-	dow: Typed<MassUnit> | null;
-	doi: string;
-};
+type Entry = Pick<Aircraft, "registration" | "typeCode" | "engine" | "notes"> &
+	Partial<Record<"dow" | keyof AircraftLimits, MassEntry>> & { fleetId: string | null; perfDbId: string; doi: string };
 
-const valueOf = (reading: ParsedField<number>) => (reading.state === "ok" ? reading.value : undefined);
-const problemOf = (reading: ParsedField<number>) =>
-	reading.state === "wrong" && { problem: text.fields[reading.problem] };
+const entryFor = (aircraft: Aircraft | undefined): Entry => ({
+	registration: aircraft?.registration ?? "",
+	typeCode: aircraft?.typeCode ?? "",
+	fleetId: aircraft?.fleetId ?? null,
+	perfDbId: aircraft?.perfDbId ?? NO_DATABASE,
+	dow: aircraft?.dow,
+	doi: String(aircraft?.doi ?? ""),
+	engine: aircraft?.engine ?? "",
+	notes: aircraft?.notes ?? "",
+	...aircraft?.limits,
+});
+
+function requestFor(entry: Entry) {
+	const doi = readDecimal(entry.doi);
+	return {
+		...entry,
+		perfDbId: entry.perfDbId === NO_DATABASE ? null : entry.perfDbId,
+		dow: kgOf(entry.dow),
+		doi: doi.state === "ok" ? doi.value : undefined,
+		limits: Object.fromEntries(MAXIMA.map((name) => [name, kgOf(entry[name])])),
+	};
+}
 
 type Props = FormProps & { aircraft: Aircraft | undefined; data: OperatorData };
 
 export function AircraftForm({ aircraft, data, ...dialog }: Props) {
-	const { mass } = useUnits();
-	const databases = data.files.filter((file) => file.kind === "database");
-	const readDow = ({ dow }: Entry) => (dow ? readQuantity(dow) : aircraft ? ok(aircraft.dow) : EMPTY);
-
-	const initial: Entry = {
-		registration: aircraft?.registration ?? "",
-		typeCode: aircraft?.typeCode ?? "",
-		fleetId: aircraft?.fleetId ?? null,
-		perfDbId: aircraft?.perfDbId ?? NO_DATABASE,
-		dow: null,
-		doi: String(aircraft?.doi ?? ""),
-		engine: aircraft?.engine ?? "",
-		notes: aircraft?.notes ?? "",
-	};
-	const form = useAdminForm(aircraftRequestSchema, initial, (entry) => ({
-		...entry,
-		perfDbId: entry.perfDbId === NO_DATABASE ? null : entry.perfDbId,
-		dow: valueOf(readDow(entry)),
-		doi: valueOf(readDecimal(entry.doi)),
-	}));
+	const form = useAdminForm(aircraftRequestSchema, entryFor(aircraft), requestFor);
+	const [showsMaxima, setShowsMaxima] = useState(aircraft?.limits !== undefined);
 	const { entry } = form;
+	const doi = readDecimal(entry.doi);
+	const databases = data.files.filter((file) => file.kind === "database");
+	const unheeding = data.users.filter(
+		({ disabled, fleetIds, lastSync }) =>
+			!disabled && fleetIds.includes(entry.fleetId ?? "") && lastSync?.readsFormat === 1,
+	);
 
 	const chooseDatabase = (perfDbId: string) =>
 		form.change({ perfDbId, typeCode: databases.find(({ id }) => id === perfDbId)?.typeCode ?? entry.typeCode });
@@ -64,7 +68,7 @@ export function AircraftForm({ aircraft, data, ...dialog }: Props) {
 			{...dialog}
 			title={aircraft?.registration ?? words.add}
 			form={form}
-			send={(request) => adminApi.saveAircraft(request, aircraft?.id)}
+			send={(request) => adminApi.saveAircraft({ ...request, expected: aircraft }, aircraft?.id)}
 		>
 			<Row align="top">
 				<Field {...form.field("registration")} grow label={words.registration} keypad="code" />
@@ -82,7 +86,7 @@ export function AircraftForm({ aircraft, data, ...dialog }: Props) {
 				onChange={chooseDatabase}
 				options={[
 					{ value: NO_DATABASE, label: words.noDatabase },
-					...databases.map(({ id, title }) => ({ value: id, label: title })),
+					...databases.map((file) => ({ value: file.id, label: words.databaseName(file) })),
 				]}
 			/>
 			<Row align="top">
@@ -90,17 +94,37 @@ export function AircraftForm({ aircraft, data, ...dialog }: Props) {
 				<Field {...form.field("engine")} grow label={words.engine} />
 			</Row>
 			<Row align="top">
-				<UnitField
-					{...form.field("dow")}
-					{...problemOf(readDow(entry))}
+				<MassField {...form.field("dow")} label={words.dow} />
+				<Field
+					{...form.field("doi")}
+					{...(doi.state === "wrong" && { problem: text.fields[doi.problem] })}
 					grow
-					label={words.dow}
-					unit={mass}
-					value={entry.dow ?? (aircraft ? writeTyped(aircraft.dow, mass) : { text: "", unit: mass })}
+					label={words.doi}
+					keypad="signed"
 				/>
-				<Field {...form.field("doi")} {...problemOf(readDecimal(entry.doi))} grow label={words.doi} keypad="signed" />
 			</Row>
 			<Field {...form.field("notes")} label={words.notes} autoCapitalize="sentences" />
+			{showsMaxima ? (
+				<>
+					<Text look="small" tone="muted">
+						{words.maximaNote}
+					</Text>
+					{[MAXIMA.slice(0, 2), MAXIMA.slice(2)].map((pair) => (
+						<Row key={pair[0]} align="top">
+							{pair.map((name) => (
+								<MassField key={name} {...form.field(name)} label={words.maxima[name]} />
+							))}
+						</Row>
+					))}
+					{unheeding.length > 0 && (
+						<Text look="small" tone="caution">
+							{words.maximaIgnored(unheeding.map(({ username }) => username))}
+						</Text>
+					)}
+				</>
+			) : (
+				<Button kind="link" icon="add" label={words.addMaxima} onPress={() => setShowsMaxima(true)} />
+			)}
 		</FormDialog>
 	);
 }

@@ -7,30 +7,39 @@ import { text } from "@/i18n";
 import { adminApi } from "@/services/admin-api";
 
 import { AircraftForm } from "./AircraftForm";
-import { RemoveButton } from "./RemoveButton";
+import { RemoveButton } from "./ConfirmedAction";
 import { SectionList } from "./SectionList";
 import type { SectionProps } from "./useOperatorData";
 
 const words = text.admin.aircraft;
 
-export function AircraftSection({ data, toolbar, onChanged }: SectionProps) {
+export function AircraftSection({ data, toolbar, isOffline, onChanged }: SectionProps) {
 	const { mass } = useUnits();
+	const databases = data.files.filter((file) => file.kind === "database");
 	const fleetOf = ({ fleetId }: Aircraft) => data.fleets.find(({ id }) => id === fleetId)?.name ?? "";
+	const titleOf = (aircraft: Aircraft) =>
+		words.name(text.common.aircraft(aircraft), databases.find(({ id }) => id === aircraft.perfDbId)?.variant);
 	return (
 		<SectionList
-			{...{ words, toolbar }}
+			{...{ words, toolbar, isOffline }}
 			items={data.aircraft}
-			nameOf={(aircraft) => `${text.common.aircraft(aircraft)} ${fleetOf(aircraft)}`}
+			nameOf={(aircraft) => `${titleOf(aircraft)} ${fleetOf(aircraft)}`}
 			row={(aircraft, edit) => (
 				<ListRow
 					icon="airplane-outline"
-					title={text.common.aircraft(aircraft)}
+					title={titleOf(aircraft)}
 					detail={words.detail(fleetOf(aircraft), formatQuantity(aircraft.dow, mass, "nearest"), aircraft.doi)}
-					badges={aircraft.perfDbId === null && <Badge signal="caution" label={words.noDatabase} />}
+					badges={
+						<>
+							{aircraft.limits && <Badge label={words.ownMaxima} />}
+							{aircraft.perfDbId === null && <Badge signal="caution" label={words.noDatabase} />}
+						</>
+					}
 					actions={
 						<RemoveButton
 							words={words.remove(aircraft.registration)}
-							remove={() => adminApi.deleteAircraft(aircraft.id)}
+							disabled={isOffline}
+							send={() => adminApi.deleteAircraft(aircraft.id)}
 							onChanged={onChanged}
 						/>
 					}

@@ -25,13 +25,18 @@ export function FormDialog<Request>({ title, form, send, onClose, onChanged, chi
 		onChanged();
 		onClose();
 	}
+	function cancel() {
+		// A conflict means that the list behind is out of date.
+		if (form.failure) onChanged();
+		onClose();
+	}
 	return (
 		<ConfirmDialog
 			title={title}
 			confirmLabel={text.common.save}
 			busy={form.busy}
 			onConfirm={() => form.submit(send, finish)}
-			onClose={onClose}
+			onClose={cancel}
 		>
 			<FailureBanner failure={form.failure} />
 			{children}

@@ -11,16 +11,19 @@ import { text } from "@/i18n";
 type Props<Item> = {
 	words: { search: string; add: string; none: string };
 	toolbar: ReactNode;
+	isOffline: boolean;
 	items: Item[];
 	/** What a search looks through, and the list is sorted by. */
 	nameOf: (item: Item) => string;
-	row: (item: Item, edit: () => void) => ReactElement;
+	/** There is no `edit` while offline. */
+	row: (item: Item, edit?: () => void) => ReactElement;
 	/** The form for an item, or for a new one. */
 	form: (item: Item | undefined, close: () => void) => ReactNode;
 };
 
 /** What each admin section is: a list to search, a button that adds to it, and a form over it. */
-export function SectionList<Item extends { id: string }>({ words, toolbar, items, nameOf, row, form }: Props<Item>) {
+export function SectionList<Item extends { id: string }>(props: Props<Item>) {
+	const { words, toolbar, isOffline, items, nameOf, row, form } = props;
 	const [query, setQuery] = useState("");
 	const [open, setOpen] = useState<{ item?: Item } | null>(null);
 	const sorted = items
@@ -37,13 +40,13 @@ export function SectionList<Item extends { id: string }>({ words, toolbar, items
 							<Column grow>
 								<SearchField label={words.search} value={query} onChange={setQuery} />
 							</Column>
-							<Button kind="primary" icon="add" label={words.add} onPress={() => setOpen({})} />
+							<Button kind="primary" icon="add" label={words.add} disabled={isOffline} onPress={() => setOpen({})} />
 						</Row>
 					</>
 				}
 				topOn={query}
 				data={sorted.filter(({ name }) => matches(name))}
-				renderItem={({ item: { item } }) => row(item, () => setOpen({ item }))}
+				renderItem={({ item: { item } }) => row(item, isOffline ? undefined : () => setOpen({ item }))}
 				ListEmptyComponent={
 					<EmptyState icon="file-tray-outline" title={items.length === 0 ? words.none : text.common.noMatch} />
 				}

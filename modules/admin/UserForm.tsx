@@ -20,11 +20,9 @@ const STATES = (["enabled", "disabled"] as const).map((value) => ({ value, label
 
 const addingSchema = newUserSchema.extend({ state: z.enum(["enabled", "disabled"]) });
 /** An empty password keeps the present one. */
-const editingSchema = addingSchema.extend({ password: z.literal("").or(passwordSchema) });
+const editingSchema = addingSchema.extend({ password: passwordSchema.or(z.literal("")) });
 
 type Entry = z.infer<typeof addingSchema>;
-
-const ifChanged = <Value,>(now: Value, before: Value) => (String(now) === String(before) ? undefined : now);
 
 export function UserForm({ user, fleets, ...dialog }: FormProps & { user: User | undefined; fleets: Fleet[] }) {
 	const form = useAdminForm<Entry, Entry>(user ? editingSchema : addingSchema, {
@@ -38,13 +36,8 @@ export function UserForm({ user, fleets, ...dialog }: FormProps & { user: User |
 
 	function send({ username, password, state, ...access }: Entry) {
 		if (!user) return adminApi.createUser({ username, password, ...access });
-		// Another admin may have changed the user since the list was read, so what was left alone is not sent.
-		return adminApi.changeUser(user.id, {
-			password: password || undefined,
-			role: ifChanged(access.role, user.role),
-			fleetIds: ifChanged(access.fleetIds, user.fleetIds),
-			disabled: ifChanged(state === "disabled", user.disabled),
-		});
+		const change = { ...access, password: password || undefined, disabled: state === "disabled" };
+		return adminApi.changeUser(user.id, { ...change, expected: user });
 	}
 
 	const toggle = (id: string) =>

@@ -19,12 +19,11 @@ export function useAdminCall() {
 		else setFailure(outcome);
 	}
 
-	return { busy, failure, run };
+	return { busy, failure, run, clearFailure: () => setFailure(undefined) };
 }
 
 function describe(issue: z.core.$ZodIssue): string {
 	if (issue.code === "invalid_type" || issue.message === "is required") return text.fields.empty;
-	if (issue.code === "too_big") return text.admin.tooLong(Number(issue.maximum));
 	return issue.message.charAt(0).toUpperCase() + issue.message.slice(1);
 }
 
@@ -36,22 +35,26 @@ export function useAdminForm<Entry extends object, Request>(
 ) {
 	const [entry, setEntry] = useState(initial);
 	const [tried, setTried] = useState(false);
-	const call = useAdminCall();
+	const { run, ...call } = useAdminCall();
 	const read = schema.safeParse(toRequest ? toRequest(entry) : entry);
 
 	const change = (changes: Partial<Entry>) => setEntry((before) => ({ ...before, ...changes }));
 
 	/** The props of the control for one entry. */
 	function field<Name extends keyof Entry>(name: Name) {
-		const issue = tried ? read.error?.issues.find(({ path }) => path[0] === name) : undefined;
+		const issue = tried ? read.error?.issues.find(({ path }) => path.includes(name)) : undefined;
 		const onChange = (value: Entry[Name]) => setEntry((before) => ({ ...before, [name]: value }));
 		return { value: entry[name], onChange, problem: issue && describe(issue) };
 	}
 
-	function submit<Value>(send: (request: Request) => Promise<ApiOutcome<Value>>, onDone: (value: Value) => void) {
+	/** With no `send`, it only shows what is wrong. */
+	function submit<Value>(
+		send: ((request: Request) => Promise<ApiOutcome<Value>>) | null,
+		onDone: (value: Value) => void,
+	) {
 		setTried(true);
-		if (read.success) void call.run(() => send(read.data), onDone);
+		if (read.success && send) void run(() => send(read.data), onDone);
 	}
 
-	return { entry, change, field, submit, tried, busy: call.busy, failure: call.failure };
+	return { entry, change, field, submit, tried, ...call };
 }

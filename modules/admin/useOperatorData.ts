@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 
-import type { Fleet, User } from "@/contract/account";
+import type { Fleet } from "@/contract/account";
+import type { ListedUser } from "@/contract/admin";
 import type { Aircraft } from "@/contract/aircraft";
 import type { PackageFile } from "@/contract/package";
 import { adminApi } from "@/services/admin-api";
@@ -9,9 +10,9 @@ import { syncNow } from "@/store/sync";
 import { useOnline } from "@/store/useSync";
 
 /** The whole operator, which is more than the admin's own package holds. */
-export type OperatorData = { users: User[]; fleets: Fleet[]; aircraft: Aircraft[]; files: PackageFile[] };
+export type OperatorData = { users: ListedUser[]; fleets: Fleet[]; aircraft: Aircraft[]; files: PackageFile[] };
 
-export type SectionProps = { data: OperatorData; toolbar: ReactNode; onChanged: () => void };
+export type SectionProps = { data: OperatorData; toolbar: ReactNode; isOffline: boolean; onChanged: () => void };
 
 type Loaded = { status: "ok"; value: OperatorData } | ApiFailure;
 
@@ -35,7 +36,7 @@ export function useOperatorData() {
 	const online = useOnline();
 	const [data, setData] = useState<OperatorData>();
 	const [failure, setFailure] = useState<ApiFailure>();
-	const [changes, setChanges] = useState(0);
+	const [loads, setLoads] = useState(0);
 
 	useEffect(() => {
 		let isLatest = true;
@@ -47,12 +48,15 @@ export function useOperatorData() {
 		return () => {
 			isLatest = false;
 		};
-	}, [changes, online]);
+	}, [loads, online]);
 
+	const reload = () => setLoads((count) => count + 1);
+
+	/** After a change, which the admin's own tablet should get too. */
 	function refresh() {
-		setChanges((count) => count + 1);
+		reload();
 		void syncNow();
 	}
 
-	return { data, failure, refresh };
+	return { data, failure, reload, refresh };
 }

@@ -49,7 +49,7 @@ describeApi("aircraft", (air) => {
 		expect((await air.editAircraft({ dow: 14_400, doi: 52, expected })).status).toBe(200);
 		expect((await air.editAircraft({ notes: "Repainted", expected })).body).toEqual({
 			code: "CONFLICT",
-			message: "G-TEST was changed while this form was open",
+			message: "G-TEST was changed while this form was open. Open it again",
 			problems: ["DOW is now 14,400 kg (it was 13,000.5 kg)", "DOI is now 52 (it was 50.123456789)"],
 		});
 		expect((await air.pilot.manifest()).aircraft).toMatchObject([{ dow: 14_400, notes: "" }]);

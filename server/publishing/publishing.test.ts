@@ -3,8 +3,7 @@ import path from "node:path";
 
 import { maxUploadBytes } from "@/contract/admin";
 import { describeApi, refusal } from "@/testing/api";
-import { AIRPORTS, databaseFile, melCsv, pdfOfSize, TYPE } from "@/testing/api-files";
-import { recordFor } from "@/testing/api-record";
+import { AIRPORTS, databaseFile, melCsv, pdfOfSize, RUNWAY, TYPE } from "@/testing/api-files";
 import { workbookOf } from "@/testing/workbooks";
 
 const DATABASE = { kind: "database" };
@@ -130,7 +129,9 @@ describeApi("publishing", (air) => {
 	});
 
 	test("a database that fails its own checks is refused", async () => {
-		const { input, vref } = recordFor(air.aircraft).result;
+		const conditions = { elevationFt: 0, condition: "dry", windDir: 90, windKt: 10, oatC: 15, qnhHpa: 1013 };
+		const input = { ...conditions, runway: RUNWAY, weightKg: 20_000, flap: "30", reversers: true, melPenalties: [] };
+		const vref = 120;
 		const checked = (expect) =>
 			databaseFile({ version: "2", checks: [{ name: "Example", kind: "landing", input, expect }] });
 		const { problems } = await refusedWithoutChange(() => air.admin.publish(DATABASE, checked({ vref: vref + 1 })));

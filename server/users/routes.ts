@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { userSchema } from "@/contract/account";
-import { newUserSchema, userChangeSchema } from "@/contract/admin";
+import { listedUserSchema, newUserSchema, userChangeSchema } from "@/contract/admin";
 
 import { idParams, type Routes } from "../http/routes";
 
@@ -10,8 +10,8 @@ import { changeUser, createUser, listUsers } from "./queries";
 export const userRoutes: Routes = async (api, backend) => {
 	api.get(
 		"/admin/users",
-		{ schema: { summary: "List the operator's users", response: { 200: z.array(userSchema) } } },
-		({ caller }) => listUsers(backend.db, caller.operatorId),
+		{ schema: { summary: "List the operator's users", response: { 200: z.array(listedUserSchema) } } },
+		async ({ caller }) => (await listUsers(backend.db, caller.operatorId)).map((user) => ({ ...user, lastSync: null })),
 	);
 
 	api.post(

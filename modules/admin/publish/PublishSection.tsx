@@ -5,10 +5,11 @@ import { formatUtcDate } from "@/formats/utc";
 import { text } from "@/i18n";
 import { adminApi } from "@/services/admin-api";
 
+import { RemoveButton } from "../ConfirmedAction";
+import { SectionList } from "../SectionList";
+import type { SectionProps } from "../useOperatorData";
+
 import { PublishForm } from "./PublishForm";
-import { RemoveButton } from "./RemoveButton";
-import { SectionList } from "./SectionList";
-import type { SectionProps } from "./useOperatorData";
 
 const words = text.admin.publish;
 
@@ -20,12 +21,15 @@ const ICONS = {
 	document: "document-text-outline",
 } as const;
 
-const kindOf = (file: PackageFile) => (file.kind === "document" ? file.manual : words.kinds[file.kind]);
+function kindOf(file: PackageFile) {
+	if (file.kind === "database") return words.databaseFor(file);
+	return file.kind === "document" ? file.manual : words.kinds[file.kind];
+}
 
-export function PublishSection({ data, toolbar, onChanged }: SectionProps) {
+export function PublishSection({ data, toolbar, isOffline, onChanged }: SectionProps) {
 	return (
 		<SectionList
-			{...{ words, toolbar }}
+			{...{ words, toolbar, isOffline }}
 			items={data.files}
 			// The library is long, so it sorts last.
 			nameOf={(file) => `${file.kind === "document" ? "~" : ""} ${kindOf(file)} ${file.title}`}
@@ -33,12 +37,13 @@ export function PublishSection({ data, toolbar, onChanged }: SectionProps) {
 				<ListRow
 					icon={ICONS[file.kind]}
 					title={file.title}
-					detail={`${kindOf(file)} · ${text.home.packages.version(file.version, formatUtcDate(file.publishedAt))}`}
+					detail={`${kindOf(file)} · ${words.versionOf(file.version, formatUtcDate(file.publishedAt))}`}
 					badges={file.kind === "database" && !file.forFlight && <Badge signal="caution" label={words.notForFlight} />}
 					actions={
 						<RemoveButton
 							words={words.withdraw(file.title)}
-							remove={() => adminApi.withdraw(file.id)}
+							disabled={isOffline}
+							send={() => adminApi.withdraw(file.id)}
 							onChanged={onChanged}
 						/>
 					}
