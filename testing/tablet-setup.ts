@@ -18,6 +18,7 @@ jest.mock("expo-crypto", () => jest.requireActual("./tablet/modules").crypto);
 jest.mock("expo-file-system", () => jest.requireActual("./tablet/file-system"));
 jest.mock("expo-network", () => jest.requireActual("./tablet/modules").network);
 jest.mock("expo-print", () => jest.requireActual("./tablet/modules").print);
+jest.mock("react-native-blob-util", () => jest.requireActual("./tablet/file-system").blobUtil);
 jest.mock("expo-secure-store", () => jest.requireActual("./tablet/modules").secureStore);
 
 jest.mock("axios", () => {
