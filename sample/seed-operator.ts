@@ -5,7 +5,7 @@ import { listAircraft } from "@/server/aircraft/queries";
 import { listFleets } from "@/server/fleets/queries";
 import { changeUser, listUsers } from "@/server/users/queries";
 
-import { SAMPLE_PASSWORD } from "./accounts";
+import { SAMPLE_PASSWORD, SAMPLE_USERS } from "./accounts";
 
 export interface Publication {
 	request: PublishRequest;
@@ -30,7 +30,7 @@ export interface OperatorPlan {
 }
 
 /**
- * Creates an operator with its three users, as an admin would. Each step can be repeated, so a seed that was cut short
+ * Creates an operator with its users, as an admin would. Each step can be repeated, so a seed that was cut short
  * is completed. The pilot comes last and accounts are never deleted: once there is one, the data is the users' own.
  */
 export async function seedOperator(backend: Backend, details: NewOperator, buildPlan: () => Promise<OperatorPlan>) {
@@ -42,11 +42,11 @@ export async function seedOperator(backend: Backend, details: NewOperator, build
 	if (users.some(({ username }) => username === "pilot")) return;
 
 	const fleets = await carryOut(backend, operatorId, await buildPlan());
-	for (const role of ["admin", "dispatcher", "pilot"] as const) {
+	for (const { username, role } of SAMPLE_USERS) {
 		const fleetIds = fleets.filter(({ withPilot }) => withPilot || role !== "pilot").map(({ id }) => id);
-		const user = users.find(({ username }) => username === role);
+		const user = users.find((each) => each.username === username);
 		if (user) await changeUser(backend, operatorId, user.id, { fleetIds });
-		else await createUser(backend, operatorId, { username: role, password, role, fleetIds });
+		else await createUser(backend, operatorId, { username, password, role, fleetIds });
 	}
 }
 

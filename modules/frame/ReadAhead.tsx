@@ -3,7 +3,6 @@ import { useEffect, useState } from "react";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useDatabase } from "@/hooks/useDatabase";
 import { useAirports, useMelItems } from "@/hooks/usePublished";
-import { useRecordRows } from "@/hooks/useRecordRows";
 
 const STEP_MS = 100;
 
@@ -22,12 +21,7 @@ function Mel() {
 	return null;
 }
 
-function Records() {
-	useRecordRows();
-	return null;
-}
-
-const READERS = [Database, Airports, Records, Mel];
+const READERS = [Database, Airports, Mel];
 
 /** Once Home is up, reads what the modules will need, one file at a time, so that none of them opens on a wait. */
 export function ReadAhead() {
