@@ -127,7 +127,7 @@ test("a published sheet of a jet with 28 seat rows comes out through the screen"
 	await signIn(page);
 	await chooseAircraft(page, "HB-JET");
 	await openTab(page, "Weight");
-	await page.getByRole("switch", { name: "By category" }).click();
+	await page.getByRole("radio", { name: "By category" }).click();
 
 	const columns = { male: "Male", female: "Female", child: "Children" };
 	const seats = database.loading.zones.flatMap(({ id }, at) =>
@@ -152,7 +152,6 @@ test("a published sheet of a jet with 28 seat rows comes out through the screen"
 
 	// The longest page: every row in use, and every kind of reason.
 	await fillIn(page, { "Total to spread Male": 42, "Total to spread Female": 42, "Total to spread Children": 28 });
-	await button(page, "Spread over zones").click();
 	await fillIn(page, { DOW: 38_000, "Hold 1": 1900, "Hold 2": 1900, "Block fuel": 13_000 });
 	expect(await pageCount(context, await printedPage(page))).toBe(1);
 });

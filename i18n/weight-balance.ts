@@ -10,54 +10,58 @@ type Limits = { forward: string; aft: string };
 
 const counted = (count: number, one: string, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
+const listed = (items: string[]) => [items.slice(0, -1).join(", "), ...items.slice(-1)].filter(Boolean).join(" and ");
+
 const entry = {
-	aircraft: "Aircraft and crew",
+	aircraft: "Aircraft",
 	flight: "Flight",
 	dow: "DOW",
 	doi: "DOI",
 	crew: "Crew",
+	crewAndOptions: "Crew and options",
 	changedFrom: (dow: string, doi: string) => `Changed for this sheet. The aircraft's own: DOW ${dow}, DOI ${doi}.`,
 	restore: "Restore",
-	crewChange: (inDow: number, mass: string) => `The DOW holds ${inDow} crew: ${mass} for the difference.`,
+	adjustment: (mass: string) => `${mass} on the DOW for crew and options`,
 	passengers: "Passengers",
-	adults: "Adult passengers",
+	counting: "Passengers are counted as",
+	adults: "Adults",
 	byCategory: "By category",
 	categoriesInUse: "Only adults fit in one number",
 	categoriesInUseHint: "Empty the other categories first.",
 	total: "Total to spread",
-	spread: "Spread over zones",
-	spreadNothing: "Type the total first",
-	spreadTooMany: (seats: number) => `The cabin has ${seats} seats`,
-	cargo: "Cargo",
+	totalShort: "Spread total",
+	undo: "Undo",
+	undoSpread: "Undo spread",
+	holds: "Holds",
+	split: (hold: string) => `Split ${hold.replace(/^H/, "h")}`,
+	partsOf: (hold: string, unit: string, bag?: string) => `${hold}, in ${unit}${bag ? ` · a bag is ${bag}` : ""}`,
 	of: (capacity: string | number) => `of ${capacity}`,
 	fullness: (place: string) => `${place}, share in use`,
 	fuel: "Fuel",
 	blockFuelKg: "Block fuel",
 	taxiFuelKg: "Taxi fuel",
 	tripFuelKg: "Trip fuel",
+	fuelDensity: "Fuel density",
+	densityShort: "Density kg/l",
+	density: (figure: string) => `${figure} kg/l`,
+	densityRange: (least: number, most: number) => `The data covers ${least} to ${most} kg/l`,
 	fuelOnBoard: (takeoff: string, landing: string) => `Takeoff ${takeoff} · landing ${landing}`,
 	aboveZero: "Must be above zero",
 	strays: "The database no longer has a place for this load",
 	straysHint: "Enter that load where it now belongs, then remove it here.",
+	strayChoice: { crew: (station: string) => `Crew at "${station}"`, options: (option: string) => `Option "${option}"` },
 	removeStrays: "Remove that load",
 	clear: "Clear",
 	clearTitle: "Clear this sheet?",
 	clearMessage: "Everything typed on it is removed.",
-	carried: (flight: string) => `This load was typed before flight ${flight} was entered`,
-	carriedKeep: "It is this flight's",
-	carriedClear: "Start again",
 	discard: "Discard",
-	unfinished: "This aircraft has an unfinished sheet for another flight",
-	unfinishedMove: "Move it here",
-	replacing: (edition: number) => `Edition ${edition} stays in force until this one is final`,
-	backTo: (edition: number) => `Back to edition ${edition}`,
-	backMessage: "What was typed for the new edition is removed.",
 };
 
 const results = {
 	phases: { zeroFuel: "ZFW", takeoff: "TOW", landing: "LW" },
 	limiting: "limiting",
 	runwayLimited: "runway limit",
+	bringForward: (envelope: string) => `Show the envelope: ${envelope}`,
 	over: (amount: string) => `${amount} over`,
 	mac: (figure: string) => `${figure} %MAC`,
 	sides: { forward: "forward of limit", aft: "aft of limit", neither: "off the envelope" },
@@ -67,15 +71,20 @@ const results = {
 	trim: "Trim",
 	underload: "Underload",
 	overload: "Overload",
-	limitedBy: (weight: string) => `limited by ${weight}`,
+	extraFuel: "Extra fuel",
+	ramp: "Ramp",
+	limitedBy: (limit: string) => `limited by ${{ RAMP: "ramp", TANKS: "tanks" }[limit] ?? limit}`,
 	noFigure: "–",
 	waiting: "Still needed",
 	strays: "A place for the load that the database has dropped",
 	wrong: (field: string, problem: string) => `${field}: ${problem.replace(/^./, (first) => first.toLowerCase())}`,
 	within: "Within all limits",
+	check: "Check before finalising",
+	noTripFuel: "There is no trip fuel, so the LW is the TOW.",
 	blocked: "Cannot finalise",
+	refused: "Blocked",
 	draft: (edition: number, database: string) => `Draft · edition ${edition} · database ${database}`,
-	edition: (edition: number, database: string) => `Edition ${edition} · database ${database}`,
+	final: (name: string, database: string) => `Loadsheet ${name} · database ${database}`,
 	tooLight: "Too light for this crew",
 };
 
@@ -92,9 +101,15 @@ const reasons = {
 		`Holds ${holds.join(" + ")} are ${by} over their joint maximum of ${maximum}.`,
 	overSeats: (zone: string, over: number, seats: number) =>
 		`Zone ${zone} has ${counted(over, "passenger")} more than its ${counted(seats, "seat")}.`,
+	noLaps: (zone: string, infants: number, adults: number) =>
+		`Zone ${zone} has ${counted(infants, "infant")} and only ${counted(adults, "adult")} to hold them.`,
+	crew: {
+		over: (station: string, count: number, seats: number) => `${station}: ${count} crew for ${counted(seats, "seat")}.`,
+		under: (station: string, count: number, least: number) => `${station}: ${count} crew, where the least is ${least}.`,
+	},
 	noFuelLeft: "Taxi and trip fuel leave none to land with.",
 	fuelShort: (by: string) => `Taxi and trip fuel are ${by} more than the block fuel.`,
-	noTrim: (mac: string) => `The trim table has no value for a takeoff CG of ${mac} %MAC.`,
+	noTrim: (mac: string) => `The trim table has no value for this TOW at ${mac} %MAC.`,
 	phases: { ZFW_CG: "Zero-fuel", TOW_CG: "Takeoff", LW_CG: "Landing", BURN_CG: "In-flight" },
 	cg: (phase: string, by: string, side: string, limit: string) =>
 		`${phase} CG is ${by} %MAC ${side} of its limit of ${limit}`,
@@ -106,9 +121,10 @@ const reasons = {
 
 const fix = {
 	title: "Smallest fix",
-	moveCargo: (mass: string, from: string, to: string) => `Move ${mass} from hold ${from} to hold ${to}.`,
+	massOf: (mass: string, part: string) => `${mass} of ${part}`,
+	move: (amounts: string[], from: string, to: string) => `Move ${listed(amounts)} from hold ${from} to hold ${to}.`,
 	reseat: (people: string, from: string, to: string) => `Reseat ${people} from zone ${from} to zone ${to}.`,
-	offload: (mass: string, from: string) => `Offload ${mass} from hold ${from}.`,
+	offload: (amounts: string[], from: string) => `Offload ${listed(amounts)} from hold ${from}.`,
 	none: "No single move of cargo or passengers, and no offload from one hold, clears every block.",
 	apply: "Apply",
 	applied: "Fix applied: tell the loader",
@@ -116,16 +132,26 @@ const fix = {
 };
 
 const runwayLimit = {
-	title: "Takeoff limit",
-	source: (limit: string, runway: string, time: string) => `${limit} on ${runway}, saved ${time}`,
+	takeoff: {
+		title: "Takeoff limit",
+		accept: "Use as TOW maximum",
+		exceeded: (by: string) => `This sheet's TOW is ${by} above the latest takeoff limit`,
+		none: "The latest takeoff works at no weight",
+		outdated: "Its data has changed since. Calculate the takeoff again, and save it.",
+	},
+	landing: {
+		title: "Landing limit",
+		accept: "Use as LW maximum",
+		exceeded: (by: string) => `This sheet's LW is ${by} above the latest landing limit`,
+		none: "The latest landing works at no weight",
+		outdated: "Its data has changed since. Calculate the landing again, and save it.",
+	},
+	place: (runway: string, time: string) => `${runway}, saved ${time}`,
+	source: (limit: string, place: string) => `${limit} on ${place}`,
 	from: (intersection: string) => ` from ${intersection}`,
-	accept: "Use as TOW maximum",
-	offered: (source: string) => `From Takeoff: ${source}`,
 	inUse: (source: string) => `In use: ${source}`,
 	newer: (source: string) => `Newer: ${source}`,
 	remove: "Remove limit",
-	outdated: "The deferrals or the database have changed since. Calculate the takeoff again, and save it.",
-	exceeded: (by: string) => `This sheet's TOW is ${by} above the latest takeoff limit`,
 };
 
 const chart = {
@@ -133,6 +159,9 @@ const chart = {
 	key: { zeroFuel: "Zero fuel", takeoff: "Takeoff", landing: "Landing", inFlight: "In flight", burn: "Fuel burn" },
 	weightAxis: { kg: "1,000 kg", lb: "1,000 lb" },
 	macAxis: "%MAC",
+	envelopes: "Envelope in front",
+	maxima: { zeroFuel: "MZFW", takeoff: "MTOW", landing: "MLW", ramp: "Max ramp" },
+	over: (point: string) => `${point} over`,
 	outside: (point: string) => `${point} outside`,
 	offScale: (point: string) => `${point} off scale`,
 	describe: (points: string[]) => ["CG envelope chart", ...points].join(". "),
@@ -145,27 +174,27 @@ const actions = {
 	printFailed: "The page could not be printed",
 	send: { takeoff: "Send TOW to Takeoff", landing: "Send LW to Landing" },
 	finalise: "Finalise",
+	noTripFuel: "No trip fuel is right",
+	noTripFuelHint: "Confirm it, or go back and type the trip fuel.",
 	finaliseTitle: (edition: number) => `Finalise edition ${edition}`,
 	finaliseMessage: "A final sheet is fixed: only a last-minute change or a new edition can follow.",
-	supersedes: (edition: number) => `It supersedes edition ${edition}.`,
+	supersedes: "It supersedes the flight's earlier sheet.",
 	commander: "Commander",
 	confirm: "Confirm and finalise",
-	readBack: (crew: number, people: string, cargo: string) =>
-		`${crew} crew · ${people || "no passengers"} · ${cargo} of cargo`,
+	readBack: (people: string, holds: string) => `${people || "No passengers"} · ${holds} in the holds`,
 	notSaved: { title: "The sheet could not be saved", detail: "Nothing has changed. Free some storage and try again." },
 };
 
 const final = {
-	title: (edition: number) => `Loadsheet · edition ${edition}`,
-	state: (edition: number) => `Final · edition ${edition}`,
+	title: (name: string) => `Loadsheet · ${name}`,
 	preparedBy: "Prepared by",
 	time: "Finalised",
 	nextEdition: "New edition",
 	newSheet: "New sheet",
-	gone: (edition: number) => `Edition ${edition} is no longer on this device`,
-	goneHint: "It was deleted, or cannot be read.",
-	outdated: "The aircraft's database, DOW or DOI has changed since this sheet was finalised",
-	outdatedHint: "Its figures stay as they were. Any change now needs a new edition.",
+	gone: "This flight's sheet cannot be read on this device",
+	goneHint: "Sync, or start a new edition.",
+	noChange: "A last-minute change is not possible",
+	noChangeHint: "The sheet is out of date, so any change needs a new edition.",
 };
 
 const lastMinute = {
@@ -173,6 +202,9 @@ const lastMinute = {
 	list: "Last-minute changes",
 	where: "Zone or hold",
 	category: "Category",
+	part: "Load",
+	noShow: "No-show",
+	noShowWithBag: "No-show with a bag",
 	direction: "On or off",
 	on: "On",
 	off: "Off",
@@ -189,7 +221,6 @@ const lastMinute = {
 	makeEdition: (edition: number) => `Make edition ${edition}`,
 	blocked: "This change is not allowed",
 	fuelHint: "New fuel needs a new edition.",
-	cargo: "cargo",
 	line: (place: string, what: string, isOn: boolean) => `${place}: ${what} ${isOn ? "on" : "off"}`,
 	none: "None",
 };
@@ -206,15 +237,12 @@ const ledger = {
 	tripFuel: "Trip fuel",
 	landing: "Landing weight",
 	ramp: "Ramp weight",
-	ofMost: (weight: string, maximum: string) => `${weight} (max ${maximum})`,
 };
 
 const print = {
 	title: "LOADSHEET",
 	standing: { draft: "PRELIMINARY", final: "FINAL" },
-	superseded: "SUPERSEDED",
 	blocked: "OUTSIDE LIMITS: NOT TO BE SIGNED.",
-	edition: (edition: number) => `Edition ${edition}`,
 	units: (unit: string) => `All weights in ${unit}`,
 	route: "From / to",
 	date: "Flight date",
@@ -234,6 +262,7 @@ const print = {
 	aft: "Aft limit",
 	loadChecked: "Loading checked by",
 	accepted: "Accepted by commander",
+	notAccepted: "Commander's signature",
 	footer: (database: string, app: string) => `Database ${database} · app ${app} · L marks the limiting weight`,
 };
 
@@ -244,6 +273,8 @@ export const weightBalance = {
 	category: (name: string) => CATEGORIES[name]?.title ?? name,
 	people: (count: number, name: string) =>
 		counted(count, CATEGORIES[name]?.one ?? name, CATEGORIES[name]?.many ?? name),
+	parts: { bags: "Bags", baggage: "Baggage", cargo: "Cargo", mail: "Mail", ballast: "Ballast" },
+	bags: (count: number) => counted(count, "bag"),
 	entry,
 	results,
 	reasons,

@@ -1,6 +1,5 @@
 import { act, configure, fireEvent, render, screen, within } from "@testing-library/react-native";
 
-import { SheetReporter } from "@/modules/weight-balance/SheetReporter";
 import { WeightBalanceScreen } from "@/modules/weight-balance/WeightBalanceScreen";
 
 import { signedIn } from "./signed-in";
@@ -29,12 +28,7 @@ export function type(entries) {
 }
 
 export async function showScreen() {
-	render(
-		<>
-			<WeightBalanceScreen />
-			<SheetReporter />
-		</>,
-	);
+	render(<WeightBalanceScreen />);
 	await screen.findByRole("button", { name: "Print" });
 }
 
@@ -50,7 +44,7 @@ export async function finalise(edition = 1) {
 	await tap("Finalise");
 	type({ Commander: "Test commander" });
 	await tap("Confirm and finalise");
-	await screen.findByText(`Final · edition ${edition}`);
+	await screen.findByText(`Final: edition ${edition}`);
 }
 
 export const expectFigure = (label, words) => expect(within(figure(label)).getByText(words)).toBeOnTheScreen();

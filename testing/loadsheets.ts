@@ -14,6 +14,18 @@ export const LOADING_FILE = {
 
 export const ROW_BY_ROW = withSeatRows(LOADING_FILE).loading;
 
+const fortyHolds = Array.from({ length: 40 }, (_, at) => ({ id: `P${at + 1}`, armM: 7 + 0.5 * at, maxKg: 250 }));
+
+/** 28 zones and 40 holds, in groups of four. */
+export const MANY_PLACES = {
+	...ROW_BY_ROW,
+	holds: fortyHolds,
+	holdGroups: Array.from({ length: 10 }, (_, group) => ({
+		holds: fortyHolds.slice(4 * group, 4 * group + 4).map(({ id }) => id),
+		maxKg: 900,
+	})),
+};
+
 const edge = (...corners) => corners.map(([tonnes, macPct]) => [tonnes * 1000, macPct]);
 const inMac = (topT) => ({ forward: edge([40, 14], [55, 11], [topT, 16]), aft: edge([40, 26], [58, 33], [topT, 29]) });
 
@@ -53,8 +65,15 @@ export function anyInput({ zones, holds }, unitKg = 1) {
 		fc
 			.noBias(fc.integer({ min: Math.round(min / unitKg), max: Math.round(max / unitKg) }))
 			.map((units) => units * unitKg);
+	const split = (maxKg) => {
+		const part = mass(0, maxKg / 4);
+		const parts = { bags: fc.nat(Math.floor(maxKg / 40)), baggage: part, cargo: part, mail: part, ballast: part };
+		return fc.record(parts, { requiredKeys: [] });
+	};
 	const people = ({ seats }) =>
-		fc.record({ adult: fc.noBias(fc.nat(seats)), child: fc.nat(Math.floor(seats / 10)), infant: fc.nat(1) });
+		fc
+			.record({ adult: fc.noBias(fc.nat(seats)), child: fc.nat(Math.floor(seats / 10)), infant: fc.nat(1) })
+			.map((zone) => ({ ...zone, infant: Math.min(zone.infant, zone.adult) }));
 	return fc.record({
 		dow: fc.integer({ min: 41_000, max: 47_000 }),
 		doi: fc.noBias(fc.integer({ min: 20, max: 65 })),
@@ -63,7 +82,7 @@ export function anyInput({ zones, holds }, unitKg = 1) {
 		fuelDensity: fc.constantFrom(0.77, 0.8, 0.83),
 		paxByZone: fc.tuple(...zones.map(people)),
 		cargoByHoldKg: fc.tuple(
-			...holds.map(({ maxKg }) => fc.oneof(fc.constant(0), mass(0, maxKg * 1.05), mass(0, maxKg))),
+			...holds.map(({ maxKg }) => fc.oneof(fc.constant(0), mass(0, maxKg * 1.05), mass(0, maxKg), split(maxKg))),
 		),
 		blockFuelKg: mass(6000, 19_000),
 		taxiFuelKg: mass(0, 400),

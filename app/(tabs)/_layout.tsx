@@ -1,11 +1,1 @@
-import { ModuleTabs } from "@/modules/frame/ModuleTabs";
-import { SheetReporter } from "@/modules/weight-balance/SheetReporter";
-
-export default function TabsLayout() {
-	return (
-		<>
-			<ModuleTabs />
-			<SheetReporter />
-		</>
-	);
-}
+export { ModuleTabs as default } from "@/modules/frame/ModuleTabs";

@@ -2,14 +2,14 @@ import { z } from "zod";
 
 import { icaoSchema, idSchema, instantSchema } from "../common";
 import { databaseFileSchema } from "../database";
-import { loadsheetResultSchema } from "../loadsheet";
+import { HOLD_PARTS, loadsheetResultSchema } from "../loadsheet";
 
 import { recordHeaderSchema } from "./header";
 
 /** The part of a database that a sheet is drawn from. */
 const balanceSchema = databaseFileSchema.pick({ loading: true, envelope: true }).required();
 
-/** The limit weight of a saved takeoff. */
+/** The limit weight of a saved takeoff or landing. */
 export const runwayLimitSchema = z.object({
 	recordId: idSchema,
 	limitWeightKg: z.number().positive(),
@@ -20,9 +20,10 @@ export const runwayLimitSchema = z.object({
 });
 
 /** Load put on, or with a negative amount taken off. */
-const loadChangeSchema = z.union([
+export const loadChangeSchema = z.union([
 	z.object({ zone: z.string(), category: z.string(), count: z.int(), massKg: z.number() }),
-	z.object({ hold: z.string(), massKg: z.number() }),
+	/** With no `part`, it is cargo. Bags have a `count`. */
+	z.object({ hold: z.string(), part: z.enum(HOLD_PARTS).optional(), count: z.int().optional(), massKg: z.number() }),
 ]);
 
 const lastMinuteChangeSchema = z.object({ at: instantSchema, by: z.string(), lines: z.array(loadChangeSchema).min(1) });
@@ -37,7 +38,9 @@ const sheetSchema = recordHeaderSchema.extend({
 	commander: z.string(),
 	/** The aircraft's own figures, from which the sheet's may differ. */
 	standard: z.object({ dow: z.number(), doi: z.number() }),
+	/** The takeoff's limit and the landing's, where they were taken as the sheet's maxima. */
 	runwayLimit: runwayLimitSchema.nullable(),
+	landingLimit: runwayLimitSchema.nullish(),
 	/** Kept with the sheet, so that it is drawn the same after its database has been replaced. */
 	balance: balanceSchema,
 	/** The sheet as it stands, with its last-minute changes. */

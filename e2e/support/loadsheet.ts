@@ -28,7 +28,7 @@ export async function finalise(page, commander = "Test commander") {
 	await button(page, "Finalise").click();
 	await field(page, "Commander").fill(commander);
 	await button(page, "Confirm and finalise").click();
-	await expect(shown(page, /^Final · edition/)).toBeVisible();
+	await expect(shown(page, /^Final: edition/)).toBeVisible();
 }
 
 /** Taps Print, and gives the page that was sent to the printer. */

@@ -1,67 +1,87 @@
-import { type BlockReason, INFANT, type LoadsheetInput, type LoadsheetResult } from "@/contract/loadsheet";
+import type { BlockReason, LoadsheetInput, LoadsheetResult } from "@/contract/loadsheet";
+import type { LoadChange } from "@/contract/records/loadsheet";
 import { isRefusal } from "@/contract/refusal";
 
 import type { Database } from "../database/database";
-import { roundDown, roundUp } from "../numbers";
+import { exceeds, sum } from "../numbers";
 
-import { type Balance, edgeAt, indexPerKg } from "./balance";
-import { calculateLoadsheet } from "./calculate";
+import { type Balance, edgeAt } from "./balance";
+import { weighAndBalance } from "./calculate";
 import { ENVELOPE_PHASES } from "./curve";
+import { lapShortages } from "./laps";
 import { changeLoad } from "./load-changes";
-import { byCategory } from "./payload";
+import { holdRoutes, type Route, seatRoutes } from "./smallest-fix-routes";
+import { balancedWindow, bisect, type IndexWindow, lacksTrim } from "./smallest-fix-window";
 
-/** Cargo with no `to` is offloaded. Passengers have a `category`. */
-type Route = { from: string; to?: string; category?: string };
+/** One instruction: what is taken from one hold or zone, and where it goes. With no `to`, it is offloaded. */
+export type Fix = { taken: LoadChange[]; to?: string; massKg: number; input: LoadsheetInput };
 
-/** One instruction for a loader, and the sheet's input once it is carried out. */
-export type Fix = Route & { steps: number; massKg: number; input: LoadsheetInput };
+type Search = { balance: Balance; sheet: LoadsheetResult; reasonsOf: (input: LoadsheetInput) => BlockReason[] };
 
-/** A way to change the load, a step at a time. */
-type Move = Route & { stepKg: number; indexPerStep: number; mostSteps: number };
+/** An estimate must never pass a load that clears a limit only by the engine's allowance for noise. */
+const SLACK_KG = 0.001;
+/** Enough to come within a kg in any hold. */
+const OFFLOAD_HALVINGS = 16;
 
-/** In steps: a skip must never pass a step that clears a limit only by the engine's allowance for noise. */
-const SLACK = 0.01;
+const massOf = (taken: LoadChange[]) => sum(taken.map(({ massKg }) => massKg));
 
-function cargoMoves({ loading }: Balance, sheet: LoadsheetResult, stepKg: number) {
-	const moves: Move[] = [];
-	const offloads: Move[] = [];
-	loading.holds.forEach((hold, at) => {
-		const from = hold.id;
-		const mostSteps = roundDown(sheet.holds[at]!.partsKg.cargo / stepKg);
-		const removed = -stepKg * indexPerKg(loading, hold);
-		offloads.push({ from, stepKg, mostSteps, indexPerStep: removed });
-		for (const to of loading.holds.filter(({ id }) => id !== from)) {
-			moves.push({ from, to: to.id, stepKg, mostSteps, indexPerStep: removed + stepKg * indexPerKg(loading, to) });
-		}
-	});
-	return { moves, offloads };
+function carryOut({ balance, sheet }: Search, { to }: Route, taken: LoadChange[]): Fix {
+	const off = taken.map((line) => ({ ...line, massKg: -line.massKg, ...(line.count && { count: -line.count }) }));
+	const on = to === undefined ? [] : taken.map((line) => ({ ...line, ["hold" in line ? "hold" : "zone"]: to }));
+	return { taken, to, massKg: massOf(taken), input: changeLoad(balance.loading, sheet.input, [...off, ...on]) };
 }
 
-function seatMoves({ loading }: Balance, { zones, input }: LoadsheetResult): Move[] {
-	const vacancies = loading.zones
-		.map((zone, at) => ({ id: zone.id, perKg: indexPerKg(loading, zone), free: zone.seats - zones[at]!.seatsTaken }))
-		.filter(({ free }) => free > 0);
-	const moves: Move[] = [];
-	loading.zones.forEach((zone, at) => {
-		const from = zone.id;
-		for (const [category, count] of Object.entries(byCategory(input.paxByZone[at]!))) {
-			if (count === 0 || category === INFANT) continue;
-			const stepKg = loading.passengerMassKg[category]!;
-			for (const { id: to, perKg, free } of vacancies) {
-				if (to === from) continue;
-				const mostSteps = Math.min(count, free);
-				moves.push({
-					from,
-					to,
-					category,
-					stepKg,
-					mostSteps,
-					indexPerStep: stepKg * (perKg - indexPerKg(loading, zone)),
-				});
-			}
-		}
-	});
-	return moves;
+/** No less along this route can clear a reason that is not the CG's or the trim's. `Infinity` when nothing can. */
+function kgToClear(reason: BlockReason, { source, to }: Route): number {
+	if ("by" in reason || reason.code === "TRIM") return 0;
+	if (reason.code === "ZONE_SEATS") {
+		return source.personKg && reason.zone === source.id ? reason.overSeats * source.personKg : Infinity;
+	}
+	if (reason.code === "HOLD_MAX") {
+		const leaves = !source.personKg && reason.holds.includes(source.id) && !(to && reason.holds.includes(to));
+		return leaves ? reason.overKg : Infinity;
+	}
+	if (to !== undefined || reason.code === "FUEL_MAX") return Infinity;
+	if ("byKg" in reason) return reason.side === "above" ? reason.byKg : Infinity;
+	return "overKg" in reason ? reason.overKg : Infinity;
+}
+
+/** Of equal fixes, the one that leaves most margin on a broken CG limit wins, or else the one that shifts it least. */
+function byPreference({ reasons }: LoadsheetResult) {
+	const sign = reasons.some((reason) => "by" in reason) ? -1 : 1;
+	return (a: Route, b: Route) => sign * (Math.abs(a.indexPerKg) - Math.abs(b.indexPerKg));
+}
+
+/** What must go along a route to bring the index into the window, or nothing if no amount does. */
+function takeInto({ least, most }: IndexWindow, route: Route, reasons: BlockReason[]) {
+	const { indexPerKg, mostKg, source } = route;
+	const shift = least > 0 ? least : Math.min(0, most);
+	let neededKg = shift === 0 ? 0 : shift * indexPerKg > 0 ? shift / indexPerKg : Infinity;
+	for (const reason of reasons) neededKg = Math.max(neededKg, kgToClear(reason, route));
+	if (neededKg - SLACK_KG > mostKg) return undefined;
+	const taken = source.take(neededKg - SLACK_KG);
+	const massKg = massOf(taken);
+	const overshoots = exceeds(massKg * indexPerKg, most) || exceeds(least, massKg * indexPerKg);
+	return overshoots || exceeds(massKg, mostKg) ? undefined : { route, taken, size: massKg / (source.personKg ?? 1) };
+}
+
+/** The fewest kg, or passengers. The whole calculation has the last word, and mostly agrees at the first try. */
+function shortestMove(search: Search, routes: Route[], window: IndexWindow): Fix | undefined {
+	const preference = byPreference(search.sheet);
+	const moves = routes
+		.flatMap((route) => takeInto(window, route, search.sheet.reasons) ?? [])
+		.sort((a, b) => Number(exceeds(a.size, b.size)) - Number(exceeds(b.size, a.size)) || preference(a.route, b.route));
+	for (const { route, taken } of moves) {
+		const fix = carryOut(search, route, taken);
+		if (search.reasonsOf(fix.input).length === 0) return fix;
+	}
+}
+
+function windowOf({ sheet: { phases, indexZfw, input }, reasonsOf }: Search) {
+	const { limits } = phases.zeroFuel;
+	if (!limits) return undefined;
+	const widest = { least: limits.forward.index - indexZfw, most: limits.aft.index - indexZfw };
+	return balancedWindow(widest, (shift) => reasonsOf({ ...input, doi: input.doi + shift }));
 }
 
 /** The most that any CG limit shifts, in index, for each kg of weight. An edge is steepest at one of its ends. */
@@ -75,82 +95,54 @@ function steepestEdge(balance: Balance): number {
 	return Math.max(...slopes);
 }
 
-/** No fewer steps of this move can clear the reason. `Infinity` when none can. */
-function stepsToClear(reason: BlockReason, move: Move, edgeSlope: number): number {
-	const { from, to, category, stepKg, indexPerStep } = move;
-	const lighterKg = to === undefined ? stepKg : 0;
-	if ("by" in reason) {
-		const gain = (reason.side === "forward" ? indexPerStep : -indexPerStep) + edgeSlope * lighterKg;
+/** No smaller offload can clear these reasons. */
+function kgToOffload(reasons: BlockReason[], route: Route, edgeSlope: number): number {
+	const amounts = reasons.map((reason) => {
+		if (!("by" in reason)) return kgToClear(reason, route);
+		const gain = (reason.side === "forward" ? route.indexPerKg : -route.indexPerKg) + edgeSlope;
 		return gain > 0 ? reason.by.index / gain : Infinity;
-	}
-	if ("byKg" in reason) return reason.side === "above" ? reason.byKg / lighterKg : Infinity;
-	switch (reason.code) {
-		case "HOLD_MAX": {
-			const leaves = !category && reason.holds.includes(from) && !(to && reason.holds.includes(to));
-			return leaves ? reason.overKg / stepKg : Infinity;
-		}
-		case "ZONE_SEATS":
-			return category && reason.zone === from ? reason.overSeats : Infinity;
-		case "TRIM":
-			return 1;
-		case "CREW_SEATS":
-		case "FUEL_MAX":
-		case "FUEL_PLAN":
-			return Infinity;
-		default:
-			return reason.overKg / lighterKg;
-	}
+	});
+	return Math.max(3 * SLACK_KG, ...amounts) - SLACK_KG;
 }
 
-function stepsToClearAll(reasons: BlockReason[], move: Move, edgeSlope: number): number {
-	let steps = 1;
-	for (const reason of reasons) steps = Math.max(steps, stepsToClear(reason, move, edgeSlope));
-	return roundUp(steps - SLACK);
-}
-
-function carryOut({ loading }: Balance, input: LoadsheetInput, move: Move, steps: number): Fix {
-	const { from, to, category } = move;
-	const massKg = steps * move.stepKg;
-	const change = (id: string, sign: number) =>
-		category ? { zone: id, category, count: sign * steps, massKg: sign * massKg } : { hold: id, massKg: sign * massKg };
-	const changes = to === undefined ? [change(from, -1)] : [change(from, -1), change(to, 1)];
-	return { from, to, category, steps, massKg, input: changeLoad(loading, input, changes) };
-}
-
-/** Each try's reasons say how many steps to skip, so a search takes a handful of whole calculations. */
-function shortest(database: Database, balance: Balance, sheet: LoadsheetResult, moves: Move[], edgeSlope: number) {
-	// Of equal moves, take the one that leaves most margin on a broken CG limit, or else that shifts the CG least.
-	const preference = sheet.reasons.some((reason) => "by" in reason) ? -1 : 1;
-	const promising = moves
-		.map((move) => ({ move, first: stepsToClearAll(sheet.reasons, move, edgeSlope) }))
-		.filter(({ move, first }) => first <= move.mostSteps)
-		.sort((a, b) => preference * (Math.abs(a.move.indexPerStep) - Math.abs(b.move.indexPerStep)));
-
+/** Each try's reasons say how much more to take, so a hold needs a handful of whole calculations. */
+function shortestOffload(search: Search, routes: Route[]): Fix | undefined {
+	const { balance, sheet, reasonsOf } = search;
+	const edgeSlope = steepestEdge(balance);
 	let best: Fix | undefined;
-	for (const { move, first } of promising) {
-		for (let steps = first; steps <= move.mostSteps && steps < (best?.steps ?? Infinity);) {
-			const fix = carryOut(balance, sheet.input, move, steps);
-			const tried = calculateLoadsheet(database, fix.input);
-			if (isRefusal(tried)) break;
-			if (tried.reasons.length === 0) best = fix;
-			else steps += stepsToClearAll(tried.reasons, move, edgeSlope);
+	for (const route of [...routes].sort(byPreference(sheet))) {
+		const offload = (kg: number) => carryOut(search, route, route.source.take(kg));
+		const hasTrim = (kg: number) => !lacksTrim(reasonsOf(offload(kg).input));
+		for (let kg = kgToOffload(sheet.reasons, route, edgeSlope); kg <= route.mostKg;) {
+			const fix = offload(kg);
+			if (best && !exceeds(best.massKg, fix.massKg)) break;
+			const reasons = reasonsOf(fix.input);
+			if (reasons.length === 0) best = fix;
+			kg = fix.massKg + kgToOffload(reasons, route, edgeSlope);
+			// The trim's reason alone does not say how far there is to go.
+			if (reasons.length !== 1 || !lacksTrim(reasons)) continue;
+			const mostKg = Math.min(route.mostKg, best?.massKg ?? Infinity);
+			kg = hasTrim(mostKg) ? Math.max(kg, bisect(fix.massKg, mostKg, hasTrim, OFFLOAD_HALVINGS)) : Infinity;
 		}
 	}
 	return best;
 }
 
 /**
- * The least single change that clears every block: cargo moved, else passengers reseated, else cargo offloaded.
- * It never touches the fuel. `undefined` when there is none, or nothing to clear.
+ * The least single change that clears every block: a hold's load moved, else passengers reseated, else an offload.
+ * It never touches the fuel or the crew. `undefined` when there is none, or nothing to clear.
  */
-export function smallestFix(database: Database, sheet: LoadsheetResult, cargoStepKg: number): Fix | undefined {
+export function smallestFix(database: Database, sheet: LoadsheetResult, stepKg: number): Fix | undefined {
 	const { loading, envelope } = database.file;
-	if (!loading || !envelope || sheet.reasons.length === 0) return undefined;
-	const balance = { loading, envelope };
-	const cargo = cargoMoves(balance, sheet, cargoStepKg);
-	return (
-		shortest(database, balance, sheet, cargo.moves, 0) ??
-		shortest(database, balance, sheet, seatMoves(balance, sheet), 0) ??
-		shortest(database, balance, sheet, cargo.offloads, steepestEdge(balance))
-	);
+	if (!loading || !envelope || sheet.reasons.length === 0 || lapShortages(sheet).length > 0) return undefined;
+	function reasonsOf(input: LoadsheetInput) {
+		const tried = weighAndBalance(database, input);
+		return isRefusal(tried) ? sheet.reasons : tried.reasons;
+	}
+	const search = { balance: { loading, envelope }, sheet, reasonsOf };
+	const { moves, offloads } = holdRoutes(loading, sheet, stepKg);
+	const window = windowOf(search);
+	const move =
+		window && (shortestMove(search, moves, window) ?? shortestMove(search, seatRoutes(loading, sheet), window));
+	return move ?? shortestOffload(search, offloads);
 }

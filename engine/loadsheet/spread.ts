@@ -3,6 +3,10 @@ import { INFANT } from "@/contract/loadsheet";
 
 import { sum } from "../numbers";
 
+import { grownUps } from "./laps";
+
+type Counts = Record<string, number>;
+
 /** Rounding the running total keeps the shares even from nose to tail, which the largest remainders would not. */
 function shareOut(total: number, room: number[]): number[] {
 	const whole = sum(room);
@@ -15,17 +19,23 @@ function shareOut(total: number, room: number[]): number[] {
 	});
 }
 
-/** Each zone's passengers, in proportion to its seats. `undefined` when the cabin cannot seat them. */
-export function spreadPassengers({ zones }: LoadingData, totals: Record<string, number>) {
+const seatsTaken = (zone: Counts) => sum(Object.values(zone)) - (zone[INFANT] ?? 0);
+
+/**
+ * Each zone's passengers once the categories in `totals` are seated anew, around those of the other categories:
+ * in proportion to the free seats, and infants to the laps. No one is left out, so too many overfill the zones.
+ */
+export function spreadPassengers({ zones }: LoadingData, totals: Counts, others: Counts[] = []): Counts[] {
 	const seats = zones.map((zone) => zone.seats);
-	const seated: Record<string, number>[] = zones.map(() => ({}));
-	let free = seats;
-	for (const [category, total] of Object.entries(totals).filter(([, count]) => count > 0)) {
-		const onLaps = category === INFANT;
-		if (!onLaps && total > sum(free)) return undefined;
-		const shares = shareOut(total, onLaps ? seats : free);
-		shares.forEach((count, at) => (seated[at]![category] = count));
-		if (!onLaps) free = free.map((places, at) => places - shares[at]!);
+	const seated = zones.map((_, at) =>
+		Object.fromEntries(Object.entries(others[at] ?? {}).filter(([category]) => !(category in totals))),
+	);
+	const infantsLast = Object.entries(totals).sort(([a], [b]) => Number(a === INFANT) - Number(b === INFANT));
+	for (const [category, total] of infantsLast) {
+		const room = seated.map((zone, at) =>
+			category === INFANT ? grownUps(zone) : Math.max(0, seats[at]! - seatsTaken(zone)),
+		);
+		shareOut(total, sum(room) > 0 ? room : seats).forEach((count, at) => (seated[at]![category] = count));
 	}
 	return seated;
 }

@@ -6,13 +6,14 @@ import type { AircraftData } from "@/hooks/useDatabase";
 import { text } from "@/i18n";
 
 import type { Entries } from "./entries";
-import { type FieldFault, onlyFuelIsEmpty, readEntries, type StrayLoad, strayLoad } from "./read-entries";
+import { type FieldFault, onlyFuelIsEmpty, readEntries } from "./read-entries";
+import { findStrays, type Stray } from "./strays";
 
 export type Calculation = {
 	/** What the fields hold so far, for the meters and totals. */
 	input: LoadsheetInput;
 	faults: FieldFault[];
-	strays: StrayLoad;
+	strays: Stray[];
 	result: LoadsheetResult | null;
 	/** The result, or while only the fuel is missing one whose zero-fuel phase alone may be shown. */
 	soFar: LoadsheetResult | null;
@@ -29,7 +30,7 @@ const TOO_LIGHT = { field: "dow", label: text.weightBalance.entry.dow, message: 
 export function calculateDraft(entries: Entries, { aircraft, database }: AircraftData): Calculation {
 	const { loading } = balanceOf(database);
 	const { input, faults } = readEntries(entries, aircraft, loading);
-	const strays = strayLoad(entries, loading);
+	const strays = findStrays(entries, loading);
 	const unfinished = { input, faults, strays, result: null, soFar: null };
 	if (strays.length > 0 || !onlyFuelIsEmpty(faults)) return unfinished;
 

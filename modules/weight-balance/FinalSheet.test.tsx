@@ -61,7 +61,7 @@ test("finalising needs the commander, says when it cannot save, and happens once
 	tablet.isFull = false;
 	const confirm = screen.getByRole("button", { name: "Confirm and finalise" });
 	await act(async () => [fireEvent.press(confirm), fireEvent.press(confirm)]);
-	await screen.findByText("Final · edition 1");
+	await screen.findByText("Final: edition 1");
 	shows("Test commander");
 	expect(saved()).toMatchObject([{ status: "final", edition: 1, weightKg: 64_500 }]);
 });
@@ -122,7 +122,7 @@ test("a new edition can be given up, and a deleted edition's number is not used 
 	type({ "Block fuel": 8000 });
 	await tap("Back to edition 1");
 	await tap("Discard");
-	await screen.findByText("Final · edition 1");
+	await screen.findByText("Final: edition 1");
 	expectFigure("TOW", "64,500");
 
 	await act(() => removeRecord(saved()[0].id));

@@ -1,104 +1,98 @@
 import { useState } from "react";
 
-import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState, Spinner } from "@/components/EmptyState";
 import { toast } from "@/components/Toasts";
-import { Worksheet } from "@/components/Worksheet";
 import { ShareButton } from "@/components/cockpit/ShareButton";
+import { SheetStatus } from "@/components/cockpit/SheetStatus";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
-import { BLANK, entriesOf } from "@/hooks/loadsheet/entries";
+import { sendWeight } from "@/hooks/flight/sent-weight";
+import { useLeg } from "@/hooks/flight/useLeg";
+import { useStanding } from "@/hooks/flight/useStanding";
+import { sheetDraft } from "@/hooks/loadsheet/draft";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { useRecord } from "@/hooks/useRecord";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
-import { sendSheet, useTakeoffLimit } from "@/store/useHandoff";
+import { startNewLeg } from "@/store/useCockpit";
 
+import { SheetLayout } from "./SheetLayout";
 import { LastMinuteDialog } from "./final/LastMinuteDialog";
-import { RecordDetails, RecordResults } from "./final/RecordViews";
-import { PrintButton } from "./print/PrintButton";
-import { AboveLimitBanner } from "./results/AboveLimitBanner";
-import { type Destination, SendButtons } from "./results/SendButtons";
-import { isCurrent } from "./sheet/records";
-import { sheetState } from "./sheet/sheet-state";
-import { type Draft, type Leg, startAfresh, startDraft } from "./sheet/useDraft";
+import { RecordLoad, RecordResults, RecordWeights } from "./final/RecordViews";
+import { PrintSheetButton } from "./print/PrintButtons";
+import { SendButtons } from "./results/SendButtons";
+import type { LimitKind } from "./sheet/limits";
+import { startFrom } from "./sheet/records";
 
 const words = text.weightBalance;
 
-export function FinalSheet({ aircraftData, leg, draft }: { aircraftData: AircraftData; leg: Leg; draft: Draft }) {
-	const state = useRecord(draft.recordId, "loadsheet");
+/** The sheet that is in force for the flight, whoever made it. */
+export function FinalSheet({ id, aircraftData }: { id: string; aircraftData: AircraftData }) {
+	const state = useRecord(id, "loadsheet");
 	if (state.status === "loading") return <Spinner />;
-	if (state.status !== "ready") return <LostSheet leg={leg} edition={draft.edition} />;
-	return <SignedSheet aircraftData={aircraftData} leg={leg} record={state.record} />;
-}
-
-function LostSheet({ leg, edition }: { leg: Leg; edition: number }) {
+	if (state.status === "ready") return <SheetInForce record={state.record} aircraftData={aircraftData} />;
 	return (
-		<EmptyState icon="document-outline" title={words.final.gone(edition)} hint={words.final.goneHint}>
-			<Button kind="primary" label={words.final.newSheet} onPress={() => startAfresh(leg, BLANK)} />
+		<EmptyState icon="document-outline" title={words.final.gone} hint={words.final.goneHint}>
+			<Button kind="primary" label={words.final.nextEdition} onPress={() => sheetDraft.edit(() => ({}))} />
 		</EmptyState>
 	);
 }
 
-function SignedSheet({ aircraftData, leg, record }: { aircraftData: AircraftData; leg: Leg; record: LoadsheetRecord }) {
+function SheetInForce({ record, aircraftData }: { record: LoadsheetRecord; aircraftData: AircraftData }) {
 	const unit = useUnits().mass;
-	const formFactor = useFormFactor();
-	const takeoffLimit = useTakeoffLimit(leg.scope);
-	const [changing, setChanging] = useState(false);
+	const isPhone = useFormFactor() === "phone";
+	const { flight, sheets } = useLeg();
+	const { canChange } = useStanding(record);
+	const [isChanging, setChanging] = useState(false);
 
-	const current = isCurrent(record, aircraftData);
-
-	function send(to: Destination) {
-		sendSheet(leg.scope, sheetState(record, record.result, true), to);
+	function send(to: LimitKind) {
+		if (!sheets.inForce) return false;
+		sendWeight(to, sheets.inForce.figures);
 		return true;
 	}
 
 	function change() {
-		if (current) setChanging(true);
-		else toast("caution", words.final.outdated, words.final.outdatedHint);
+		if (canChange) setChanging(true);
+		else toast("caution", words.final.noChange, words.final.noChangeHint);
 	}
 
-	const isPhone = formFactor === "phone";
 	const sendButtons = <SendButtons send={send} />;
-	const details = <RecordDetails record={record} unit={unit} />;
-	const figures = (
+	const next = (
 		<>
-			<AboveLimitBanner result={record.result} limit={takeoffLimit} unit={unit} signal="danger" />
-			{!current && <Banner signal="caution" title={words.final.outdated} detail={words.final.outdatedHint} />}
-			<RecordResults record={record} unit={unit}>
-				<Banner signal="good" title={words.final.state(record.edition)} />
-				<Button
-					icon="create-outline"
-					label={words.final.nextEdition}
-					onPress={() => startDraft(leg, entriesOf(record))}
-				/>
-				{!leg.flight && (
-					<Button icon="document-outline" label={words.final.newSheet} onPress={() => startAfresh(leg, BLANK)} />
-				)}
-				<ShareButton record={record} />
-			</RecordResults>
-			{isPhone && sendButtons}
+			<ShareButton record={record} />
+			<Button icon="create-outline" label={words.final.nextEdition} onPress={() => startFrom(record)} />
+			{!flight && <Button icon="document-outline" label={words.final.newSheet} onPress={startNewLeg} />}
 		</>
 	);
-	// With nothing left to type, the figures come first where the two are stacked.
-	const [first, second] = formFactor === "landscape" ? [details, figures] : [figures, details];
 	return (
 		<>
-			<Worksheet
-				inputs={first}
-				results={second}
+			<SheetLayout
+				readOnly
+				cards={[
+					<RecordLoad key="load" record={record} unit={unit} />,
+					<RecordWeights key="weights" record={record} unit={unit} />,
+				]}
+				results={
+					<>
+						<RecordResults record={record} unit={unit} fills offers={next}>
+							<SheetStatus record={record} />
+						</RecordResults>
+						{isPhone && sendButtons}
+					</>
+				}
 				actions={
 					<>
-						<PrintButton recordToPrint={() => record} />
+						<PrintSheetButton record={record} />
 						<Button label={words.lastMinute.title} onPress={change} />
 						{!isPhone && sendButtons}
 					</>
 				}
 			/>
-			{changing && current && (
+			{isChanging && canChange && (
 				<LastMinuteDialog
-					{...{ leg, record, unit }}
+					record={record}
+					unit={unit}
 					database={aircraftData.database}
 					onClose={() => setChanging(false)}
 				/>

@@ -5,22 +5,16 @@ import { Column } from "@/components/Layout";
 import { RecordPage } from "@/components/cockpit/RecordPage";
 import { GAP, WIDTH } from "@/constants/metrics";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
-import { entriesOf } from "@/hooks/loadsheet/entries";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
-import { scopeKey, useCockpit } from "@/store/useCockpit";
-import { signedInUser } from "@/store/useSession";
 
-import { RecordDetails, RecordResults } from "./final/RecordViews";
-import { PrintButton } from "./print/PrintButton";
-import { startAfresh } from "./sheet/useDraft";
+import { RecordLoad, RecordResults, RecordWeights } from "./final/RecordViews";
+import { PrintSheetButton } from "./print/PrintButtons";
+import { startFrom } from "./sheet/records";
 
-/** The copy is a draft for the current flight, so it leaves the old one's number and takeoff limit behind. */
+/** The copy is a draft for the current flight, so it leaves the old one's runway limits behind. */
 function duplicate(record: LoadsheetRecord) {
-	const { flight } = useCockpit.getState();
-	const { registration } = record.aircraft;
-	const leg = { scope: scopeKey(signedInUser().id, registration, flight), registration, flight };
-	startAfresh(leg, { ...entriesOf(record), flightNo: "", runwayLimit: null });
+	startFrom({ ...record, runwayLimit: null, landingLimit: null });
 	router.dismissTo("/weight-balance");
 }
 
@@ -28,18 +22,15 @@ export function SavedSheetScreen() {
 	const unit = useUnits().mass;
 	const sideBySide = useFormFactor() === "landscape";
 	return (
-		<RecordPage
-			kind="loadsheet"
-			onDuplicate={duplicate}
-			actions={(record, superseded) => <PrintButton recordToPrint={() => record} superseded={superseded} />}
-		>
+		<RecordPage kind="loadsheet" onDuplicate={duplicate} actions={(record) => <PrintSheetButton record={record} />}>
 			{(record) => (
 				<Column style={sideBySide && styles.sideBySide}>
 					<Column grow={sideBySide}>
 						<RecordResults record={record} unit={unit} />
 					</Column>
 					<Column style={sideBySide && styles.details}>
-						<RecordDetails record={record} unit={unit} />
+						<RecordLoad record={record} unit={unit} />
+						<RecordWeights record={record} unit={unit} />
 					</Column>
 				</Column>
 			)}

@@ -1,24 +1,24 @@
-import { useMemo } from "react";
-
 import { DatabaseGate } from "@/components/cockpit/DatabaseGate";
-import { useFlight, useScopeKey } from "@/hooks/useAircraft";
+import { SheetConflict } from "@/components/cockpit/SheetConflict";
+import { useLeg } from "@/hooks/flight/useLeg";
+import { sheetDraft } from "@/hooks/loadsheet/draft";
 import type { AircraftData } from "@/hooks/useDatabase";
+import { useHasDraft } from "@/store/drafts";
 
 import { DraftSheet } from "./DraftSheet";
 import { FinalSheet } from "./FinalSheet";
-import { useDraft } from "./sheet/useDraft";
+import { startFrom } from "./sheet/records";
 
 export function WeightBalanceScreen() {
 	return <DatabaseGate needs="loading">{(aircraftData) => <LegSheet aircraftData={aircraftData} />}</DatabaseGate>;
 }
 
-/** The sheet of the current registration and flight. Nothing on screen outlives a change of either. */
+/** What is being typed, or else the flight's final sheet. Nothing on screen outlives a change of aircraft or flight. */
 function LegSheet({ aircraftData }: { aircraftData: AircraftData }) {
-	const scope = useScopeKey();
-	const flight = useFlight();
-	const { registration } = aircraftData.aircraft;
-	const leg = useMemo(() => ({ scope, registration, flight }), [scope, registration, flight]);
-	const draft = useDraft(leg);
-	if (draft?.isFinal) return <FinalSheet key={draft.recordId} aircraftData={aircraftData} leg={leg} draft={draft} />;
-	return <DraftSheet key={scope} aircraftData={aircraftData} leg={leg} draft={draft} />;
+	const { key, sheets } = useLeg();
+	const { inForce, conflict } = sheets;
+	const hasDraft = useHasDraft(sheetDraft);
+	if (!hasDraft && conflict.length > 0) return <SheetConflict onEdit={startFrom} />;
+	if (!hasDraft && inForce) return <FinalSheet key={inForce.id} id={inForce.id} aircraftData={aircraftData} />;
+	return <DraftSheet key={key} aircraftData={aircraftData} />;
 }

@@ -1,4 +1,3 @@
-import { memo, useMemo } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -11,7 +10,7 @@ import { useSize } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
 import { againstMaximum } from "../sheet/ledger";
-import { seatsTaken } from "../sheet/summary";
+import { holdMassKg, seatsTaken } from "../sheet/summary";
 
 import { compartments, DECK, fuselagePath, SHAPE_HEIGHT } from "./aircraft-shape";
 
@@ -42,7 +41,7 @@ function Fuselage({ width }: { width: number }) {
 }
 
 function Decks({ loading, input, width }: Props & { width: number }) {
-	const { zones, holds } = useMemo(() => compartments(loading, width), [loading, width]);
+	const { zones, holds } = compartments(loading, width);
 	return (
 		<>
 			{zones.map(({ x, width, id, seats }, at) => {
@@ -50,7 +49,7 @@ function Decks({ loading, input, width }: Props & { width: number }) {
 				return <Compartment key={id} {...{ id, x, width, share }} y={DECK.cabinTop} isOver={share > 1} />;
 			})}
 			{holds.map(({ x, width, id, maxKg }, at) => {
-				const massKg = input.cargoByHoldKg[at] ?? 0;
+				const massKg = holdMassKg(loading, input.cargoByHoldKg[at]);
 				const isOver = againstMaximum(massKg, maxKg, "kg").margin < 0;
 				return <Compartment key={id} {...{ id, x, width, isOver }} y={DECK.holdTop} share={massKg / maxKg} />;
 			})}
@@ -61,7 +60,7 @@ function Decks({ loading, input, width }: Props & { width: number }) {
 type CompartmentProps = { id: string; x: number; y: number; width: number; share: number; isOver: boolean };
 
 /** One that is wide enough has its name over a level. A seat row fills from the floor up. */
-const Compartment = memo(function Compartment({ id, x, y, width, share, isOver }: CompartmentProps) {
+function Compartment({ id, x, y, width, share, isOver }: CompartmentProps) {
 	const styles = useStyles();
 	const full = Math.min(1, share);
 	const percent = (isOver ? Math.ceil : Math.floor)(share * 100);
@@ -78,7 +77,7 @@ const Compartment = memo(function Compartment({ id, x, y, width, share, isOver }
 			)}
 		</View>
 	);
-});
+}
 
 const useStyles = paletteStyles((palette) => ({
 	frame: { height: SHAPE_HEIGHT, width: "100%", maxWidth: 560, alignSelf: "center" },

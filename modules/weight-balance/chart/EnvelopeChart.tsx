@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import Svg, { Line, Path } from "react-native-svg";
 
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { Balance } from "@/contract/records/loadsheet";
@@ -13,71 +14,110 @@ import { usePalette } from "@/hooks/usePalette";
 import { type Size, useSize } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
+import { PHASES } from "../sheet/ledger";
+
 import { EnvelopeOutlines } from "./EnvelopeOutlines";
 import { Points } from "./Points";
-import { STROKES } from "./marks";
-import { scaleFor } from "./scale";
+import { type Envelope, outlineOf, shapeAt, STROKES } from "./marks";
+import { pathThrough, type Scale, scaleFor } from "./scale";
 
 const words = text.weightBalance.chart;
 
-/** The least, with its title and key. */
-export const CHART_HEIGHT = 434;
+/** With its title and key. It takes the least only where it must share a screen that does not scroll. */
+export const CHART_HEIGHT = { least: 300, usual: 434 };
 
-type Props = { balance: Balance; result: LoadsheetResult | null; unit: MassUnit };
+type Choice = { front: Envelope; onChoose: (envelope: Envelope) => void };
+type Props = Choice & { balance: Balance; result: LoadsheetResult | null; unit: MassUnit };
 
-export function EnvelopeChart({ balance, result, unit }: Props) {
+/** The envelope in `front` is filled and drawn bold. */
+export function EnvelopeChart({ balance, result, unit, front, onChoose }: Props) {
 	const { size, gauge } = useSize("envelope-chart");
 	const outlines = envelopeOutlines({ file: balance });
 	return (
 		<Card title={words.title} style={styles.card}>
 			<View style={styles.plot}>
 				{gauge}
-				{size && <Plot {...{ balance, result, unit, outlines, size }} />}
+				{size && <Plot {...{ balance, result, unit, outlines, size, front }} />}
 			</View>
-			<Key outlines={outlines} />
+			<Key hasInFlight={!!balance.envelope.inFlight} front={front} onChoose={onChoose} />
 		</Card>
 	);
 }
 
-/** Typing redraws only the upper layer. */
-function Plot({ balance, result, unit, outlines, size }: Props & { outlines: EnvelopeOutline[]; size: Size }) {
+type PlotProps = Omit<Props, "onChoose"> & { outlines: EnvelopeOutline[]; size: Size };
+
+/** Typing renders only the top layer again. */
+function Plot({ balance, result, unit, outlines, size, front }: PlotProps) {
 	const scale = scaleFor(outlines, size, unit);
 	return (
 		<>
 			<EnvelopeOutlines outlines={outlines} scale={scale} size={size} unit={unit} />
-			{result && <Points balance={balance} result={result} scale={scale} size={size} />}
+			<Front outlines={outlines} scale={scale} size={size} front={front} />
+			{result && <Points balance={balance} result={result} scale={scale} size={size} unit={unit} />}
 		</>
 	);
 }
 
-function Key({ outlines }: { outlines: EnvelopeOutline[] }) {
-	const palette = usePalette();
+function Front({ outlines, scale, size, front }: Pick<PlotProps, "outlines" | "size" | "front"> & { scale: Scale }) {
+	const colour = usePalette()[STROKES[front].colour];
+	return (
+		<Svg aria-hidden {...size} style={styles.layer}>
+			<Path
+				testID={`front-${front}`}
+				d={pathThrough(outlineOf(outlines, front).map(scale.place))}
+				fill={colour}
+				fillOpacity={0.09}
+				stroke={colour}
+				strokeWidth={3}
+				strokeLinejoin="round"
+			/>
+		</Svg>
+	);
+}
+
+function Key({ hasInFlight, front, onChoose }: Choice & { hasInFlight: boolean }) {
+	const envelopes: Envelope[] = hasInFlight ? [...PHASES, "inFlight"] : [...PHASES];
 	return (
 		<Row wrap style={styles.key}>
-			{[...outlines.map(({ phase }) => phase), "burn" as const].map((line) => (
-				<Row key={line} gap="tight">
-					<Svg aria-hidden width={18} height={4}>
-						<Line
-							x2={18}
-							y1={2}
-							y2={2}
-							stroke={palette[STROKES[line].colour]}
-							strokeWidth={STROKES[line].width}
-							strokeDasharray={STROKES[line].dashes}
-						/>
-					</Svg>
-					<Text look="small" tone="muted">
-						{words.key[line]}
-					</Text>
-				</Row>
-			))}
+			<Row wrap role="radiogroup" aria-label={words.envelopes} style={styles.choices}>
+				{envelopes.map((envelope) => (
+					<Touchable
+						key={envelope}
+						role="radio"
+						aria-checked={envelope === front}
+						onPress={() => onChoose(envelope)}
+						style={styles.choice}
+					>
+						<KeyEntry line={envelope} isFront={envelope === front} />
+					</Touchable>
+				))}
+			</Row>
+			<KeyEntry line="burn" />
+		</Row>
+	);
+}
+
+function KeyEntry({ line, isFront }: { line: keyof typeof STROKES; isFront?: boolean }) {
+	const { colour, width, dashes } = STROKES[line];
+	const ink = usePalette()[colour];
+	return (
+		<Row gap="tight">
+			<Svg aria-hidden width={21} height={12} viewBox="-14 -8 28 16">
+				<Line x1={-14} x2={14} stroke={ink} strokeWidth={width * 1.3} strokeDasharray={dashes} />
+				{line !== "burn" && line !== "inFlight" && <Path d={shapeAt(line, 0, 0)} fill={ink} />}
+			</Svg>
+			<Text look={isFront ? "smallStrong" : "small"} tone={isFront ? colour : "muted"}>
+				{words.key[line]}
+			</Text>
 		</Row>
 	);
 }
 
 const styles = StyleSheet.create({
-	// With a basis, a browser need not lay the drawing out once to measure it and again to stretch it.
-	card: { flexGrow: 1, flexBasis: 0, minHeight: CHART_HEIGHT, gap: GAP.tight },
-	plot: { flexGrow: 1, flexBasis: 0, overflow: "hidden" },
-	key: { rowGap: 0, justifyContent: "center" },
+	card: { flex: 1, gap: GAP.tight, paddingBottom: 0 },
+	plot: { flex: 1, overflow: "hidden" },
+	layer: { position: "absolute" },
+	key: { rowGap: 0, justifyContent: "center", marginTop: -GAP.close },
+	choices: { rowGap: 0, flexShrink: 1, justifyContent: "center" },
+	choice: { justifyContent: "center" },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
-import Svg, { Path, Text as SvgText } from "react-native-svg";
+import Svg, { Text as SvgText } from "react-native-svg";
 
 import { FONT } from "@/constants/lettering";
 import type { ChartPoint } from "@/contract/loadsheet";
@@ -11,7 +11,7 @@ import type { Size } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
 import { STROKES } from "./marks";
-import { MARGIN, pathThrough, type Scale } from "./scale";
+import { MARGIN, type Scale } from "./scale";
 
 const words = text.weightBalance.chart;
 
@@ -39,7 +39,6 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 	const spacing = scale.width / (macAxis.ticks.length - 1);
 	const lettering = { color: palette.muted, fontFamily: FONT.regular, fontSize: 11 };
 	const caption = { fill: palette.muted, fontFamily: FONT.semibold, fontSize: 11 };
-	const takeoff = outlines.find(({ phase }) => phase === "takeoff")?.points ?? [];
 
 	// The first series is not drawn: it gives the vertical lines, and the width without which the others are clipped.
 	const ticks = macAxis.ticks.map(() => ({ value: weightAxis.least }));
@@ -56,7 +55,6 @@ export function EnvelopeOutlines({ outlines, scale, size, unit }: Props) {
 	return (
 		<View aria-hidden testID="envelope-outlines" style={styles.layer}>
 			<Svg {...size}>
-				<Path d={pathThrough(takeoff.map(scale.place))} fill={palette.accentSoft} />
 				<SvgText {...caption} x={0} y={10}>
 					{words.weightAxis[unit]}
 				</SvgText>

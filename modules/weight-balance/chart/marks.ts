@@ -1,47 +1,107 @@
-import type { Palette } from "@/constants/palettes";
+import type { Tone } from "@/constants/palettes";
 import type { LoadsheetResult } from "@/contract/loadsheet";
+import type { MassUnit } from "@/contract/units";
 import type { EnvelopeOutline } from "@/engine";
+import { formatNumber } from "@/formats/figures";
 import { text } from "@/i18n";
 
-import { PHASES } from "../sheet/ledger";
+import { type Phase, PHASES, weightsOf } from "../sheet/ledger";
 
 import { MARGIN, type Scale } from "./scale";
 
+// What the screen and the print-out both draw.
+
 const words = text.weightBalance;
 
-type Stroke = { colour: keyof Palette; width: number; dashes?: [number, number] };
+export type Envelope = EnvelopeOutline["phase"];
+export type Weight = Phase | "ramp";
 
-/** Told apart by their dashes and weight too, so that a black and white print-out can be read. */
-export const STROKES: Record<EnvelopeOutline["phase"] | "burn", Stroke> = {
-	takeoff: { colour: "accent", width: 2.5 },
-	landing: { colour: "muted", width: 1.5, dashes: [7, 4] },
-	zeroFuel: { colour: "text", width: 1.25 },
+type Stroke = { colour: Tone; width: number; dashes?: [number, number] };
+
+/** The dashes tell them apart on a black and white print-out too. */
+export const STROKES: Record<Envelope | "burn", Stroke> = {
+	zeroFuel: { colour: "zeroFuel", width: 1.25 },
+	takeoff: { colour: "accent", width: 1.75 },
+	landing: { colour: "landingWeight", width: 1.5, dashes: [7, 4] },
 	inFlight: { colour: "muted", width: 1.25, dashes: [2, 3] },
-	burn: { colour: "good", width: 2 },
+	burn: { colour: "text", width: 1.5 },
 };
+
+export const colourOf = (weight: Weight): Tone => (weight === "ramp" ? "muted" : STROKES[weight].colour);
+
+/** A weight has one shape and one colour: on its tile, its point, its maximum and in the key. */
+export const SHAPES: Record<Weight, string> = {
+	zeroFuel: "m-5.5-5.5h11v11h-11z",
+	takeoff: "m0-8 7.5 13h-15z",
+	landing: "m0 8 7.5-13h-15z",
+	ramp: "m0-6 6 6-6 6-6-6z",
+};
+
+export const shapeAt = (weight: Weight, x: number, y: number) => `M${x.toFixed(2)} ${y.toFixed(2)}${SHAPES[weight]}`;
+
+/** With no envelope of its own, a landing is held against the takeoff's. */
+export const outlineOf = (outlines: EnvelopeOutline[], envelope: Envelope) =>
+	(outlines.find(({ phase }) => phase === envelope) ?? outlines.find(({ phase }) => phase === "takeoff"))?.points ?? [];
 
 const LABEL = { gap: 11, height: 15, room: 96, baseline: 4 };
 
+/** The ramp weight has no CG limit, and so has a point only to show that it is over: above the takeoff's. */
+function pointsOf(result: LoadsheetResult) {
+	const { phases, rampKg, cgTow } = result;
+	const weights = weightsOf(result, "kg");
+	const points = PHASES.map((phase) => ({
+		...phases[phase],
+		phase: phase as Weight,
+		name: words.results.phases[phase],
+		isOver: weights[phase].margin < 0,
+	}));
+	const ramp = { phase: "ramp" as Weight, name: words.results.ramp, weightKg: rampKg, macPct: cgTow };
+	return weights.ramp.margin < 0 ? [...points, { ...ramp, inside: true, isOver: true }] : points;
+}
+
 /** The points that have a CG, from the lightest up, each with a label that covers no other. */
-export function marksOf({ phases }: LoadsheetResult, scale: Scale) {
+export function marksOf(result: LoadsheetResult, scale: Scale) {
 	const lastLabelY = { start: Infinity, end: Infinity };
-	return PHASES.map((phase) => ({ phase, ...phases[phase] }))
+	return pointsOf(result)
 		.sort((a, b) => a.weightKg - b.weightKg)
-		.flatMap(({ phase, weightKg, macPct, inside }) => {
+		.flatMap(({ phase, name, weightKg, macPct, inside, isOver }, at, all) => {
 			if (macPct === null) return [];
 			const { x, y } = scale.place({ weightKg, macPct });
-			const name = words.results.phases[phase];
-			const outside = scale.isOffScale({ weightKg, macPct }) ? words.chart.offScale(name) : words.chart.outside(name);
+			const isSound = inside === true && !isOver;
+			const fault = scale.isOffScale({ weightKg, macPct }) ? "offScale" : isOver ? "over" : "outside";
 
 			// A label points away from the nearest limit: inwards from a point inside, else outwards if there is room.
 			const [roomLeft, roomRight] = [x - MARGIN.left, MARGIN.left + scale.width - x];
-			const goesOutwards = !inside && Math.min(roomLeft, roomRight) > LABEL.room;
+			const goesOutwards = !isSound && Math.min(roomLeft, roomRight) > LABEL.room;
 			const goesLeft = goesOutwards ? roomLeft < roomRight : roomLeft > roomRight;
 			const anchor = goesLeft ? ("end" as const) : ("start" as const);
-			const highest = MARGIN.top + LABEL.height * (PHASES.length - 1 - PHASES.indexOf(phase));
+			const highest = LABEL.height * (all.length - at);
 			const labelY = Math.min(Math.max(y + LABEL.baseline, highest), lastLabelY[anchor] - LABEL.height);
 			lastLabelY[anchor] = labelY;
-			const label = { words: inside ? name : outside, x: x + (goesLeft ? -LABEL.gap : LABEL.gap), y: labelY, anchor };
-			return { phase, x, y, inside: inside === true, label };
+			const place = { x: x + (goesLeft ? -LABEL.gap : LABEL.gap), y: labelY, anchor };
+			return { phase, x, y, isSound, label: { words: isSound ? name : words.chart[fault](name), ...place } };
 		});
 }
+
+/** Each maximum in use as a line, from the highest down. The first has its label above it, and the others below. */
+export function maximumLines(result: LoadsheetResult, scale: Scale, unit: MassUnit) {
+	const weights = weightsOf(result, unit);
+	const { phases, input, maxRampKg } = result;
+	const runwayKg = { takeoff: input.maxTakeoffKg, landing: input.maxLandingKg };
+	let lastLabelY = 0;
+	return (["ramp", "takeoff", "landing", "zeroFuel"] as const)
+		.map((weight) => ({ weight, maxKg: weight === "ramp" ? maxRampKg : phases[weight].maxKg }))
+		.sort((a, b) => b.maxKg - a.maxKg)
+		.map(({ weight, maxKg }, at) => {
+			const y = scale.yOf(scale.thousands(maxKg));
+			const labelY = at === 0 ? y - LABEL.baseline : Math.max(y + LABEL.height - 2, lastLabelY + LABEL.height - 2);
+			lastLabelY = labelY;
+			const isRunways = (weight === "takeoff" || weight === "landing") && runwayKg[weight] === maxKg;
+			const name = isRunways ? words.runwayLimit[weight].title : words.chart.maxima[weight];
+			const { maximum, margin } = weights[weight];
+			return { weight, y, labelY, words: `${name} ${formatNumber(maximum)}`, isOver: margin < 0 };
+		});
+}
+
+/** Where the maxima's labels start: clear of the forward limits, and of the points of an ordinary load. */
+export const maximumLabelX = (scale: Scale) => MARGIN.left + scale.width * 0.235;

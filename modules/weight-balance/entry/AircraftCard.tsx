@@ -1,78 +1,104 @@
-import { memo, type ReactNode } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Field } from "@/components/Field";
-import { Row } from "@/components/Layout";
+import { Icon } from "@/components/Icon";
+import { Column, Row } from "@/components/Layout";
+import { Select } from "@/components/Select";
 import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { FlightField } from "@/components/cockpit/FlightField";
+import { GAP, TOUCH_TARGET } from "@/constants/metrics";
 import type { Aircraft } from "@/contract/aircraft";
-import type { Flight } from "@/contract/flight";
+import type { LoadingData, LoadingOption } from "@/contract/database";
+import type { LoadsheetResult } from "@/contract/loadsheet";
 import { formatQuantity } from "@/formats/figures";
+import { sheetDraft } from "@/hooks/loadsheet/draft";
 import type { Entries } from "@/hooks/loadsheet/entries";
+import { crewField, optionField } from "@/hooks/loadsheet/field-names";
 import { text } from "@/i18n";
 
 import { describeOverride } from "../sheet/summary";
 
+import { EntryCard } from "./EntryCard";
 import type { CardProps } from "./card-props";
-import { FigureField, markingsOver, MassField } from "./fields";
+import { FigureField, MassField, useRoom } from "./fields";
+import type { Marking } from "./markings";
 
 const words = text.weightBalance.entry;
 
-type Props = CardProps & { aircraft: Aircraft; flight: Flight | null; action: ReactNode };
+const LETTER_WIDTH = 10;
+const PICKER_PADDING = 38;
 
-export function AircraftCard({ entries: { flightNo, dow, doi, crew }, input, markingOf, ...props }: Props) {
-	return (
-		<AircraftFields
-			{...props}
-			{...{ flightNo, dow, doi, crew }}
-			override={describeOverride(input, props.aircraft, props.unit)}
-			extraCrew={input.crew > 0 ? input.crew - props.loading.crew.inDow : 0}
-			markingOf={markingsOver(["dow", "doi", "crew"], markingOf)}
-		/>
-	);
+/** The crew and the options as the fields hold them. */
+function choicesOf({ crew, options }: Pick<Entries, "crew" | "options">, loading: LoadingData) {
+	const stations = loading.crew.map((station) => ({ ...station, typed: crew[station.id] ?? String(station.inDow) }));
+	const chosen = Object.entries(loading.options ?? {}).map(([id, option]) => ({
+		id,
+		option,
+		value: option.values.find((value) => value.id === (options[id] ?? option.default)),
+	}));
+	const summary = [
+		`${words.crew} ${stations.map(({ typed }) => typed).join("/")}`,
+		...chosen.map(({ option, value }) => `${option.label} ${value?.label ?? "?"}`),
+	].join(" · ");
+	const isUnusual =
+		stations.some(({ typed, inDow }) => typed !== String(inDow)) ||
+		chosen.some(({ option, value }) => !value || value.id !== option.default);
+	return { stations, chosen, summary, isUnusual };
 }
 
-type FieldsProps = Omit<Props, "entries" | "input"> &
-	Pick<Entries, "flightNo" | "dow" | "doi" | "crew"> & { override?: string; extraCrew: number };
+type Props = CardProps & { aircraft: Aircraft; soFar: LoadsheetResult | null };
 
-const AircraftFields = memo(function AircraftFields(props: FieldsProps) {
-	const { aircraft, flight, action, loading, unit, edit, markingOf, override, extraCrew, ...entries } = props;
-	const extraCrewMass = formatQuantity(extraCrew * loading.crew.massKg, unit, "nearest");
+export function AircraftCard({ entries, input, loading, unit, markings, aircraft, soFar }: Props) {
+	const { dow, doi, crew, options } = entries;
+	const { stations, chosen, summary, isUnusual } = choicesOf({ crew, options }, loading);
+	const [isOpened, setOpened] = useState<boolean>();
+	const isMarked = [...stations.map(({ id }) => crewField(id)), ...chosen.map(({ id }) => optionField(id))].some(
+		(field) => markings[field],
+	);
+	// Once unfolded it stays so, or typing the usual figure again would take the field from under the finger.
+	if (!isOpened && (isMarked || (isUnusual && isOpened === undefined))) setOpened(true);
+
+	const override = describeOverride(input, aircraft, unit);
+	const adjustmentKg = soFar ? soFar.crewChangeKg + soFar.optionsKg : 0;
+	const fold = (
+		<Touchable
+			aria-label={`${words.crewAndOptions}: ${summary}`}
+			aria-expanded={!!isOpened}
+			onPress={() => setOpened(!isOpened)}
+			style={styles.fold}
+		>
+			<Text look="smallStrong" tone="accent" style={styles.summary}>
+				{isOpened ? words.crewAndOptions : summary}
+			</Text>
+			<Icon name={isOpened ? "chevron-up" : "chevron-down"} size={16} tone="accent" />
+		</Touchable>
+	);
 	return (
-		<Card title={words.aircraft} action={action}>
-			<Row align="top" gap="tight">
-				<Field
-					label={words.flight}
-					keypad="code"
-					maxLength={10}
-					readOnly={flight !== null}
-					value={flight?.number ?? entries.flightNo}
-					onChange={(flightNo) => edit(() => ({ flightNo }))}
-					style={styles.flight}
-				/>
+		<EntryCard title={words.aircraft} action={fold}>
+			<Row wrap align="top" gap="tight">
+				<Column gap="hair" style={useRoom(100)}>
+					<Text look="small" tone="muted">
+						{words.flight}
+					</Text>
+					<FlightField style={styles.flight} />
+				</Column>
 				<MassField
 					label={words.dow}
+					width={104}
 					unit={unit}
-					value={entries.dow ?? { kg: aircraft.dow }}
-					onChange={(dow) => edit(() => ({ dow }))}
-					style={styles.dow}
-					{...markingOf("dow")}
+					value={dow ?? { kg: aircraft.dow }}
+					onChange={(typed) => sheetDraft.edit(() => ({ dow: typed }))}
+					marking={markings.dow}
 				/>
 				<FigureField
 					label={words.doi}
+					width={68}
 					keypad="signed"
-					value={entries.doi ?? String(aircraft.doi)}
-					onChange={(doi) => edit(() => ({ doi }))}
-					style={styles.doi}
-					{...markingOf("doi")}
-				/>
-				<FigureField
-					label={words.crew}
-					value={entries.crew ?? String(loading.crew.inDow)}
-					onChange={(crew) => edit(() => ({ crew }))}
-					style={styles.crew}
-					{...markingOf("crew")}
+					value={doi ?? String(aircraft.doi)}
+					onChange={(typed) => sheetDraft.edit(() => ({ doi: typed }))}
+					marking={markings.doi}
 				/>
 			</Row>
 			{override && (
@@ -80,22 +106,55 @@ const AircraftFields = memo(function AircraftFields(props: FieldsProps) {
 					<Text look="small" tone="caution" style={styles.note}>
 						{override}
 					</Text>
-					<Button kind="link" label={words.restore} onPress={() => edit(() => ({ dow: null, doi: null }))} />
+					<Button kind="link" label={words.restore} onPress={() => sheetDraft.edit(() => ({ dow: null, doi: null }))} />
 				</Row>
 			)}
-			{extraCrew !== 0 && (
+			{isOpened && (
+				<Row wrap align="top" gap="tight">
+					{stations.map(({ id, label, typed }) => (
+						<CrewField key={id} id={id} label={label} value={typed} marking={markings[crewField(id)]} />
+					))}
+					{chosen.map(({ id, option, value }) => (
+						<OptionField key={id} id={id} option={option} value={value?.id} marking={markings[optionField(id)]} />
+					))}
+				</Row>
+			)}
+			{adjustmentKg !== 0 && (
 				<Text look="small" tone="muted">
-					{words.crewChange(loading.crew.inDow, `${extraCrew > 0 ? "+" : ""}${extraCrewMass}`)}
+					{words.adjustment(`${adjustmentKg > 0 ? "+" : ""}${formatQuantity(adjustmentKg, unit, "nearest")}`)}
 				</Text>
 			)}
-		</Card>
+		</EntryCard>
 	);
-});
+}
+
+/** Room for a label, which is set smaller than a value. */
+const labelWidth = (label: string) => Math.max(60, label.length * 7);
+
+function CrewField({ id, label, value, marking }: { id: string; label: string; value: string; marking?: Marking }) {
+	const change = (count: string) => sheetDraft.edit(({ crew }) => ({ crew: { ...crew, [id]: count } }));
+	return <FigureField label={label} width={labelWidth(label)} value={value} onChange={change} marking={marking} />;
+}
+
+type OptionProps = { id: string; option: LoadingOption; value?: string; marking?: Marking };
+
+function OptionField({ id, option: { label, values }, value, marking }: OptionProps) {
+	const longest = Math.max(...values.map((each) => each.label.length));
+	return (
+		<Select
+			label={label}
+			style={useRoom(Math.max(labelWidth(label), PICKER_PADDING + longest * LETTER_WIDTH))}
+			options={values.map((each) => ({ value: each.id, label: each.label }))}
+			value={value ?? null}
+			onChange={(picked) => sheetDraft.edit(({ options }) => ({ options: { ...options, [id]: picked } }))}
+			problem={marking?.problem}
+		/>
+	);
+}
 
 const styles = StyleSheet.create({
-	flight: { flex: 1.9 },
-	dow: { flex: 2.3 },
-	doi: { flex: 1.45 },
-	crew: { flex: 0.95 },
+	fold: { flexDirection: "row", alignItems: "center", gap: GAP.hair, flexShrink: 1 },
+	summary: { flexShrink: 1, textAlign: "right" },
+	flight: { minHeight: TOUCH_TARGET + 2, paddingHorizontal: GAP.tight },
 	note: { flex: 1 },
 });

@@ -1,24 +1,42 @@
-import type { ReactElement } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { GAP } from "@/constants/metrics";
+import { Column, Row } from "@/components/Layout";
 
-/** Cells of equal width, in rows of at most `columns`. */
-export function Grid({ columns, children }: { columns: number; children: ReactElement[] }) {
-	const perRow = Math.ceil(children.length / Math.ceil(children.length / columns));
-	const width = { width: `${Math.floor(10_000 / perRow) / 100}%` } as const;
+import { useTextScale } from "./fields";
+
+const COLUMNS = 4;
+
+type Props = {
+	children: ReactElement[];
+	/** Shown across the whole grid, under the row of the cell with this key. */
+	panel?: { under: string; content: ReactNode };
+};
+
+/** Cells of equal width, in even rows. Large text makes the rows shorter. */
+export function Grid({ children, panel }: Props) {
+	const most = Math.max(2, Math.round(COLUMNS / useTextScale() - 0.2));
+	const rowCount = Math.ceil(children.length / most);
+	const perRow = Math.ceil(children.length / rowCount);
+	const rows = Array.from({ length: rowCount }, (_, row) =>
+		Array.from({ length: perRow }, (_, column) => children[row * perRow + column]),
+	);
 	return (
-		<View style={styles.grid}>
-			{children.map((cell) => (
-				<View key={cell.key} style={[styles.cell, width]}>
-					{cell}
-				</View>
+		<Column gap="tight">
+			{rows.map((cells, row) => (
+				<Fragment key={row}>
+					<Row gap="tight" align="top">
+						{cells.map((cell, column) => (
+							<View key={cell?.key ?? `empty ${column}`} style={styles.cell}>
+								{cell}
+							</View>
+						))}
+					</Row>
+					{panel && cells.some((cell) => cell?.key === panel.under) && panel.content}
+				</Fragment>
 			))}
-		</View>
+		</Column>
 	);
 }
 
-const styles = StyleSheet.create({
-	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: GAP.close, marginHorizontal: -GAP.hair },
-	cell: { paddingHorizontal: GAP.hair },
-});
+const styles = StyleSheet.create({ cell: { flex: 1, minWidth: 0 } });

@@ -1,200 +1,109 @@
-import { memo, useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Card } from "@/components/Card";
-import { Chip } from "@/components/Chip";
-import { Column, Row } from "@/components/Layout";
-import { Meter } from "@/components/Meter";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/Button";
+import { ChipChoice } from "@/components/Chip";
+import { Column } from "@/components/Layout";
 import { toast } from "@/components/Toasts";
 import { GAP } from "@/constants/metrics";
-import { ADULT, type ZonePassengers } from "@/contract/loadsheet";
-import { type Edit, type Entries, usesCategories } from "@/hooks/loadsheet/entries";
-import { seatLabel, zoneField } from "@/hooks/loadsheet/read-entries";
-import { useDeepMemo } from "@/hooks/useDeepMemo";
-import { useFormFactor } from "@/hooks/useFormFactor";
+import { ADULT } from "@/contract/loadsheet";
+import { sheetDraft } from "@/hooks/loadsheet/draft";
+import { usesCategories } from "@/hooks/loadsheet/entries";
+import { totalField, zoneField } from "@/hooks/loadsheet/field-names";
 import { text } from "@/i18n";
 
+import { setSeats, setTotal, undoSpread } from "../sheet/edits";
 import { headCount, seatsTaken } from "../sheet/summary";
 
+import { Capacity } from "./Capacity";
+import { CategoryTable } from "./CategoryTable";
+import { EntryCard } from "./EntryCard";
 import { Grid } from "./Grid";
-import { ROW_HEAD, SpreadTotals } from "./SpreadTotals";
 import type { CardProps } from "./card-props";
-import { FigureField, type Marking, markingsOver } from "./fields";
+import { FigureField } from "./fields";
+import type { Marking } from "./markings";
 
 const words = text.weightBalance;
 
-/** In a long cabin, the names of the categories stay in view. */
-const ROWS_PER_HEADING = 7;
+const MODES = [
+	{ value: "adults", label: words.entry.adults },
+	{ value: "categories", label: words.entry.byCategory },
+] as const;
 
-type CabinProps = Pick<CardProps, "loading" | "edit" | "markingOf"> & {
-	passengers: Entries["passengers"];
-	paxByZone: ZonePassengers[];
-};
+type Mode = (typeof MODES)[number]["value"];
 
-/** Typing in another card leaves the cabin's props as they were, so it is not drawn again. */
-export function PassengersCard({ entries: { passengers }, input, loading, edit, markingOf }: CardProps) {
-	const paxByZone = useDeepMemo(input.paxByZone);
-	const fields = loading.zones.flatMap(({ id }) => fieldsOf(id, Object.keys(passengers[id] ?? {})));
-	return <Cabin {...{ passengers, paxByZone, loading, edit }} markingOf={markingsOver(fields, markingOf)} />;
-}
-
-const fieldsOf = (zone: string, categories: string[]) => [
-	zoneField(zone),
-	...categories.map((each) => zoneField(zone, each)),
-];
-
-const Cabin = memo(function Cabin(props: CabinProps) {
-	const { passengers, paxByZone, loading, edit } = props;
-	const [chosen, setChosen] = useState(false);
-	const needsCategories = usesCategories(passengers) || !(ADULT in loading.passengerMassKg);
+export function PassengersCard(props: CardProps) {
+	const { entries, input, loading } = props;
+	const [mode, setMode] = useState<Mode>("adults");
+	const needsCategories = usesCategories(entries) || !(ADULT in loading.passengerMassKg);
 	// Emptying the last child's field must not take the table away from under the finger.
-	if (needsCategories && !chosen) setChosen(true);
+	if (needsCategories && mode === "adults") setMode("categories");
 
-	function toggle() {
-		if (needsCategories) toast("caution", words.entry.categoriesInUse, words.entry.categoriesInUseHint);
-		else setChosen(!chosen);
+	function choose(chosen: Mode) {
+		if (chosen === "categories" || !needsCategories) setMode(chosen);
+		else toast("caution", words.entry.categoriesInUse, words.entry.categoriesInUseHint);
 	}
 
-	const categories = useMemo(() => (chosen ? Object.keys(loading.passengerMassKg) : [ADULT]), [chosen, loading]);
 	return (
-		<Card
-			title={`${chosen ? words.entry.passengers : words.entry.adults} · ${headCount(paxByZone)}`}
-			action={<Chip label={words.entry.byCategory} on={chosen} onPress={toggle} />}
+		<EntryCard
+			title={`${words.entry.passengers} · ${headCount(input.paxByZone)}`}
+			action={<ChipChoice label={words.entry.counting} options={MODES} value={mode} onChange={choose} />}
 		>
-			{chosen ? <CategoryTable {...props} categories={categories} /> : <ZoneGrid {...props} />}
-			<SpreadTotals loading={loading} categories={categories} edit={edit} />
-		</Card>
-	);
-});
-
-function ZoneGrid({ passengers, paxByZone, loading, edit, markingOf }: CabinProps) {
-	const columns = useFormFactor() === "portrait" ? 7 : 4;
-	return (
-		<Grid columns={columns}>
-			{loading.zones.map(({ id, seats }, at) => (
-				<Column key={id} gap="tight">
-					<SeatField
-						zone={id}
-						category={ADULT}
-						label={words.zone(id)}
-						suffix={words.entry.of(seats)}
-						value={passengers[id]?.[ADULT] ?? ""}
-						edit={edit}
-						{...markingOf(zoneField(id, ADULT), zoneField(id))}
-					/>
-					<ZoneMeter zone={id} taken={seatsTaken(paxByZone[at])} seats={seats} />
-				</Column>
-			))}
-		</Grid>
+			{mode === "adults" ? <AdultGrid {...props} /> : <CategoryTable {...props} />}
+		</EntryCard>
 	);
 }
 
-function CategoryTable({
-	passengers,
-	paxByZone,
-	loading,
-	edit,
-	markingOf,
-	categories,
-}: CabinProps & { categories: string[] }) {
+function AdultGrid({ entries: { passengers, spread }, input, loading, markings }: CardProps) {
+	const total = (
+		<Column key="total/" gap="hair">
+			<FigureField
+				label={words.entry.totalShort}
+				aria-label={words.entry.total}
+				value={spread?.totals[ADULT] ?? ""}
+				onChange={(typed) => sheetDraft.edit(setTotal(loading, ADULT, typed))}
+				marking={markings[totalField(ADULT)]}
+			/>
+			{spread && (
+				<Button
+					kind="link"
+					label={words.entry.undo}
+					aria-label={words.entry.undoSpread}
+					onPress={() => sheetDraft.edit(undoSpread)}
+					style={styles.undo}
+				/>
+			)}
+		</Column>
+	);
+	const zones = loading.zones.map(({ id, seats }, at) => (
+		<Zone
+			key={id}
+			id={id}
+			seats={seats}
+			taken={seatsTaken(input.paxByZone[at])}
+			value={passengers[id]?.[ADULT] ?? ""}
+			marking={markings[zoneField(id, ADULT)] ?? markings[zoneField(id)]}
+		/>
+	));
+	return <Grid>{[total, ...zones]}</Grid>;
+}
+
+type ZoneProps = { id: string; seats: number; taken: number; value: string; marking?: Marking };
+
+function Zone({ id, seats, taken, value, marking }: ZoneProps) {
+	const label = words.zone(id);
 	return (
 		<Column gap="tight">
-			{loading.zones.map(({ id, seats }, at) => (
-				<ZoneRow
-					key={id}
-					zone={id}
-					seats={seats}
-					taken={seatsTaken(paxByZone[at])}
-					counts={passengers[id]}
-					categories={categories}
-					isHeaded={at % ROWS_PER_HEADING === 0}
-					edit={edit}
-					markingOf={markingsOver(fieldsOf(id, categories), markingOf)}
-				/>
-			))}
+			<FigureField
+				label={label}
+				value={value}
+				onChange={(count) => sheetDraft.edit(setSeats(id, ADULT, count))}
+				marking={marking}
+			/>
+			<Capacity place={label} share={taken / seats} isOver={taken > seats} caption={words.entry.of(seats)} />
 		</Column>
 	);
 }
 
-type ZoneRowProps = Fullness &
-	Pick<CardProps, "edit" | "markingOf"> & { counts?: Record<string, string>; categories: string[]; isHeaded: boolean };
-
-const ZoneRow = memo(function ZoneRow({ counts, categories, isHeaded, edit, markingOf, ...fullness }: ZoneRowProps) {
-	const { zone } = fullness;
-	return (
-		<>
-			{isHeaded && <Headings categories={categories} />}
-			<Row role="group" aria-label={words.zone(zone)} gap="tight" align="top">
-				<ZoneHead {...fullness} />
-				{categories.map((category) => (
-					<SeatField
-						key={category}
-						zone={zone}
-						category={category}
-						label={seatLabel(zone, category)}
-						inTable
-						value={counts?.[category] ?? ""}
-						edit={edit}
-						{...markingOf(zoneField(zone, category), zoneField(zone))}
-					/>
-				))}
-			</Row>
-		</>
-	);
-});
-
-function Headings({ categories }: { categories: string[] }) {
-	return (
-		<Row aria-hidden gap="tight" style={styles.heads}>
-			{categories.map((category) => (
-				<Text key={category} look="small" tone="muted" numberOfLines={1} style={styles.head}>
-					{words.category(category)}
-				</Text>
-			))}
-		</Row>
-	);
-}
-
-type SeatFieldProps = Marking & {
-	zone: string;
-	category: string;
-	label: string;
-	value: string;
-	edit: Edit;
-	suffix?: string;
-	inTable?: boolean;
-};
-
-// A cabin may have well over a hundred of these, and a keystroke changes one.
-const SeatField = memo(function SeatField({ zone, category, edit, inTable, ...field }: SeatFieldProps) {
-	const change = (count: string) =>
-		edit(({ passengers }) => ({ passengers: { ...passengers, [zone]: { ...passengers[zone], [category]: count } } }));
-	return <FigureField {...field} hideLabel={inTable} grow={inTable} onChange={change} />;
-});
-
-type Fullness = { zone: string; taken: number; seats: number };
-
-function ZoneMeter({ zone, taken, seats }: Fullness) {
-	const signal = taken > seats ? "danger" : "accent";
-	return <Meter label={words.entry.fullness(words.zone(zone))} share={taken / seats} signal={signal} />;
-}
-
-function ZoneHead({ zone, taken, seats }: Fullness) {
-	return (
-		<Column gap="hair" style={ROW_HEAD}>
-			<Text look="smallStrong" numberOfLines={1}>
-				{words.zone(zone)}
-			</Text>
-			<Text look="small" tone={taken > seats ? "danger" : "muted"} numberOfLines={1}>
-				{`${taken}/${seats}`}
-			</Text>
-			<ZoneMeter zone={zone} taken={taken} seats={seats} />
-		</Column>
-	);
-}
-
-const styles = StyleSheet.create({
-	heads: { paddingLeft: ROW_HEAD.width + GAP.tight },
-	head: { flex: 1, fontSize: 12 },
-});
+// Its touch target reaches into the card's padding, so that nothing moves when it appears.
+const styles = StyleSheet.create({ undo: { marginTop: -GAP.tight, marginBottom: -GAP.normal - 1 } });

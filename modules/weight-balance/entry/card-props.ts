@@ -1,9 +1,9 @@
 import type { LoadingData } from "@/contract/database";
 import type { LoadsheetInput } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
-import type { Edit, Entries } from "@/hooks/loadsheet/entries";
+import type { Entries } from "@/hooks/loadsheet/entries";
 
-import type { MarkingOf } from "./fields";
+import type { Markings } from "./markings";
 
 /** What each card of fields is given. `input` is what could be read from `entries`. */
 export type CardProps = {
@@ -11,6 +11,5 @@ export type CardProps = {
 	input: LoadsheetInput;
 	loading: LoadingData;
 	unit: MassUnit;
-	edit: Edit;
-	markingOf: MarkingOf;
+	markings: Markings;
 };

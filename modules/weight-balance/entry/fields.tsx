@@ -1,38 +1,25 @@
-import { memo, useEffect, useRef } from "react";
-import type { TextInput } from "react-native";
+import { useEffect, useRef } from "react";
+import { type TextInput, useWindowDimensions } from "react-native";
 
 import { Field, type FieldProps } from "@/components/Field";
 import { UnitField } from "@/components/UnitField";
 import type { MassUnit } from "@/contract/units";
 import { asTyped, type MassEntry } from "@/hooks/loadsheet/entries";
-import type { FieldFault } from "@/hooks/loadsheet/read-entries";
-import { text } from "@/i18n";
 
-/** How a field is marked. Each new `pointer` takes the focus to it. */
-export type Marking = { problem?: string; atFault: boolean; pointer?: FieldFault };
-export type MarkingOf = (field: string, ...alsoAtFaultAs: string[]) => Marking;
+import type { Marking } from "./markings";
 
-/** An empty field is only called a fault once the user has asked for figures. */
-export function markings(faults: FieldFault[], blamed: string[], pointer: FieldFault | undefined): MarkingOf {
-	return (field, ...others) => {
-		const fault = faults.find((each) => each.field === field);
-		return {
-			problem: fault && (fault.message ?? (pointer && text.fields.empty)),
-			atFault: [field, ...others].some((name) => blamed.includes(name)),
-			pointer: pointer?.field === field ? pointer : undefined,
-		};
-	};
+/** Text grows no further than this. */
+const LARGEST_SCALE = 1.6;
+
+export const useTextScale = () => Math.min(LARGEST_SCALE, Math.max(1, useWindowDimensions().fontScale));
+
+/** For a field in a row that wraps: the room that its text needs, which grows with the user's text size. */
+export function useRoom(width: number | undefined) {
+	const scale = useTextScale();
+	return width === undefined ? undefined : { flexGrow: width, flexBasis: width * scale };
 }
 
-const UNMARKED: MarkingOf = () => ({ atFault: false });
-
-/** The same function each time for fields that have no marks, so that their part of the screen can be skipped. */
-export function markingsOver(fields: string[], markingOf: MarkingOf): MarkingOf {
-	const isMarked = ({ problem, atFault, pointer }: Marking) => atFault || !!problem || !!pointer;
-	return fields.some((field) => isMarked(markingOf(field))) ? markingOf : UNMARKED;
-}
-
-function useFocusOn(pointer: FieldFault | undefined) {
+function useFocusOn(pointer: Marking["pointer"]) {
 	const input = useRef<TextInput>(null);
 	useEffect(() => {
 		if (pointer) input.current?.focus();
@@ -40,13 +27,16 @@ function useFocusOn(pointer: FieldFault | undefined) {
 	return input;
 }
 
-export const FigureField = memo(function FigureField({ pointer, ...props }: FieldProps & Marking) {
-	return <Field keypad="whole" {...props} ref={useFocusOn(pointer)} />;
-});
+type Extras = { marking?: Marking; width?: number };
+
+export function FigureField({ marking: { pointer, ...marks } = {}, width, ...props }: FieldProps & Extras) {
+	return <Field keypad="whole" style={useRoom(width)} {...props} {...marks} ref={useFocusOn(pointer)} />;
+}
 
 type MassFieldProps = Omit<FieldProps, "value" | "onChange"> &
-	Marking & { value: MassEntry; onChange: (entry: MassEntry) => void; unit: MassUnit };
+	Extras & { value: MassEntry; onChange: (entry: MassEntry) => void; unit: MassUnit };
 
-export const MassField = memo(function MassField({ pointer, value, ...props }: MassFieldProps) {
-	return <UnitField {...props} value={asTyped(value, props.unit)} ref={useFocusOn(pointer)} />;
-});
+export function MassField({ marking: { pointer, ...marks } = {}, width, value, ...props }: MassFieldProps) {
+	const typed = asTyped(value, props.unit);
+	return <UnitField style={useRoom(width)} {...props} {...marks} value={typed} ref={useFocusOn(pointer)} />;
+}

@@ -1,41 +1,50 @@
 import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
 import { ConfirmDialog } from "@/components/Dialog";
 import { Field } from "@/components/Field";
 import { Text } from "@/components/Text";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { text } from "@/i18n";
-import { useTakeoffLimit } from "@/store/useHandoff";
+import { useCommanderName } from "@/store/useCockpit";
 
-import { AboveLimitBanner } from "../results/AboveLimitBanner";
+import { LimitBanners } from "../results/LimitBanners";
 import { ledgerOf, withUnit } from "../sheet/ledger";
 import { finalise } from "../sheet/records";
-import { describeOverride, describePeople } from "../sheet/summary";
-import type { Leg } from "../sheet/useDraft";
+import { choiceLines, describeDensity, describeOverride, describePeople } from "../sheet/summary";
 
 import { KeyFigures } from "./KeyFigures";
 import { useSaveOnce } from "./useSaveOnce";
 
 const words = text.weightBalance.actions;
 
-type Props = { leg: Leg; record: LoadsheetRecord; unit: MassUnit; onClose: () => void };
+type Props = { record: LoadsheetRecord; unit: MassUnit; onClose: () => void };
 
-/** Reads the sheet back before it is fixed, the load included, since an empty field counts as none. */
-export function FinaliseDialog({ leg, record, unit, onClose }: Props) {
-	const [commander, setCommander] = useState("");
+/** The load and what was left at its default, since an empty field counts as none and a folded one is easily missed. */
+function readBack({ result }: LoadsheetRecord, unit: MassUnit) {
+	const { paxByZone, fuelDensity } = result.input;
+	const choices = choiceLines(result).map((line) => line.join(" "));
+	if (fuelDensity) choices.push(`${text.weightBalance.entry.fuel} ${describeDensity(fuelDensity)}`);
+	const load = words.readBack(describePeople(paxByZone), withUnit(ledgerOf(result, unit).inHolds, unit));
+	return `\n${load}\n${choices.join(" · ")}`;
+}
+
+/** Reads the sheet back before it is fixed. */
+export function FinaliseDialog({ record, unit, onClose }: Props) {
+	const { result, edition } = record;
+	const lastName = useCommanderName();
+	const [commander, setCommander] = useState(lastName);
+	const [isFuelSure, setFuelSure] = useState(result.input.tripFuelKg > 0);
 	const [asked, setAsked] = useState(false);
 	const { save, isSaving, hasFailed } = useSaveOnce();
-	const takeoffLimit = useTakeoffLimit(leg.scope);
-	const { result, edition } = record;
 	const name = commander.trim();
 	const override = describeOverride(result.input, record.standard, unit);
-	const cargo = withUnit(ledgerOf(result, unit).cargo, unit);
 
 	function confirm() {
 		setAsked(true);
-		if (name) save(() => finalise(leg, record, name));
+		if (name && isFuelSure) save(() => finalise(record, name));
 	}
 
 	return (
@@ -47,15 +56,24 @@ export function FinaliseDialog({ leg, record, unit, onClose }: Props) {
 			onClose={onClose}
 		>
 			<Text>
-				<Text look="strong">{[leg.registration, record.flightNo].filter(Boolean).join(" · ")}</Text>
-				{`\n${words.readBack(result.input.crew, describePeople(result.input.paxByZone), cargo)}`}
+				<Text look="strong">{[record.aircraft.registration, record.flightNo].filter(Boolean).join(" · ")}</Text>
+				{readBack(record, unit)}
 			</Text>
 			<KeyFigures result={result} unit={unit} />
-			<AboveLimitBanner result={result} limit={takeoffLimit} unit={unit} signal="danger" />
+			<LimitBanners result={result} unit={unit} />
 			{override && <Banner signal="caution" title={override} />}
+			{!isFuelSure && (
+				<Banner
+					signal={asked ? "danger" : "caution"}
+					title={text.weightBalance.results.noTripFuel}
+					detail={words.noTripFuelHint}
+					action={<Button label={words.noTripFuel} onPress={() => setFuelSure(true)} />}
+				/>
+			)}
 			<Field
 				label={words.commander}
 				autoCapitalize="words"
+				autoFocus={!lastName}
 				maxLength={60}
 				value={commander}
 				onChange={setCommander}
@@ -63,7 +81,7 @@ export function FinaliseDialog({ leg, record, unit, onClose }: Props) {
 				problem={asked && !name ? text.fields.empty : undefined}
 			/>
 			<Text look="small" tone="muted">
-				{edition > 1 ? `${words.finaliseMessage} ${words.supersedes(edition - 1)}` : words.finaliseMessage}
+				{edition > 1 ? `${words.finaliseMessage} ${words.supersedes}` : words.finaliseMessage}
 			</Text>
 			{hasFailed && <Banner signal="danger" {...words.notSaved} />}
 		</ConfirmDialog>

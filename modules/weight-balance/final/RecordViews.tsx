@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from "react";
+import { Fragment } from "react";
 import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/Banner";
@@ -13,10 +13,20 @@ import { paletteStyles } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
 import { AircraftOutline } from "../chart/AircraftOutline";
-import { SheetResults } from "../results/SheetResults";
-import { allowanceOf, describeChange } from "../sheet/last-minute";
-import { ledgerOf, withUnit } from "../sheet/ledger";
-import { describeLimit, describeOverride, describePeople, headCount, rampLines, weightLines } from "../sheet/summary";
+import { type ResultsProps, SheetResults } from "../results/SheetResults";
+import { allowanceOf, describeChanges } from "../sheet/last-minute";
+import { ledgerOf } from "../sheet/ledger";
+import { describeLimit, LIMIT_KEYS, LIMIT_KINDS } from "../sheet/limits";
+import {
+	choiceLines,
+	describeHold,
+	describeOverride,
+	describePeople,
+	fuelLines,
+	headCount,
+	sheetName,
+	weightLines,
+} from "../sheet/summary";
 
 // A saved sheet is shown from its record alone, so that no later sync can alter it.
 
@@ -24,68 +34,78 @@ const words = text.weightBalance;
 
 type Props = { record: LoadsheetRecord; unit: MassUnit };
 
-export function RecordResults({ record, unit, children }: Props & { children?: ReactNode }) {
-	const { balance, result, edition, database } = record;
+export function RecordResults({ record, unit, ...parts }: Props & Pick<ResultsProps, "children" | "offers" | "fills">) {
+	const { balance, result, database } = record;
 	return (
 		<SheetResults
 			{...{ balance, result, unit }}
 			soFar={result}
 			forFlight={database.forFlight}
-			caption={words.results.edition(edition, database.version)}
-		>
-			{children}
-		</SheetResults>
+			caption={words.results.final(sheetName(record), database.version)}
+			{...parts}
+		/>
 	);
 }
 
-export function RecordDetails({ record, unit }: Props) {
-	const { result, runwayLimit } = record;
-	const override = describeOverride(result.input, record.standard, unit);
+export function RecordLoad({ record, unit }: Props) {
+	const override = describeOverride(record.result.input, record.standard, unit);
 	return (
 		<>
-			<Card title={words.final.title(record.edition)}>
+			<Card title={words.final.title(sheetName(record))}>
 				<Column gap="hair">
-					{!!record.flightNo && <Line label={words.entry.flight} value={record.flightNo} />}
+					{!record.flight && !!record.flightNo && <Line label={words.entry.flight} value={record.flightNo} />}
 					<Line label={words.actions.commander} value={record.commander} />
 					<Line label={words.final.preparedBy} value={record.username} />
 					<Line label={words.final.time} value={formatUtcDateTime(record.createdAt)} />
-					{runwayLimit && <Line label={words.runwayLimit.title} value={describeLimit(runwayLimit, unit)} />}
+					{LIMIT_KINDS.map((kind) => {
+						const limit = record[LIMIT_KEYS[kind]];
+						return (
+							limit && <Line key={kind} label={words.runwayLimit[kind].title} value={describeLimit(limit, unit)} />
+						);
+					})}
 				</Column>
 			</Card>
 			{override && <Banner signal="caution" title={override} />}
 			<Changes record={record} unit={unit} />
 			<Load record={record} unit={unit} />
-			<Card title={`${words.ledger.weights} · ${unit}`}>
-				<Column gap="hair">
-					{weightLines(result, unit).map(({ label, mass, maximum }) => (
-						<Line key={label} label={label} value={formatNumber(mass)} strong={maximum !== undefined} />
-					))}
-				</Column>
-				<Column gap="hair">
-					{rampLines(result, unit).map(([label, value]) => (
-						<Line key={label} label={label} value={value} />
-					))}
-				</Column>
-			</Card>
 		</>
 	);
 }
 
-function Load({ record: { result, balance }, unit }: Props) {
-	const { paxByZone, crew, doi } = result.input;
+export function RecordWeights({ record: { result }, unit }: Props) {
 	return (
-		<Card title={words.ledger.load}>
+		<Card title={`${words.ledger.weights} · ${unit}`}>
+			<Column gap="hair">
+				{weightLines(result, unit).map(({ label, mass, maximum }) => (
+					<Line key={label} label={label} value={formatNumber(mass)} strong={maximum !== undefined} />
+				))}
+			</Column>
+			<Column gap="hair">
+				{fuelLines(result, unit).map(([label, value]) => (
+					<Line key={label} label={label} value={value} />
+				))}
+			</Column>
+		</Card>
+	);
+}
+
+function Load({ record: { result, balance }, unit }: Props) {
+	const { paxByZone, doi } = result.input;
+	return (
+		<Card title={`${words.ledger.load} · ${unit}`}>
 			<AircraftOutline loading={balance.loading} input={result.input} />
 			<Column gap="hair">
 				<Line label={words.entry.doi} value={String(doi)} />
-				<Line label={words.entry.crew} value={String(crew)} />
+				{choiceLines(result).map(([label, value]) => (
+					<Line key={label} label={label} value={value} />
+				))}
 				<Line label={words.entry.passengers} value={String(headCount(paxByZone))} />
 				{result.zones.map(({ id }, at) => {
 					const people = describePeople(paxByZone.slice(at, at + 1));
 					return people !== "" && <Line key={id} label={words.zone(id)} value={people} />;
 				})}
-				{ledgerOf(result, unit).holds.map(({ id, mass }) => (
-					<Line key={id} label={words.hold(id)} value={withUnit(mass, unit)} />
+				{ledgerOf(result, unit).holds.map((hold) => (
+					<Line key={hold.id} label={words.hold(hold.id)} value={describeHold(hold)} />
 				))}
 			</Column>
 		</Card>
@@ -97,14 +117,12 @@ function Changes({ record, unit }: Props) {
 	return (
 		<Card title={words.lastMinute.list} signal="caution">
 			<Column gap="hair">
-				{record.lastMinute.changes.map(({ at, by, lines }, order) => (
+				{describeChanges(record, unit).map(({ at, by, lines }, order) => (
 					<Fragment key={order}>
 						<Text look="small" tone="muted">{`${formatUtcTime(at)} · ${by}`}</Text>
-						{lines
-							.map((line) => describeChange(line, unit))
-							.map(({ what, mass }, row) => (
-								<Line key={row} label={what} value={mass} strong />
-							))}
+						{lines.map(({ what, mass }, row) => (
+							<Line key={row} label={what} value={mass} strong />
+						))}
 					</Fragment>
 				))}
 			</Column>

@@ -5,7 +5,7 @@ import { burnPath, envelopeOutlines } from "@/engine";
 import { markup } from "@/formats/print/markup";
 import { text } from "@/i18n";
 
-import { marksOf, STROKES } from "../chart/marks";
+import { colourOf, marksOf, maximumLines, maximumLabelX, shapeAt, STROKES } from "../chart/marks";
 import { MARGIN, pathThrough, scaleFor } from "../chart/scale";
 
 const words = text.weightBalance.chart;
@@ -19,7 +19,7 @@ function line(path: string, name: keyof typeof STROKES) {
 		stroke-dasharray="${dashes.join()}"/>`;
 }
 
-const rule = (path: string) => markup`<path d="${path}" stroke="${ink.line}"/>`;
+const rule = (path: string, colour = ink.line) => markup`<path d="${path}" stroke="${colour}" stroke-width="0.6"/>`;
 
 const label = (x: number, y: number, anchor: string, content: string | number) =>
 	markup`<text x="${x}" y="${y}" text-anchor="${anchor}">${content}</text>`;
@@ -42,9 +42,20 @@ export function chartMarkup({ balance, result }: LoadsheetRecord, unit: MassUnit
 		const x = (SIZE.width * at) / all.length;
 		return [line(`M${x} ${SIZE.height + 9}h20`, name), label(x + 24, SIZE.height + 12, "start", words.key[name])];
 	});
+	const maxima = maximumLines(result, scale, unit).map(({ weight, y, labelY, words: name, isOver }) => {
+		const colour = ink[isOver ? "danger" : colourOf(weight)];
+		return markup`<g class="maximum" fill="${colour}">${rule(`M${MARGIN.left} ${y}h${scale.width}`, colour)}
+			${label(maximumLabelX(scale), labelY, "start", name)}</g>`;
+	});
 	const points = marksOf(result, scale).map(
-		({ x, y, inside, label: name }) => markup`<g class="point" fill="${inside ? ink.text : ink.danger}">
-			<circle cx="${x}" cy="${y}" r="5"/>${label(name.x, name.y, name.anchor, name.words)}</g>`,
+		({
+			phase,
+			x,
+			y,
+			isSound,
+			label: name,
+		}) => markup`<g class="point" fill="${ink[isSound ? colourOf(phase) : "danger"]}">
+			<path d="${shapeAt(phase, x, y)}"/>${label(name.x, name.y, name.anchor, name.words)}</g>`,
 	);
 
 	return markup`<svg viewBox="0 0 ${SIZE.width} ${SIZE.height + KEY_HEIGHT}" role="img" aria-label="${words.title}">
@@ -53,6 +64,6 @@ export function chartMarkup({ balance, result }: LoadsheetRecord, unit: MassUnit
 		${label(MARGIN.left + scale.width / 2, bottom + 28, "middle", words.macAxis)}
 		${outlines.map(({ phase, points: outline }) => line(pathThrough(outline.map(scale.place)), phase))}
 		${line(pathThrough(burnPath({ file: balance }, result).map(scale.place)), "burn")}
-		${points}
+		${maxima}${points}
 	</svg>`;
 }

@@ -3,20 +3,26 @@ import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { formatNumber } from "@/formats/figures";
 import { markup } from "@/formats/print/markup";
-import { entries, heads, printedPage, row } from "@/formats/print/page";
+import { entries, facts, heads, type NamedValue, notice, printedPage, row } from "@/formats/print/page";
 import { formatUtcDate, formatUtcDateTime, formatUtcTime } from "@/formats/utc";
+import type { useStanding } from "@/hooks/flight/useStanding";
 import { text } from "@/i18n";
 
 import { cgFigures } from "../sheet/cg-figures";
-import { allowanceOf, describeChange } from "../sheet/last-minute";
+import { allowanceOf, describeChanges } from "../sheet/last-minute";
 import { ledgerOf, PHASES } from "../sheet/ledger";
+import { describeLimit, LIMIT_KEYS, LIMIT_KINDS } from "../sheet/limits";
 import { describeReasons } from "../sheet/reasons";
 import {
-	describeLimit,
+	choiceLines,
+	crewCount,
+	describeHold,
 	describeOverride,
 	describePeople,
 	headCount,
-	rampLines,
+	fuelLines,
+	partsAboard,
+	sheetName,
 	trimFigure,
 	weightLines,
 } from "../sheet/summary";
@@ -27,48 +33,59 @@ import { SHEET_STYLE } from "./page-style";
 const sheet = text.weightBalance;
 const words = sheet.print;
 
-function heading(record: LoadsheetRecord, unit: MassUnit, superseded: boolean) {
-	const { flight, aircraft, result } = record;
-	const facts = [
-		[sheet.entry.flight, record.flightNo],
+/** How a final sheet stands at the moment of printing. */
+export type PrintedStanding = Pick<
+	ReturnType<typeof useStanding>,
+	"status" | "label" | "lines" | "flight" | "acceptance"
+>;
+
+function heading(record: LoadsheetRecord, unit: MassUnit, standing: PrintedStanding | undefined) {
+	const { aircraft, result } = record;
+	const flight = standing?.flight ?? record.flight;
+	const known: [string, string | null][] = [
+		[sheet.entry.flight, flight?.number ?? record.flightNo],
 		[words.route, flight && `${flight.departure}–${flight.destination}`],
 		[words.date, flight && formatUtcDate(flight.date)],
 		[words.registration, aircraft.registration],
 		[words.type, aircraft.typeCode],
-		[sheet.entry.crew, String(result.input.crew)],
+		[sheet.entry.crew, result.crew.map(({ count }) => count).join("/")],
 		[words.issued, formatUtcDateTime(record.createdAt)],
-	].map(([name, value]) => markup`<div><dt>${name}</dt><dd>${value || sheet.results.noFigure}</dd></div>`);
-	const reasons = describeReasons(result.reasons, unit).join(" ");
+	];
+	const reasons = describeReasons(result, unit).join(" ");
+	const lapse = standing?.status === "valid" ? undefined : standing;
+	const name = sheetName(record).replace(/^./, (first) => first.toUpperCase());
 	return markup`<header>
-			<h1>${words.title} <span>${superseded ? words.superseded : words.standing[record.status]}</span></h1>
-			<p><b>${words.edition(record.edition)}</b> · ${words.units(unit)}</p>
+			<h1>${words.title} <span>${lapse?.label.toUpperCase() ?? words.standing[record.status]}</span></h1>
+			<p><b>${name}</b> · ${words.units(unit)}</p>
 		</header>
-		${!record.database.forFlight && markup`<p class="notice"><b>${text.common.notForFlight}</b></p>`}
-		${reasons && markup`<p class="notice"><b>${words.blocked}</b> ${reasons}</p>`}
-		<dl>${facts}</dl>`;
+		${!record.database.forFlight && notice(text.common.notForFlight)}
+		${lapse && lapse.lines.length > 0 && notice(`${lapse.label}.`, lapse.lines.join(" "))}
+		${reasons && notice(words.blocked, reasons)}
+		${facts(known.map(([label, value]) => [label, value || sheet.results.noFigure]))}`;
 }
 
 function load({ result, lastMinute }: LoadsheetRecord, unit: MassUnit) {
-	const { paxByZone, crew } = result.input;
-	const zones = result.zones.map(({ id }, at): [string, string] => [
+	const { paxByZone } = result.input;
+	const zones = result.zones.map(({ id }, at): NamedValue => [
 		sheet.zone(id),
 		describePeople(paxByZone.slice(at, at + 1)),
 	]);
 	const count = headCount(paxByZone);
 	return markup`<section><h2>${lastMinute ? words.loadAfterChanges : sheet.ledger.load}</h2>
-		${entries(ledgerOf(result, unit).holds.map(({ id, mass }) => [sheet.hold(id), formatNumber(mass)]))}
+		${entries(ledgerOf(result, unit).holds.map((hold) => [sheet.hold(hold.id), describeHold(hold)]))}
 		${entries([
 			[sheet.entry.passengers, count ? `${count} (${describePeople(paxByZone)})` : "0"],
-			[words.souls, String(count + crew)],
+			[words.souls, String(count + crewCount(result))],
 		])}
 		${entries(zones.filter(([, people]) => people))}
-		${entries(rampLines(result, unit))}
+		${entries(choiceLines(result))}
+		${entries(fuelLines(result, unit))}
 	</section>`;
 }
 
 /** With last-minute changes, the figures as finalised stand beside those that now hold. */
 function weights(versions: LoadsheetResult[], unit: MassUnit) {
-	const columns = versions.map((result) => weightLines(result, unit));
+	const columns = versions.map((result) => weightLines(result, unit, partsAboard(versions)));
 	const lines = (columns.at(-1) ?? []).map(({ label, maximum, isLimiting }, at) => {
 		const masses = columns.map((column) => formatNumber(column[at]?.mass ?? 0));
 		if (maximum === undefined) return row([label, ...masses, "", ""]);
@@ -99,10 +116,8 @@ function balance({ result, lastMinute }: LoadsheetRecord) {
 }
 
 function changes(record: LoadsheetRecord, unit: MassUnit) {
-	const made = (record.lastMinute?.changes ?? []).flatMap(({ at, by, lines }) =>
-		lines
-			.map((line) => describeChange(line, unit))
-			.map(({ what, mass }): [string, string] => [`${formatUtcTime(at)} (${by}) ${what}`, mass]),
+	const made = describeChanges(record, unit).flatMap(({ at, by, lines }) =>
+		lines.map(({ what, mass }): NamedValue => [`${formatUtcTime(at)} (${by}) ${what}`, mass]),
 	);
 	return markup`<section class="changes"><h2>${sheet.lastMinute.list}</h2>
 		${made.length > 0 ? entries(made) : sheet.lastMinute.none}
@@ -110,23 +125,29 @@ function changes(record: LoadsheetRecord, unit: MassUnit) {
 	</section>`;
 }
 
-function remarks({ result, standard, runwayLimit }: LoadsheetRecord, unit: MassUnit) {
-	const override = describeOverride(result.input, standard, unit);
-	return markup`${override && markup`<p class="small"><b>${override}</b></p>`}
-		${runwayLimit && markup`<p class="small">${sheet.runwayLimit.title}: ${describeLimit(runwayLimit, unit)}</p>`}`;
+function remarks(record: LoadsheetRecord, unit: MassUnit) {
+	const override = describeOverride(record.result.input, record.standard, unit);
+	const limits = LIMIT_KINDS.map((kind) => {
+		const limit = record[LIMIT_KEYS[kind]];
+		return limit && markup`<p class="small">${sheet.runwayLimit[kind].title}: ${describeLimit(limit, unit)}</p>`;
+	});
+	return markup`${override && markup`<p class="small"><b>${override}</b></p>`}${limits}`;
 }
 
-/** The sheet as one printed page, in the layout that airlines use. */
-export function sheetPage(record: LoadsheetRecord, unit: MassUnit, superseded = false): string {
+/** The sheet in the layout that airlines use. A draft has no `standing`. */
+export function sheetPage(record: LoadsheetRecord, unit: MassUnit, standing?: PrintedStanding): string {
 	const { result, lastMinute } = record;
-	const title = [words.title, record.aircraft.registration, record.flightNo, words.edition(record.edition)].join(" ");
+	const title = [words.title, record.aircraft.registration, record.flightNo, sheetName(record)].join(" ");
+	const acceptance = standing?.acceptance;
 	const signatures = [
 		[sheet.final.preparedBy, record.username],
 		[words.loadChecked, ""],
-		[words.accepted, record.commander],
+		acceptance
+			? [words.accepted, `${acceptance.name}, ${formatUtcDateTime(acceptance.at)}`]
+			: [words.notAccepted, record.commander],
 	];
 	const body = markup`
-		${heading(record, unit, superseded)}
+		${heading(record, unit, standing)}
 		${load(record, unit)}
 		<div class="columns">
 			<section>

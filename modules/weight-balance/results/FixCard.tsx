@@ -1,53 +1,40 @@
+import { StyleSheet } from "react-native";
+
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import type { LoadingData } from "@/contract/database";
 import type { MassUnit } from "@/contract/units";
-import type { Fix } from "@/engine";
-import { type Edit, type Entries, loadEntries } from "@/hooks/loadsheet/entries";
+import { sheetDraft } from "@/hooks/loadsheet/draft";
+import type { Entries } from "@/hooks/loadsheet/entries";
 import { text } from "@/i18n";
 
+import { applyFix, undoFix } from "../sheet/edits";
 import { describeFix } from "../sheet/fix";
+
+import type { Offer } from "./useFix";
 
 const words = text.weightBalance.fix;
 
-type Load = Pick<Entries, "passengers" | "cargo">;
-export type AppliedFix = { instruction: string; before: Load; after: Load };
-
-type Props = { fix?: Fix; loading: LoadingData; unit: MassUnit; edit: Edit; onApplied: (applied: AppliedFix) => void };
-
-export function FixCard({ fix, loading, unit, edit, onApplied }: Props) {
-	if (!fix) {
-		return (
-			<Card title={words.title}>
-				<Text look="small">{words.none}</Text>
-			</Card>
-		);
-	}
-
-	const instruction = describeFix(fix, unit);
-	const apply = () =>
-		edit(({ passengers, cargo }) => {
-			const after = loadEntries(fix.input, loading);
-			onApplied({ instruction, before: { passengers, cargo }, after });
-			return after;
-		});
+/** While the fix is being found the card is empty, and keeps its room. */
+export function FixCard({ offer, loading, unit }: { offer: Offer | undefined; loading: LoadingData; unit: MassUnit }) {
+	const fix = offer?.fix;
 	return (
-		<Card title={words.title}>
-			<Text look="strong">{instruction}</Text>
-			<Button kind="soft" label={words.apply} onPress={apply} />
+		<Card title={words.title} style={styles.room}>
+			{offer && !fix && <Text look="small">{words.none}</Text>}
+			{fix && <Text look="strong">{describeFix(fix, unit)}</Text>}
+			{fix && <Button kind="soft" label={words.apply} onPress={() => sheetDraft.edit(applyFix(loading, fix))} />}
 		</Card>
 	);
 }
 
-/** A fix can be undone for as long as the load stays as it left it. */
-export function UndoCard({ applied, entries, edit }: { applied: AppliedFix; entries: Entries; edit: Edit }) {
-	const { instruction, before, after } = applied;
-	if (after.passengers !== entries.passengers || after.cargo !== entries.cargo) return null;
+export function AppliedFixCard({ fix, unit }: { fix: NonNullable<Entries["appliedFix"]>; unit: MassUnit }) {
 	return (
 		<Card title={words.applied}>
-			<Text look="strong">{instruction}</Text>
-			<Button icon="arrow-undo-outline" label={words.undo} onPress={() => edit(() => before)} />
+			<Text look="strong">{describeFix(fix, unit)}</Text>
+			<Button icon="arrow-undo-outline" label={words.undo} onPress={() => sheetDraft.edit(undoFix)} />
 		</Card>
 	);
 }
+
+const styles = StyleSheet.create({ room: { minHeight: 144 } });

@@ -3,28 +3,40 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/Card";
 import { Column, Row } from "@/components/Layout";
 import { EMPTY_LINE, Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
 import { formatNumber } from "@/formats/figures";
 import { useFormFactor } from "@/hooks/useFormFactor";
+import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
+import { Shape } from "../chart/Shape";
+import { colourOf, type Envelope } from "../chart/marks";
 import { brokenSide, cgFigures } from "../sheet/cg-figures";
-import { againstMaximum, LIMITING_PHASE, type Phase, PHASES, withUnit } from "../sheet/ledger";
+import { againstMaximum, LIMITING_WEIGHT, type Phase, PHASES, withUnit } from "../sheet/ledger";
 
 const words = text.weightBalance.results;
 
-type Props = { result: LoadsheetResult | null; soFar: LoadsheetResult | null; unit: MassUnit };
+type Choice = { onChoose: (envelope: Envelope) => void };
+type Props = Choice & {
+	result: LoadsheetResult | null;
+	soFar: LoadsheetResult | null;
+	unit: MassUnit;
+	front: Envelope;
+};
 
-export function PhaseTiles({ result, soFar, unit }: Props) {
+/** A tap on a tile brings its envelope forward on the chart. */
+export function PhaseTiles({ result, soFar, unit, front, onChoose }: Props) {
 	const Frame = useFormFactor() === "phone" ? Column : Row;
 	return (
 		<Frame style={styles.tiles}>
 			{PHASES.map((phase) => {
 				const sheet = phase === "zeroFuel" ? soFar : result;
-				const isLimiting = result !== null && LIMITING_PHASE[result.limiting] === phase;
-				return <Tile key={phase} phase={phase} {...(sheet && describe(sheet, phase, isLimiting, unit))} />;
+				const isLimiting = result !== null && LIMITING_WEIGHT[result.limiting] === phase;
+				const figures = sheet && describe(sheet, phase, isLimiting, unit);
+				return <Tile key={phase} phase={phase} isFront={phase === front} onChoose={onChoose} {...figures} />;
 			})}
 		</Frame>
 	);
@@ -35,7 +47,8 @@ function describe({ phases, input }: LoadsheetResult, phase: Phase, isLimiting: 
 	const { weight, maximum, margin } = againstMaximum(figures.weightKg, figures.maxKg, unit);
 	const [mac, index] = [cgFigures(figures, "macPct"), cgFigures(figures, "index")];
 	const isOutside = figures.inside === false;
-	const byRunway = phase === "takeoff" && figures.maxKg === input.maxTakeoffKg;
+	const byRunway =
+		figures.maxKg === { zeroFuel: null, takeoff: input.maxTakeoffKg, landing: input.maxLandingKg }[phase];
 	const standing = margin < 0 ? words.over(withUnit(-margin, unit)) : isLimiting && words.limiting;
 	const breach = isOutside ? ` · ${words.sides[brokenSide(figures) ?? "neither"]}` : "";
 	return {
@@ -50,13 +63,17 @@ function describe({ phases, input }: LoadsheetResult, phase: Phase, isLimiting: 
 	};
 }
 
-function Tile(props: { phase: Phase } & Partial<ReturnType<typeof describe>>) {
-	const { phase, weight, maximum, remark, isOver, isOutside, cg, limits, index } = props;
+function Tile(props: Choice & { phase: Phase; isFront: boolean } & Partial<ReturnType<typeof describe>>) {
+	const { phase, isFront, onChoose, weight, maximum, remark, isOver, isOutside, cg, limits, index } = props;
 	const name = words.phases[phase];
+	const colour = usePalette()[isOver || isOutside ? "danger" : isFront ? colourOf(phase) : "line"];
 	return (
-		<Card role="group" aria-label={name} signal={isOver || isOutside ? "danger" : undefined} style={styles.tile}>
-			<Row spread>
-				<Text look="eyebrow">{name}</Text>
+		<Card role="group" aria-label={name} style={[styles.tile, { borderColor: colour }]}>
+			<Row gap="tight">
+				<Shape weight={phase} />
+				<Text look="eyebrow" tone={colourOf(phase)}>
+					{name}
+				</Text>
 				<Text look={isOver ? "smallStrong" : "small"} tone={isOver ? "danger" : "muted"} style={styles.remark}>
 					{remark || EMPTY_LINE}
 				</Text>
@@ -75,6 +92,11 @@ function Tile(props: { phase: Phase } & Partial<ReturnType<typeof describe>>) {
 			<Text look="small" tone="muted">
 				{`${limits ?? EMPTY_LINE}\n${index ?? EMPTY_LINE}`}
 			</Text>
+			<Touchable
+				aria-label={words.bringForward(name)}
+				onPress={() => onChoose(phase)}
+				style={StyleSheet.absoluteFill}
+			/>
 		</Card>
 	);
 }
@@ -82,6 +104,6 @@ function Tile(props: { phase: Phase } & Partial<ReturnType<typeof describe>>) {
 const styles = StyleSheet.create({
 	tiles: { alignItems: "stretch" },
 	tile: { flexShrink: 1, width: "100%", gap: 0, paddingVertical: GAP.close },
-	remark: { flexShrink: 1, textAlign: "right" },
+	remark: { flex: 1, textAlign: "right" },
 	weight: { rowGap: 0 },
 });

@@ -3,11 +3,11 @@ import { router } from "expo-router";
 import { Button } from "@/components/Button";
 import { text } from "@/i18n";
 
-export type Destination = "takeoff" | "landing";
+import { LIMIT_KINDS, type LimitKind } from "../sheet/limits";
 
 /** `send` says whether there was a weight to send. */
-export function SendButtons({ send }: { send: (to: Destination) => boolean }) {
-	return (["takeoff", "landing"] as const).map((to) => (
+export function SendButtons({ send }: { send: (to: LimitKind) => boolean }) {
+	return LIMIT_KINDS.map((to) => (
 		<Button
 			key={to}
 			label={text.weightBalance.actions.send[to]}

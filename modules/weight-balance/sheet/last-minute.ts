@@ -3,10 +3,11 @@ import type { LoadChange, LoadsheetRecord } from "@/contract/records/loadsheet";
 import { isRefusal } from "@/contract/refusal";
 import type { MassUnit } from "@/contract/units";
 import { calculateLoadsheet, changeLoad, type Database } from "@/engine";
-import { formatQuantity, wholeIn } from "@/formats/figures";
+import { isBlocked } from "@/engine/loadsheet/laps";
+import { sum } from "@/engine/numbers";
 import { text } from "@/i18n";
 
-import { againstMaximum, withUnit } from "./ledger";
+import { againstMaximum, stepsFrom, withUnit } from "./ledger";
 
 const words = text.weightBalance;
 
@@ -15,14 +16,22 @@ export type ChangeVerdict =
 	| { kind: "tooLarge"; input: LoadsheetInput }
 	| { kind: "blocked" | "allowed"; result: LoadsheetResult };
 
+/** A sheet's changes, and any proposed, as the steps that they make in its ZFW, so that they add up in either unit. */
+function listChanges({ result, lastMinute }: LoadsheetRecord, proposed: LoadChange[], unit: MassUnit) {
+	const step = stepsFrom((lastMinute?.before ?? result).phases.zeroFuel.weightKg, unit);
+	const list = (lines: LoadChange[]) => lines.map((line) => ({ line, mass: step(line.massKg) }));
+	const made = (lastMinute?.changes ?? []).map((change) => ({ ...change, lines: list(change.lines) }));
+	return { made, all: [...made.flatMap(({ lines }) => lines), ...list(proposed)] };
+}
+
 /** Load on and load off both count, over every change that the sheet has had. */
-export function allowanceOf({ balance, lastMinute }: LoadsheetRecord, proposed: LoadChange[], unit: MassUnit) {
-	const lines = [...(lastMinute?.changes.flatMap((change) => change.lines) ?? []), ...proposed];
-	const totalKg = lines.reduce((sum, { massKg }) => sum + Math.abs(massKg), 0);
-	const { maximum, margin } = againstMaximum(totalKg, balance.loading.lastMinuteChangeMaxKg ?? 0, unit);
+export function allowanceOf(record: LoadsheetRecord, proposed: LoadChange[], unit: MassUnit) {
+	const { all } = listChanges(record, proposed, unit);
+	const totalKg = sum(all.map(({ line }) => Math.abs(line.massKg)));
+	const { maximum, margin } = againstMaximum(totalKg, record.balance.loading.lastMinuteChangeMaxKg ?? 0, unit);
 	const isExceeded = margin < 0;
 	// The total is that of the lines as they are shown, kept on its true side of the maximum.
-	const listed = lines.reduce((sum, { massKg }) => sum + wholeIn(Math.abs(massKg), unit, "nearest"), 0);
+	const listed = sum(all.map(({ mass }) => Math.abs(mass)));
 	const total = isExceeded ? Math.max(listed, maximum + 1) : Math.min(listed, maximum);
 	return { isExceeded, summary: words.lastMinute.used(withUnit(total, unit), withUnit(maximum, unit)) };
 }
@@ -33,15 +42,27 @@ export function judgeChange(record: LoadsheetRecord, database: Database, lines: 
 	const result = calculateLoadsheet(database, input);
 	if (isRefusal(result)) return { kind: "notAboard" };
 	if (allowanceOf(record, lines, "kg").isExceeded) return { kind: "tooLarge", input };
-	return { kind: result.reasons.length > 0 ? "blocked" : "allowed", result };
+	return { kind: isBlocked(result) ? "blocked" : "allowed", result };
+}
+
+function describeLoad(line: LoadChange) {
+	if ("zone" in line) return words.people(Math.abs(line.count), line.category);
+	return line.count ? words.bags(Math.abs(line.count)) : (line.part ?? "cargo");
 }
 
 /** `Zone A: 2 adults on` and `+168 kg`. */
-export function describeChange(line: LoadChange, unit: MassUnit) {
-	const isOn = ("hold" in line ? line.massKg : line.count) > 0;
-	const what =
-		"hold" in line
-			? words.lastMinute.line(words.hold(line.hold), words.lastMinute.cargo, isOn)
-			: words.lastMinute.line(words.zone(line.zone), words.people(Math.abs(line.count), line.category), isOn);
-	return { what, mass: `${isOn ? "+" : "−"}${formatQuantity(Math.abs(line.massKg), unit, "nearest")}` };
+function describeLine(line: LoadChange, mass: number, unit: MassUnit) {
+	const isOn = (line.count ?? line.massKg) > 0;
+	const place = "hold" in line ? words.hold(line.hold) : words.zone(line.zone);
+	return {
+		what: words.lastMinute.line(place, describeLoad(line), isOn),
+		mass: `${isOn ? "+" : "−"}${withUnit(Math.abs(mass), unit)}`,
+	};
 }
+
+export const describeChanges = (record: LoadsheetRecord, unit: MassUnit) =>
+	listChanges(record, [], unit).made.map(({ at, by, lines }) => ({
+		at,
+		by,
+		lines: lines.map(({ line, mass }) => describeLine(line, mass, unit)),
+	}));

@@ -1,7 +1,8 @@
-import type { BlockReason } from "@/contract/loadsheet";
+import { type BlockReason, INFANT, type LoadsheetResult } from "@/contract/loadsheet";
 import type { MassUnit } from "@/contract/units";
+import { lapShortages } from "@/engine/loadsheet/laps";
 import { formatNumber, formatQuantity } from "@/formats/figures";
-import { holdField, zoneField } from "@/hooks/loadsheet/read-entries";
+import { crewField, holdField, zoneField } from "@/hooks/loadsheet/field-names";
 import { text } from "@/i18n";
 
 import { decimalsApart, shownGap } from "./cg-figures";
@@ -9,7 +10,7 @@ import { againstMaximum, withUnit } from "./ledger";
 
 const words = text.weightBalance.reasons;
 
-type CgReason = Extract<BlockReason, { side: string }>;
+type CgReason = Extract<BlockReason, { fuelKg: number }>;
 
 function excess({ overKg, maxKg }: { overKg: number; maxKg: number }, unit: MassUnit) {
 	const { margin, maximum } = againstMaximum(maxKg + overKg, maxKg, unit);
@@ -33,7 +34,7 @@ function describeCg(reason: CgReason, unit: MassUnit) {
 }
 
 function describeReason(reason: BlockReason, unit: MassUnit): string {
-	if ("side" in reason) {
+	if ("fuelKg" in reason) {
 		const when = reason.fuelKg > 0 ? words.withFuel(formatQuantity(reason.fuelKg, unit, "nearest")) : words.withNoFuel;
 		return `${describeCg(reason, unit)}${reason.code === "BURN_CG" ? when : ""}.`;
 	}
@@ -44,6 +45,8 @@ function describeReason(reason: BlockReason, unit: MassUnit): string {
 				: words.overMaximum(text.weightBalance.hold(reason.holds.join()), ...excess(reason, unit));
 		case "ZONE_SEATS":
 			return words.overSeats(reason.zone, reason.overSeats, reason.seats);
+		case "CREW_SEATS":
+			return words.crew[reason.side](reason.label, reason.count, reason.limit);
 		case "FUEL_PLAN":
 			return reason.shortKg > 0 ? words.fuelShort(formatQuantity(reason.shortKg, unit, "up")) : words.noFuelLeft;
 		case "TRIM":
@@ -61,17 +64,30 @@ const repeatsMaximum = (reason: BlockReason, all: BlockReason[]) =>
 	reason.side === "above" &&
 	all.some((other) => other.code === MAXIMUM_OF[reason.code] && "maxKg" in other && other.maxKg <= reason.limitKg);
 
+/** A trim table ends near the aircraft's weights, so beyond them it is the weight that is wrong, not the CG. */
+const followsFromWeight = ({ code }: BlockReason, all: BlockReason[]) =>
+	code === "TRIM" && all.some((other) => other.code === "TOW_MAX" || (other.code === "TOW_CG" && "limitKg" in other));
+
 /** Every reason against finalising, each as a sentence with its amount. */
-export const describeReasons = (reasons: BlockReason[], unit: MassUnit) =>
-	reasons.filter((reason) => !repeatsMaximum(reason, reasons)).map((reason) => describeReason(reason, unit));
+export function describeReasons(sheet: LoadsheetResult, unit: MassUnit) {
+	const { reasons } = sheet;
+	return [
+		...reasons
+			.filter((reason) => !repeatsMaximum(reason, reasons) && !followsFromWeight(reason, reasons))
+			.map((reason) => describeReason(reason, unit)),
+		...lapShortages(sheet).map(({ zone, infants, adults }) => words.noLaps(zone, infants, adults)),
+	];
+}
 
 /** The fields that a reason points at. A weight or a CG comes from them all, so its smallest fix names the field. */
-export function fieldsAtFault(reason: BlockReason): string[] {
+function fieldsOf(reason: BlockReason): string[] {
 	switch (reason.code) {
 		case "HOLD_MAX":
-			return reason.holds.map(holdField);
+			return reason.holds.map((hold) => holdField(hold));
 		case "ZONE_SEATS":
 			return [zoneField(reason.zone)];
+		case "CREW_SEATS":
+			return [crewField(reason.station)];
 		case "FUEL_MAX":
 			return ["blockFuelKg"];
 		case "FUEL_PLAN":
@@ -80,3 +96,8 @@ export function fieldsAtFault(reason: BlockReason): string[] {
 			return [];
 	}
 }
+
+export const fieldsAtFault = (sheet: LoadsheetResult) => [
+	...sheet.reasons.flatMap(fieldsOf),
+	...lapShortages(sheet).map(({ zone }) => zoneField(zone, INFANT)),
+];
