@@ -2,7 +2,7 @@ import type { Shortening } from "@/contract/conditions";
 import type { ChosenOption } from "@/contract/options";
 import type { LengthUnit, Units } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
-import { formatUtcTime } from "@/formats/utc";
+import { formatUtcDateTime, formatUtcTime } from "@/formats/utc";
 import { text } from "@/i18n";
 
 import type { Flag, ReadoutContext, RunwayResult } from "./readout";
@@ -42,13 +42,15 @@ export function penaltiesReminder({ remarks, deferrals }: Pick<ReadoutContext, "
 
 /** Where the inputs came from, and what was not checked. */
 export function remindersOf({ input, forFlight }: RunwayResult, context: ReadoutContext, units: Units): Flag[] {
-	const { typedRunway, unchecked = [], sheet, metar } = context.remarks;
+	const { typedRunway, unchecked = [], sheet, typedCg, metar, weatherTypedAt } = context.remarks;
 	return applicable<Flag>([
 		typedRunway && caution(words.typedRunway),
 		input.shortening && caution(describeShortening(input.shortening, units.length)),
 		penaltiesReminder(context),
 		unchecked.length > 0 && caution(words.unchecked(unchecked)),
-		sheet && { label: words.sheet[sheet.standing](sheet.edition), signal: SHEET_SIGNALS[sheet.standing] },
+		sheet && { label: words.sheet[sheet.standing](sheet.edition, sheet.changes), signal: SHEET_SIGNALS[sheet.standing] },
+		typedCg && { label: words.typedCg },
+		weatherTypedAt && caution(words.copiedWeather(formatUtcDateTime(weatherTypedAt))),
 		metar && { label: words.metar(formatUtcTime(metar.observedAt), metar.sample) },
 		!forFlight && { label: text.common.notForFlight },
 	]);
