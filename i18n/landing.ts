@@ -25,7 +25,7 @@ export const landing = {
 	settingUnavailable: (setting: string) => `${setting} has no data for these conditions`,
 	overweightHint: "The distances are for this weight all the same.",
 	everySetting: "Every braking setting",
-	cardTitle: "LANDING",
+	cardTitles: { destination: "LANDING", return: "RETURN LANDING", alternate: "ALTERNATE LANDING" },
 	codes: {
 		title: "Runway codes",
 		names: ["Nil", "Poor", "Medium to poor", "Medium", "Good to medium", "Good", "Dry"],

@@ -35,9 +35,8 @@ export const results = {
 		copiedWeather: (time: string) => `Weather as typed ${time}`,
 		metar: (time: string, sample: boolean) => `${sample ? "Sample METAR" : "METAR"} ${time}`,
 		sheet: {
-			preliminary: () => "PRELIMINARY weight",
-			blocked: () => "Loadsheet blocked",
-			final: (edition: number, changes = 0) => `Loadsheet edition ${edition}${changes > 0 ? `, last-minute change ${changes}` : ""}`,
+			preliminary: "PRELIMINARY weight",
+			blocked: "Loadsheet blocked",
 		},
 		acknowledged: (caution: string) => `Acknowledged: ${caution}`,
 	},

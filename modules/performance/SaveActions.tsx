@@ -7,38 +7,32 @@ import { toast } from "@/components/Toasts";
 import { ShareButton } from "@/components/cockpit/ShareButton";
 import type { LandingRecord } from "@/contract/records/landing";
 import type { TakeoffRecord } from "@/contract/records/takeoff";
-import { newRecordHeader } from "@/hooks/record-header";
-import { useScopeKey } from "@/hooks/useAircraft";
+import { useSavedCopy } from "@/hooks/flight/useSavedCopy";
+import { newRunwayHeader } from "@/hooks/record-header";
 import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
-import { saveRecord, useRecords } from "@/store/useRecords";
+import { saveRecord } from "@/store/useRecords";
 
-import { fingerprint } from "./fingerprint";
 import type { CheckedForm } from "./useCheckedForm";
 
 const words = text.results.actions;
-
-export type PerformanceRecord = TakeoffRecord | LandingRecord;
 
 type Props = {
 	checkedForm: CheckedForm;
 	/** `null` while there is no result. */
 	content: Pick<TakeoffRecord, "kind" | "result"> | Pick<LandingRecord, "kind" | "result" | "worstCode"> | null;
 	onCalculate: () => void;
-	onSaved?: (record: PerformanceRecord) => void;
+	onSaved?: () => void;
 	/** Buttons of the screen's own. */
 	children?: ReactNode;
 };
 
 /** Calculate, Share and Save. Save stays tappable when it cannot save, and shows why. */
 export function SaveActions({ checkedForm, content, onCalculate, onSaved, children }: Props) {
-	const { aircraftData, airport, parsed, remarks, cautions } = checkedForm;
-	const [last, setLast] = useState<{ key: string; record: PerformanceRecord }>();
+	const { aircraftData, icao, published, parsed, sheet, remarks, cautions } = checkedForm;
+	const role = checkedForm.role === "takeoff" ? undefined : checkedForm.role;
 	const [step, setStep] = useState<"idle" | "confirming" | "saving">("idle");
-	const deferralIds = aircraftData.deferrals.map(({ id }) => id);
-	const subject = [useScopeKey(), aircraftData.entry.checksum, deferralIds, content, remarks, cautions];
-	const stillKept = useRecords(({ summaries }) => !!last && summaries.some(({ id }) => id === last.record.id));
-	const saved = stillKept && last?.key === fingerprint(subject) ? last.record : null;
+	const saved = useSavedCopy(content && cautions.length === 0 ? { ...content, remarks } : null, role);
 
 	function refuse(reason: string) {
 		setStep("idle");
@@ -48,17 +42,17 @@ export function SaveActions({ checkedForm, content, onCalculate, onSaved, childr
 	}
 
 	async function save(confirmed: boolean) {
-		if (!content || !airport || !parsed.runway) return refuse(words.nothingToSave);
+		if (!content || !icao || !parsed.runway) return refuse(words.nothingToSave);
 		if (cautions.length > 0) return refuse(words.cautionFirst);
 		if (!content.result.valid && !confirmed) return setStep("confirming");
 
 		setStep("saving");
-		const header = newRecordHeader(aircraftData, content.result.valid);
-		const record = { ...header, ...content, airport: airport.icao, runway: parsed.runway.ident, remarks };
-		await saveRecord(record).then(
+		const runway = parsed.runway.ident;
+		const airport = remarks.typedRunway ? undefined : published;
+		const header = newRunwayHeader(aircraftData, { content: { ...content, remarks }, airport, runway, sheet, role });
+		await saveRecord({ ...header, ...content, airport: icao, runway, remarks }).then(
 			() => {
-				setLast({ key: fingerprint(subject), record });
-				onSaved?.(record);
+				onSaved?.();
 				haptics.done();
 				toast("good", words.savedToHistory);
 			},

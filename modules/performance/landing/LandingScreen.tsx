@@ -2,9 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { ChipChoice } from "@/components/Chip";
 import { GAP } from "@/constants/metrics";
-import type { LandingInput } from "@/contract/landing";
-import { isRefusal } from "@/contract/refusal";
-import { calculateLanding, type Database, worstRunwayCode } from "@/engine";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -12,7 +9,6 @@ import { text } from "@/i18n";
 import { DataGate } from "../DataGate";
 import { SaveActions } from "../SaveActions";
 import { LandingDiagram } from "../diagram/LandingDiagram";
-import { fingerprint } from "../fingerprint";
 import { LANDING_KINDS, showLanding, useLandingKind } from "../form/landing-form";
 import { useLandingForm } from "../form/useLandingForm";
 import { LandingInputs } from "../inputs/LandingInputs";
@@ -23,7 +19,6 @@ import { liveContext } from "../readout/live-context";
 import { NoResult } from "../results/NoResult";
 import { Outcome } from "../results/Outcome";
 import { useCalculateButton } from "../useCalculateButton";
-import { useSideTableInput } from "../useSideTableInput";
 
 import { EveryCode } from "./EveryCode";
 import { EverySetting } from "./EverySetting";
@@ -31,6 +26,7 @@ import { WhatIf } from "./WhatIf";
 import { manualBraking } from "./braking";
 import { landingReadout } from "./landing-readout";
 import { landingPenaltyCost } from "./penalty-cost";
+import { useLandingAnswer } from "./useLandingAnswer";
 
 const words = text.landing;
 
@@ -38,15 +34,6 @@ const KINDS = LANDING_KINDS.map((value) => ({ value, label: words.kinds[value] }
 
 export function LandingScreen() {
 	return <DataGate needs="landing">{(aircraftData) => <Landing aircraftData={aircraftData} />}</DataGate>;
-}
-
-function landingOf(database: Database, input: LandingInput | null) {
-	const answer = input && calculateLanding(database, input);
-	if (!input || !answer || isRefusal(answer)) return { answer, landing: null };
-	return {
-		answer,
-		landing: { kind: "landing", result: answer, worstCode: worstRunwayCode(database, input).code } as const,
-	};
 }
 
 function Landing({ aircraftData }: { aircraftData: AircraftData }) {
@@ -57,8 +44,7 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 	const { form, edit, gaps, input, airport, parsed } = checkedForm;
 	const { layout, problems, calculate } = useCalculateButton(gaps);
 
-	const { answer, landing } = landingOf(database, input);
-	const sideInput = useSideTableInput(input, fingerprint(input), answer);
+	const { answer, landing, sideInput } = useLandingAnswer(aircraftData, input);
 	const settings = database.file.tables?.landing?.brakings ?? [];
 	const braking = form.braking ?? manualBraking(database);
 	const side = { database, input: sideInput, braking: settings.find(({ id }) => id === braking)?.label ?? "" };

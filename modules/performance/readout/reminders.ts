@@ -1,5 +1,6 @@
 import type { Shortening } from "@/contract/conditions";
 import type { ChosenOption } from "@/contract/options";
+import type { Remarks } from "@/contract/records/remarks";
 import type { LengthUnit, Units } from "@/contract/units";
 import { formatQuantity } from "@/formats/figures";
 import { formatUtcDateTime, formatUtcTime } from "@/formats/utc";
@@ -9,7 +10,7 @@ import type { Flag, ReadoutContext, RunwayResult } from "./readout";
 
 const words = text.results.reminders;
 
-const SHEET_SIGNALS = { preliminary: "caution", blocked: "danger", final: undefined } as const;
+const SHEET_SIGNALS = { preliminary: "caution", blocked: "danger" } as const;
 const DECLARED = { toraM: "TORA", todaM: "TODA", asdaM: "ASDA", ldaM: "LDA" } as const;
 
 export const caution = (label: string): Flag => ({ label, signal: "caution" });
@@ -40,6 +41,11 @@ export function penaltiesReminder({ remarks, deferrals }: Pick<ReadoutContext, "
 	return penalties.length > 0 ? caution(words.penalties(penalties)) : undefined;
 }
 
+const sheetReminder = ({ standing, edition, changes = 0 }: NonNullable<Remarks["sheet"]>): Flag =>
+	standing === "final"
+		? { label: text.cockpit.sheet.title({ edition, changes }) }
+		: { label: words.sheet[standing], signal: SHEET_SIGNALS[standing] };
+
 /** Where the inputs came from, and what was not checked. */
 export function remindersOf({ input, forFlight }: RunwayResult, context: ReadoutContext, units: Units): Flag[] {
 	const { typedRunway, unchecked = [], sheet, typedCg, metar, weatherTypedAt } = context.remarks;
@@ -48,9 +54,9 @@ export function remindersOf({ input, forFlight }: RunwayResult, context: Readout
 		input.shortening && caution(describeShortening(input.shortening, units.length)),
 		penaltiesReminder(context),
 		unchecked.length > 0 && caution(words.unchecked(unchecked)),
-		sheet && { label: words.sheet[sheet.standing](sheet.edition, sheet.changes), signal: SHEET_SIGNALS[sheet.standing] },
+		sheet && sheetReminder(sheet),
 		typedCg && { label: words.typedCg },
-		weatherTypedAt && caution(words.copiedWeather(formatUtcDateTime(weatherTypedAt))),
+		weatherTypedAt !== undefined && caution(words.copiedWeather(formatUtcDateTime(weatherTypedAt))),
 		metar && { label: words.metar(formatUtcTime(metar.observedAt), metar.sample) },
 		!forFlight && { label: text.common.notForFlight },
 	]);

@@ -1,8 +1,10 @@
 import type { LandingResult } from "@/contract/landing";
 import type { RecordOf } from "@/contract/records";
 import type { LengthUnit } from "@/contract/units";
+import { landingRoleOf } from "@/engine/flight/summarise";
 import { markup } from "@/formats/print/markup";
 import { heads, row } from "@/formats/print/page";
+import { useStanding } from "@/hooks/flight/useStanding";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
@@ -26,14 +28,16 @@ function brakingTable(result: LandingResult, unit: LengthUnit) {
 export function useCard(record: RecordOf<"takeoff" | "landing">): Card {
 	const units = useUnits();
 	const { remarks = {}, deferrals, database } = record;
-	const context: ReadoutContext = { remarks, deferrals, databaseChecksum: database.checksum };
-	const common = { record, flight: record.flight, changes: [] };
+	const { status, label, signal, lines, flight } = useStanding(record);
+	const doubt = status === "valid" ? undefined : { label, signal };
+	const context: ReadoutContext = { remarks, deferrals, databaseChecksum: database.checksum, doubt };
+	const common = { record, flight, changes: lines };
 	if (record.kind === "takeoff") {
 		return { ...common, title: text.takeoff.cardTitle, readout: takeoffReadout(record.result, context, units) };
 	}
 	return {
 		...common,
-		title: text.landing.cardTitle,
+		title: text.landing.cardTitles[landingRoleOf(record)],
 		readout: landingReadout(record, context, units),
 		table: brakingTable(record.result, units.length),
 	};

@@ -13,15 +13,15 @@ import { SavedDeferrals } from "../saved/SavedDeferrals";
 import { useCard } from "../saved/useCard";
 import { useAirport } from "../useCheckedForm";
 
+import { copyChosenV1 } from "./chosen-v1";
 import { V1Slider } from "./slider/V1Slider";
-import { forgetChosenV1 } from "./useChosenV1";
 
 export function SavedTakeoff() {
 	const units = useUnits();
 
 	function duplicate(record: TakeoffRecord) {
-		forgetChosenV1();
 		duplicateTakeoff(record, units);
+		copyChosenV1(record);
 		router.dismissTo("/takeoff");
 	}
 

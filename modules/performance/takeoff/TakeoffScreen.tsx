@@ -1,14 +1,9 @@
-import { isRefusal } from "@/contract/refusal";
-import { calculateTakeoff } from "@/engine";
-import { useScopeKey } from "@/hooks/useAircraft";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useUnits } from "@/hooks/useUnits";
-import { reportTakeoffLimit } from "@/store/useHandoff";
 
 import { DataGate } from "../DataGate";
-import { type PerformanceRecord, SaveActions } from "../SaveActions";
+import { SaveActions } from "../SaveActions";
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
-import { fingerprint } from "../fingerprint";
 import { useTakeoffForm } from "../form/useTakeoffForm";
 import { TakeoffInputs } from "../inputs/TakeoffInputs";
 import { CalculationLayout } from "../layout/CalculationLayout";
@@ -19,14 +14,14 @@ import { NoResult } from "../results/NoResult";
 import { Outcome } from "../results/Outcome";
 import { Setting } from "../results/ResultCard";
 import { useCalculateButton } from "../useCalculateButton";
-import { useSideTableInput } from "../useSideTableInput";
 
 import { ToLanding } from "./ToLanding";
+import { acceptV1Reset } from "./chosen-v1";
 import { takeoffPenaltyCost } from "./penalty-cost";
 import { takeoffSideTables } from "./side-tables";
 import { V1Slider } from "./slider/V1Slider";
 import { NOT_PERMITTED, takeoffReadout } from "./takeoff-readout";
-import { acceptV1Reset, useChosenV1 } from "./useChosenV1";
+import { useTakeoffAnswer } from "./useTakeoffAnswer";
 
 export function TakeoffScreen() {
 	return <DataGate needs="takeoff">{(aircraftData) => <Takeoff aircraftData={aircraftData} />}</DataGate>;
@@ -34,24 +29,13 @@ export function TakeoffScreen() {
 
 function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 	const { database } = aircraftData;
-	const scope = useScopeKey();
 	const units = useUnits();
 	const checkedForm = useTakeoffForm(aircraftData);
 	const { form, gaps, input, airport } = checkedForm;
 	const { runway, shortening, wind } = checkedForm.parsed;
 	const { layout, problems, calculate } = useCalculateButton(gaps);
-
-	const inputsKey = fingerprint([aircraftData.entry.checksum, input]);
-	const v1 = useChosenV1(inputsKey);
-	const answer = input && calculateTakeoff(database, { ...input, v1Sel: v1.knots });
-	const result = answer && !isRefusal(answer) ? answer : null;
-	const sideInput = useSideTableInput(input, inputsKey, answer);
+	const { answer, result, v1, sideInput } = useTakeoffAnswer(aircraftData, input);
 	const hasSlider = database.file.tables?.takeoff?.todM !== undefined;
-
-	function onSaved(record: PerformanceRecord) {
-		acceptV1Reset();
-		offerLimit(scope, record);
-	}
 
 	return (
 		<CalculationLayout
@@ -95,26 +79,11 @@ function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 					checkedForm={checkedForm}
 					content={result && { kind: "takeoff", result }}
 					onCalculate={calculate}
-					onSaved={onSaved}
+					onSaved={acceptV1Reset}
 				>
 					<ToLanding sheet={checkedForm.sheet} />
 				</SaveActions>
 			}
 		/>
 	);
-}
-
-/** The loadsheet can take a saved, valid takeoff's limit as its maximum. */
-function offerLimit(scope: string, record: PerformanceRecord) {
-	if (record.kind !== "takeoff" || !record.valid || record.result.limitWeightKg === null) return;
-	const { id, airport, runway, createdAt, result } = record;
-	reportTakeoffLimit(scope, {
-		recordId: id,
-		limitWeightKg: record.result.limitWeightKg,
-		limitCode: result.limitCode,
-		airport,
-		runway,
-		intersection: result.input.intersection ?? null,
-		at: createdAt,
-	});
 }

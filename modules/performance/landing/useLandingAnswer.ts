@@ -1,0 +1,19 @@
+import type { LandingInput } from "@/contract/landing";
+import { isRefusal } from "@/contract/refusal";
+import { calculateLanding, worstRunwayCode } from "@/engine";
+import { digest } from "@/engine/flight/digest";
+import type { AircraftData } from "@/hooks/useDatabase";
+
+import { useSideTableInput } from "../useSideTableInput";
+
+/** The landing, with the worst code at which it fits. It is derived at render, so no figure can outlive its inputs. */
+export function useLandingAnswer(aircraftData: AircraftData, input: LandingInput | null) {
+	const { database } = aircraftData;
+	const answer = input && calculateLanding(database, input);
+	const sideInput = useSideTableInput(input, digest(input), answer);
+	const landing =
+		input && answer && !isRefusal(answer)
+			? ({ kind: "landing", result: answer, worstCode: worstRunwayCode(database, input).code } as const)
+			: null;
+	return { answer, landing, sideInput };
+}
