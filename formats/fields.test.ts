@@ -1,6 +1,16 @@
 import fc from "fast-check";
 
-import { readIcao, readQnh, readQuantity, readTemperature, readWind, shownAs, writeWind } from "./fields";
+import {
+	readIcao,
+	readQnh,
+	readQuantity,
+	readRunwayCodes,
+	readTemperature,
+	readWeight,
+	readWind,
+	shownAs,
+	writeWind,
+} from "./fields";
 import { formatNumber, formatQuantity } from "./figures";
 import { readDecimal, readWholeNumber } from "./numbers";
 
@@ -25,6 +35,31 @@ test.each([
 	[" ", "empty"],
 ])("a kg field reads %j as %j", (text, expected) => {
 	expect(outcome(readQuantity({ text, unit: "kg" }))).toBe(expected);
+});
+
+test.each([
+	["64.2", "kg", 64200],
+	["64,2 t", "kg", 64200],
+	["351.5", "kg", 351500],
+	["64,200", "kg", 64200],
+	["64.200", "kg", "ambiguousSeparator"],
+	["64.25", "kg", "notThousands"],
+	["64200.5", "kg", "notThousands"],
+	["200.0", "lb", 200_000 * 0.45359237],
+	["64.2t", "lb", "otherUnit"],
+])("a weight of %j in %s reads as %j", (text, unit, expected) => {
+	expect(outcome(readWeight({ text, unit }))).toBe(expected);
+});
+
+test.each([
+	["3/3/2", [3, 3, 2]],
+	["5 5 0", [5, 5, 0]],
+	["332", [3, 3, 2]],
+	["3", "notCodes"],
+	["3/3/7", "notCodes"],
+	["3/3/2/2", "notCodes"],
+])("runway codes read %j as %j", (text, expected) => {
+	expect(outcome(readRunwayCodes(text))).toEqual(expected);
 });
 
 test.each([

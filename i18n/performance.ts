@@ -46,7 +46,7 @@ export const performance = {
 	phase: "Calculated for",
 	typedRunway: { start: "Type a runway", stop: "Choose a runway", slopeHint: "Downhill is −" },
 	immediateReturn: {
-		follows: "The runway, weather and weight follow Takeoff.",
+		follows: "Airport, runway, weather and weight follow Takeoff.",
 		differs: (parts: string[]) => `Not as in Takeoff: ${list(parts)}`,
 		parts: { runway: "runway", shortening: "shortening", surface: "condition", weather: "weather", weight: "weight" },
 		follow: "Follow Takeoff",
@@ -103,16 +103,19 @@ export const performance = {
 		remove: "Remove shortening",
 		declare: "Type declared distances",
 		declaredUnit: "Unit of the declared distances",
-		declaredHint:
-			"Unless a closed end accounts for the TORA, obstacles count from the nearer case and no intersection is offered.",
+		declaredHint: {
+			takeoff:
+				"Unless a closed end accounts for the TORA, no intersection is offered and obstacles count from the nearer case.",
+			landing: "The opposite direction needs its own distances.",
+		},
 		bothWays: "The same part is closed for the opposite direction.",
 		start: (length: string) => `first ${length}`,
 		end: (length: string) => `last ${length}`,
 	},
 	air: {
-		headwind: (speed: string) => `Head ${speed}`,
-		tailwind: (speed: string) => `Tailwind ${speed}`,
-		crosswind: (speed: string, side: string | null) => `cross ${speed}${side ? ` ${side}` : ""}`,
+		headwind: (speed: string) => `Head ${speed} kt`,
+		tailwind: (speed: string) => `Tailwind ${speed} kt`,
+		crosswind: (speed: string, side: string | null) => `cross ${speed} kt${side ? ` ${side}` : ""}`,
 		pressureAltitude: (height: string) => `PA ${height}`,
 	},
 	metar: {
@@ -122,7 +125,7 @@ export const performance = {
 		trueWind: "No variation known: type it",
 		cachedUsed: "Filled from the METAR that this device had.",
 		varies: (from: string, to: string, tailwind: string) =>
-			`The METAR's wind varies from ${from} to ${to}: up to ${tailwind} of tailwind.`,
+			`The METAR's wind varies from ${from} to ${to}: up to ${tailwind} kt of tailwind.`,
 		lacking: "Not in METAR",
 		needsAirport: "Enter the airport first",
 		none: (icao: string) => `No METAR for ${icao}`,

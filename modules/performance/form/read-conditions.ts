@@ -12,8 +12,6 @@ import { runwayFor } from "./read-runway";
 import { readShortening, type Screen } from "./shortening";
 import { readTypedRunway } from "./typed-runway";
 
-export { type Gap, gapsIn } from "./gaps";
-
 /** What could be read. `conditions` is there only when there is no gap. */
 export type ParsedConditions = {
 	gaps: Gap[];

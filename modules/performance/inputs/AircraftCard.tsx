@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -6,6 +7,7 @@ import type { Option } from "@/components/Chip";
 import { Field } from "@/components/Field";
 import { Select } from "@/components/Select";
 import { Text } from "@/components/Text";
+import { GAP } from "@/constants/metrics";
 import { figureIn, formatQuantity } from "@/formats/figures";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -18,7 +20,7 @@ import { Cell, FieldRow } from "./FieldRow";
 
 const words = text.performance;
 
-export const STANDING_SIGNALS = { preliminary: "caution", blocked: "danger", final: undefined } as const;
+const STANDING_SIGNALS = { preliminary: "caution", blocked: "danger", final: undefined } as const;
 
 type Props = {
 	checkedForm: CheckedForm;
@@ -26,13 +28,15 @@ type Props = {
 	flaps: Option<string>[];
 	/** The screen's own field, beside the weight and the flaps. */
 	field?: ReactNode;
+	/** The screen's own choice, beside the title. */
+	choice?: ReactNode;
 	children: ReactNode;
 	/** Folded away unless it is in use. */
 	rare: ReactNode;
 	isRareInUse: boolean;
 };
 
-export function AircraftCard({ checkedForm, problems, flaps, field, children, rare, isRareInUse }: Props) {
+export function AircraftCard({ checkedForm, problems, flaps, field, choice, children, rare, isRareInUse }: Props) {
 	const { form, edit, role, sheet, followedSheet, sheetWeight } = checkedForm;
 	const { mass } = useUnits();
 	const [unfolded, setUnfolded] = useState(false);
@@ -45,13 +49,7 @@ export function AircraftCard({ checkedForm, problems, flaps, field, children, ra
 			title={words.cards.aircraft}
 			action={
 				<>
-					{offered && (
-						<Button
-							kind="link"
-							label={words.weight.offer(formatQuantity(offered[sheetWeight], mass, "up"))}
-							onPress={() => edit(followSheet(offered, sheetWeight))}
-						/>
-					)}
+					{choice}
 					{!isRareInUse && (
 						<Button
 							kind="link"
@@ -83,6 +81,14 @@ export function AircraftCard({ checkedForm, problems, flaps, field, children, ra
 					{words.weight.source[followedSheet.standing](`edition ${followedSheet.edition}`)}
 				</Text>
 			)}
+			{offered && (
+				<Button
+					kind="link"
+					label={words.weight.offer(formatQuantity(offered[sheetWeight], mass, "up"))}
+					onPress={() => edit(followSheet(offered, sheetWeight))}
+					style={styles.offer}
+				/>
+			)}
 			{children}
 			{unfolded && rare}
 		</Card>
@@ -111,3 +117,8 @@ function WeightField({ checkedForm, problem }: { checkedForm: CheckedForm; probl
 		/>
 	);
 }
+
+// Its touch target reaches into the gaps around it.
+const styles = StyleSheet.create({
+	offer: { alignSelf: "flex-start", marginVertical: -GAP.close, paddingHorizontal: 0 },
+});

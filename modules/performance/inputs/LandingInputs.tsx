@@ -35,52 +35,55 @@ export function LandingInputs({ checkedForm, problems, costOf }: Props) {
 	const additiveProblem = problems.vappAdd;
 
 	return (
-		<InputCards checkedForm={checkedForm} problems={problems} costOf={costOf} takeoffPenalties={takeoffPenalties}>
-			<AircraftCard
-				checkedForm={checkedForm}
-				problems={problems}
-				flaps={flaps}
-				isRareInUse={isRareInUse || form.vappAdd !== ""}
-				rare={
+		<>
+			{role === "return" && <ReturnNote ownParts={ownParts} />}
+			<InputCards checkedForm={checkedForm} problems={problems} costOf={costOf} takeoffPenalties={takeoffPenalties}>
+				<AircraftCard
+					checkedForm={checkedForm}
+					problems={problems}
+					flaps={flaps}
+					choice={
+						role !== "return" && (
+							<ChipChoice
+								label={words.phase}
+								options={PHASES}
+								value={form.phase}
+								onChange={(phase) => edit(() => ({ phase }))}
+							/>
+						)
+					}
+					isRareInUse={isRareInUse || form.vappAdd !== ""}
+					rare={
+						<FieldRow>
+							<OptionFields options={rare} checkedForm={checkedForm} problems={problems} />
+							<Cell width={104}>
+								<Field
+									label={words.fields.vappAdd}
+									keypad="whole"
+									suffix="kt"
+									placeholder={words.usualAdditive}
+									value={form.vappAdd}
+									problem={additiveProblem}
+									onChange={(vappAdd) => edit(() => ({ vappAdd }))}
+								/>
+							</Cell>
+						</FieldRow>
+					}
+				>
 					<FieldRow>
-						<OptionFields options={rare} checkedForm={checkedForm} problems={problems} />
-						<Cell width={104}>
-							<Field
-								label={words.fields.vappAdd}
-								keypad="whole"
-								suffix="kt"
-								placeholder={words.usualAdditive}
-								value={form.vappAdd}
-								problem={additiveProblem}
-								onChange={(vappAdd) => edit(() => ({ vappAdd }))}
+						<Cell width={170}>
+							<Select
+								label={words.fields.braking}
+								options={brakings}
+								value={form.braking ?? tables?.brakings.find(({ manual }) => manual)?.id ?? null}
+								onChange={(braking) => edit(() => ({ braking }))}
 							/>
 						</Cell>
+						<OptionFields options={everyday} checkedForm={checkedForm} problems={problems} />
 					</FieldRow>
-				}
-			>
-				<FieldRow>
-					<Cell width={170}>
-						<Select
-							label={words.fields.braking}
-							options={brakings}
-							value={form.braking ?? tables?.brakings.find(({ manual }) => manual)?.id ?? null}
-							onChange={(braking) => edit(() => ({ braking }))}
-						/>
-					</Cell>
-					<OptionFields options={everyday} checkedForm={checkedForm} problems={problems} />
-				</FieldRow>
-				{role === "return" ? (
-					<ReturnNote ownParts={ownParts} />
-				) : (
-					<ChipChoice
-						label={words.phase}
-						options={PHASES}
-						value={form.phase}
-						onChange={(phase) => edit(() => ({ phase }))}
-					/>
-				)}
-			</AircraftCard>
-		</InputCards>
+				</AircraftCard>
+			</InputCards>
+		</>
 	);
 }
 

@@ -1,10 +1,12 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { Select } from "@/components/Select";
+import { GAP } from "@/constants/metrics";
 import type { Runway } from "@/contract/airport";
 import type { Shortening } from "@/contract/conditions";
 import { isRefusal } from "@/contract/refusal";
@@ -27,7 +29,8 @@ import { TypedRunwayFields } from "./TypedRunwayFields";
 
 const words = text.performance;
 
-/** No intersection has an empty name. */
+/** No runway or intersection has an empty name. */
+const UNLISTED = "";
 const FULL_LENGTH = "";
 
 /** More would push the other fields out of view. */
@@ -42,6 +45,22 @@ export function RunwayCard({ checkedForm, problems }: Props) {
 	const closure = runway && form.closures[runway.ident];
 	const idents = (published?.runways ?? []).map(({ ident }) => ident);
 	const nameOf = (ident: string) => (closedRunways.includes(ident) ? words.notices.closedRunway(ident) : ident);
+	const mayType = screen === "landing" && role !== "return";
+	const choices = idents.map((ident) => ({ value: ident, label: nameOf(ident) }));
+	// Until a runway is chosen, each is one tap away.
+	const shortcuts = !runway && !typedRunway && idents.length > 0 && idents.length <= MOST_RUNWAY_CHIPS && (
+		<Row wrap gap="tight" style={styles.shortcuts}>
+			{choices.map(({ value, label }) => (
+				<Chip
+					key={value}
+					label={label}
+					aria-label={`${words.fields.runway} ${label}`}
+					tone={closedRunways.includes(value) ? "danger" : undefined}
+					onPress={() => edit(chooseRunway(value))}
+				/>
+			))}
+		</Row>
+	);
 
 	return (
 		<Card title={published?.name ?? words.cards.runway} action={<RunwayActions checkedForm={checkedForm} />}>
@@ -55,11 +74,11 @@ export function RunwayCard({ checkedForm, problems }: Props) {
 					<Cell width={runway && closedRunways.includes(runway.ident) ? 140 : 92}>
 						<Select
 							label={words.fields.runway}
-							options={idents.map((ident) => ({ value: ident, label: nameOf(ident) }))}
+							options={mayType ? [...choices, { value: UNLISTED, label: words.typedRunway.start }] : choices}
 							value={form.runway}
 							disabled={!published}
 							problem={problems.runway}
-							onChange={(chosen) => edit(chooseRunway(chosen))}
+							onChange={(chosen) => edit(chosen === UNLISTED ? startTypedRunway : chooseRunway(chosen))}
 						/>
 					</Cell>
 				)}
@@ -68,24 +87,15 @@ export function RunwayCard({ checkedForm, problems }: Props) {
 						<IntersectionSelect runway={runway} shortening={shortening} name={form.intersection} edit={edit} />
 					</Cell>
 				)}
+				{screen === "takeoff" && shortcuts}
 				<SurfaceFields form={form} problems={problems} edit={edit} />
 			</FieldRow>
 			{!published && !typedRunway && role !== "return" && <AirportSuggestions typed={form.airport} edit={edit} />}
-			{!runway && !typedRunway && idents.length > 0 && idents.length <= MOST_RUNWAY_CHIPS && (
-				<Row wrap gap="tight">
-					{idents.map((ident) => (
-						<Chip
-							key={ident}
-							label={nameOf(ident)}
-							aria-label={`${words.fields.runway} ${nameOf(ident)}`}
-							tone={closedRunways.includes(ident) ? "danger" : undefined}
-							onPress={() => edit(chooseRunway(ident))}
-						/>
-					))}
-				</Row>
-			)}
+			{screen === "landing" && shortcuts}
 			{runway && <RunwayNotices ident={runway.ident} checkedForm={checkedForm} />}
-			{runway && closure && <ShorteningFields ident={runway.ident} closure={closure} problems={problems} edit={edit} />}
+			{runway && closure && (
+				<ShorteningFields screen={screen} ident={runway.ident} closure={closure} problems={problems} edit={edit} />
+			)}
 		</Card>
 	);
 }
@@ -100,7 +110,7 @@ function RunwayActions({ checkedForm }: Pick<Props, "checkedForm">) {
 			{screen === "takeoff" && runway && (
 				<Button kind="link" label={words.obstacles.open(added.length)} onPress={() => setListing(true)} />
 			)}
-			{screen === "landing" && role !== "return" && (
+			{screen === "landing" && role !== "return" && (form.typedRunway || !runway) && (
 				<Button
 					kind="link"
 					label={form.typedRunway ? words.typedRunway.stop : words.typedRunway.start}
@@ -147,3 +157,5 @@ function IntersectionSelect({ runway, shortening, name, edit }: IntersectionProp
 		/>
 	);
 }
+
+const styles = StyleSheet.create({ shortcuts: { width: "100%", rowGap: 0, marginVertical: -GAP.tight } });

@@ -10,7 +10,7 @@ import { text } from "@/i18n";
 
 import { closeRunway } from "../form/changes";
 import type { Edit } from "../form/conditions-form";
-import { blankDeclared, type Closure, DISTANCES } from "../form/shortening";
+import { blankDeclared, type Closure, DISTANCES, type Screen } from "../form/shortening";
 import type { Problems } from "../words/gaps";
 
 import { Cell, FieldRow } from "./FieldRow";
@@ -24,9 +24,9 @@ const ENDS = [
 
 const UNITS = unitsSchema.shape.length.options.map((value) => ({ value, label: value }));
 
-type Props = { ident: string; closure: Closure; problems: Problems; edit: Edit };
+type Props = { screen: Screen; ident: string; closure: Closure; problems: Problems; edit: Edit };
 
-export function ShorteningFields({ ident, closure, problems, edit }: Props) {
+export function ShorteningFields({ screen, ident, closure, problems, edit }: Props) {
 	const { length } = useUnits();
 	const { declared } = closure;
 	const change = (part: Partial<Closure>) => edit(closeRunway(ident, { ...closure, ...part }));
@@ -62,7 +62,7 @@ export function ShorteningFields({ ident, closure, problems, edit }: Props) {
 				</FieldRow>
 			)}
 			<Text look="small" tone="muted">
-				{declared ? words.declaredHint : words.bothWays}
+				{declared ? words.declaredHint[screen] : words.bothWays}
 			</Text>
 			<Row wrap spread>
 				{declared ? (

@@ -15,20 +15,19 @@ import { typeWeather } from "../form/changes";
 import type { Edit, WeatherField } from "../form/conditions-form";
 import { varyingTailwind } from "../notices/check-weather";
 import type { CheckedForm } from "../useCheckedForm";
-import { joined } from "../words/figures";
+import { joined, knots } from "../words/figures";
 import type { Problems } from "../words/gaps";
 
 import { MetarButton, MetarNotes } from "./MetarFill";
 
 const words = text.performance;
 
-const knots = (value: number) => `${formatNumber(value, 1)} kt`;
 const direction = (degrees: number) => `${String(degrees).padStart(3, "0")}°`;
 
 function describeWind({ headwindKt, tailwindKt, crosswindKt, crosswindFrom }: WindComponents) {
 	return joined([
-		tailwindKt > 0 ? words.air.tailwind(knots(tailwindKt)) : words.air.headwind(knots(headwindKt)),
-		words.air.crosswind(knots(crosswindKt), crosswindFrom),
+		tailwindKt > 0 ? words.air.tailwind(knots(tailwindKt, "up")) : words.air.headwind(knots(headwindKt, "down")),
+		words.air.crosswind(knots(crosswindKt, "up"), crosswindFrom),
 	]);
 }
 
@@ -72,7 +71,7 @@ export function WeatherCard({ checkedForm, problems }: { checkedForm: CheckedFor
 				</Text>
 				{varying && (
 					<Text look="small" tone="caution">
-						{words.metar.varies(direction(varying.fromDeg), direction(varying.toDeg), knots(varying.tailwindKt))}
+						{words.metar.varies(direction(varying.fromDeg), direction(varying.toDeg), knots(varying.tailwindKt, "up"))}
 					</Text>
 				)}
 				{form.filledFrom && <MetarNotes filledFrom={form.filledFrom} metar={metar} now={now} />}

@@ -35,7 +35,7 @@ const DOUBLE_TAP_MS = 700;
 const GRAVE: Caution["kind"][] = ["closed", "sheetBlocked"];
 
 /** What the crew must see before the figures: what a sync changed, and what looks like a gross error. */
-export function Cautions({ checkedForm }: { screen?: string; checkedForm: CheckedForm }) {
+export function Cautions({ checkedForm }: { checkedForm: CheckedForm }) {
 	const { aircraftData, role, published, cautions, notices, edit, sheet, followedSheet, sheetWeight } = checkedForm;
 	const { runway, conditions } = checkedForm.parsed;
 	const units = useUnits();
