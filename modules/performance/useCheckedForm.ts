@@ -1,7 +1,9 @@
 import { useLayoutEffect } from "react";
 
 import type { Airport } from "@/contract/airport";
+import { closes, noticesFor, type RunwayNotice, shortens } from "@/engine/runway/notices";
 import { readIcao } from "@/formats/fields";
+import { useLegSheet } from "@/hooks/flight/useLegSheet";
 import { useFlight } from "@/hooks/useAircraft";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useAirports } from "@/hooks/usePublished";
@@ -9,9 +11,7 @@ import { useAirports } from "@/hooks/usePublished";
 import { followSheet, typeAirport } from "./form/changes";
 import type { ConditionsForm, Edit } from "./form/conditions-form";
 import { valueOf } from "./form/gaps";
-import { useLegSheet } from "./form/leg-sheet";
 import { checkForm, type Role, screenOf, sheetWeightOf } from "./notices/check-form";
-import { closes, noticesFor, type RunwayNotice, shortens } from "./notices/runway-notices";
 import { useAirportReports } from "./notices/useAirportReports";
 
 type Props = { aircraftData: AircraftData; role: Role; form: ConditionsForm; edit: Edit; typedCg?: number };
@@ -63,6 +63,7 @@ export function useCheckedForm({ aircraftData, role, form, edit, typedCg }: Prop
 		reports,
 		/** The sheet in force or, with none, the draft. */
 		sheet: sheets.sheet,
+		sheetProblem: sheets.problem,
 		sheetWeight,
 		deferrals: aircraftData.deferrals.map(({ item }) => item),
 		/** The idents that a notice closes, and those that one shortens. */

@@ -1,8 +1,8 @@
 import type { RunwayCondition } from "@/contract/conditions";
+import type { SheetFigures } from "@/contract/flight";
 import { type Caution, WEATHER_FIELDS } from "@/contract/records/remarks";
 import { readIcao, writeTyped, writeWind } from "@/formats/fields";
 
-import type { SheetFigures } from "../form/leg-sheet";
 import type { LatestMetar } from "../latest-metar";
 
 import { type Change, type ConditionsForm, NOTHING_LOCAL, type WeatherField } from "./conditions-form";

@@ -1,6 +1,7 @@
 import type { LandingRecord } from "@/contract/records/landing";
 import type { TakeoffRecord } from "@/contract/records/takeoff";
 import type { Units } from "@/contract/units";
+import { landingRoleOf } from "@/engine/flight/summarise";
 
 import type { Change } from "./conditions-form";
 import { conditionsFormOf } from "./from-record";
@@ -29,7 +30,7 @@ export function duplicateLanding(record: LandingRecord, units: Units) {
 		vappAdd: String(input.vappAddKt ?? ""),
 	});
 	const takeoff = takeoffDraft.read();
-	const role = "destination" as "destination" | "return";
+	const role = landingRoleOf(record);
 	// A return is to Takeoff's airport, so one to any other is copied as an alternate.
 	const kind = role === "return" && takeoff.enteredFor !== record.airport ? "alternate" : role;
 	landingDrafts[kind].edit(kind === "return" ? changeReturn(copy, takeoff) : copy);

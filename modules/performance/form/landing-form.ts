@@ -1,15 +1,13 @@
 import { z } from "zod";
 
-import type { Flight } from "@/contract/flight";
+import { type Flight, type LandingRole, landingRoleSchema } from "@/contract/flight";
 import { landingPhaseSchema } from "@/contract/landing";
-
-import { createDraft, useDraft } from "../form/draft";
+import { createDraft, useDraft } from "@/store/drafts";
 
 import { blankConditions, conditionsFormSchema } from "./conditions-form";
 import { upgradeForm } from "./upgrade-form";
 
-export const LANDING_KINDS = ["destination", "return", "alternate"] as const;
-export type LandingKind = (typeof LANDING_KINDS)[number];
+export const LANDING_KINDS = landingRoleSchema.options;
 
 const landingFormSchema = conditionsFormSchema.extend({
 	/** `null` is manual braking, whatever the database calls it. */
@@ -45,16 +43,16 @@ export const landingDrafts = {
 	alternate: landingDraft("alternate"),
 };
 
-const shownDraft = createDraft<{ kind: LandingKind }>({
+const shownDraft = createDraft<{ kind: LandingRole }>({
 	name: "landing-shown",
-	schema: z.object({ kind: z.enum(LANDING_KINDS) }),
+	schema: z.object({ kind: landingRoleSchema }),
 	blank: () => ({ kind: "destination" }),
 	shortLived: true,
 });
 
 /** Which of the flight's landings is on screen. */
 export const useLandingKind = () => useDraft(shownDraft).kind;
-export const showLanding = (kind: LandingKind) => shownDraft.edit(() => ({ kind }));
+export const showLanding = (kind: LandingRole) => shownDraft.edit(() => ({ kind }));
 
 /** Drops what the crew changed in the return. */
 export const followTakeoff = () => landingDrafts.return.edit(() => ({ changedFrom: {} }));

@@ -1,4 +1,4 @@
-import type { SheetFigures } from "../form/leg-sheet";
+import type { SheetFigures } from "@/contract/flight";
 
 import type { ConditionsForm, SeenSheet } from "./conditions-form";
 

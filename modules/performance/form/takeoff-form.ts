@@ -1,8 +1,7 @@
 import { z } from "zod";
 
 import { AUTO_FLAP } from "@/contract/takeoff";
-
-import { createDraft } from "../form/draft";
+import { createDraft } from "@/store/drafts";
 
 import { blankConditions, conditionsFormSchema } from "./conditions-form";
 import { upgradeForm } from "./upgrade-form";

@@ -1,24 +1,27 @@
+import type { LandingRole } from "@/contract/flight";
 import type { LandingInput } from "@/contract/landing";
 import { readWholeNumber } from "@/formats/numbers";
+import { useSentWeight } from "@/hooks/flight/sent-weight";
+import { useFlight } from "@/hooks/useAircraft";
 import type { AircraftData } from "@/hooks/useDatabase";
+import { useFormInView } from "@/hooks/useFormInView";
+import { useDraft } from "@/store/drafts";
 
-import { useDraft } from "../form/draft";
-import { useSentWeight } from "../form/leg-sheet";
 import { useCheckedForm } from "../useCheckedForm";
 
 import { followSheet } from "./changes";
 import type { Edit } from "./conditions-form";
 import { changeReturn, ownParts, returnForm, withTakeoffPenalties } from "./from-takeoff";
 import { gapsIn, optional, valueOf } from "./gaps";
-import { landingDrafts, type LandingForm, type LandingKind, showLanding } from "./landing-form";
+import { landingDrafts, type LandingForm, showLanding } from "./landing-form";
 import { takeoffDraft } from "./takeoff-form";
-import { useTakeoffInView } from "./useTakeoffInView";
 
 /** One of the flight's landings, with the engine's input. */
-export function useLandingForm(aircraftData: AircraftData, kind: LandingKind) {
+export function useLandingForm(aircraftData: AircraftData, kind: LandingRole) {
 	const draft = landingDrafts[kind];
 	const stored = useDraft(draft);
-	const takeoff = useTakeoffInView();
+	const flight = useFlight();
+	const takeoff = useFormInView(takeoffDraft) ?? takeoffDraft.blank(flight);
 	const isReturn = kind === "return";
 	const form = withTakeoffPenalties(isReturn ? returnForm(stored, takeoff) : stored, takeoff);
 

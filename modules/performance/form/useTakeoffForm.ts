@@ -2,10 +2,10 @@ import type { TakeoffInput } from "@/contract/takeoff";
 import { readsCg } from "@/engine";
 import { readTemperature } from "@/formats/fields";
 import { readDecimal } from "@/formats/numbers";
+import { useSentWeight } from "@/hooks/flight/sent-weight";
 import type { AircraftData } from "@/hooks/useDatabase";
+import { useDraft } from "@/store/drafts";
 
-import { useDraft } from "../form/draft";
-import { useSentWeight } from "../form/leg-sheet";
 import { useCheckedForm } from "../useCheckedForm";
 
 import { followSheet } from "./changes";

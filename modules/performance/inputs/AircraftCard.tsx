@@ -37,7 +37,7 @@ type Props = {
 };
 
 export function AircraftCard({ checkedForm, problems, flaps, field, choice, children, rare, isRareInUse }: Props) {
-	const { form, edit, role, sheet, followedSheet, sheetWeight } = checkedForm;
+	const { form, edit, role, sheet, sheetProblem, followedSheet, sheetWeight } = checkedForm;
 	const { mass } = useUnits();
 	const [unfolded, setUnfolded] = useState(false);
 	// It stays open when its last entry is cleared, or the field would vanish under the finger.
@@ -78,7 +78,12 @@ export function AircraftCard({ checkedForm, problems, flaps, field, choice, chil
 			</FieldRow>
 			{followedSheet && (
 				<Text look="small" tone={STANDING_SIGNALS[followedSheet.standing] ?? "muted"}>
-					{words.weight.source[followedSheet.standing](`edition ${followedSheet.edition}`)}
+					{words.weight.source[followedSheet.standing](text.cockpit.sheet.name(followedSheet))}
+				</Text>
+			)}
+			{sheetProblem && !form.weight && !followedSheet && (
+				<Text look="small" tone="caution">
+					{text.cockpit.sheet.problems[sheetProblem]}
 				</Text>
 			)}
 			{offered && (

@@ -9,6 +9,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
+import { closes, isConditionReport } from "@/engine/runway/notices";
 import { formatAge } from "@/formats/utc";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -18,7 +19,6 @@ import { joined } from "../words/figures";
 
 import type { CheckedNotice } from "./check-notices";
 import { describeNotice, describeValidity } from "./describe-notice";
-import { closes, isConditionReport } from "./runway-notices";
 
 const words = text.performance.notices;
 

@@ -1,13 +1,13 @@
 import type { Airport } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
-import type { Flight } from "@/contract/flight";
+import type { Flight, LandingRole } from "@/contract/flight";
 import type { Caution, Remarks } from "@/contract/records/remarks";
 import { matrixCode } from "@/engine";
+import { noticesFor } from "@/engine/runway/notices";
+import type { LegSheet } from "@/hooks/flight/useLegSheet";
 import type { AircraftData } from "@/hooks/useDatabase";
 
 import type { ConditionsForm } from "../form/conditions-form";
-import type { LandingKind } from "../form/landing-form";
-import type { useLegSheet } from "../form/leg-sheet";
 import { addedTo, readConditions } from "../form/read-conditions";
 import { followedSheet, type SheetWeight } from "../form/sheet-weight";
 import type { Screen } from "../form/shortening";
@@ -16,10 +16,9 @@ import { penaltyLabel } from "../words/penalty-label";
 import { checkNotice } from "./check-notices";
 import { checkWeather } from "./check-weather";
 import { checkSheetChange, checkWeight, matchOf } from "./check-weight";
-import { noticesFor } from "./runway-notices";
 import type { AirportReports } from "./useAirportReports";
 
-export type Role = "takeoff" | LandingKind;
+export type Role = "takeoff" | LandingRole;
 
 /** A form, and everything that the device holds it against. */
 type Inputs = {
@@ -29,7 +28,7 @@ type Inputs = {
 	typedCg: number | undefined;
 	published: Airport | undefined;
 	flight: Flight | null;
-	sheets: ReturnType<typeof useLegSheet>;
+	sheets: LegSheet;
 	reports: AirportReports;
 };
 

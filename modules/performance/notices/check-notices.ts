@@ -1,13 +1,13 @@
 import type { Runway } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
 import type { Caution } from "@/contract/records/remarks";
+import { closes, isConditionReport, type RunwayNotice, shortens } from "@/engine/runway/notices";
 
 import type { Change, ConditionsForm } from "../form/conditions-form";
 import type { Screen } from "../form/shortening";
 
 import { isBetterThanReport, isReportEntered, reportedFields } from "./condition-report";
 import { describeEntered, describeReport } from "./describe-notice";
-import { closes, isConditionReport, type RunwayNotice, shortens } from "./runway-notices";
 import { applyShortening, compareShortening, noticedShortening } from "./shortening-notice";
 
 type InUse = {

@@ -1,7 +1,7 @@
+import type { SheetFigures } from "@/contract/flight";
 import type { Caution } from "@/contract/records/remarks";
 
 import type { SeenSheet } from "../form/conditions-form";
-import type { SheetFigures } from "../form/leg-sheet";
 import type { SheetWeight } from "../form/sheet-weight";
 
 /** From these differences on, a figure is more likely mistyped than newer than the loadsheet. */

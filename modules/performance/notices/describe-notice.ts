@@ -1,6 +1,7 @@
 import type { Conditions } from "@/contract/conditions";
 import type { LengthUnit } from "@/contract/units";
 import type { Notam, RunwayEffect } from "@/contract/weather";
+import { isConditionReport } from "@/engine/runway/notices";
 import { writeRunwayCodes } from "@/formats/fields";
 import { formatQuantity } from "@/formats/figures";
 import { formatUtcDateTime } from "@/formats/utc";
@@ -10,8 +11,6 @@ import { DISTANCES_OF, type Screen } from "../form/shortening";
 import { describeSurface } from "../words/figures";
 
 import { reportedSurface } from "./condition-report";
-import { isConditionReport } from "./runway-notices";
-
 
 const { fields, notices: words, shortening } = text.performance;
 

@@ -1,3 +1,4 @@
+import { closes, noticesFor, periodOf } from "@/engine/runway/notices";
 import { readRunwayNotice } from "@/formats/weather/runway-notices";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
 import { runwayOf } from "@/testing/small-database";
@@ -8,7 +9,6 @@ import { readShortening } from "../form/shortening";
 import { checkNotice } from "./check-notices";
 import { checkWeather, varyingTailwind } from "./check-weather";
 import { isBetterThanReport, reportedFields, reportedSurface } from "./condition-report";
-import { closes, noticesFor, periodOf } from "./runway-notices";
 
 const NOW = new Date("2027-01-06T10:00:00Z");
 const at = (hours) => new Date(NOW.getTime() + hours * 3_600_000).toISOString();
@@ -143,7 +143,9 @@ describe("a condition report", () => {
 
 	describeShared("that is real", () => {
 		test("is never entered as better than it is, and leaves no runway dry below code 6", () => {
-			const effects = readSharedJson("data/weather/runway-notams.json").flatMap(({ text, icao }) => readRunwayNotice(text, icao).runways);
+			const effects = readSharedJson("data/weather/runway-notams.json").flatMap(
+				({ text, icao }) => readRunwayNotice(text, icao).runways,
+			);
 			const named = effects.filter((effect) => effect.rwycc && reportedSurface(effect));
 			expect(named.length).toBeGreaterThan(10);
 			for (const effect of named) {

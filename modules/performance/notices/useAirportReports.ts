@@ -2,6 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useEffect } from "react";
 
 import type { Remarks } from "@/contract/records/remarks";
+import { periodOf } from "@/engine/runway/notices";
 import { formatAge } from "@/formats/utc";
 import { useFlight } from "@/hooks/useAircraft";
 import { useNow } from "@/hooks/useNow";
@@ -11,7 +12,6 @@ import { tryWeather, useWeather, weatherFreshness } from "@/store/useWeather";
 
 import { latestMetar } from "../latest-metar";
 
-import { periodOf } from "./runway-notices";
 
 const CLOCK_MS = 30_000;
 const REFETCH_AFTER_MS = 10 * millisecondsInMinute;

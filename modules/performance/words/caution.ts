@@ -40,7 +40,7 @@ export function describeCaution(caution: Caution, units: Units): string {
 		case "airport":
 			return words[caution.kind](caution.entered, caution.expected);
 		case "sheetProblem":
-			return caution.problem;
+			return text.cockpit.sheet.problems[caution.problem];
 		case "closed":
 			return words.closed(caution.notam.id, caution.runway, describeValidity(caution.notam));
 		case "shortened": {

@@ -1,8 +1,6 @@
-import { millisecondsInDay } from "date-fns/constants";
-
 import type { Notam, RunwayEffect } from "@/contract/weather";
 
-import type { Screen } from "../form/shortening";
+const DAY_MS = 24 * 60 * 60_000;
 
 /** A notice, with what it says of one direction. Only a condition report is still listed once it has expired. */
 export type RunwayNotice = { notam: Notam; effect: RunwayEffect; expired: boolean };
@@ -13,14 +11,14 @@ export type Period = { from: number; until: number };
 /** From now to the end of the day after the flight's date or, with no flight to come, for a day. */
 export function periodOf(now: Date, flightDate: string | undefined): Period {
 	const from = now.getTime();
-	const flightEnd = flightDate ? Date.parse(flightDate) + 2 * millisecondsInDay : from;
-	return { from, until: flightEnd > from ? flightEnd : from + millisecondsInDay };
+	const flightEnd = flightDate ? Date.parse(flightDate) + 2 * DAY_MS : from;
+	return { from, until: flightEnd > from ? flightEnd : from + DAY_MS };
 }
 
 export const isConditionReport = ({ rwycc, contaminants }: RunwayEffect) => !!(rwycc ?? contaminants);
 
-export const closes = ({ effect, expired }: RunwayNotice, screen: Screen) =>
-	!expired && !!effect.closed && (effect.closedTo ?? screen) === screen;
+export const closes = ({ effect, expired }: RunwayNotice, operation: "takeoff" | "landing") =>
+	!expired && !!effect.closed && (effect.closedTo ?? operation) === operation;
 
 export const shortens = ({ effect, expired }: RunwayNotice) => !expired && !!effect.shortened;
 
