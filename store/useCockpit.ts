@@ -24,6 +24,8 @@ const cockpitSchema = z.object({
 	looseIds: z.record(z.string(), flightIdSchema),
 	/** The latest first, with each number and route once. */
 	recentFlights: z.array(flightSchema),
+	/** From a first-release draft that had no flight: offered as the number of the next one. */
+	typedNumber: z.string().optional(),
 	/** The name that this user last gave as the commander's. */
 	commander: z.string(),
 });
@@ -98,6 +100,7 @@ export function openFlight(flightId: string): void {
 	useCockpit.setState(({ aircraftId, recentFlights }) => ({
 		flightId,
 		flight,
+		typedNumber: undefined,
 		aircraftId: aircraft?.id ?? aircraftId,
 		recentFlights: [flight, ...recentFlights.filter((each) => routeOf(each) !== routeOf(flight))].slice(
 			0,

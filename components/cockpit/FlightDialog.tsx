@@ -28,12 +28,14 @@ const PRESUMED_HOURS = 3;
 /** Enters the next flight, or with `correcting` changes the current one. */
 export function FlightDialog({ correcting = false, onClose }: { correcting?: boolean; onClose: () => void }) {
 	const { flight: current, file, sheets } = useLeg();
-	const recentFlights = useCockpit((cockpit) => cockpit.recentFlights);
+	const { recentFlights, typedNumber = "" } = useCockpit();
 	const isTyped = isStarted(useDraft(sheetDraft));
 	const { mass } = useUnits();
 	const [entry, setEntry] = useState<Flight>(() => {
 		const departure = (current ?? recentFlights[0])?.destination ?? "";
-		return correcting && current ? current : { number: "", date: utcDay(Date.now()), departure, destination: "" };
+		return correcting && current
+			? current
+			: { number: typedNumber, date: utcDay(Date.now()), departure, destination: "" };
 	});
 	const sheet = sheets.inForce;
 	const [takesOver, setTakesOver] = useState(() => !sheet || differenceInHours(Date.now(), sheet.at) < PRESUMED_HOURS);

@@ -9,7 +9,7 @@ import { ShareButton } from "./ShareButton";
 
 let server, record;
 
-const tap = async (name, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
+const tap = async (name, role = "button") => void fireEvent.press(await screen.findByRole(role, { name }));
 
 beforeEach(async () => {
 	server = await signedIn({ username: "dispatcher" });

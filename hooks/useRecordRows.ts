@@ -1,1 +1,0 @@
-export function useRecordRows(): void {}
