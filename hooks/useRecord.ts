@@ -6,7 +6,6 @@ import { useRecords } from "@/store/useRecords";
 import { useSession } from "@/store/useSession";
 
 import { useSummary } from "./flight/useLeg";
-import { useSummaryStanding } from "./flight/useStanding";
 
 export type RecordState<Kind extends RecordKind> =
 	/** `newer` was saved by a later version of the app. */
@@ -38,9 +37,4 @@ export function useRecord<Kind extends RecordKind>(id: string | undefined, kind:
 	if (opened.read.status !== "ready") return opened.read;
 	const { record, senderName } = opened.read.value;
 	return isOfKind(record, kind) ? { status: "ready", record, senderName } : { status: "missing" };
-}
-
-export function useOutdated(record: { id: string } | undefined): { database: boolean; deferrals: boolean } {
-	const kinds = useSummaryStanding(useSummary(record?.id)).changes.map(({ kind }) => kind);
-	return { database: kinds.includes("database"), deferrals: kinds.includes("deferrals") };
 }

@@ -27,7 +27,7 @@ type Props<Kind extends RecordKind> = {
 	/** Fills the module's form from the record and opens it. The record's aircraft has just been selected. */
 	onDuplicate: (record: RecordOf<Kind>) => void;
 	/** Buttons of the module's own. */
-	actions?: (record: RecordOf<Kind>, superseded: boolean) => ReactNode;
+	actions?: (record: RecordOf<Kind>) => ReactNode;
 	children: (record: RecordOf<Kind>) => ReactNode;
 };
 
@@ -66,7 +66,7 @@ function Opened<Kind extends RecordKind>({ record, senderName, onDuplicate, acti
 				</Column>
 				<Row wrap style={YIELDING}>
 					<Button kind="danger" icon="trash-outline" label={text.common.delete} onPress={() => setDeleting(true)} />
-					{actions?.(record, standing.status === "superseded")}
+					{actions?.(record)}
 					<ShareButton record={saved} />
 					<DuplicateButton record={saved} onDuplicate={() => onDuplicate(record)} />
 				</Row>

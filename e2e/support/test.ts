@@ -16,6 +16,13 @@ async function withCleanConsole(page, provide) {
 	expect(complaints).toEqual([]);
 }
 
+/** A browser that shares no storage with any other. */
+async function anotherTablet({ browser, baseURL }, provide) {
+	const context = await browser.newContext({ baseURL });
+	await withCleanConsole(await context.newPage(), provide);
+	await context.close();
+}
+
 /** Every test gets a server of its own, and fails if the browser's console is not clean. */
 export const test = base.extend({
 	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -27,12 +34,8 @@ export const test = base.extend({
 	},
 	baseURL: ({ server }, provide) => provide(server.url),
 	page: ({ page }, provide) => withCleanConsole(page, provide),
-	/** A browser that shares no storage with `page`. */
-	secondTablet: async ({ browser, baseURL }, provide) => {
-		const context = await browser.newContext({ baseURL });
-		await withCleanConsole(await context.newPage(), provide);
-		await context.close();
-	},
+	secondTablet: anotherTablet,
+	thirdTablet: anotherTablet,
 });
 
 export { expect };
