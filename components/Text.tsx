@@ -12,7 +12,7 @@ type Props = TextProps & { "aria-level"?: number } & { look?: Lettering; tone?: 
 export function Text({ look = "body", tone, style, ...props }: Props) {
 	const ink = useTones()[tone ?? (look === "eyebrow" ? "muted" : "text")];
 	// Inter's tabular figures widen the hyphen too, which pulls a registration apart.
-	const hyphenated = typeof props.children === "string" && props.children.includes("-");
+	const hyphenated = [props.children].flat().some((child) => typeof child === "string" && child.includes("-"));
 	return (
 		<NativeText
 			maxFontSizeMultiplier={1.6}
