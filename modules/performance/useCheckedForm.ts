@@ -1,8 +1,8 @@
 import { useLayoutEffect } from "react";
 
 import type { Airport } from "@/contract/airport";
-import { closes, noticesFor, type RunwayNotice, shortens } from "@/engine/runway/notices";
 import { readIcao } from "@/formats/fields";
+import { closes, noticesFor, type RunwayNotice, shortens } from "@/formats/weather/in-force";
 import { useLegSheet } from "@/hooks/flight/useLegSheet";
 import { useFlight } from "@/hooks/useAircraft";
 import type { AircraftData } from "@/hooks/useDatabase";

@@ -9,8 +9,8 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { GAP } from "@/constants/metrics";
 import type { Tone } from "@/constants/palettes";
-import { closes, isConditionReport } from "@/engine/runway/notices";
 import { formatAge } from "@/formats/utc";
+import { closes, isConditionReport } from "@/formats/weather/in-force";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 

@@ -3,7 +3,7 @@ import type { Conditions } from "@/contract/conditions";
 import type { Flight, LandingRole } from "@/contract/flight";
 import type { Caution, Remarks } from "@/contract/records/remarks";
 import { matrixCode } from "@/engine";
-import { noticesFor } from "@/engine/runway/notices";
+import { noticesFor } from "@/formats/weather/in-force";
 import type { LegSheet } from "@/hooks/flight/useLegSheet";
 import type { AircraftData } from "@/hooks/useDatabase";
 

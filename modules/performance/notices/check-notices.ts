@@ -1,7 +1,7 @@
 import type { Runway } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
 import type { Caution } from "@/contract/records/remarks";
-import { closes, isConditionReport, type RunwayNotice, shortens } from "@/engine/runway/notices";
+import { closes, isConditionReport, type RunwayNotice, shortens } from "@/formats/weather/in-force";
 
 import type { Change, ConditionsForm } from "../form/conditions-form";
 import type { Screen } from "../form/shortening";

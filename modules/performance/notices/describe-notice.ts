@@ -1,10 +1,10 @@
 import type { Conditions } from "@/contract/conditions";
 import type { LengthUnit } from "@/contract/units";
 import type { Notam, RunwayEffect } from "@/contract/weather";
-import { isConditionReport } from "@/engine/runway/notices";
 import { writeRunwayCodes } from "@/formats/fields";
 import { formatQuantity } from "@/formats/figures";
 import { formatUtcDateTime } from "@/formats/utc";
+import { isConditionReport } from "@/formats/weather/in-force";
 import { text } from "@/i18n";
 
 import { DISTANCES_OF, type Screen } from "../form/shortening";

@@ -1,4 +1,4 @@
-import { closes, noticesFor, periodOf } from "@/engine/runway/notices";
+import { closes, noticesFor, periodOf } from "@/formats/weather/in-force";
 import { readRunwayNotice } from "@/formats/weather/runway-notices";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
 import { runwayOf } from "@/testing/small-database";

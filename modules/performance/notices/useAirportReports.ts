@@ -2,8 +2,8 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useEffect } from "react";
 
 import type { Remarks } from "@/contract/records/remarks";
-import { periodOf } from "@/engine/runway/notices";
 import { formatAge } from "@/formats/utc";
+import { periodOf } from "@/formats/weather/in-force";
 import { useFlight } from "@/hooks/useAircraft";
 import { useNow } from "@/hooks/useNow";
 import { useReportTime } from "@/hooks/useReportTime";

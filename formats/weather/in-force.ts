@@ -1,6 +1,6 @@
-import type { Notam, RunwayEffect } from "@/contract/weather";
+import { millisecondsInDay } from "date-fns/constants";
 
-const DAY_MS = 24 * 60 * 60_000;
+import type { Notam, RunwayEffect } from "@/contract/weather";
 
 /** A notice, with what it says of one direction. Only a condition report is still listed once it has expired. */
 export type RunwayNotice = { notam: Notam; effect: RunwayEffect; expired: boolean };
@@ -11,8 +11,8 @@ export type Period = { from: number; until: number };
 /** From now to the end of the day after the flight's date or, with no flight to come, for a day. */
 export function periodOf(now: Date, flightDate: string | undefined): Period {
 	const from = now.getTime();
-	const flightEnd = flightDate ? Date.parse(flightDate) + 2 * DAY_MS : from;
-	return { from, until: flightEnd > from ? flightEnd : from + DAY_MS };
+	const flightEnd = flightDate ? Date.parse(flightDate) + 2 * millisecondsInDay : from;
+	return { from, until: flightEnd > from ? flightEnd : from + millisecondsInDay };
 }
 
 export const isConditionReport = ({ rwycc, contaminants }: RunwayEffect) => !!(rwycc ?? contaminants);
