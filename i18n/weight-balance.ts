@@ -84,7 +84,7 @@ const results = {
 	blocked: "Cannot finalise",
 	refused: "Blocked",
 	draft: (edition: number, database: string) => `Draft · edition ${edition} · database ${database}`,
-	final: (name: string, database: string) => `Loadsheet ${name} · database ${database}`,
+	database: (version: string) => `Database ${version}`,
 	tooLight: "Too light for this crew",
 };
 

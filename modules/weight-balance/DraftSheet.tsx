@@ -5,14 +5,12 @@ import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { SheetNotices } from "@/components/cockpit/SheetNotices";
 import { databaseFact, operatingFacts, SyncChanges } from "@/components/cockpit/SyncChanges";
-import type { LoadsheetResult } from "@/contract/loadsheet";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
-import { isBlocked } from "@/engine/loadsheet/laps";
 import { sendWeight, sheetFigures } from "@/hooks/flight/sent-weight";
 import { useLeg } from "@/hooks/flight/useLeg";
-import { balanceOf, calculateDraft } from "@/hooks/loadsheet/calculate-draft";
+import { balanceOf } from "@/hooks/loadsheet/calculate-draft";
 import { sheetDraft } from "@/hooks/loadsheet/draft";
-import { isStarted } from "@/hooks/loadsheet/entries";
+import { type Entries, isStarted } from "@/hooks/loadsheet/entries";
 import type { FieldFault } from "@/hooks/loadsheet/read-entries";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useFormFactor } from "@/hooks/useFormFactor";
@@ -37,30 +35,34 @@ import { LimitCard } from "./results/LimitCard";
 import { SendButtons } from "./results/SendButtons";
 import { SheetResults } from "./results/SheetResults";
 import { Verdict } from "./results/Verdict";
-import { useFix } from "./results/useFix";
 import { fieldsToEase } from "./sheet/fix";
 import { LIMIT_KEYS, LIMIT_KINDS, type LimitKind } from "./sheet/limits";
 import { fieldsAtFault } from "./sheet/reasons";
 import { draftRecord, isCurrent, startFrom } from "./sheet/records";
+import { useCalculation } from "./sheet/useCalculation";
 
 const words = text.weightBalance;
 
 export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 	const unit = useUnits().mass;
-	const isPhone = useFormFactor() === "phone";
+	const formFactor = useFormFactor();
+	const isPhone = formFactor === "phone";
 	const { key, sheets } = useLeg();
 	const entries = useDraft(sheetDraft);
 	const layout = useRef<SheetLayoutHandle>(null);
 	const [pointer, setPointer] = useState<FieldFault>();
 	const [signing, setSigning] = useState<LoadsheetRecord>();
-	const [refused, setRefused] = useState<LoadsheetResult>();
+	const [refused, setRefused] = useState<Entries>();
 
 	const { aircraft, database } = aircraftData;
 	const balance = balanceOf(database);
-	const calculation = calculateDraft(entries, aircraftData);
+	const { calculation, blocked, offer } = useCalculation(entries, aircraftData, unit);
 	const { input, result, soFar, faults, strays } = calculation;
-	const blocked = result && isBlocked(result) ? result : null;
-	const offer = useFix(database, blocked, unit);
+
+	function showResults() {
+		Keyboard.dismiss();
+		layout.current?.showResults();
+	}
 
 	/** The sheet as it stands. Without one, it takes the user to what is missing. */
 	function demandResult() {
@@ -74,15 +76,10 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 		return sheet && draftRecord(aircraftData, entries, sheet);
 	}
 
-	function showResults() {
-		Keyboard.dismiss();
-		layout.current?.showResults();
-	}
-
 	function tryToFinalise() {
 		if (!blocked) return setSigning(demandRecord());
 		haptics.refused();
-		setRefused(blocked);
+		setRefused(entries);
 		showResults();
 	}
 
@@ -107,6 +104,15 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 			{strays.length > 0 && <StrayNotice strays={strays} unit={unit} />}
 		</>
 	);
+	const outline = <AircraftOutline loading={loading} input={input} />;
+	const offers = (
+		<>
+			{LIMIT_KINDS.map((kind) => (
+				<LimitCard key={kind} kind={kind} accepted={entries[LIMIT_KEYS[kind]]} unit={unit} />
+			))}
+			{formFactor === "landscape" && outline}
+		</>
+	);
 	const sendButtons = <SendButtons send={send} />;
 	return (
 		<>
@@ -121,7 +127,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 					<>
 						<HoldsCard {...cards} />
 						<FuelCard {...cards} result={result} />
-						<AircraftOutline loading={loading} input={input} />
+						{formFactor !== "landscape" && outline}
 					</>,
 				]}
 				results={
@@ -133,9 +139,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 							forFlight={database.file.forFlight}
 							caption={words.results.draft(sheets.nextEdition, database.file.version)}
 							link={<ClearButton />}
-							offers={LIMIT_KINDS.map((kind) => (
-								<LimitCard key={kind} kind={kind} accepted={entries[LIMIT_KEYS[kind]]} unit={unit} />
-							))}
+							offers={offers}
 						>
 							<Verdict calculation={calculation} unit={unit} />
 							{blocked && <FixCard offer={offer} loading={loading} unit={unit} />}
@@ -146,7 +150,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 				}
 				actions={
 					<>
-						{blocked && refused === blocked && (
+						{blocked && refused === entries && (
 							<Text look="smallStrong" tone="danger" role="alert">
 								{words.results.refused}
 							</Text>

@@ -13,7 +13,7 @@ import { paletteStyles, usePalette } from "@/hooks/usePalette";
 import type { Size } from "@/hooks/useSize";
 import { text } from "@/i18n";
 
-import { colourOf, marksOf, maximumLines, maximumLabelX, shapeAt, STROKES } from "./marks";
+import { colourOf, marksOf, maximumLines, shapeAt, STROKES } from "./marks";
 import { MARGIN, pathThrough, type Scale } from "./scale";
 
 const words = text.weightBalance.chart;
@@ -31,8 +31,8 @@ export function Points({ balance, result, scale, size, unit }: Props) {
 	const burnColour = palette[result.blocks.includes("BURN_CG") ? "danger" : STROKES.burn.colour];
 	return (
 		<View accessible role="img" aria-label={words.describe(marks.map(({ label }) => label.words))} style={styles.layer}>
-			{maximumLines(result, scale, unit).map(({ weight, y, labelY, words: name, isOver }) => (
-				<Maximum key={weight} {...{ name, y, labelY, scale }} tone={isOver ? "danger" : colourOf(weight)} />
+			{maximumLines(result, scale, unit).map(({ weight, y, labelX, labelY, words: name, isOver }) => (
+				<Maximum key={weight} {...{ name, y, labelX, labelY, scale }} tone={isOver ? "danger" : colourOf(weight)} />
 			))}
 			<Svg {...size}>
 				<Path d={burn} fill="none" stroke={burnColour} strokeWidth={STROKES.burn.width} strokeLinejoin="round" />
@@ -61,11 +61,11 @@ export function Points({ balance, result, scale, size, unit }: Props) {
 	);
 }
 
-type MaximumProps = { name: string; y: number; labelY: number; scale: Scale; tone: Tone };
+type MaximumProps = { name: string; y: number; labelX: number; labelY: number; scale: Scale; tone: Tone };
 
-function Maximum({ name, y, labelY, scale, tone }: MaximumProps) {
+function Maximum({ name, y, labelX, labelY, scale, tone }: MaximumProps) {
 	const styles = useStyles();
-	const place = { left: maximumLabelX(scale), top: labelY - LABEL_ASCENT };
+	const place = { left: labelX, top: labelY - LABEL_ASCENT };
 	return (
 		<>
 			<View style={[styles.rule, { top: y - 0.5, width: scale.width, backgroundColor: usePalette()[tone] }]} />

@@ -43,6 +43,9 @@ export const shapeAt = (weight: Weight, x: number, y: number) => `M${x.toFixed(2
 export const outlineOf = (outlines: EnvelopeOutline[], envelope: Envelope) =>
 	(outlines.find(({ phase }) => phase === envelope) ?? outlines.find(({ phase }) => phase === "takeoff"))?.points ?? [];
 
+/** Shares of the plot's width. The maxima are named between the CG limits, on the side where the points are not. */
+const ACROSS = { leftLabelsFrom: 0.6, forwardLoadTo: 0.42, maximaLeft: 0.22, maximaRight: 0.55 };
+
 const LABEL = { gap: 11, height: 15, room: 96, baseline: 4 };
 
 /** The ramp weight has no CG limit, and so has a point only to show that it is over: above the takeoff's. */
@@ -70,10 +73,11 @@ export function marksOf(result: LoadsheetResult, scale: Scale) {
 			const isSound = inside === true && !isOver;
 			const fault = scale.isOffScale({ weightKg, macPct }) ? "offScale" : isOver ? "over" : "outside";
 
-			// A label points away from the nearest limit: inwards from a point inside, else outwards if there is room.
-			const [roomLeft, roomRight] = [x - MARGIN.left, MARGIN.left + scale.width - x];
-			const goesOutwards = !isSound && Math.min(roomLeft, roomRight) > LABEL.room;
-			const goesLeft = goesOutwards ? roomLeft < roomRight : roomLeft > roomRight;
+			// A label keeps off the nearest limit: a sound point's goes inwards, and another's outwards if there is room.
+			const share = (x - MARGIN.left) / scale.width;
+			const hasRoom = Math.min(share, 1 - share) * scale.width > LABEL.room;
+			const isOutside = inside !== true && !isOver;
+			const goesLeft = isOutside && hasRoom ? share < 0.5 : share > ACROSS.leftLabelsFrom;
 			const anchor = goesLeft ? ("end" as const) : ("start" as const);
 			const highest = LABEL.height * (all.length - at);
 			const labelY = Math.min(Math.max(y + LABEL.baseline, highest), lastLabelY[anchor] - LABEL.height);
@@ -88,6 +92,9 @@ export function maximumLines(result: LoadsheetResult, scale: Scale, unit: MassUn
 	const weights = weightsOf(result, unit);
 	const { phases, input, maxRampKg } = result;
 	const runwayKg = { takeoff: input.maxTakeoffKg, landing: input.maxLandingKg };
+	const isForward = scale.xOf(result.cgZfw) < MARGIN.left + scale.width * ACROSS.forwardLoadTo;
+	const insideX = MARGIN.left + scale.width * (isForward ? ACROSS.maximaRight : ACROSS.maximaLeft);
+	const topY = scale.yOf(scale.thousands(maxRampKg));
 	let lastLabelY = 0;
 	return (["ramp", "takeoff", "landing", "zeroFuel"] as const)
 		.map((weight) => ({ weight, maxKg: weight === "ramp" ? maxRampKg : phases[weight].maxKg }))
@@ -96,12 +103,11 @@ export function maximumLines(result: LoadsheetResult, scale: Scale, unit: MassUn
 			const y = scale.yOf(scale.thousands(maxKg));
 			const labelY = at === 0 ? y - LABEL.baseline : Math.max(y + LABEL.height - 2, lastLabelY + LABEL.height - 2);
 			lastLabelY = labelY;
+			// An envelope narrows at its top, which leaves the corner free.
+			const labelX = y - topY < LABEL.height ? MARGIN.left + 2 : insideX;
 			const isRunways = (weight === "takeoff" || weight === "landing") && runwayKg[weight] === maxKg;
 			const name = isRunways ? words.runwayLimit[weight].title : words.chart.maxima[weight];
 			const { maximum, margin } = weights[weight];
-			return { weight, y, labelY, words: `${name} ${formatNumber(maximum)}`, isOver: margin < 0 };
+			return { weight, y, labelX, labelY, words: `${name} ${formatNumber(maximum)}`, isOver: margin < 0 };
 		});
 }
-
-/** Where the maxima's labels start: clear of the forward limits, and of the points of an ordinary load. */
-export const maximumLabelX = (scale: Scale) => MARGIN.left + scale.width * 0.235;

@@ -10,7 +10,7 @@ type Axis = { least: number; most: number; step: number; ticks: number[] };
 /** The room around the plot, for the axes' labels. */
 export const MARGIN = { left: 34, right: 12, top: 24, bottom: 36 };
 
-const PIXELS_PER_TICK = 34;
+const PIXELS_PER_TICK = 28;
 /** The plot reaches this share past every outline, so a point held at its edge is clearly outside. */
 const CLEARANCE = 0.04;
 

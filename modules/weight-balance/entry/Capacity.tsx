@@ -15,7 +15,7 @@ export function Capacity({ place, share, isOver, caption, children }: Props) {
 	return (
 		<Column gap="hair">
 			<Meter label={words.fullness(place)} share={share} signal={isOver ? "danger" : "accent"} />
-			<Row spread gap="hair">
+			<Row gap="hair">
 				<Text look="small" tone={isOver ? "danger" : "muted"} style={styles.caption}>
 					{caption}
 				</Text>

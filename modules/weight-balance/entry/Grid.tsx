@@ -22,7 +22,7 @@ export function Grid({ children, panel }: Props) {
 		Array.from({ length: perRow }, (_, column) => children[row * perRow + column]),
 	);
 	return (
-		<Column gap="tight">
+		<Column>
 			{rows.map((cells, row) => (
 				<Fragment key={row}>
 					<Row gap="tight" align="top">

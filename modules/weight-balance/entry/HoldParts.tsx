@@ -60,5 +60,5 @@ export function HoldParts({ id, entry = {}, loading: { bagMassKg, holds }, unit,
 }
 
 const useStyles = paletteStyles((palette) => ({
-	panel: { paddingVertical: GAP.tight, borderTopWidth: 1, borderColor: palette.line },
+	panel: { paddingTop: GAP.tight, marginTop: -GAP.tight, borderTopWidth: 1, borderColor: palette.line },
 }));

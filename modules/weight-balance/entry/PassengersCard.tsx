@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { ChipChoice } from "@/components/Chip";
@@ -49,7 +49,7 @@ export function PassengersCard(props: CardProps) {
 			title={`${words.entry.passengers} · ${headCount(input.paxByZone)}`}
 			action={<ChipChoice label={words.entry.counting} options={MODES} value={mode} onChange={choose} />}
 		>
-			{mode === "adults" ? <AdultGrid {...props} /> : <CategoryTable {...props} />}
+			<View style={styles.fields}>{mode === "adults" ? <AdultGrid {...props} /> : <CategoryTable {...props} />}</View>
 		</EntryCard>
 	);
 }
@@ -105,5 +105,8 @@ function Zone({ id, seats, taken, value, marking }: ZoneProps) {
 	);
 }
 
-// Its touch target reaches into the card's padding, so that nothing moves when it appears.
-const styles = StyleSheet.create({ undo: { marginTop: -GAP.tight, marginBottom: -GAP.normal - 1 } });
+const styles = StyleSheet.create({
+	fields: { paddingTop: GAP.tight },
+	// Its touch target reaches into the card's padding, so that nothing moves when it appears.
+	undo: { marginTop: -GAP.tight, marginBottom: -GAP.normal - 1 },
+});

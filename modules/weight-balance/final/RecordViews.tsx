@@ -41,7 +41,7 @@ export function RecordResults({ record, unit, ...parts }: Props & Pick<ResultsPr
 			{...{ balance, result, unit }}
 			soFar={result}
 			forFlight={database.forFlight}
-			caption={words.results.final(sheetName(record), database.version)}
+			caption={words.results.database(database.version)}
 			{...parts}
 		/>
 	);

@@ -5,7 +5,7 @@ import { burnPath, envelopeOutlines } from "@/engine";
 import { markup } from "@/formats/print/markup";
 import { text } from "@/i18n";
 
-import { colourOf, marksOf, maximumLines, maximumLabelX, shapeAt, STROKES } from "../chart/marks";
+import { colourOf, marksOf, maximumLines, shapeAt, STROKES } from "../chart/marks";
 import { MARGIN, pathThrough, scaleFor } from "../chart/scale";
 
 const words = text.weightBalance.chart;
@@ -42,10 +42,10 @@ export function chartMarkup({ balance, result }: LoadsheetRecord, unit: MassUnit
 		const x = (SIZE.width * at) / all.length;
 		return [line(`M${x} ${SIZE.height + 9}h20`, name), label(x + 24, SIZE.height + 12, "start", words.key[name])];
 	});
-	const maxima = maximumLines(result, scale, unit).map(({ weight, y, labelY, words: name, isOver }) => {
+	const maxima = maximumLines(result, scale, unit).map(({ weight, y, labelX, labelY, words: name, isOver }) => {
 		const colour = ink[isOver ? "danger" : colourOf(weight)];
 		return markup`<g class="maximum" fill="${colour}">${rule(`M${MARGIN.left} ${y}h${scale.width}`, colour)}
-			${label(maximumLabelX(scale), labelY, "start", name)}</g>`;
+			${label(labelX, labelY, "start", name)}</g>`;
 	});
 	const points = marksOf(result, scale).map(
 		({

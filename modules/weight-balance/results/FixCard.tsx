@@ -11,13 +11,12 @@ import { text } from "@/i18n";
 
 import { applyFix, undoFix } from "../sheet/edits";
 import { describeFix } from "../sheet/fix";
-
-import type { Offer } from "./useFix";
+import type { Offer } from "../sheet/useCalculation";
 
 const words = text.weightBalance.fix;
 
 /** While the fix is being found the card is empty, and keeps its room. */
-export function FixCard({ offer, loading, unit }: { offer: Offer | undefined; loading: LoadingData; unit: MassUnit }) {
+export function FixCard({ offer, loading, unit }: { offer: Offer | null; loading: LoadingData; unit: MassUnit }) {
 	const fix = offer?.fix;
 	return (
 		<Card title={words.title} style={styles.room}>
