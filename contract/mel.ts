@@ -32,13 +32,20 @@ export const deferralRequestSchema = z.object({
 	enteredAt: instantSchema,
 	/** The deferral holds to the end of this UTC day. */
 	expiresAt: daySchema,
+	/** Who made it, if not the user who sends it. */
+	enteredBy: idSchema.optional(),
 });
 
 export const deferralSchema = deferralRequestSchema.extend({
 	enteredBy: idSchema,
 	enteredByName: z.string(),
 	cleared: z.boolean(),
+	/** The id of each request that has deferred the item, its own among them. The first release stored none. */
+	entryIds: z.array(idSchema).optional(),
 });
+
+/** The entries that the crew had seen when they cleared the item. */
+export const clearRequestSchema = z.object({ entryIds: z.array(idSchema).min(1).max(1000) });
 
 export type MelItem = z.infer<typeof melItemSchema>;
 export type MelFile = z.infer<typeof melFileSchema>;

@@ -50,12 +50,14 @@ export const manifestSchema = z.object({
 	files: z.array(packageFileSchema),
 	deferrals: z.array(deferralSchema),
 	// The first release ignores what follows, and the manifests that it stored lack it.
+	/** In any fleet. */
+	operatorHasAircraft: z.boolean().optional(),
 	/** Changes with the aircraft and the calculation data. */
 	dataStamp: sha256Schema.optional(),
 	/** Names this state of the operator's data. */
 	revision: idSchema.optional(),
-	/** By the server's clock. */
-	readAt: instantSchema.optional(),
+	/** When that state began, by the server's clock. */
+	revisedAt: instantSchema.optional(),
 	restore: restoreSchema.optional(),
 });
 

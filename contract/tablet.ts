@@ -12,9 +12,9 @@ export const tabletReportSchema = z
 		readsFormat: z.coerce.number().int().min(1).max(1000),
 		/** Of the manifest whose calculation data it holds whole. */
 		dataStamp: sha256Schema,
-		/** The `revision` and `readAt` of the manifest that it holds. */
+		/** The `revision` and `revisedAt` of the manifest that it holds. */
 		revision: idSchema,
-		readAt: instantSchema,
+		revisedAt: instantSchema,
 	})
 	.partial();
 

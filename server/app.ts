@@ -14,11 +14,14 @@ import { describeApi } from "./http/openapi";
 import type { Routes } from "./http/routes";
 import { SECURITY_HEADERS } from "./http/security-headers";
 import { serveWebApp } from "./http/web-app";
+import { logIntakeRoutes } from "./log/intake";
 import { logRoutes } from "./log/routes";
 import { packageRoutes } from "./packages/routes";
 import { publishingRoutes } from "./publishing/routes";
+import { restoreRoutes } from "./restores/routes";
 import { signInRoutes, signOutRoutes } from "./sessions/routes";
 import { inboxRoutes, sendingRoutes } from "./sharing/routes";
+import { tabletRoutes } from "./tablets/routes";
 import { userRoutes } from "./users/routes";
 import { weatherFeedRoutes, weatherRoutes } from "./weather/routes";
 
@@ -29,9 +32,17 @@ export interface HttpSettings {
 	trustProxy?: string;
 }
 
-const FOR_EVERY_ROLE = [signOutRoutes, packageRoutes, deferralRoutes, inboxRoutes, weatherRoutes];
+const FOR_EVERY_ROLE = [signOutRoutes, packageRoutes, deferralRoutes, inboxRoutes, weatherRoutes, tabletRoutes];
 const FOR_DISPATCHERS = [sendingRoutes];
-const FOR_ADMINS = [userRoutes, fleetRoutes, aircraftRoutes, publishingRoutes, weatherFeedRoutes, logRoutes];
+const FOR_ADMINS = [
+	userRoutes,
+	fleetRoutes,
+	aircraftRoutes,
+	publishingRoutes,
+	weatherFeedRoutes,
+	logRoutes,
+	restoreRoutes,
+];
 
 /** Long enough for the largest document over a slow link. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
@@ -72,6 +83,8 @@ const apiRoutes: Routes = async (api, backend) => {
 
 	api.addHook("onRequest", async (_, reply) => void reply.header("cache-control", "no-store"));
 	await guarded([], [signInRoutes]);
+	// It has a guard of its own, which lets a disabled user hand in the log.
+	await guarded([], [logIntakeRoutes]);
 	await guarded([session], FOR_EVERY_ROLE);
 	await guarded([session, requireRole("dispatcher")], FOR_DISPATCHERS);
 	await guarded([session, requireRole("admin")], FOR_ADMINS);

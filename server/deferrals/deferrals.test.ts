@@ -9,7 +9,13 @@ describeApi("deferrals", (air) => {
 	test("a deferral reaches the aircraft's other crews once, and no other fleet", async () => {
 		const request = deferralOn(air.aircraft);
 		const replies = [await air.pilot.post("/deferrals", request), await air.pilot.post("/deferrals", request)];
-		const deferral = { ...request, enteredBy: air.pilot.id, enteredByName: "pilot", cleared: false };
+		const deferral = {
+			...request,
+			enteredBy: air.pilot.id,
+			enteredByName: "pilot",
+			cleared: false,
+			entryIds: [request.id],
+		};
 		expect(replies.map(({ body }) => body)).toEqual([deferral, deferral]);
 		expect(await open()).toEqual([deferral]);
 		expect((await (await air.hire("other", "pilot", [air.otherFleet.id])).manifest()).deferrals).toEqual([]);

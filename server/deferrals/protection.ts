@@ -53,13 +53,13 @@ async function followDeferrals(db: Db, operatorId: string): Promise<Map<string, 
 
 	const { mels, databases } = await currentPenalties(db, operatorId);
 	for (const aircraft of await listAircraft(db, operatorId)) {
-		const items = mels.find(({ typeCode }) => typeCode === aircraft.typeCode)?.items;
+		const mel = mels.find(({ typeCode }) => typeCode === aircraft.typeCode);
 		const codes = databases.find(({ id }) => id === aircraft.perfDbId)?.codes;
 		for (const { id, melItemNumber } of deferrals.filter(({ aircraftId }) => aircraftId === aircraft.id)) {
-			const code = items?.get(melItemNumber) ?? null;
+			const code = mel?.items.get(melItemNumber) ?? null;
 			trails.set(id, {
 				name: `${aircraft.registration}, item ${melItemNumber}`,
-				hasItem: Boolean(items?.has(melItemNumber)),
+				hasItem: Boolean(mel?.hasItem(melItemNumber)),
 				code,
 				hasFigures: Boolean(code && codes?.has(code)),
 			});

@@ -1,11 +1,12 @@
 import { z } from "zod";
 
 import { instantSchema } from "@/contract/common";
-import { deferralRequestSchema, deferralSchema } from "@/contract/mel";
+import { clearRequestSchema, deferralRequestSchema, deferralSchema } from "@/contract/mel";
 
 import { idParams, noContent, type Routes } from "../http/routes";
 
-import { clearDeferral, defer } from "./queries";
+import { clearDeferral } from "./clear";
+import { defer } from "./defer";
 
 export const deferralRoutes: Routes = async (api, backend) => {
 	api.post(
@@ -27,14 +28,16 @@ export const deferralRoutes: Routes = async (api, backend) => {
 		{
 			schema: {
 				summary: "Clear a deferral, by any id that it was sent with",
-				description: "`at` is when the crew cleared it. It is refused if the item has been deferred again since.",
+				description:
+					"It is refused if the deferral has an entry that is not among `entryIds` or, without those, was made after `at`.",
 				params: idParams,
 				querystring: z.object({ at: instantSchema.optional() }),
+				body: clearRequestSchema.nullish(),
 				response: noContent,
 			},
 		},
-		async ({ caller, params, query }, reply) => {
-			await clearDeferral(backend, caller, params.id, query.at);
+		async ({ caller, params, query, body }, reply) => {
+			await clearDeferral(backend, caller, params.id, { ...query, ...body });
 			return reply.code(204).send();
 		},
 	);

@@ -13,6 +13,16 @@ export const getOperator = (db: Db, id: string): Promise<Operator> =>
 export const findOperator = ({ db }: Backend, code: string): Promise<Operator | undefined> =>
 	selectOperators(db).where("code", "=", code.toUpperCase()).executeTakeFirst();
 
+export async function getRevision(db: Db, id: string): Promise<string> {
+	return (await db.selectFrom("operators").select("revision").where("id", "=", id).executeTakeFirstOrThrow()).revision;
+}
+
+/** When the present revision began, unless it is the first. */
+export async function findRevisedAt(db: Db, operatorId: string): Promise<string | undefined> {
+	const past = db.selectFrom("pastRevisions").select("endedAt").where("operatorId", "=", operatorId);
+	return (await past.orderBy("endedAt", "desc").limit(1).executeTakeFirst())?.endedAt;
+}
+
 /** A transaction that takes turns with the operator's others, in all processes: what it checks holds at its commit. */
 export function lockOperator<T>({ db }: Backend, operatorId: string, task: (db: Db) => Promise<T>): Promise<T> {
 	return db.transaction().execute(async (transaction) => {
@@ -27,6 +37,10 @@ export function lockOperator<T>({ db }: Backend, operatorId: string, task: (db: 
 /** For every change to accounts, aircraft, packages or deferrals. The new revision makes tablets read their manifest. */
 export function changeOperator<T>(backend: Backend, operatorId: string, change: (db: Db) => Promise<T>): Promise<T> {
 	return lockOperator(backend, operatorId, async (db) => {
+		await db
+			.insertInto("pastRevisions")
+			.values({ operatorId, id: await getRevision(db, operatorId), endedAt: new Date().toISOString() })
+			.execute();
 		await updateOperator(db, operatorId).set({ revision: randomUUID() }).execute();
 		return change(db);
 	});

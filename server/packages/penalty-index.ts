@@ -6,13 +6,18 @@ import { currentVersions } from "./queries";
 export interface PenaltyIndex {
 	/** Of a database: the penalty codes that it has figures for. */
 	codes?: string[];
-	/** Of a MEL: each item's number, and its penalty code if it has one. */
+	/** Of a MEL: item numbers, each with its penalty code if it has one. */
 	items?: [string, string | null][];
+	/** Of a MEL: more items, with no penalty, each between two line ends. One string is quick to parse, however long. */
+	otherItems?: string;
 }
 
 function readIndex(json: string) {
-	const { codes, items }: PenaltyIndex = JSON.parse(json);
-	return { codes: new Set(codes), items: new Map(items) };
+	const { codes, items, otherItems = "" }: PenaltyIndex = JSON.parse(json);
+	const listed = new Map(items);
+	const hasItem = (number: string) =>
+		listed.has(number) || (!number.includes("\n") && otherItems.includes(`\n${number}\n`));
+	return { codes: new Set(codes), items: listed, hasItem };
 }
 
 /** The operator's MELs and databases in use, each with its index. */
@@ -36,5 +41,5 @@ export async function melEverListed(db: Db, operatorId: string, typeCode: string
 		.select("penaltyIndex")
 		.where((eb) => eb.and({ operatorId, kind: "mel", typeCode }))
 		.execute();
-	return versions.some(({ penaltyIndex }) => readIndex(penaltyIndex).items.has(itemNumber));
+	return versions.some(({ penaltyIndex }) => readIndex(penaltyIndex).hasItem(itemNumber));
 }

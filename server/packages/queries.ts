@@ -22,3 +22,12 @@ export async function listFiles(db: Db, operatorId: string, onlyId?: string): Pr
 		(file) => file.title,
 	);
 }
+
+export async function findVersion(db: Db, packageId: string, checksum: string): Promise<PackageFile | undefined> {
+	const row = await db
+		.selectFrom("packageVersions")
+		.select("listing")
+		.where((eb) => eb.and({ packageId, checksum }))
+		.executeTakeFirst();
+	return row && readListing(row.listing);
+}

@@ -2,50 +2,83 @@ import { open } from "node:fs/promises";
 
 import { z } from "zod";
 
+import { sha256Schema } from "@/contract/common";
 import { manifestSchema } from "@/contract/package";
+import { tabletReportSchema } from "@/contract/tablet";
 
 import { isUnchanged, notModified } from "../http/etag";
 import { idParams, type Routes } from "../http/routes";
+import { noticeRestore } from "../restores/queries";
+import { noteSync } from "../tablets/queries";
 
-import { getListedFile, MANIFEST_FORMAT, readManifest } from "./manifest";
+import { getListedFile, readManifest } from "./manifest";
 
-export const packageRoutes: Routes = async (api, { db, files }) => {
+/** Raise it when manifests gain a field, so that each tablet reads its own afresh. */
+const MANIFEST_EDITION = 2;
+
+const bytes = (description: string) => ({
+	description,
+	content: { "application/octet-stream": { schema: z.unknown() } },
+});
+
+/** A range of any other form, or past the end, is ignored, as HTTP allows. */
+function readRange(header: string | undefined, size: number) {
+	const [, first, last] = header?.match(/^bytes=(\d+)-(\d*)$/) ?? [];
+	const range = { start: Number(first), end: Math.min(last ? Number(last) : size, size - 1) };
+	return range.start <= range.end ? range : undefined;
+}
+
+export const packageRoutes: Routes = async (api, backend) => {
+	const { db, files } = backend;
+
 	api.get(
 		"/package",
 		{
 			schema: {
 				summary: "The manifest: the user's aircraft, with their files and open deferrals",
+				description: "It counts as the user's last sync. A tablet says in the query what it is and what it holds.",
+				querystring: tabletReportSchema,
 				response: { 200: manifestSchema, ...notModified },
 			},
 		},
-		async ({ caller }, reply) => {
-			if (isUnchanged(reply, [MANIFEST_FORMAT, caller.userId, caller.operatorRevision]))
+		async ({ caller, query }, reply) => {
+			await noteSync(db, caller.userId, query);
+			await noticeRestore(backend, caller, query);
+			if (isUnchanged(reply, [MANIFEST_EDITION, caller.userId, caller.operatorRevision]))
 				return reply.code(304).send(undefined);
-			return readManifest(db, caller);
+			return readManifest(db, caller, query.revision);
 		},
 	);
 
 	api.get(
 		"/package/:id",
 		{
+			// A range counts the bytes of the file as it is.
+			config: { compress: false },
 			schema: {
-				summary: "Download the current version of a file in the manifest",
+				summary: "Download a file in the manifest",
+				description: "`checksum` names the version. Without it, the current one is sent.",
 				params: idParams,
+				querystring: z.object({ checksum: sha256Schema.optional() }),
 				response: {
-					200: {
-						description: "The bytes whose SHA-256 is the manifest's checksum",
-						content: { "application/octet-stream": { schema: z.unknown() } },
-					},
+					200: bytes("The bytes whose SHA-256 is the manifest's checksum"),
+					206: bytes("The part that the Range header asks for"),
 				},
 			},
 		},
-		async ({ caller, params }, reply) => {
-			const { checksum } = await getListedFile(db, caller, params.id);
+		async ({ caller, params, query, headers }, reply) => {
+			const { checksum, size } = await getListedFile(db, caller, params.id, query.checksum);
+			const range = readRange(headers.range, size);
 			const file = await open(files.pathOf(checksum));
+			if (range) reply.code(206).header("content-range", `bytes ${range.start}-${range.end}/${size}`);
 			return reply
 				.type("application/octet-stream")
-				.headers({ "content-length": (await file.stat()).size, "content-disposition": "attachment" })
-				.send(file.createReadStream());
+				.headers({
+					"accept-ranges": "bytes",
+					"content-length": range ? range.end - range.start + 1 : size,
+					"content-disposition": "attachment",
+				})
+				.send(file.createReadStream(range));
 		},
 	);
 };

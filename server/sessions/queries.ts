@@ -24,6 +24,7 @@ export interface Caller {
 	operatorRevision: string;
 	inboxRevision: string;
 	tokenHash: string;
+	disabled: 0 | 1;
 }
 
 const hashToken = (token: string) => createHash("sha256").update(token).digest("hex");
@@ -58,8 +59,7 @@ export async function signIn(db: Db, credentials: SignInRequest, address: string
 	return { token, role: user.role, fleetIds: user.fleetIds, expiresAt, user, operator };
 }
 
-/** One query, and all that an unchanged sync costs. */
-export async function identify(db: Db, token: string | undefined): Promise<Caller> {
+async function findSession(db: Db, token: string | undefined) {
 	if (!token) throw sessionEnded();
 	const session = await db
 		.selectFrom("sessions")
@@ -69,11 +69,22 @@ export async function identify(db: Db, token: string | undefined): Promise<Calle
 		.select(["disabled", "epoch", "sessionEpoch", "expiresAt"])
 		.where("tokenHash", "=", hashToken(token))
 		.executeTakeFirstOrThrow(sessionEnded);
+	const isExpired = Date.parse(session.expiresAt) <= Date.now();
+	return { ...session, isExpired, isRevoked: session.epoch !== session.sessionEpoch };
+}
 
+export async function identify(db: Db, token: string | undefined): Promise<Caller> {
+	const session = await findSession(db, token);
 	// Disabled comes first: a tablet must be told to clear its data even after its session has ended.
 	if (session.disabled) throw accountDisabled();
-	if (session.epoch !== session.sessionEpoch || Date.parse(session.expiresAt) <= Date.now()) throw sessionEnded();
+	if (session.isRevoked || session.isExpired) throw sessionEnded();
 	return session;
+}
+
+/** Disabling revokes a user's sessions. For this caller they last until they would have expired. */
+export async function identifyEvenIfDisabled(db: Db, token: string | undefined): Promise<Caller> {
+	const session = await findSession(db, token);
+	return session.disabled && !session.isExpired ? session : identify(db, token);
 }
 
 export async function signOut(db: Db, { tokenHash }: Caller) {

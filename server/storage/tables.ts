@@ -4,6 +4,7 @@ import type { Operator, Role } from "@/contract/account";
 import type { PackageKind } from "@/contract/package";
 import type { Notam } from "@/contract/weather";
 
+import type { DeferralTables } from "../deferrals/tables";
 import type { FlightTables } from "../flights/tables";
 import type { RestoreTables } from "../restores/tables";
 import type { TabletTables } from "../tablets/tables";
@@ -15,7 +16,7 @@ type Flag = 0 | 1;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
-export interface Tables extends AdminTables, FlightTables, RestoreTables, TabletTables {
+export interface Tables extends AdminTables, DeferralTables, FlightTables, RestoreTables, TabletTables {
 	/** `revision` is renewed by each change that a manifest could show. */
 	operators: Operator & { revision: string };
 	users: {
@@ -55,19 +56,6 @@ export interface Tables extends AdminTables, FlightTables, RestoreTables, Tablet
 		/** JSON: its `PenaltyIndex`. */
 		penaltyIndex: string;
 	};
-	deferrals: {
-		operatorId: string;
-		id: string;
-		aircraftId: string;
-		melItemNumber: string;
-		enteredBy: string;
-		enteredAt: string;
-		expiresAt: string;
-		clearedBy: string | null;
-		clearedAt: string | null;
-	};
-	/** Every id under which a tablet has sent a deferral, the first included. */
-	deferralAliases: { operatorId: string; id: string; aircraftId: string; deferralId: string; enteredAt: string };
 	sharedRecords: { operatorId: string; id: string; senderId: string; fleetId: string; record: string };
 	/** A deleted delivery stays, so that sharing the record again does not bring it back. */
 	deliveries: { recipientId: string; recordId: string; sharedAt: string; deleted: Flag };

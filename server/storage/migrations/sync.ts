@@ -13,7 +13,8 @@ export async function addSyncTables(db: Kysely<unknown>) {
 	const aliases = schema.alterTable("deferralAliases");
 
 	const statements = [
-		revisionTable("pastRevisions"),
+		revisionTable("pastRevisions").addColumn("endedAt", "text", required),
+		schema.createIndex("pastRevisionsByTime").on("pastRevisions").columns(["operatorId", "endedAt"]),
 		revisionTable("lostRevisions")
 			.addColumn("noticedAt", "text", required)
 			.addColumn("noticedBy", "text", required)
@@ -33,6 +34,8 @@ export async function addSyncTables(db: Kysely<unknown>) {
 	];
 	for (const statement of statements) await statement.execute();
 
+	// It stands for all that came before, and dates the present revision.
+	await sql`insert into "pastRevisions" select id, 'earlier', ${new Date().toISOString()} from operators`.execute(db);
 	await sql`
 		update "deferralAliases" set "expiresAt" = deferrals."expiresAt" from deferrals
 		where deferrals."operatorId" = "deferralAliases"."operatorId" and deferrals.id = "deferralId"
