@@ -2,6 +2,5 @@ import { text } from "@/i18n";
 import type { ApiFailure } from "@/services/api";
 
 export function describeApiFailure(failure: ApiFailure): string {
-	if (failure.status === "refused") return failure.message;
-	return failure.status === "unreachable" ? text.common.requiresConnection : text.sync.causes.unreadable;
+	return failure.status === "refused" ? failure.message : text.sync.causes[failure.status];
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import type { Checklist } from "@/contract/checklist";
@@ -21,10 +21,7 @@ const MISSING = { status: "missing" } as const;
 /** The installed files of one kind, oldest first. */
 export function usePackageFiles<Kind extends PackageKind>(kind: Kind): PackageFileOf<Kind>[] {
 	const files = usePackage(({ manifest }) => manifest?.files);
-	return useMemo(
-		() => (files ?? []).filter((file): file is PackageFileOf<Kind> => file.kind === kind).sort(byPublication),
-		[files, kind],
-	);
+	return (files ?? []).filter((file): file is PackageFileOf<Kind> => file.kind === kind).sort(byPublication);
 }
 
 /** Reads these files as one, on first use. */
@@ -41,8 +38,7 @@ export function useContent<Value>({ cache, load }: Content<Value>, files: Packag
 }
 
 function useTypeFiles(kind: "mel" | "checklists", typeCode: string | null | undefined): PackageFile[] {
-	const files = usePackageFiles(kind);
-	return useMemo(() => files.filter((file) => file.typeCode === typeCode), [files, typeCode]);
+	return usePackageFiles(kind).filter((file) => file.typeCode === typeCode);
 }
 
 export const useAirports = (): Loadable<AirportIndex> => useContent(CONTENT.airports, usePackageFiles("airports"));

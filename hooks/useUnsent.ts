@@ -1,15 +1,11 @@
-import { useShallow } from "zustand/react/shallow";
+import { logEntries } from "@/store/calculation-log";
+import { isOwn, useMessages, useOutbox } from "@/store/outbox";
+import { deferralChanges } from "@/store/useDeferrals";
 
-import { type DeferralChange, useDeferrals } from "@/store/useDeferrals";
-import { useRecordLedger } from "@/store/useRecords";
-import { useSession } from "@/store/useSession";
-
-/** What this user has done that the server does not have, and that clearing local data would lose. */
-export function useUnsent(): { deferralChanges: DeferralChange[]; deletedSharedCount: number } {
-	const userId = useSession(({ session }) => session?.user.id);
-	const deferralChanges = useDeferrals(
-		useShallow(({ changes }) => changes.filter(({ madeBy, state }) => madeBy === userId && state !== "sent")),
-	);
-	const deletedSharedCount = useRecordLedger(({ dismissed }) => dismissed.length);
-	return { deferralChanges, deletedSharedCount };
+/** What this user has done that the server does not have. */
+export function useUnsent() {
+	const deferrals = useMessages(deferralChanges).map(({ payload }) => payload);
+	const logCount = useMessages(logEntries).length;
+	const count = useOutbox(({ queued }) => queued.filter(isOwn).length);
+	return { deferrals, logCount, otherCount: count - deferrals.length - logCount };
 }

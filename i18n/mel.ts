@@ -16,6 +16,8 @@ export const mel = {
 		days,
 		atMost: (count: number) => `At most ${days(count)}`,
 		noInterval: "No fixed interval",
+		remarks: "Remarks",
+		limitations: "Limitations",
 		ops: "(O) Operational procedure",
 		maint: "(M) Maintenance procedure",
 		opsMark: "(O)",

@@ -26,6 +26,11 @@ export const settings = {
 		deferral: (item: string, aircraft: string) => `Deferral of ${item} on ${aircraft}`,
 		clearing: (item: string, aircraft: string) => `Clearing of ${item} on ${aircraft}`,
 		otherAircraft: "an aircraft of another fleet",
-		deletions: (count: number) => `Deletion of ${count} shared ${count === 1 ? "record" : "records"}`,
+		others: (count: number) =>
+			`${count} ${count === 1 ? "change" : "changes"} to flights, loadsheets or received records`,
+		log: (count: number) => ({
+			title: `${count} log ${count === 1 ? "entry is" : "entries are"} not yet sent`,
+			detail: "The calculation log is your operator's. Its entries stay on this device, unseen, until they are sent.",
+		}),
 	},
 };

@@ -1,18 +1,34 @@
 export const sync = {
+	title: "Sync",
 	now: "Sync now",
 	states: { idle: "Synced", syncing: "Syncing", offline: "Offline", failed: "Sync failed" },
-	progress: (done: number, total: number) => `Downloading file ${Math.min(done + 1, total)} of ${total}`,
+	needsUpdate: "Update the app",
+	progress: ({ title, done, total }: { title: string; done: number; total: number }) =>
+		`Downloading ${title}${total > 1 ? ` (${done + 1} of ${total})` : ""}`,
 	last: (time: string) => `Last full sync ${time}`,
 	never: "No full sync yet",
 	validUntil: (date: string) => `No connection: last session still valid until ${date}`,
 	causes: {
-		unreachable: "The server cannot be reached",
+		unreachable: "Requires connection",
 		server: "The server reported a fault",
+		download: "A download did not finish, and carries on at the next sync",
 		checksum: "A download failed its checksum and was discarded",
 		unreadable: "This version of the app cannot read the server's answer",
+		newerFormat: "The app needs updating to read your operator's newest data",
 		storage: "This device has no room left",
 		sessionEnded: "Your session has ended",
 		accountDisabled: "Account disabled",
 	},
-	keptPrevious: (file: string | null) => `${file ? `${file}: the` : "The"} data already on this device stays in use.`,
+	keptPrevious: (file: string | null) => `${file ? `${file}: any` : "Any"} data already on this device stays in use.`,
+	absence: {
+		noFleet: { title: "You are not in a fleet", hint: "Ask your operator's admin to add you to one." },
+		notDownloaded: { title: "Not on this device yet", hint: "The last sync did not finish. Sync with a connection." },
+		needsUpdate: { title: "The app needs updating", hint: "Your operator's data is of a newer format than it reads." },
+	},
+	restore: {
+		title: "Your operator's server has gone back to an earlier state",
+		ahead:
+			"This device keeps its newer data, and has sent its open deferrals again. An admin must confirm the server's.",
+		level: "Recent changes may be missing. Check runways, weights and deferrals with your operator.",
+	},
 };

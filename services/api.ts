@@ -2,6 +2,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { z } from "zod";
 
 import { type ApiErrorBody, apiErrorSchema } from "@/contract/api-error";
+import { text } from "@/i18n";
 
 import { Failure, type FailureCause } from "./failure";
 import { serverAddress } from "./server-address";
@@ -23,7 +24,7 @@ export type ApiOutcome<Value> =
 export interface ApiRequest<Value> {
 	method?: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 	path: string;
-	query?: Record<string, string>;
+	query?: Record<string, string | number | undefined>;
 	/** JSON, or `FormData` for an upload. */
 	body?: unknown;
 	/** What the reply must be. A 204 or a 304 is read as `undefined`, so `z.void()` suits a call with no reply. */
@@ -86,7 +87,10 @@ function readResponse<Value>(response: AxiosResponse<unknown>, reply: z.ZodType<
 	const { status, data, headers } = response;
 	if (status >= 400) {
 		const refusal = apiErrorSchema.safeParse(data);
-		return refusal.success ? { status: "refused", ...refusal.data } : { status: "unreachable" };
+		if (refusal.success) return { status: "refused", ...refusal.data };
+		if (status < 500 || status > 504) return { status: "unreachable" };
+		// The proxy in front of the server was reached, and the server behind it has failed.
+		return { status: "refused", code: "SERVER_FAULT", message: text.sync.causes.server };
 	}
 	const isEmpty = status === 204 || status === 304;
 	if (!isEmpty && typeof data !== "object") return { status: "unreachable" };
@@ -102,7 +106,7 @@ function readResponse<Value>(response: AxiosResponse<unknown>, reply: z.ZodType<
 	};
 }
 
-function causeOf(failure: ApiFailure): FailureCause {
+export function causeOf(failure: ApiFailure): FailureCause {
 	if (failure.status !== "refused") return failure.status;
 	if (failure.code === "ACCOUNT_DISABLED") return "accountDisabled";
 	return failure.code === "SESSION_ENDED" ? "sessionEnded" : "server";

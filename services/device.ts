@@ -1,16 +1,11 @@
 import Constants from "expo-constants";
-import { CryptoDigestAlgorithm, digest, randomUUID } from "expo-crypto";
+import { randomUUID } from "expo-crypto";
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 
 export const APP_VERSION = Constants.expoConfig?.version ?? "unknown";
 
 export const newId = (): string => randomUUID();
-
-export async function sha256(content: ArrayBuffer): Promise<string> {
-	const hash = await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(content));
-	return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, "0")).join("");
-}
 
 /** Returns the function that stops listening. */
 export function onForeground(listener: () => void): () => void {

@@ -3,10 +3,14 @@ export type FailureCause =
 	| "unreachable"
 	/** The API answered with a refusal or a fault. */
 	| "server"
+	/** A download was cut off, or stood still. */
+	| "download"
 	/** A download does not match its checksum. */
 	| "checksum"
 	/** This version of the app cannot read what the server sent. */
 	| "unreadable"
+	/** A published file is of a later format than this version of the app reads. */
+	| "newerFormat"
 	/** The device could not store it, most likely for lack of space. */
 	| "storage"
 	| "sessionEnded"

@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, type DownloadProgress, File, Paths } from "expo-file-system";
+import BlobUtil from "react-native-blob-util";
 
 import { Failure } from "./failure";
-import type { DeviceFiles } from "./platform";
+import type { DeviceFiles, StoredFile } from "./platform";
 
 /** Being filled. */
 const PARTIAL = ".partial";
@@ -9,6 +10,13 @@ const PARTIAL = ".partial";
 const WHOLE = ".whole";
 
 const fileAt = (path: string) => new File(Paths.document, path);
+
+const asStored = (file: File): StoredFile => ({
+	size: file.size,
+	text: () => file.text(),
+	// expo-crypto would need the whole file in memory, twice over on Android. This reads a megabyte at a time.
+	checksum: () => BlobUtil.fs.hash(decodeURIComponent(file.uri.replace("file://", "")), "sha256"),
+});
 
 function removeIfThere(entry: File | Directory): void {
 	if (entry.exists) entry.delete();
@@ -48,7 +56,7 @@ export const files: DeviceFiles = {
 
 	async read(path) {
 		const file = settle(path);
-		return file.exists ? file : null;
+		return file.exists ? asStored(file) : null;
 	},
 
 	async source(path) {
@@ -63,11 +71,23 @@ export const files: DeviceFiles = {
 			// The library reports a full disk and a cut connection alike, so the free space tells them apart.
 			const hasRoom = () => Paths.availableDiskSpace >= roomBytes;
 			if (!hasRoom()) throw new Failure("storage");
-			await File.downloadFileAsync(url, partial, { headers, signal, onProgress }).catch((error: unknown) => {
+			const options = { headers, signal, onProgress: (event: DownloadProgress) => onProgress(event.bytesWritten) };
+			await File.downloadFileAsync(url, partial, options).catch((error: unknown) => {
 				removeIfThere(partial);
-				throw new Failure(hasRoom() ? "unreachable" : "storage", error);
+				throw new Failure(hasRoom() ? "download" : "storage", error);
 			});
-			await accept(partial);
+			await accept(asStored(partial));
+		}),
+
+	join: (path, parts, accept) =>
+		fillThenMove(path, async (partial) => {
+			for (const part of parts.map(settle)) {
+				const bytes = await part.bytes();
+				// Deleted first, to make the room: on iOS, appending to a full disk ends the app.
+				part.delete();
+				partial.write(bytes, { append: true });
+			}
+			await accept(asStored(partial));
 		}),
 
 	remove: async (path) => removeIfThere(settle(path)),

@@ -21,8 +21,9 @@ export const keyValues = {
 		return values;
 	},
 
-	async removeUnder(prefix: string): Promise<void> {
-		await AsyncStorage.multiRemove(await keysUnder(prefix));
+	async removeUnder(prefix: string, isUnwanted: (key: string) => boolean = () => true): Promise<void> {
+		const keys = (await keysUnder(prefix)).filter(isUnwanted);
+		if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 	},
 };
 

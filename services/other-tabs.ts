@@ -1,4 +1,4 @@
-import type { OnOtherTabWrite } from "./platform";
+import type { ClaimStorage } from "./platform";
 
 /** A tablet runs one copy of the app. */
-export const onOtherTabWrite: OnOtherTabWrite = () => {};
+export const claimStorage: ClaimStorage = () => {};

@@ -1,6 +1,15 @@
-import type { OnOtherTabWrite } from "./platform";
+import type { ClaimStorage } from "./platform";
 
-export const onOtherTabWrite: OnOtherTabWrite = (listener) =>
-	window.addEventListener("storage", ({ key, newValue }) => {
-		if (key !== null && newValue !== null) listener(key, newValue);
-	});
+let isHeld = false;
+
+export const claimStorage: ClaimStorage = (onLost) => {
+	if (isHeld) return;
+	isHeld = true;
+	// Plain HTTP has no locks, and no sign-in either. The request settles only when another tab steals the lock.
+	navigator.locks
+		?.request("storage", { steal: true }, () => new Promise(() => {}))
+		.catch(() => {
+			isHeld = false;
+			onLost();
+		});
+};

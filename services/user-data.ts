@@ -8,3 +8,6 @@ export async function wipeUserData(userId: string): Promise<void> {
 	await keyValues.removeUnder(`${userRoot(userId)}/`);
 	await files.removeFolder(userRoot(userId));
 }
+
+/** The first release gave each row of History a key, which could fill the store. The rows are made again from the records. */
+export const removeSummaryKeys = () => keyValues.removeUnder(userRoot(""), (key) => key.includes("/summaries/"));

@@ -29,6 +29,18 @@ describe("signing in", () => {
 		expect(kinds.sort()).toEqual(["airports", "checklists", "database", "mel"]);
 	});
 
+	test.each([
+		["cancel", "/auth/sign-in", "cancelled", "signedOut"],
+		["cancel", "/package/", "cancelled", "signedOut"],
+		["skipDownloads", "/package/", "signedIn", "signedIn"],
+	])("%s ends the wait while %s stands still", async (control, stalled, code, status) => {
+		const server = await freshInstall();
+		const tap = new AbortController();
+		server.intercept = ({ path }) => (path.startsWith(stalled) ? new Promise(() => tap.abort()) : undefined);
+		expect(await signIn(credentials(), { [control]: tap.signal })).toEqual({ code });
+		expect([useSession.getState().status, tablet.keychain.size]).toEqual([status, Number(status === "signedIn")]);
+	});
+
 	test("keeps the token in the keychain only", async () => {
 		await signedIn();
 		const [token] = tablet.keychain.values();
@@ -102,7 +114,7 @@ describe("signing in", () => {
 });
 
 describe("a session", () => {
-	test("opens offline for 30 days, then ends and deletes nothing", async () => {
+	test("opens offline for 30 days, then locks and deletes nothing", async () => {
 		const server = await signedIn();
 		server.isReachable = false;
 		moveClock(29.9);
@@ -112,16 +124,45 @@ describe("a session", () => {
 
 		moveClock(0.2);
 		await startApp();
-		expect(useSession.getState()).toEqual({ status: "signedOut", session: null, ended: "expired" });
+		expect(useSession.getState()).toEqual({ status: "signedOut", session: null, ended: "locked" });
 		expect(dataOf(server.users.pilot)).toEqual(data);
 	});
 
-	test("ends while the app is open, at the next sync", async () => {
+	test("locks while the app is open, at the next sync", async () => {
 		const server = await signedIn();
 		server.isReachable = false;
 		moveClock(31);
 		await syncNow();
+		expect(useSession.getState().ended).toBe("locked");
+	});
+
+	test.each([
+		["a restart", startApp],
+		["the next sync", syncNow],
+	])("that a clock a year ahead has locked is back at %s, once the clock is right", async (_, check) => {
+		const server = await signedIn();
+		moveClock(365);
+		server.clockOffsetMs = -365 * DAY_MS;
+		await startApp();
+		await syncNow();
+		expect(useSession.getState().ended).toBe("locked");
+		jest.restoreAllMocks();
+		server.clockOffsetMs = 0;
+		await check();
+		expect([useSession.getState().status, useCockpit.getState().aircraftId]).toEqual([
+			"signedIn",
+			server.aircraft[0].id,
+		]);
+	});
+
+	test("that the server's time has shown expired stays so, though the clock is put back", async () => {
+		await signedIn();
+		moveClock(31);
+		await syncNow();
 		expect(useSession.getState().ended).toBe("expired");
+		jest.restoreAllMocks();
+		await startApp();
+		expect([useSession.getState().status, tablet.keychain.size]).toEqual(["signedOut", 0]);
 	});
 
 	test("that the server has revoked ends, and the data is there at the next sign-in", async () => {
@@ -145,6 +186,7 @@ describe("a session", () => {
 		["a hotel's 401 page", { status: 401, body: "Log in" }, "offline"],
 		["a hotel's 200 page", { status: 200, body: "<h1>Welcome</h1>" }, "offline"],
 		["a proxy's 403 in JSON", { status: 403, body: { message: "Account disabled" } }, "offline"],
+		["a proxy's 502 page", { status: 502, body: "<h1>Bad Gateway</h1>" }, "failed"],
 		["a missing role", refusal("FORBIDDEN"), "failed"],
 		["a server fault", refusal("SERVER_FAULT"), "failed"],
 	])("and its data outlast %s", async (_, answer, status) => {
@@ -171,6 +213,20 @@ describe("a disabled account", () => {
 		expect(tablet.keychain.size).toBe(0);
 		expect(dataOf(server.users.copilot)).not.toEqual([]);
 	});
+
+	test.each(["DEMO", "OTHER"])(
+		"that has signed out is cleared at the next sync by a user of %s",
+		async (operatorCode) => {
+			const server = await signedIn();
+			server.run("addOperator", "OTHER");
+			await signIn({ ...credentials("copilot"), operatorCode });
+			await syncNow();
+			expect(dataOf(server.users.pilot)).not.toEqual([]);
+			server.changeUser("pilot", { disabled: true });
+			await syncNow();
+			expect([dataOf(server.users.pilot), useSession.getState().status]).toEqual([[], "signedIn"]);
+		},
+	);
 
 	test("that was signed out already is cleared when it tries to sign in", async () => {
 		const server = await signedIn();
@@ -201,7 +257,7 @@ test("clearing local data works offline, and takes what the user had not sent", 
 	await clearLocalData();
 	expect(useSession.getState().ended).toBe("cleared");
 	expect(dataOf(server.users.pilot)).toEqual([]);
-	expect(useDeferrals.getState()).toEqual({ published: {}, changes: [] });
+	expect(useDeferrals.getState()).toEqual({ published: {} });
 });
 
 test("after a start that could not read the storage, signing in finds the deferrals that were not sent", async () => {

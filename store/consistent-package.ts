@@ -1,4 +1,4 @@
-import type { Manifest, PackageFile } from "@/contract/package";
+import { isCalculationData, type Manifest, type PackageFile } from "@/contract/package";
 
 /** The type whose figures depend on this file. */
 const typeAtStake = (file: PackageFile) => (file.kind === "database" || file.kind === "mel" ? file.typeCode : null);
@@ -25,6 +25,7 @@ export function consistentPackage(
 
 	return {
 		...offered,
+		dataStamp: absent.some(isCalculationData) ? undefined : offered.dataStamp,
 		files: [
 			...previousFiles.filter(isHeld),
 			...offered.files

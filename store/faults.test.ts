@@ -15,6 +15,8 @@ const LOADING_ONLY = { tables: undefined, penalties: undefined, checks: [] };
 
 const APP_MODULES = [
 	"./account",
+	"./calculation-log",
+	"./outbox",
 	"./sync",
 	"./useDeferrals",
 	"./usePackage",
@@ -128,7 +130,7 @@ async function expectWhole(app, { server, sheet }, promised) {
 	for (const id of ids) expect((await app.readRecord(userId, id)).status).toBe("ready");
 	if (promised.amended) expect((await app.readRecord(userId, sheet.id)).value.record.appVersion).toBe("amended");
 
-	const open = app.openDeferrals(server.aircraft[0].id, app.useDeferrals.getState(), manifest);
+	const open = app.openDeferrals(server.aircraft[0].id);
 	if (promised.deferred) expect(open).toMatchObject([{ melItemNumber: BRAKE }]);
 }
 

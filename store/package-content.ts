@@ -4,7 +4,9 @@ import { type Airport, airportFileSchema, airportSchema } from "@/contract/airpo
 import { checklistFileSchema } from "@/contract/checklist";
 import { melFileSchema } from "@/contract/mel";
 import type { Manifest, PackageFile } from "@/contract/package";
+import { READS_FORMAT } from "@/contract/tablet";
 import { type Database, loadDatabase } from "@/engine";
+import { Failure } from "@/services/failure";
 import { readVerifiedText } from "@/services/package-files";
 
 import { useAccounts } from "./useSession";
@@ -48,7 +50,13 @@ function createContent<Value>(read: (jsons: unknown[]) => Value) {
 		if (kept.length < entries().length) cache.setState(Object.fromEntries(kept), true);
 	}
 
-	return { cache, load, entries, keepOnly, check: (text: string) => read([JSON.parse(text)]) };
+	function check(text: string): void {
+		const json = JSON.parse(text);
+		if (json.format > READS_FORMAT) throw new Failure("newerFormat");
+		read([json]);
+	}
+
+	return { cache, load, entries, keepOnly, check };
 }
 
 export interface AirportIndex {

@@ -2,7 +2,6 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 
 import { pack, type StoredFormat, unpack } from "@/contract/stored";
 import { keyValues } from "@/services/key-values";
-import { onOtherTabWrite } from "@/services/other-tabs";
 import { userRoot } from "@/services/user-data";
 
 import { createQueue } from "./queue";
@@ -12,8 +11,6 @@ export interface PersistedOptions<State> extends StoredFormat<State> {
 	/** The last part of its key: unique, and never changed. */
 	name: string;
 	initial: State;
-	/** In a browser, takes over what the app writes in another tab, which it would otherwise overwrite. */
-	followsOtherTabs?: boolean;
 }
 
 /** A zustand store of plain data. Each `setState` is written in the background. */
@@ -76,12 +73,6 @@ function createPersisted<State extends object>(
 		}
 	}
 
-	function follow(writtenKey: string, text: string): void {
-		if (writtenKey !== key) return;
-		area.texts.set(name, text);
-		load();
-	}
-
 	// The state is read when its turn comes, so a burst of changes costs one write.
 	const flush = () => inTurn(writeCurrent);
 	const commit = (state: State) => inTurn(() => write(state).then(() => store.setState(state, true)));
@@ -89,7 +80,6 @@ function createPersisted<State extends object>(
 
 	load();
 	store.subscribe(() => void flush());
-	if (options.followsOtherTabs) onOtherTabWrite(follow);
 	area.stores.push({ load, flush, close });
 	return Object.assign(store, { flush, commit });
 }
@@ -120,10 +110,7 @@ async function open(area: StorageArea, prefix: string | null): Promise<void> {
 
 export const openDeviceStores = () => open(deviceArea, "device/");
 
-/** After a start that could not read them. Closed, they would hide the unsent deferrals and keep no new one. */
-export async function openDeviceStoresIfClosed(): Promise<void> {
-	if (deviceArea.prefix === null) await openDeviceStores();
-}
+export const closeDeviceStores = () => open(deviceArea, null);
 
 /** With `null`, empties the stores and leaves what they wrote. */
 export const openUserStores = (userId: string | null) => open(userArea, userId && `${userRoot(userId)}/stores/`);

@@ -1,72 +1,54 @@
-import type { ApiErrorCode } from "@/contract/api-error";
-import { deferralRequestSchema } from "@/contract/mel";
+import { type Deferral, deferralRequestSchema } from "@/contract/mel";
 import type { Manifest } from "@/contract/package";
-import { type ApiFailure, type ApiOutcome, demand } from "@/services/api";
 import { crewApi } from "@/services/crew-api";
 
-import { type DeferralChange, dropChanges, setChanges, useDeferrals } from "./useDeferrals";
+import { discardMessages } from "./outbox";
+import { refusalIn } from "./sync-outbox";
+import { deferralChanges, deferralSources, entriesOf, openDeferrals, publishedOn, useDeferrals } from "./useDeferrals";
 import { usePackage } from "./usePackage";
 
-/** Changes to another fleet's aircraft wait for a user who may make them. */
-function isOurs({ deferral }: DeferralChange): boolean {
-	return usePackage.getState().manifest?.aircraft.some(({ id }) => id === deferral.aircraftId) ?? false;
-}
+/**
+ * Takes the server's deferrals. One that this device knows and the manifest lacks stays, and is sent again: the
+ * server then either says that it was cleared or, having lost it in a restore, enters it anew.
+ */
+export async function adoptDeferrals(manifest: Manifest, signal: AbortSignal): Promise<void> {
+	const listed = new Set(manifest.deferrals.flatMap(entriesOf));
+	const missing = knownDeferrals(manifest).filter(({ id }) => !listed.has(id));
+	const answers = new Map<Deferral, Deferral[]>();
+	const publish = () =>
+		setPublished(manifest, [...manifest.deferrals, ...missing.flatMap((each) => answers.get(each) ?? each)]);
 
-/** These say no to the change itself. Any other failure leaves it waiting. */
-const REFUSALS: ApiErrorCode[] = ["INVALID", "FORBIDDEN", "NOT_FOUND", "CONFLICT"];
-
-const isRejected = (outcome: ApiOutcome<unknown>): outcome is Extract<ApiFailure, { status: "refused" }> =>
-	outcome.status === "refused" && REFUSALS.includes(outcome.code);
-
-/** A refused deferral is offered again. A refused clear is not: by then it could clear a later deferral. */
-const isDue = ({ action, state }: DeferralChange) => state === "waiting" || (state === "refused" && action === "defer");
-
-/** Sends in order. The server knows a change by its id, so one whose answer was lost can safely go again. */
-export async function sendDeferralChanges(signal: AbortSignal): Promise<void> {
-	for (const change of useDeferrals.getState().changes) {
-		if (!isDue(change) || !isOurs(change) || !useDeferrals.getState().changes.includes(change)) continue;
-		await (change.action === "defer" ? sendDeferral(change, signal) : sendClear(change, signal));
+	publish();
+	for (const deferral of missing) {
+		const outcome = await crewApi.defer(deferralRequestSchema.parse(deferral), signal);
+		// From the outbox, it shows its refusal and is offered at each sync.
+		if (refusalIn(outcome) !== null) await deferralChanges.post({ action: "defer", deferral });
+		answers.set(deferral, outcome.status === "ok" && !outcome.value.cleared ? [outcome.value] : []);
+		publish();
 	}
-}
-
-async function sendDeferral(change: DeferralChange, signal: AbortSignal): Promise<void> {
-	const { id } = change.deferral;
-	const outcome = await crewApi.defer(deferralRequestSchema.parse(change.deferral), signal);
-	if (isRejected(outcome)) return mark(change, "refused", outcome.message);
-	// Another crew had deferred the item too. Taking back this entry must not clear theirs, which no one here has seen.
-	if (demand(outcome).value.id !== id) dropChanges(({ action, deferral }) => action === "clear" && deferral.id === id);
-	mark(change, "sent");
-}
-
-async function sendClear(change: DeferralChange, signal: AbortSignal): Promise<void> {
-	const outcome = await crewApi.clearDeferral(change.deferral.id, change.madeAt, signal);
-	if (!isRejected(outcome)) demand(outcome);
-	else if (outcome.code !== "NOT_FOUND") return mark(change, "refused", outcome.message);
-	dropChanges(({ action, deferral }) => action === "defer" && deferral.id === change.deferral.id);
-	mark(change, "sent");
-}
-
-function mark(change: DeferralChange, state: DeferralChange["state"], refusal?: string): void {
-	setChanges((changes) => changes.map((each) => (each === change ? { ...change, state, refusal } : each)));
-}
-
-/** Takes the deferrals of a manifest that was fetched after the sending, in place of the changes that it shows. */
-export async function adoptPublishedDeferrals({ aircraft, deferrals }: Manifest): Promise<void> {
-	const before = useDeferrals.getState();
-	const fresh = Object.fromEntries(
-		aircraft.map(({ id }) => [id, deferrals.filter((each) => each.aircraftId === id && !each.cleared)]),
-	);
-	const isSettled = ({ action, state, deferral }: DeferralChange) => {
-		const open = fresh[deferral.aircraftId];
-		if (!open) return false;
-		return (
-			state === "sent" || (state === "refused" && action === "clear" && !open.some(({ id }) => id === deferral.id))
-		);
-	};
-	const after = {
-		published: { ...before.published, ...fresh },
-		changes: before.changes.filter((change) => !isSettled(change)),
-	};
-	if (JSON.stringify(after) !== JSON.stringify(before)) useDeferrals.setState(after);
 	await useDeferrals.flush();
+	await discardMessages(
+		deferralSources().changes.filter(({ payload: { action, deferral }, refusal }) => {
+			return refusal && action === "clear" && !publishedOn(deferral.aircraftId).some(({ id }) => id === deferral.id);
+		}),
+	);
+}
+
+/** An aircraft that a restore has lost comes back under a new id, and its deferrals follow its registration. */
+function knownDeferrals({ aircraft }: Manifest): Deferral[] {
+	const installed = usePackage.getState().manifest?.aircraft ?? [];
+	const gone = installed.filter((old) => aircraft.every(({ id }) => id !== old.id));
+	return aircraft.flatMap(({ id, registration }) => {
+		const former = gone.find((old) => old.registration === registration);
+		const inherited = former ? openDeferrals(former.id).map((deferral) => ({ ...deferral, aircraftId: id })) : [];
+		return [...publishedOn(id), ...inherited];
+	});
+}
+
+function setPublished({ aircraft }: Manifest, deferrals: Deferral[]): void {
+	const latest = [...new Map(deferrals.map((deferral) => [deferral.id, deferral])).values()];
+	const before = useDeferrals.getState().published;
+	const published = { ...before };
+	for (const { id } of aircraft) published[id] = latest.filter(({ aircraftId }) => aircraftId === id);
+	if (JSON.stringify(published) !== JSON.stringify(before)) useDeferrals.setState({ published });
 }

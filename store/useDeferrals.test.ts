@@ -1,17 +1,17 @@
 import { credentials, signedIn } from "@/testing/signed-in";
-import { tablet } from "@/testing/tablet/hardware";
+import { storedFiles, tablet } from "@/testing/tablet/hardware";
 import { refusal } from "@/testing/test-server";
 
 import { signIn, signOut, startApp } from "./account";
 import { syncNow } from "./sync";
-import { clearDeferral, deferItem, openDeferrals, useDeferrals } from "./useDeferrals";
+import { clearDeferral, deferItem, openDeferrals } from "./useDeferrals";
 import { usePackage } from "./usePackage";
 
 const BRAKE = "32-41-01";
 
 let server;
 
-const open = () => openDeferrals(server.aircraft[0].id, useDeferrals.getState(), usePackage.getState().manifest);
+const open = () => openDeferrals(server.aircraft[0].id);
 const deferBrake = (expiresAt = "2099-01-01") =>
 	deferItem({ aircraftId: server.aircraft[0].id, melItemNumber: BRAKE, expiresAt });
 const refuse = (path, code) => (request) => (request.path.endsWith(path) ? refusal(code, "Not so") : undefined);
@@ -32,7 +32,7 @@ test("one made offline applies at once, outlasts a restart and is sent once", as
 	await syncNow();
 	expect(server.requests.filter((request) => request === "POST /deferrals")).toHaveLength(1);
 	expect(open()).toMatchObject([{ id: server.rows("deferrals")[0].id, delivery: "sent" }]);
-	expect(useDeferrals.getState().changes).toEqual([]);
+	expect(storedFiles("/outbox/")).toEqual([]);
 });
 
 test("it applies at every moment of being sent", async () => {
@@ -62,13 +62,57 @@ test("the same item deferred on two tablets is one deferral, with the earlier ex
 	expect(open()).toMatchObject([{ expiresAt: "2098-01-01" }]);
 });
 
-test("taking back an unsent deferral does not clear another crew's", async () => {
-	await deferBrake();
+test("taking back an unsent deferral neither clears nor shortens another crew's", async () => {
+	await deferBrake("2090-01-01");
 	await clearDeferral(open()[0]);
 	expect(open()).toEqual([]);
 	const theirs = server.defer({ melItemNumber: BRAKE });
 	await syncNow();
-	expect(open()).toMatchObject([{ id: theirs.id }]);
+	expect(open()).toMatchObject([{ id: theirs.id, expiresAt: "2099-01-01" }]);
+});
+
+test("nor does taking back one whose answer was lost", async () => {
+	const theirs = server.defer({ melItemNumber: BRAKE });
+	await deferBrake("2090-01-01");
+	tablet.beforeStep = (step) => (server.isReachable &&= step !== "receive POST /deferrals");
+	await syncNow();
+	await clearDeferral(open()[0]);
+	tablet.beforeStep = () => {};
+	server.isReachable = true;
+	await syncNow();
+	expect(open()).toMatchObject([{ id: theirs.id, expiresAt: "2099-01-01", delivery: "sent" }]);
+});
+
+test("a clear made offline on a clock a day fast leaves another crew's later deferral", async () => {
+	server.defer({ melItemNumber: BRAKE });
+	await syncNow();
+	jest.useFakeTimers({ now: Date.now() + 24 * 3_600_000 });
+	await clearDeferral(open()[0]).finally(() => jest.useRealTimers());
+	server.defer({ melItemNumber: BRAKE });
+	await syncNow();
+	expect(open()).toMatchObject([{ delivery: "refused", refusal: expect.stringContaining("Another crew") }]);
+
+	await clearDeferral(open()[0]);
+	await syncNow();
+	expect([open(), server.openDeferrals()]).toEqual([[], []]);
+});
+
+test("what the first release had queued moves to the outbox, and is sent", async () => {
+	const { entryIds, ...cleared } = server.defer({ melItemNumber: "78-31-01" });
+	const { id: madeBy } = server.users.copilot;
+	const deferral = { ...cleared, id: madeBy, melItemNumber: BRAKE, enteredBy: madeBy };
+	const change = { madeBy, madeAt: deferral.enteredAt, state: "waiting" };
+	const changes = [
+		{ ...change, action: "clear", deferral: cleared },
+		{ ...change, action: "defer", deferral },
+	];
+	const data = { published: { [deferral.aircraftId]: [cleared] }, changes };
+	tablet.keyValues.set("device/deferrals", JSON.stringify({ format: 1, data }));
+	await startApp();
+	await startApp();
+	expect([open(), storedFiles("/outbox/").length]).toMatchObject([[{ melItemNumber: BRAKE }], 2]);
+	await syncNow();
+	expect(server.openDeferrals()).toMatchObject([{ melItemNumber: BRAKE, enteredByName: "copilot" }]);
 });
 
 test("clearing and deferring again, all offline, leaves the new deferral open", async () => {
@@ -87,7 +131,7 @@ test("a refused deferral still applies, with the reason, until it is cleared", a
 	await syncNow();
 	expect(open()).toMatchObject([{ delivery: "refused", refusal: "Not so" }]);
 	await clearDeferral(open()[0]);
-	expect(useDeferrals.getState().changes).toEqual([]);
+	expect(storedFiles("/outbox/")).toEqual([]);
 });
 
 test("a refused clear brings the deferral back, with the reason, and can be tried again", async () => {
@@ -115,18 +159,18 @@ test("a fault of the server leaves it waiting, and the package still arrives", a
 
 test("one that cannot be stored says so, and applies meanwhile", async () => {
 	tablet.isFull = true;
-	await expect(deferBrake()).rejects.toThrow("full");
+	await expect(deferBrake()).rejects.toThrow("No space");
 	expect(open()).toHaveLength(1);
 });
 
 describe("on a tablet with two users", () => {
-	test("an unsent one applies to the other, who sends it", async () => {
+	test("an unsent one applies to the other, who sends it in its author's name", async () => {
 		await deferBrake();
 		await signOut();
 		await signIn(credentials("copilot"));
 		expect(open()).toHaveLength(1);
 		await syncNow();
-		expect(server.rows("deferrals")).toHaveLength(1);
+		expect(server.openDeferrals()).toMatchObject([{ enteredByName: "pilot" }]);
 	});
 
 	test("a sent one applies to the other, even if their own package could not be renewed", async () => {

@@ -1,84 +1,89 @@
-import { z } from "zod";
-
-import { idSchema, instantSchema } from "@/contract/common";
-import { type Deferral, deferralSchema } from "@/contract/mel";
+import { type Deferral, deferralRequestSchema, deferralSchema } from "@/contract/mel";
 import type { Manifest } from "@/contract/package";
+import { crewApi } from "@/services/crew-api";
 import { newId } from "@/services/device";
 
+import { type DeferralChange, deferralChangeSchema, DEFERRALS_FORMAT, type DeferralsState } from "./deferrals-format";
+import { defineMessage, type Delivery, discardMessages, type Message, useOutbox } from "./outbox";
 import { createDeviceStore } from "./persisted";
 import { usePackage } from "./usePackage";
 import { signedInUser } from "./useSession";
 
-const changeSchema = z.object({
-	action: z.enum(["defer", "clear"]),
-	deferral: deferralSchema,
-	madeBy: idSchema,
-	madeAt: instantSchema,
-	/** A `sent` change stays until a manifest that shows it is installed, so the deferral never drops out between. */
-	state: z.enum(["waiting", "sent", "refused"]),
-	/** The server's reason, when `refused`. */
-	refusal: z.string().optional(),
-});
-
-export type DeferralChange = z.infer<typeof changeSchema>;
-
-const deferralsSchema = z.object({
-	/** By aircraft id, the open deferrals at the last sync by any user. */
-	published: z.record(z.string(), z.array(deferralSchema)),
-	/** The outbox, oldest first. */
-	changes: z.array(changeSchema),
-});
-
-type DeferralsState = z.infer<typeof deferralsSchema>;
-
 /** Deferrals belong to the aircraft, so all users of the device share them. */
 export const useDeferrals = createDeviceStore<DeferralsState>({
+	...DEFERRALS_FORMAT,
 	name: "deferrals",
+	initial: { published: {} },
+});
+
+export const deferralChanges = defineMessage<DeferralChange>({
+	kind: "deferral",
 	format: 1,
-	schema: deferralsSchema,
-	initial: { published: {}, changes: [] },
-	followsOtherTabs: true,
+	schema: deferralChangeSchema,
+	// Anyone who flies the aircraft sends it. A refused deferral is offered again, and a refused clear is not.
+	isDue: ({ payload, refusal }) =>
+		(payload?.action === "defer" || !refusal) &&
+		(usePackage.getState().manifest?.aircraft ?? []).some(({ id }) => id === payload?.deferral.aircraftId),
+	send: ({ action, deferral }, signal) => (action === "defer" ? sendDeferral : sendClear)(deferral, signal),
+});
+
+/** All that this device knows of deferrals. */
+export interface DeferralSources {
+	published: DeferralsState["published"];
+	changes: Message<DeferralChange>[];
+	manifest: Manifest | null;
+}
+
+export const deferralSources = (): DeferralSources => ({
+	published: useDeferrals.getState().published,
+	changes: deferralChanges.among(useOutbox.getState().queued),
+	manifest: usePackage.getState().manifest,
 });
 
 /** The user's own manifest stands in if the shared copy has been lost. */
-function publishedOn(aircraftId: string, { published }: DeferralsState, manifest: Manifest | null): Deferral[] {
+export function publishedOn(aircraftId: string, { published, manifest } = deferralSources()): Deferral[] {
 	return published[aircraftId] ?? manifest?.deferrals.filter((each) => each.aircraftId === aircraftId) ?? [];
 }
 
-/** The changes that this device has made to a deferral show as its `delivery`. */
-export type KnownDeferral = Deferral & { delivery: DeferralChange["state"]; refusal?: string };
+export const entriesOf = ({ id, entryIds = [id] }: Deferral) => entryIds;
 
 const isSameItem = (a: Deferral, b: Deferral) => a.aircraftId === b.aircraftId && a.melItemNumber === b.melItemNumber;
+
+/** The changes that this device has made to a deferral show as its `delivery`. */
+export type KnownDeferral = Deferral & { delivery: "sent" | "waiting" | "refused"; refusal?: string };
 
 /**
  * An aircraft's open deferrals, one for each item: the server's, with this device's changes laid over them.
  * A refusal errs on the safe side: a refused deferral still applies, and a refused clear does not.
  */
-export function openDeferrals(aircraftId: string, state: DeferralsState, manifest: Manifest | null): KnownDeferral[] {
-	const changes = state.changes.filter(({ deferral }) => deferral.aircraftId === aircraftId);
-	const clears = changes.filter(({ action }) => action === "clear");
+export function openDeferrals(aircraftId: string, sources = deferralSources()): KnownDeferral[] {
+	const changes = sources.changes.filter(({ payload }) => payload.deferral.aircraftId === aircraftId);
+	const clears = changes.filter(({ payload }) => payload.action === "clear");
+	const cleared = clears.flatMap(({ payload, refusal }) => (refusal ? [] : entriesOf(payload.deferral)));
 	const candidates: KnownDeferral[] = [
-		...publishedOn(aircraftId, state, manifest).map((deferral) => ({ ...deferral, delivery: "sent" as const })),
+		...publishedOn(aircraftId, sources).map((deferral): KnownDeferral => {
+			const refusal = clears.findLast(({ payload }) => payload.deferral.id === deferral.id)?.refusal;
+			return { ...deferral, delivery: refusal ? "refused" : "sent", refusal };
+		}),
 		...changes
-			.filter(({ action }) => action === "defer")
-			.map(({ deferral, state, refusal }) => ({ ...deferral, delivery: state, refusal })),
+			.filter(({ payload }) => payload.action === "defer")
+			.map(({ payload, refusal }): KnownDeferral => ({
+				...payload.deferral,
+				delivery: refusal ? "refused" : "waiting",
+				refusal,
+			})),
 	];
 	const open: KnownDeferral[] = [];
 	for (const candidate of candidates) {
-		const clear = clears.findLast(({ deferral }) => deferral.id === candidate.id);
-		if (clear && clear.state !== "refused") continue;
+		if (entriesOf(candidate).every((id) => cleared.includes(id))) continue;
 		const twin = open.find((other) => isSameItem(other, candidate));
-		if (!twin) open.push(clear ? { ...candidate, delivery: "refused", refusal: clear.refusal } : candidate);
+		if (!twin) open.push(candidate);
 		else if (candidate.expiresAt < twin.expiresAt) twin.expiresAt = candidate.expiresAt;
 	}
 	return open;
 }
 
-export function setChanges(update: (changes: DeferralChange[]) => DeferralChange[]): void {
-	useDeferrals.setState(({ changes }) => ({ changes: update(changes) }));
-}
-
-/** Applies at once, and `useAutoSync` sends it. Rejects if it could not be stored: it then holds until the app closes. */
+/** Applies at once. Rejects if it could not be stored: it then holds until the app closes. */
 export async function deferItem(item: Pick<Deferral, "aircraftId" | "melItemNumber" | "expiresAt">): Promise<void> {
 	const user = signedInUser();
 	const deferral = deferralSchema.parse({
@@ -89,35 +94,57 @@ export async function deferItem(item: Pick<Deferral, "aircraftId" | "melItemNumb
 		enteredByName: user.username,
 		cleared: false,
 	});
-	setChanges((changes) => [
-		...changes,
-		{ action: "defer", deferral, madeBy: user.id, madeAt: deferral.enteredAt, state: "waiting" },
-	]);
-	await useDeferrals.flush();
+	await deferralChanges.post({ action: "defer", deferral });
 }
 
 /** Applies at once, and rejects, as `deferItem` does. */
 export async function clearDeferral(open: Deferral): Promise<void> {
-	const madeBy = signedInUser().id;
-	const published = publishedOn(open.aircraftId, useDeferrals.getState(), usePackage.getState().manifest);
-	setChanges((changes) => {
-		// What the server refused it never had, so there is nothing to tell it.
-		const kept = changes.filter(({ deferral, state }) => state !== "refused" || !isSameItem(deferral, open));
-		const entries = [...published, ...kept.map(({ deferral }) => deferral)].filter((each) => isSameItem(each, open));
-		const toClear = new Map(entries.map((deferral) => [deferral.id, deferral]));
-		for (const { action, deferral } of kept) if (action === "clear") toClear.delete(deferral.id);
-		const clears = [...toClear.values()].map((deferral): DeferralChange => ({
-			action: "clear",
-			deferral,
-			madeBy,
-			madeAt: new Date().toISOString(),
-			state: "waiting",
-		}));
-		return [...kept, ...clears];
-	});
+	const earlier = deferralSources().changes.filter(({ payload }) => isSameItem(payload.deferral, open));
+	const overtaken = earlier.filter(({ payload, refusal }) => payload.action === "defer" || refusal);
+	// A deferral that is still waiting may have reached the server all the same. A refused one has not.
+	const waiting = overtaken.flatMap(({ payload, refusal }) => (refusal ? [] : payload.deferral));
+	const seen = [...publishedOn(open.aircraftId).filter((each) => isSameItem(each, open)), ...waiting];
+	const entryIds = seen.flatMap(entriesOf);
+	const posts = seen.map((each) => deferralChanges.post({ action: "clear", deferral: { ...each, entryIds } }));
+	await Promise.all(posts);
+	await discardMessages(overtaken);
+}
+
+/** Stored before the change leaves the outbox, so that a deferral never drops out between the two. */
+async function notePublished(deferral: Deferral): Promise<void> {
+	const { aircraftId, cleared } = deferral;
+	const others = publishedOn(aircraftId).filter((each) =>
+		cleared ? each.id !== deferral.id : !isSameItem(each, deferral),
+	);
+	useDeferrals.setState(({ published }) => ({
+		published: { ...published, [aircraftId]: cleared ? others : [...others, deferral] },
+	}));
 	await useDeferrals.flush();
 }
 
-export function dropChanges(isUnwanted: (change: DeferralChange) => boolean): void {
-	setChanges((changes) => changes.filter((change) => !isUnwanted(change)));
+async function sendDeferral(deferral: Deferral, signal: AbortSignal): Promise<Delivery> {
+	const outcome = await crewApi.defer(deferralRequestSchema.parse(deferral), signal);
+	if (outcome.status === "ok") await notePublished(outcome.value);
+	return outcome;
+}
+
+async function sendClear(deferral: Deferral, signal: AbortSignal): Promise<Delivery> {
+	const outcome = await crewApi.clearDeferral(deferral.id, entriesOf(deferral), signal);
+	const isGone = outcome.status === "ok" || (outcome.status === "refused" && outcome.code === "NOT_FOUND");
+	if (!isGone) return outcome;
+	await notePublished({ ...deferral, cleared: true });
+	return { status: "ok" };
+}
+
+/** Moves the first release's queue to the outbox. A change that it had sent goes once more, which does no harm. */
+export async function upgradeDeferralChanges(): Promise<void> {
+	const { changes, published } = useDeferrals.getState();
+	if (!changes) return;
+	const due = changes.filter(({ action, state }) => action === "defer" || state !== "refused");
+	await Promise.all(
+		due.map(({ action, deferral, madeBy }) =>
+			deferralChanges.post({ action, deferral }, { id: madeBy, operatorId: "" }),
+		),
+	);
+	await useDeferrals.commit({ published });
 }

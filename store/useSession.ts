@@ -13,8 +13,12 @@ export type Session = z.infer<typeof sessionSchema>;
 export type SessionEnd =
 	| "signedOut"
 	| "cleared"
-	/** Its 30 days are over. */
+	/** Its 30 days are over by the device's clock. It resumes if that is corrected. */
+	| "locked"
+	/** They are over by the server's too. */
 	| "expired"
+	/** Another browser tab runs the app. The session goes on there. */
+	| "otherTab"
 	/** The server no longer accepts it, as after a change of password. */
 	| "revoked"
 	| "disabled";

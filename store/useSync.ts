@@ -6,10 +6,18 @@ import type { FailureCause } from "@/services/failure";
 
 import { createUserStore } from "./persisted";
 
+/** The file that is being downloaded: `done` of `total` came before it, and `share` of it is here. */
+export interface Progress {
+	title: string;
+	done: number;
+	total: number;
+	share: number;
+}
+
 export type SyncState =
 	| { status: "idle" | "offline" }
-	/** `progress` counts files, and is `null` while nothing is being downloaded. */
-	| { status: "syncing"; progress: { done: number; total: number } | null }
+	/** `progress` is `null` while nothing is being downloaded. */
+	| { status: "syncing"; progress: Progress | null }
 	/** `fileTitle` names the first file that did not arrive, if that was the trouble. */
 	| { status: "failed"; cause: FailureCause; fileTitle: string | null };
 
@@ -19,7 +27,13 @@ export const useSync = create<{ state: SyncState; online: boolean }>()(() => ({
 	online: false,
 }));
 
-/** Whether the API answered the last call. */
+/** In whole per cent, so that a fast link does not render at each packet. */
+export function showProgress(exact: Progress): void {
+	const state: SyncState = { status: "syncing", progress: { ...exact, share: Math.floor(exact.share * 100) / 100 } };
+	if (JSON.stringify(state) !== JSON.stringify(useSync.getState().state)) useSync.setState({ state });
+}
+
+/** Whether the API answered the last call. It is a hint: a tap should try all the same. */
 export const useOnline = () => useSync((sync) => sync.online);
 
 const lastSyncSchema = z.object({

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 
+import { useAbsence } from "@/hooks/useAbsence";
 import { useFleetAircraft } from "@/hooks/useAircraft";
 import { text } from "@/i18n";
 import { syncNow } from "@/store/sync";
-import { usePackage } from "@/store/usePackage";
 
 import { Button } from "../Button";
 import { EmptyState, Spinner } from "../EmptyState";
@@ -15,8 +15,7 @@ type Props = { status: "loading" | "noAircraft" | "missing" | "damaged"; /** Wha
 /** Stands in for a module's content, and says why it is not there. */
 export function Unavailable({ status, hint }: Props) {
 	const hasAircraft = useFleetAircraft().length > 0;
-	// Until a sync has installed all that the server offers, a missing file may simply not have arrived.
-	const isWhole = usePackage(({ etag }) => etag !== null);
+	const absence = useAbsence(status === "noAircraft" ? "aircraft" : "file");
 
 	if (status === "loading") return <Spinner />;
 	if (status === "noAircraft" && hasAircraft) {
@@ -30,7 +29,7 @@ export function Unavailable({ status, hint }: Props) {
 		title: text.common.nothingPublished,
 		hint: status === "noAircraft" ? words.noFleetAircraft : hint,
 	};
-	const reason = status === "damaged" ? words.damaged : isWhole ? nothingPublished : words.notDownloaded;
+	const reason = status === "damaged" ? words.damaged : (absence ?? nothingPublished);
 	return (
 		<EmptyState icon={status === "damaged" ? "alert-circle-outline" : "file-tray-outline"} {...reason}>
 			<Button icon="sync-outline" label={text.sync.now} onPress={syncNow} />

@@ -14,7 +14,8 @@ const LOOKS = {
 /** Shows the sync state, and syncs when tapped. */
 export function SyncChip({ iconOnly }: { iconOnly: boolean }) {
 	const status = useSync(({ state }) => state.status);
-	const name = text.sync.states[status];
+	const needsUpdate = useSync(({ state }) => state.status === "failed" && state.cause === "newerFormat");
+	const name = needsUpdate ? text.sync.needsUpdate : text.sync.states[status];
 	const label = text.frame.syncChip(name);
 	return iconOnly ? (
 		<IconButton {...LOOKS[status]} label={label} onPress={syncNow} />

@@ -8,6 +8,7 @@ import { useAircraft, useFleetAircraft } from "@/hooks/useAircraft";
 import { useNow } from "@/hooks/useNow";
 import { useAircraftWithExpiredDeferrals, useOpenDeferrals } from "@/hooks/useOpenDeferrals";
 import { text } from "@/i18n";
+import { usePackage } from "@/store/usePackage";
 import { useSession } from "@/store/useSession";
 import { useLastSync } from "@/store/useSync";
 
@@ -19,11 +20,18 @@ const CLOCK_TOLERANCE_MS = 5 * millisecondsInMinute;
 export function HomeWarnings() {
 	return (
 		<>
+			<RestoredServer />
 			<ExpiredDeferrals />
 			<SessionExpiry />
 			<WrongClock />
 		</>
 	);
+}
+
+function RestoredServer() {
+	const restore = usePackage(({ manifest }) => manifest?.restore);
+	const { title, ahead, level } = text.sync.restore;
+	return restore && <Banner signal="caution" title={title} detail={restore.isTabletAhead ? ahead : level} />;
 }
 
 function ExpiredDeferrals() {

@@ -7,6 +7,7 @@ import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import type { PackageFile } from "@/contract/package";
 import { formatUtcDate } from "@/formats/utc";
+import { useAbsence } from "@/hooks/useAbsence";
 import { useAircraft } from "@/hooks/useAircraft";
 import { useNow } from "@/hooks/useNow";
 import { text } from "@/i18n";
@@ -22,13 +23,14 @@ const MORE = 50;
 export function PackageCard() {
 	const files = usePackage(({ manifest }) => manifest?.files) ?? [];
 	const aircraft = useAircraft();
+	const absence = useAbsence("file");
 	const now = useNow(60_000);
 	const [count, setCount] = useState(IN_VIEW);
 	const listed = byRelevance(files, aircraft);
 	const hidden = listed.slice(count);
 	return (
 		<Card title={words.title}>
-			{files.length === 0 && <Text tone="muted">{text.common.nothingPublished}</Text>}
+			{files.length === 0 && <Text tone="muted">{absence?.title ?? text.common.nothingPublished}</Text>}
 			{listed.slice(0, count).map((file) => (
 				<PackageLine key={file.id} file={file} old={isOld(file, now)} />
 			))}
@@ -46,9 +48,7 @@ function PackageLine({ file, old }: { file: PackageFile; old: boolean }) {
 	return (
 		<Row>
 			<Column grow gap="hair">
-				<Text look="smallStrong" numberOfLines={1}>
-					{words.name(file)}
-				</Text>
+				<Text look="smallStrong">{words.name(file)}</Text>
 				<Text look="small" tone="muted">
 					{words.version(file.version, formatUtcDate(file.publishedAt))}
 				</Text>

@@ -1,7 +1,7 @@
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Meter } from "@/components/Meter";
 import { Text } from "@/components/Text";
+import { DownloadProgress } from "@/components/cockpit/DownloadProgress";
 import { formatUtcDate, formatUtcDateTime } from "@/formats/utc";
 import { text } from "@/i18n";
 import { syncNow } from "@/store/sync";
@@ -13,7 +13,6 @@ const words = text.sync;
 function headline(state: SyncState, expiresAt: string): string {
 	if (state.status === "offline") return words.validUntil(formatUtcDate(expiresAt));
 	if (state.status === "failed") return words.causes[state.cause];
-	if (state.status === "syncing" && state.progress) return words.progress(state.progress.done, state.progress.total);
 	return words.states[state.status];
 }
 
@@ -25,19 +24,19 @@ export function SyncCard() {
 	const signal = state.status === "failed" ? "caution" : undefined;
 	const progress = state.status === "syncing" && state.progress;
 	return (
-		<Card
-			title={`${session.operator.name} · ${session.user.username}`}
-			signal={signal}
-			action={<Button kind="link" label={words.now} onPress={syncNow} />}
-		>
-			<Text look="strong" tone={signal}>
-				{headline(state, session.expiresAt)}
-			</Text>
-			{progress && <Meter label={words.states.syncing} share={progress.done / progress.total} />}
+		<Card title={words.title} signal={signal} action={<Button kind="link" label={words.now} onPress={syncNow} />}>
+			{progress ? (
+				<DownloadProgress progress={progress} />
+			) : (
+				<Text look="strong" tone={signal}>
+					{headline(state, session.expiresAt)}
+				</Text>
+			)}
 			{state.status === "failed" && <Text look="small">{words.keptPrevious(state.fileTitle)}</Text>}
 			<Text look="small" tone="muted">
 				{succeededAt ? words.last(formatUtcDateTime(succeededAt)) : words.never}
 			</Text>
+			<Text look="small" tone="muted">{`${session.operator.name} · ${session.user.username}`}</Text>
 		</Card>
 	);
 }

@@ -53,8 +53,10 @@ function ItemPage({ item, aircraft, deferrals }: Pick<AircraftMel, "aircraft" | 
 					<Figure look="heading" label={words.item.interval} value={describeInterval(item)} />
 				</Row>
 			</Card>
-			<Procedure title={words.item.ops} steps={item.opsProc} />
-			<Procedure title={words.item.maint} steps={item.maintProc} />
+			{item.remarks && <Passage title={words.item.remarks} body={item.remarks} />}
+			{item.limitations && <Passage title={words.item.limitations} body={item.limitations} />}
+			<Passage title={words.item.ops} body={item.opsProc} />
+			<Passage title={words.item.maint} body={item.maintProc} />
 			<PerformanceEffect code={item.perfPenalty} />
 			{!deferral && (
 				<Button kind="primary" label={words.defer.action(aircraft.registration)} onPress={() => setDeferring(true)} />
@@ -68,11 +70,11 @@ function ItemPage({ item, aircraft, deferrals }: Pick<AircraftMel, "aircraft" | 
 	);
 }
 
-function Procedure({ title, steps }: { title: string; steps: string }) {
+function Passage({ title, body }: { title: string; body: string }) {
 	return (
 		<Card title={title}>
-			<Text selectable tone={steps ? "text" : "muted"}>
-				{steps || words.item.none}
+			<Text selectable tone={body ? "text" : "muted"}>
+				{body || words.item.none}
 			</Text>
 		</Card>
 	);

@@ -53,14 +53,19 @@ export function AccountCard() {
 }
 
 function Unsent({ title }: { title: string }) {
-	const { deferralChanges, deletedSharedCount } = useUnsent();
+	const { deferrals, logCount, otherCount } = useUnsent();
 	const fleet = useFleetAircraft();
-	const lines = deferralChanges.map(({ action, deferral }) =>
+	const lines = deferrals.map(({ action, deferral }) =>
 		words.unsent[action === "defer" ? "deferral" : "clearing"](
 			deferral.melItemNumber,
 			fleet.find(({ id }) => id === deferral.aircraftId)?.registration ?? words.unsent.otherAircraft,
 		),
 	);
-	if (deletedSharedCount > 0) lines.push(words.unsent.deletions(deletedSharedCount));
-	return lines.length > 0 && <Banner signal="caution" title={title} detail={lines.join("\n")} />;
+	if (otherCount > 0) lines.push(words.unsent.others(otherCount));
+	return (
+		<>
+			{lines.length > 0 && <Banner signal="caution" title={title} detail={lines.join("\n")} />}
+			{logCount > 0 && <Banner signal="accent" {...words.unsent.log(logCount)} />}
+		</>
+	);
 }

@@ -7,25 +7,29 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { Field } from "@/components/Field";
-import { Column } from "@/components/Layout";
+import { Column, Row } from "@/components/Layout";
 import { Page } from "@/components/Page";
 import { Text } from "@/components/Text";
+import { DownloadProgress } from "@/components/cockpit/DownloadProgress";
 import { goBack } from "@/components/go-back";
 import { CORNER, GAP, WIDTH } from "@/constants/metrics";
 import type { SignInRequest } from "@/contract/account";
 import { formatUtcDate } from "@/formats/utc";
 import { text } from "@/i18n";
 import { isSecurePlace } from "@/services/offline-shell";
-import { signIn, type SignInOutcome } from "@/store/account";
+import { signIn, type SignInControls, type SignInOutcome, startApp } from "@/store/account";
 import { useSession } from "@/store/useSession";
+import { useSync } from "@/store/useSync";
 
 const words = text.signIn;
 
 function describe(outcome: SignInOutcome): string | undefined {
-	if (outcome.code === "signedIn") return undefined;
+	if (outcome.code === "signedIn" || outcome.code === "cancelled") return undefined;
 	const validUntil = outcome.code === "noConnection" && outcome.validUntil;
 	return validUntil ? text.sync.validUntil(formatUtcDate(validUntil)) : words.refusals[outcome.code];
 }
+
+type Attempt = Record<keyof SignInControls, AbortController>;
 
 /** Starts a session, or renews the one that is running. */
 export function SignInScreen() {
@@ -36,7 +40,8 @@ export function SignInScreen() {
 		password: "",
 	});
 	const [tried, setTried] = useState(false);
-	const [busy, setBusy] = useState(false);
+	const [attempt, setAttempt] = useState<Attempt | null>(null);
+	const busy = attempt !== null;
 	const [refusal, setRefusal] = useState<string>();
 	const username = useRef<TextInput>(null);
 	const password = useRef<TextInput>(null);
@@ -44,10 +49,11 @@ export function SignInScreen() {
 	async function submit() {
 		setTried(true);
 		if (busy || Object.values(entry).some((typed) => typed.trim() === "")) return;
-		setBusy(true);
+		const [cancel, skipDownloads] = [new AbortController(), new AbortController()];
+		setAttempt({ cancel, skipDownloads });
 		setRefusal(undefined);
-		const outcome = await signIn(entry);
-		setBusy(false);
+		const outcome = await signIn(entry, { cancel: cancel.signal, skipDownloads: skipDownloads.signal });
+		setAttempt(null);
 		setRefusal(describe(outcome));
 		if (outcome.code === "signedIn" && session) goBack();
 	}
@@ -63,6 +69,13 @@ export function SignInScreen() {
 	const farewell = ended && !tried ? words.endings[ended] : undefined;
 
 	if (!isSecurePlace()) return <EmptyState icon="lock-open-outline" {...words.insecure} />;
+	if (ended === "otherTab") {
+		return (
+			<EmptyState icon="copy-outline" {...words.otherTab}>
+				<Button kind="primary" label={words.takeOver} onPress={startApp} />
+			</EmptyState>
+		);
+	}
 	return (
 		<SafeAreaView edges={session ? [] : undefined} style={styles.fill}>
 			<Page>
@@ -101,10 +114,24 @@ export function SignInScreen() {
 						/>
 						{refusal && <Banner signal="danger" title={refusal} />}
 						<Button kind="primary" label={busy ? words.working : words.action} busy={busy} onPress={submit} />
+						{attempt && <Waiting {...attempt} />}
 					</Card>
 				</Column>
 			</Page>
 		</SafeAreaView>
+	);
+}
+
+function Waiting({ cancel, skipDownloads }: Attempt) {
+	const progress = useSync(({ state }) => (state.status === "syncing" ? state.progress : null));
+	return (
+		<>
+			{progress && <DownloadProgress progress={progress} />}
+			<Row spread>
+				<Button kind="link" label={text.common.cancel} onPress={() => cancel.abort()} />
+				{progress && <Button kind="link" label={words.skipDownloads} onPress={() => skipDownloads.abort()} />}
+			</Row>
+		</>
 	);
 }
 

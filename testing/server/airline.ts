@@ -12,6 +12,7 @@ import { changeOperator } from "@/server/operators/queries";
 import { listFiles } from "@/server/packages/queries";
 import { makeCurrent } from "@/server/publishing/queries";
 import { signIn } from "@/server/sessions/queries";
+import { listSyncFacts } from "@/server/tablets/queries";
 import { changeUser, insertUser, listUsers } from "@/server/users/queries";
 
 const ROLES = { pilot: "pilot", copilot: "pilot", dispatcher: "dispatcher", admin: "admin" };
@@ -54,6 +55,7 @@ export async function openAirline(dataDir, units) {
 		aircraft: () => listAircraft(db, operator.id),
 		files: () => listFiles(db, operator.id),
 		openDeferrals: () => listOpenDeferrals(db, operator.id),
+		syncFacts: async (userId) => (await listSyncFacts(db, operator.id)).get(userId),
 		rows: (table) => db.selectFrom(table).selectAll().execute(),
 		changeUser: (id, changes) => changeUser(backend, operator.id, id, changes),
 		postWeather: (feed) => storeWeather(backend, operator.id, feed),

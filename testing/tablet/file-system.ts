@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import path from "node:path";
 
 import { Platform } from "react-native";
@@ -73,11 +74,15 @@ export class File extends Entry {
 	async text() {
 		return this.content().toString();
 	}
-	async arrayBuffer() {
-		return new Uint8Array(this.content()).buffer;
+	get size() {
+		return this.exists ? this.content().length : 0;
 	}
-	write(content) {
-		fill(this.uri, Buffer.from(content));
+	async bytes() {
+		tablet.largestRead = Math.max(tablet.largestRead, this.size);
+		return this.content();
+	}
+	write(content, { append } = {}) {
+		fill(this.uri, Buffer.concat([...(append && this.exists ? [this.content()] : []), Buffer.from(content)]));
 	}
 	delete() {
 		this.content();
@@ -109,6 +114,18 @@ export class File extends Entry {
 		}
 	}
 }
+
+/** react-native-blob-util, whose iOS side takes a path and knows nothing of URIs. */
+export const blobUtil = {
+	fs: {
+		dirs: { CacheDir: "/cache" },
+		unlink: async () => {},
+		hash: async (filePath, algorithm) =>
+			createHash(algorithm)
+				.update(new File(`file://${encodeURI(filePath)}`).content())
+				.digest("hex"),
+	},
+};
 
 export const Paths = {
 	document: new Directory("file:///documents"),

@@ -13,6 +13,8 @@ export function resetTablet() {
 		keychain: new Map(),
 		isFull: false,
 		freeBytes: 10e9,
+		/** The most bytes that the app has taken into memory at once, text aside. */
+		largestRead: 0,
 		/** Called with the name of each change to storage, and of each exchange with the server, before it happens. */
 		beforeStep: () => {},
 		networkListeners: new Set(),

@@ -1,1 +1,0 @@
-export { PASSWORD, refusal, sample, TestServer as StandInServer } from "./test-server";
