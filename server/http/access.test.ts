@@ -28,6 +28,8 @@ const newUser = ({ fleet }) => ({ username: "new", password: PASSWORD, role: "pi
 /** Each route: who may call it, what it names, and the `:id`, query and body of a request that should succeed. */
 const ROUTES = {
 	"POST /auth/sign-out": [EVERYONE, OWN],
+	"POST /auth/disabled": [EVERYONE, OWN, () => ({ body: { userIds: [] } })],
+	"POST /log": [EVERYONE, OWN, () => ({ body: { entries: [] } })],
 	"GET /package": [EVERYONE, OWN],
 	"GET /package/:id": [EVERYONE, FLEETS, (air) => ({ id: air.database.id })],
 	"POST /deferrals": [EVERYONE, FLEETS, (air) => ({ body: air.deferral })],
@@ -56,6 +58,7 @@ const ROUTES = {
 	"DELETE /admin/fleets/:id": [ADMIN, OPERATORS, (air) => ({ id: air.otherFleet.id })],
 	"GET /admin/log": [ADMIN, OWN],
 	"GET /admin/log/export": [ADMIN, OWN],
+	"POST /admin/restore/confirm": [ADMIN, OWN],
 	"POST /admin/weather": [ADMIN, OWN, () => ({ body: {} })],
 };
 
