@@ -191,7 +191,7 @@ test("a dispatcher's flight goes with two pilots through an edition, a last-minu
 			await enter(page, { Runway: "08L" });
 			await expect(result(page)).toContainText(/LFPG 08L/);
 			await save(page);
-			codes.push(await page.getByRole("group", { name: /codes/i }).textContent());
+			codes.push(await page.getByRole("group", { name: "Comparison codes" }).textContent());
 		}
 		expect(codes[0]).toBe(codes[1]);
 	});

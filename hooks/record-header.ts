@@ -3,7 +3,6 @@ import type { LandingRole, SheetFigures } from "@/contract/flight";
 import type { RecordOf } from "@/contract/records";
 import { RECORD_FORMAT, type RecordHeader } from "@/contract/records/header";
 import { digest } from "@/engine/flight/digest";
-import { runwayNoticeIds } from "@/engine/flight/notices";
 import { publishedRunway } from "@/engine/flight/summarise";
 import { APP_VERSION, newId } from "@/services/device";
 import { legNow } from "@/store/flights/records";
@@ -11,6 +10,7 @@ import { useCockpit } from "@/store/useCockpit";
 import { signedInUser } from "@/store/useSession";
 import { useWeather } from "@/store/useWeather";
 
+import { noticesBearingOn } from "./flight/notices";
 import type { AircraftData } from "./useDatabase";
 
 // Each gives the header of a record saved now, from the data that its result was calculated on. Call it in a handler.
@@ -73,7 +73,7 @@ export function newRunwayHeader(aircraftData: AircraftData, basis: RunwayBasis):
 		basis: {
 			sheet,
 			runway: airport && published ? publishedRunway(airport.elevationFt, published) : null,
-			noticeIds: runwayNoticeIds(notams, use),
+			notices: noticesBearingOn(use, notams),
 			digest: contentDigest(content),
 			role,
 		},

@@ -15,13 +15,16 @@ export const publishedRunwaySchema = z.object({
 	digest: z.string(),
 });
 
+/** Every SNOWTAM has the same id, so its start tells one from the next. */
+const noticeRefSchema = z.object({ id: z.string(), start: instantSchema.nullable() });
+
 /** What a takeoff or a landing was held against when it was saved. */
 export const basisSchema = z.object({
 	sheet: sheetFiguresSchema.nullable(),
 	/** `null` for a runway that was typed by hand. */
 	runway: publishedRunwaySchema.nullable(),
 	/** The runway's closures, shortenings and condition reports that the tablet held. */
-	noticeIds: z.array(z.string()),
+	notices: z.array(noticeRefSchema),
 	/** Of the inputs and remarks, to tell that what is on screen has been saved. */
 	digest: z.string(),
 	/** Only a landing has one. */
@@ -62,5 +65,6 @@ export const recordHeaderSchema = z.object({
 	valid: z.boolean(),
 });
 
+export type NoticeRef = z.infer<typeof noticeRefSchema>;
 export type PublishedRunway = z.infer<typeof publishedRunwaySchema>;
 export type RecordHeader = z.infer<typeof recordHeaderSchema>;

@@ -1,7 +1,7 @@
 import type { Aircraft } from "@/contract/aircraft";
 import type { Airport } from "@/contract/airport";
 import type { SheetFigures } from "@/contract/flight";
-import type { PublishedRunway } from "@/contract/records/header";
+import type { NoticeRef, PublishedRunway } from "@/contract/records/header";
 import type { RecordSummary, RunwaySummary, SheetSummary } from "@/contract/records/summary";
 
 import { digest } from "./digest";
@@ -20,7 +20,7 @@ export interface Knowledge {
 	airport: Airport | undefined;
 	deferrals: { number: string; perfPenalty?: string }[];
 	/** The closures, shortenings and condition reports that bear on the record's runway. */
-	noticeIds: string[];
+	notices: NoticeRef[];
 }
 
 /** What has changed for the aircraft. No last-minute change can be made to a sheet that has one. */
@@ -148,7 +148,7 @@ function loadChanges(record: RunwaySummary, knowledge: Knowledge): Change[] {
 	];
 }
 
-function runwayChanges(record: RunwaySummary, { leg, airport, deferrals, noticeIds }: Knowledge): Change[] {
+function runwayChanges(record: RunwaySummary, { leg, airport, deferrals, notices }: Knowledge): Change[] {
 	const flight = leg.file.plan?.flight;
 	const role = record.kind === "landing" ? record.role : "takeoff";
 	const end = role === "destination" ? "destination" : "departure";
@@ -160,7 +160,9 @@ function runwayChanges(record: RunwaySummary, { leg, airport, deferrals, noticeI
 
 	const added = absentFrom(record.deferrals, deferrals);
 	const removed = absentFrom(deferrals, record.deferrals);
-	const ids = noticeIds.filter((id) => !record.basis.noticeIds.includes(id));
+	const wasHeld = ({ id, start }: NoticeRef) =>
+		record.basis.notices.some((held) => held.id === id && held.start === start);
+	const ids = notices.filter((notice) => !wasHeld(notice)).map(({ id }) => id);
 	return [
 		...(flight ? when(isRerouted, { kind: "route", airport: flight[end] }) : []),
 		...when(added.length + removed.length > 0, { kind: "deferrals", added, removed }),

@@ -44,7 +44,7 @@ export function landingRoleOf({ basis, flight, airport }: RecordOf<"landing">): 
 }
 
 function basisOf({ basis, result: { input } }: RecordOf<"takeoff" | "landing">) {
-	return basis ?? { sheet: null, runway: publishedRunway(input.elevationFt, input.runway), noticeIds: [], digest: "" };
+	return basis ?? { sheet: null, runway: publishedRunway(input.elevationFt, input.runway), notices: [], digest: "" };
 }
 
 export function summarise(record: SavedRecord, senderName: string | null): RecordSummary {

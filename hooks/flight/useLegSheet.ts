@@ -1,14 +1,11 @@
-import { useIsFocused } from "expo-router";
-import { useState } from "react";
-
 import type { SheetFigures } from "@/contract/flight";
 import { type SheetProblem, sheetProblem } from "@/engine/flight/sheets";
 import { sheetFigures } from "@/engine/flight/summarise";
-import { useTypedForm } from "@/store/drafts";
 
 import { calculateDraft } from "../loadsheet/calculate-draft";
 import { sheetDraft } from "../loadsheet/draft";
 import type { AircraftData } from "../useDatabase";
+import { useFormInView } from "../useFormInView";
 
 import { useLeg } from "./useLeg";
 import { useSummaryStanding } from "./useStanding";
@@ -20,20 +17,10 @@ export interface LegSheet {
 	problem: SheetProblem | "outdated" | null;
 }
 
-/** A screen out of view keeps the entries that it last saw, so that a keystroke in Weight renders nothing there. */
-function useEntriesInView(legKey: string) {
-	const inView = useIsFocused();
-	const live = useTypedForm(sheetDraft, inView);
-	const [seen, setSeen] = useState({ legKey, entries: live });
-	if (inView && (seen.entries !== live || seen.legKey !== legKey)) setSeen({ legKey, entries: live });
-	if (inView) return live;
-	return seen.legKey === legKey ? seen.entries : undefined;
-}
-
 /** What a takeoff or a landing is held against. */
 export function useLegSheet(aircraftData: AircraftData): LegSheet {
-	const { key, sheets } = useLeg();
-	const entries = useEntriesInView(key);
+	const { sheets } = useLeg();
+	const entries = useFormInView(sheetDraft);
 	const { canChange, changes } = useSummaryStanding(sheets.inForce);
 	const result = entries && aircraftData.database.file.loading && calculateDraft(entries, aircraftData).result;
 	const draft = result ? sheetFigures(result, { edition: sheets.nextEdition }) : null;

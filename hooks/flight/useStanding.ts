@@ -3,7 +3,6 @@ import type { Flight, Mark } from "@/contract/flight";
 import type { SavedRecord } from "@/contract/records";
 import type { RecordSummary } from "@/contract/records/summary";
 import { acceptanceOf } from "@/engine/flight/files";
-import { runwayNoticeIds } from "@/engine/flight/notices";
 import { type Change, dataChanges, type Knowledge, type Standing, standingOf } from "@/engine/flight/standing";
 import { summarise } from "@/engine/flight/summarise";
 import { text } from "@/i18n";
@@ -16,6 +15,7 @@ import { useAirports } from "../usePublished";
 import { useUnits } from "../useUnits";
 
 import { describeChange } from "./describe";
+import { noticesBearingOn } from "./notices";
 import { useLegOf } from "./useLeg";
 
 export interface RecordStanding {
@@ -62,7 +62,7 @@ export function useSummaryStanding(summary: RecordSummary | null | undefined): R
 		...{ userId, leg, aircraft, database },
 		airport: onRunway && airports.status === "ready" ? airports.value.find(onRunway.airport) : undefined,
 		deferrals: deferrals.map(({ item, melItemNumber }) => item ?? { number: melItemNumber }),
-		noticeIds: onRunway && notams ? runwayNoticeIds(notams, onRunway) : [],
+		notices: onRunway && notams ? noticesBearingOn(onRunway, notams) : [],
 	};
 	const isReading = onRunway && (open.status === "loading" || airports.status === "loading");
 	const { status, changes } = summary && !isReading ? standingOf(summary, knowledge) : CHECKING;

@@ -29,7 +29,11 @@ const sheetSchema = z.object({
 	isFinal: z.boolean(),
 	entries: z.looseObject({ flightNo: z.string() }),
 });
-const runwayDraftSchema = z.object({ subject: z.string(), form: z.unknown(), editedAt: z.number() });
+const runwayDraftSchema = z.object({
+	subject: z.string(),
+	form: z.looseObject({ weightFrom: z.unknown() }).nullable(),
+	editedAt: z.number(),
+});
 const chosenV1Schema = z.object({ choice: z.looseObject({ subject: z.string() }).nullable() });
 const ledgerSchema = z.object({ dismissed: z.array(idSchema), deletedEditions: z.record(z.string(), z.int()) });
 
@@ -129,7 +133,8 @@ async function moveRunwayDrafts(
 		if (!draft?.form || draft.subject !== subject) continue;
 		const keep = (as: string, form: unknown) =>
 			write(`draft-${as}`, 1, { [key]: { form, flight, editedAt: draft.editedAt } });
-		await keep(name, draft.form);
+		// It had one landing form, which an immediate return took over.
+		await keep(draft.form.weightFrom === "takeoff" ? "return" : name, draft.form);
 		const choice = read(`${name}-v1`, chosenV1Schema)?.choice;
 		if (choice?.subject === subject) await keep(`${name}-v1`, choice);
 	}
