@@ -46,4 +46,3 @@ export type ShareRequest = z.infer<typeof shareRequestSchema>;
 export type FlightReport = z.infer<typeof flightReportSchema>;
 export type SharedRecord = z.infer<typeof sharedRecordSchema>;
 export type Inbox = z.infer<typeof inboxSchema>;
-export { memberSchema as crewMemberSchema } from "./flight";

@@ -14,7 +14,6 @@ export const cockpit = {
 		takeoff: "This aircraft's database has no takeoff data.",
 		landing: "This aircraft's database has no landing data.",
 	},
-	notDownloaded: { title: "Not on this device yet", hint: "The last sync did not finish. Sync with a connection." },
 	damaged: { title: "The file on this device is damaged", hint: "It is not used, and the next sync fetches it again." },
 	unknownDeferral: (numbers: string[]) => ({
 		title: `The effect of deferred item ${numbers.join(", ")} is unknown`,

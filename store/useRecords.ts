@@ -5,19 +5,19 @@ import { uniqueById } from "@/engine/flight/files";
 import { flightIdOf } from "@/engine/flight/summarise";
 import { newId } from "@/services/device";
 
+import { logRecord } from "./calculation-log";
 import { changeFlight, flightFile } from "./flights/files";
-import { dismiss, receiveInbox } from "./flights/inbox";
-import { openUserData } from "./flights/open";
-import { sendPending, usePending } from "./flights/pending";
+import { dismiss } from "./flights/inbox";
 import { dropRecord, keepRecords, legNow, useRecords } from "./flights/records";
 import { reportFlight } from "./flights/report";
-import { signedInUser, useAccounts } from "./useSession";
+import { signedInUser } from "./useSession";
 
 export { useRecords };
 
 /** Rejects if it is not safely on the device. A pilot's loadsheet then goes to the flight's dispatcher and crew. */
 export async function saveRecord(record: SavedRecord): Promise<void> {
 	await keepRecords(signedInUser().id, [{ record: savedRecordSchema.parse(record), senderName: null }]);
+	logRecord(record.kind === "loadsheet" ? "finalised" : "saved", record);
 	if (record.kind === "loadsheet") await reportFlight(flightIdOf(record));
 }
 
@@ -43,7 +43,3 @@ export async function removeRecord(id: string): Promise<void> {
 	const isOnServer = summary?.senderName !== null || flightFile(summary.flightId).shared?.sheetIds.includes(id);
 	if (isOnServer) await Promise.allSettled([dismiss(id)]);
 }
-
-export const useRecordLedger = usePending;
-export const forgetRecords = () => openUserData(useAccounts.getState().session?.user.id ?? null);
-export const exchangeShared = (_: string, signal: AbortSignal) => sendPending(signal).then(() => receiveInbox(signal));

@@ -7,6 +7,7 @@ import { ChipChoice } from "@/components/Chip";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { useAircraftChoice } from "@/components/cockpit/useAircraftChoice";
+import { useAbsence } from "@/hooks/useAbsence";
 import { useAircraft, useFleetAircraft, useTypeName } from "@/hooks/useAircraft";
 import { useOpenDeferrals } from "@/hooks/useOpenDeferrals";
 import { text } from "@/i18n";
@@ -23,7 +24,8 @@ export function AircraftCard({ style }: ViewProps) {
 	const { choose, dialog } = useAircraftChoice();
 	const open = useOpenDeferrals(aircraft?.id);
 	const deferred = open.status === "ready" ? words.deferred(open.value.length) : "";
-	const hint = fleet.length === 0 ? text.common.nothingPublished : words.choose;
+	const absence = useAbsence("aircraft");
+	const hint = fleet.length === 0 ? (absence?.title ?? text.common.nothingPublished) : words.choose;
 	return (
 		<Card
 			title={words.title}

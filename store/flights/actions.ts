@@ -4,6 +4,7 @@ import { flightIdOf } from "@/engine/flight/summarise";
 import type { ApiOutcome } from "@/services/api";
 import { flightApi } from "@/services/flight-api";
 
+import { logRecord } from "../calculation-log";
 import { syncNow } from "../sync";
 import { rememberCommander } from "../useCockpit";
 
@@ -31,6 +32,7 @@ export async function shareRecord(
 	const { ids, plan } = flightFile(flightIdOf(record));
 	const outcome = await flightApi.share({ record, recipientIds, removedIds, flight: plan ? { ids, plan } : undefined });
 	if (outcome.status === "ok") {
+		logRecord("sent", record);
 		void syncNow();
 	}
 	return outcome;

@@ -9,7 +9,7 @@ import { demand } from "@/services/api";
 import { newId } from "@/services/device";
 import { flightApi } from "@/services/flight-api";
 
-import { defineMessage } from "./pending";
+import { defineMessage } from "../outbox";
 import { createUserStore } from "../persisted";
 
 import { changeFlight, flightFile, flushFlights, putFlights, useFlights } from "./files";

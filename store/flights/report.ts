@@ -7,7 +7,7 @@ import type { ApiOutcome } from "@/services/api";
 import { flightApi } from "@/services/flight-api";
 import { readRecord } from "@/services/record-files";
 
-import { defineMessage } from "./pending";
+import { defineMessage } from "../outbox";
 import { useAccounts } from "../useSession";
 
 import { changeFlight, flightFile } from "./files";
