@@ -1,5 +1,14 @@
 import { type ReactNode, type Ref, useEffect, useRef } from "react";
-import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
+import {
+	FlatList,
+	type FlatListProps,
+	InteractionManager,
+	Platform,
+	ScrollView,
+	type ScrollViewProps,
+	StyleSheet,
+	View,
+} from "react-native";
 
 import { GAP, WIDTH } from "@/constants/metrics";
 
@@ -8,6 +17,10 @@ export const KEYBOARD_AWARE = {
 	automaticallyAdjustKeyboardInsets: true,
 	keyboardShouldPersistTaps: "handled",
 } as const;
+
+// In a browser, a list draws further rows in idle time, which Chromium can withhold for good after a turn of the
+// wheel. With a deadline it uses a timer.
+if (Platform.OS === "web") InteractionManager.setDeadline(50);
 
 type PageProps = ScrollViewProps & {
 	/** Uses the window's whole width. */
@@ -34,6 +47,9 @@ type ListPageProps<Item> = FlatListProps<Item> & {
 	topOn?: string;
 };
 
+/** Part of its row. A list loses its place when the window's edge falls in a flex gap, which belongs to no row. */
+const RowGap = () => <View style={styles.rowGap} />;
+
 /** A screen that is a list of any length: only the rows near the window are drawn. */
 export function ListPage<Item>({ toolbar, topOn, ...props }: ListPageProps<Item>) {
 	const list = useRef<FlatList<Item>>(null);
@@ -48,6 +64,9 @@ export function ListPage<Item>({ toolbar, topOn, ...props }: ListPageProps<Item>
 				initialNumToRender={10}
 				maxToRenderPerBatch={3}
 				windowSize={2}
+				ItemSeparatorComponent={RowGap}
+				ListHeaderComponentStyle={styles.header}
+				ListFooterComponentStyle={styles.footer}
 				{...props}
 				contentContainerStyle={[styles.content, styles.narrow, styles.list]}
 			/>
@@ -60,5 +79,8 @@ const styles = StyleSheet.create({
 	content: { flexGrow: 1, gap: GAP.normal, paddingHorizontal: GAP.wide, paddingVertical: GAP.normal },
 	narrow: { width: "100%", maxWidth: WIDTH.page, alignSelf: "center" },
 	toolbar: { gap: GAP.tight, paddingHorizontal: GAP.wide, paddingTop: GAP.normal },
-	list: { gap: GAP.close },
+	list: { gap: 0 },
+	rowGap: { height: GAP.close },
+	header: { paddingBottom: GAP.close },
+	footer: { paddingTop: GAP.close },
 });
