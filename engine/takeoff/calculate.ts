@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { WET_CODE } from "@/contract/conditions";
 import type { TakeoffTables } from "@/contract/database";
 import { isRefusal, type Refusal } from "@/contract/refusal";
@@ -99,7 +101,8 @@ function solve(database: Database, { section, input, run, setup, flaps, hasObsta
 	if (isRefusal(read)) return read;
 	const invalid = invalidReason(speeds, hasObstacles);
 
-	const verdict = {
+	// Each field is named, since a spread is slow enough to show in a whole airport's analysis.
+	return {
 		valid: !invalid,
 		invalidReason: invalid,
 		flap: flap.flap,
@@ -109,6 +112,22 @@ function solve(database: Database, { section, input, run, setup, flaps, hasObsta
 		assumedTempC: assumed.tempC,
 		highestAssumedTempC: choice.assumedC,
 		noAssumedTempReason: assumed.why,
+		vr: speeds.vr,
+		v2: speeds.v2,
+		v1Min: speeds.v1Min,
+		v1Max: speeds.v1Max,
+		v1Bal: speeds.v1Bal,
+		v1Default: speeds.v1Default,
+		v1Sel: speeds.v1Sel,
+		v1FitMin: speeds.v1FitMin,
+		v1FitMax: speeds.v1FitMax,
+		todM: speeds.todM,
+		torM: speeds.torM,
+		asdM: speeds.asdM,
+		balancedTodM: speeds.balancedTodM,
+		balancedAsdM: speeds.balancedAsdM,
+		stopMarginM: speeds.stopMarginM,
+		overrun: speeds.overrun,
 		requiredM,
 		field,
 		outputs: read.outputs,
@@ -126,12 +145,15 @@ function solve(database: Database, { section, input, run, setup, flaps, hasObsta
 		forFlight: file.forFlight,
 		input,
 	};
-	// A spread is slow enough to show in a whole airport's analysis.
-	return Object.assign(verdict, speeds);
 }
 
+let inputSchema: typeof takeoffInputSchema | undefined;
+
+/** Compiling saves a fifth of each takeoff, which adds up over an airport. A web page's security policy forbids it. */
+const compileInputSchema = () => (z.config().jitless ? takeoffInputSchema : z.compile(takeoffInputSchema));
+
 export function calculateTakeoff(database: Database, typed: TakeoffInput): TakeoffResult | Refusal {
-	const input = readInput(takeoffInputSchema, typed);
+	const input = readInput((inputSchema ??= compileInputSchema()), typed);
 	if (isRefusal(input)) return input;
 	const run = checkConditions(input) ?? takeoffRun(input.runway, input.shortening, input.intersection);
 	if (isRefusal(run)) return run;
