@@ -25,7 +25,7 @@ import {
 export const IN_FLIGHT_FACTOR = 1.15;
 
 const VAPP = { headwindShare: 0.5, addGust: true, minAddKt: 5, maxAddKt: 15 };
-const VAPP_ADD: ModelAxis = { of: "vappAddKt", points: [0, 20] };
+const VAPP_ADD: ModelAxis = { of: "vappAddKt", points: [0, VAPP.maxAddKt, 20] };
 const ISA_DEVIATION: ModelAxis = { of: "isaDevC", points: [-60, 0, 55] };
 const COARSE_ALTITUDE: ModelAxis = { of: "pressureAltFt", points: [-2000, 3000, 8500] };
 const DISTANCE_AXES = [WEIGHT, COARSE_ALTITUDE, WIND];
