@@ -5,16 +5,15 @@ import { idSchema, instantSchema, sha256Schema } from "./common";
 /** The highest format of published file that this version of the app reads. */
 export const READS_FORMAT = 2;
 
-/** What a tablet says of itself as it asks for the manifest. The first release says nothing. */
+/** The headers in which a tablet says what it is and holds, as it asks for the manifest. The first release sends none. */
 export const tabletReportSchema = z
 	.object({
-		appVersion: z.string().max(40),
-		readsFormat: z.coerce.number().int().min(1).max(1000),
-		/** Of the manifest whose calculation data it holds whole. */
-		dataStamp: sha256Schema,
-		/** The `revision` and `revisedAt` of the manifest that it holds. */
-		revision: idSchema,
-		revisedAt: instantSchema,
+		"app-version": z.string().max(40),
+		"reads-format": z.coerce.number().int().min(1).max(1000),
+		// These three are from the manifest that it holds.
+		"held-data-stamp": sha256Schema,
+		"held-revision": idSchema,
+		"held-revised-at": instantSchema,
 	})
 	.partial();
 

@@ -25,6 +25,7 @@ export interface ApiRequest<Value> {
 	method?: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 	path: string;
 	query?: Record<string, string | number | undefined>;
+	headers?: Record<string, string | number | undefined>;
 	/** JSON, or `FormData` for an upload. */
 	body?: unknown;
 	/** What the reply must be. A 204 or a 304 is read as `undefined`, so `z.void()` suits a call with no reply. */
@@ -70,6 +71,7 @@ async function send(call: ApiRequest<unknown>): Promise<AxiosResponse<unknown>> 
 		params: call.query,
 		data: call.body,
 		headers: {
+			...call.headers,
 			...headers,
 			...(call.etag ? { "If-None-Match": call.etag } : {}),
 			// Left alone, axios calls an empty POST a form, which the server refuses.

@@ -20,8 +20,8 @@ export const crewApi = {
 	findDisabled: (userIds: string[], signal: AbortSignal) =>
 		request({ method: "POST", path: "/auth/disabled", body: { userIds }, signal, reply: userIdsSchema }),
 
-	fetchManifest: (query: TabletReport, etag: string | null, signal: AbortSignal) =>
-		request({ path: "/package", query, etag, signal, reply: manifestSchema.optional() }),
+	fetchManifest: (headers: TabletReport, etag: string | null, signal: AbortSignal) =>
+		request({ path: "/package", headers, etag, signal, reply: manifestSchema.optional() }),
 
 	defer: (body: DeferralRequest, signal: AbortSignal) =>
 		request({ method: "POST", path: "/deferrals", body, signal, reply: deferralSchema }),

@@ -73,8 +73,8 @@ test("a tablet that was away until after the confirmation takes the server's dat
 	server.defer({ melItemNumber: BRAKE });
 	publishAirports("2");
 	await restore();
-	const another = new URLSearchParams({ revision: server.fleet.id, revisedAt: manifest().revisedAt });
-	server.call("copilot", "GET", `/package?${another}`);
+	const headers = { "held-revision": server.fleet.id, "held-revised-at": manifest().revisedAt };
+	server.run("answerFor", "copilot", { method: "GET", path: "/package", headers });
 	confirm();
 	await syncNow();
 	expect([versionOf("airports"), manifest().restore, server.openDeferrals().length]).toEqual(["1", undefined, 1]);

@@ -33,7 +33,13 @@ export interface Offer {
 /** It also tells the server what this tablet holds. */
 export async function fetchManifest(signal: AbortSignal, etag = usePackage.getState().etag) {
 	const { dataStamp, revision, revisedAt } = usePackage.getState().manifest ?? {};
-	const report = { appVersion: APP_VERSION, readsFormat: READS_FORMAT, dataStamp, revision, revisedAt };
+	const report = {
+		"app-version": APP_VERSION,
+		"reads-format": READS_FORMAT,
+		"held-data-stamp": dataStamp,
+		"held-revision": revision,
+		"held-revised-at": revisedAt,
+	};
 	return demand(await crewApi.fetchManifest(report, etag, signal));
 }
 

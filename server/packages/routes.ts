@@ -36,17 +36,17 @@ export const packageRoutes: Routes = async (api, backend) => {
 		{
 			schema: {
 				summary: "The manifest: the user's aircraft, with their files and open deferrals",
-				description: "It counts as the user's last sync. A tablet says in the query what it is and what it holds.",
-				querystring: tabletReportSchema,
+				description: "It counts as the user's last sync.",
+				headers: tabletReportSchema,
 				response: { 200: manifestSchema, ...notModified },
 			},
 		},
-		async ({ caller, query }, reply) => {
-			await noteSync(db, caller.userId, query);
-			await noticeRestore(backend, caller, query);
+		async ({ caller, headers }, reply) => {
+			await noteSync(db, caller.userId, headers);
+			await noticeRestore(backend, caller, headers);
 			if (isUnchanged(reply, [MANIFEST_EDITION, caller.userId, caller.operatorRevision]))
 				return reply.code(304).send(undefined);
-			return readManifest(db, caller, query.revision);
+			return readManifest(db, caller, headers["held-revision"]);
 		},
 	);
 

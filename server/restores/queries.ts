@@ -21,7 +21,8 @@ async function isKnown(db: Db, operatorId: string, id: string): Promise<boolean>
 	return false;
 }
 
-export async function noticeRestore(backend: Backend, caller: Caller, { revision: id, revisedAt }: TabletReport) {
+export async function noticeRestore(backend: Backend, caller: Caller, report: TabletReport) {
+	const { "held-revision": id, "held-revised-at": revisedAt } = report;
 	const { operatorId, username } = caller;
 	if (!id || !revisedAt || id === caller.operatorRevision || (await isKnown(backend.db, operatorId, id))) return;
 

@@ -13,7 +13,11 @@ export const findLastSync = (db: Db, userId: string) =>
 
 /** A sync that has nothing new to report is written at most once a minute. */
 export async function noteSync(db: Db, userId: string, report: TabletReport) {
-	const { appVersion = null, readsFormat = 1, dataStamp = null } = report;
+	const {
+		"app-version": appVersion = null,
+		"reads-format": readsFormat = 1,
+		"held-data-stamp": dataStamp = null,
+	} = report;
 	const last = await findLastSync(db, userId);
 	const isSame = last?.appVersion === appVersion && last.dataStamp === dataStamp;
 	if (isSame && Date.now() - Date.parse(last.at) < millisecondsInMinute) return;

@@ -72,7 +72,7 @@ export async function openAirline(dataDir, units) {
 
 		async answerFor(username, request) {
 			const { token } = await signIn(db, { operatorCode: operator.code, username, password: SAMPLE_PASSWORD }, "");
-			return answer({ ...request, headers: { authorization: `Bearer ${token}` } });
+			return answer({ ...request, headers: { ...request.headers, authorization: `Bearer ${token}` } });
 		},
 
 		async backUp() {
