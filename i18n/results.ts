@@ -3,7 +3,7 @@ const list = (parts: string[]) => parts.join(", ");
 /** What the results of Takeoff and Landing both say. */
 export const results = {
 	title: "Result",
-	verdicts: { valid: "Valid", caution: "Check cautions", invalid: "Invalid", overweight: "Overweight" },
+	verdicts: { valid: "Valid", caution: "Caution", invalid: "Invalid", overweight: "Overweight" },
 	overweightBy: (excess: string) => `Overweight by ${excess}`,
 	figures: { flaps: "Flaps", limit: "Limit weight", weightMargin: "Weight margin", stopMargin: "Stop margin" },
 	noData: "No data",

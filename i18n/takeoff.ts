@@ -56,6 +56,7 @@ export const takeoff = {
 		flapSetting: (flap: string) => `Flaps ${flap}`,
 		closed: "Closed by NOTAM",
 		shortened: "Shortened by NOTAM",
+		notShortened: "NOTAM shortening not applied",
 		unreadable: "Check its entries",
 	},
 	cost: {

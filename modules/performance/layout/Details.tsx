@@ -7,6 +7,7 @@ import { KEYBOARD_AWARE } from "@/components/Page";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
 import { useFormFactor } from "@/hooks/useFormFactor";
+import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
 const words = text.results.views;
@@ -20,6 +21,8 @@ type Props = { /** `null` until there is a runway to draw. */ diagram: ReactNode
 /** The diagram or one side table, each a tap away. A phone has them one under another. */
 export function Details({ diagram, tables }: Props) {
 	const [chosen, setChosen] = useState(DIAGRAM);
+	const [isScrolled, setScrolled] = useState(false);
+	const palette = usePalette();
 	const table = tables.find(({ id }) => id === chosen);
 	if (useFormFactor() === "phone") {
 		return (
@@ -31,13 +34,17 @@ export function Details({ diagram, tables }: Props) {
 			</>
 		);
 	}
+	function show(id: string) {
+		if (id !== chosen) setScrolled(false);
+		setChosen(id);
+	}
 	const views = [{ value: DIAGRAM, label: words.diagram }, ...tables.map(({ id, label }) => ({ value: id, label }))];
 	return (
 		<Panel style={StyleSheet.absoluteFill}>
-			<View style={[styles.views, !table && styles.overDiagram]}>
-				<ChipChoice label={words.title} options={views} value={table?.id ?? DIAGRAM} onChange={setChosen} />
+			<View style={[styles.views, !table && styles.overDiagram, isScrolled && { width: "100%", backgroundColor: palette.card }]}>
+				<ChipChoice label={words.title} options={views} value={table?.id ?? DIAGRAM} onChange={show} />
 			</View>
-			<ScrollView {...KEYBOARD_AWARE} key={table?.id} tabIndex={0} contentContainerStyle={styles.content}>
+			<ScrollView {...KEYBOARD_AWARE} key={table?.id} tabIndex={0} onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)} scrollEventThrottle={50} contentContainerStyle={styles.content}>
 				{table?.content ?? diagram ?? (
 					<Text tone="muted" style={styles.hint}>
 						{words.needsRunway}
@@ -56,6 +63,7 @@ export function Panel({ style, ...props }: ViewProps) {
 const styles = StyleSheet.create({
 	panel: { padding: 0, gap: 0, overflow: "hidden" },
 	views: { paddingHorizontal: GAP.close },
+	// The diagram keeps this corner free, until it is scrolled.
 	overDiagram: { position: "absolute", zIndex: 1 },
 	content: { flexGrow: 1 },
 	hint: { margin: "auto" },

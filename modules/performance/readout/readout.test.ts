@@ -54,7 +54,7 @@ describe("a takeoff", () => {
 	test("gives the engine-out procedure, with its height as an altitude", () => {
 		const runway = { ...midvale.runways[0], engineOutProcedure: "Left to MID", accelerationHeightFt: 1000 };
 		const { engineOut } = takeoff(takeoffAt({ ...midvale, elevationFt: 240 }, "06", { runway }));
-		expect(engineOut).toBe("Left to MID · Acceleration altitude 1,240 ft");
+		expect(engineOut).toBe("Acceleration altitude 1,240 ft · Left to MID");
 	});
 
 	test("has a field length and its margin where the manual has no distances", () => {

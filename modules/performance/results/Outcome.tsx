@@ -6,7 +6,7 @@ import type { Readout } from "../readout/readout";
 import { ResultCard } from "./ResultCard";
 
 /** About as high as the first result will be. */
-const USUAL_HEIGHT = 250;
+const USUAL_HEIGHT = 220;
 
 type Props = { readout: Readout | null; /** Shown while there is no result. */ children: ReactNode };
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/Badge";
-import { Banner, SIGNAL_ICONS } from "@/components/Banner";
+import { SIGNAL_ICONS } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { Figure } from "@/components/Figure";
 import { Icon } from "@/components/Icon";
@@ -19,7 +19,7 @@ const words = text.results;
 export function ResultCard({ readout }: { readout: Readout }) {
 	const { heading, verdict, weather, faults, settings, details, engineOut, reminders, acknowledged } = readout;
 	return (
-		<Card role="region" aria-label={words.title} signal={verdict.signal === "good" ? undefined : verdict.signal}>
+		<Card role="region" aria-label={words.title} signal={verdict.signal === "good" ? undefined : verdict.signal} style={styles.card}>
 			<Column gap="hair">
 				<Row align="top">
 					{/* In parts, so that a narrow screen never breaks the line between a figure and its unit. */}
@@ -36,8 +36,11 @@ export function ResultCard({ readout }: { readout: Readout }) {
 					{joined(weather)}
 				</Text>
 			</Column>
-			{faults.map((fault, at) => (
-				<Banner key={at} signal="danger" {...fault} />
+			{faults.map(({ title, detail }, at) => (
+				<Text key={at} role="alert" look="strong" tone="danger">
+					{title}
+					{detail && <Text look="small">{`  ${detail}`}</Text>}
+				</Text>
 			))}
 			<Row wrap align="top" style={styles.figures}>
 				{settings.map((figure, at) => (
@@ -55,18 +58,16 @@ export function ResultCard({ readout }: { readout: Readout }) {
 					{engineOut}
 				</Text>
 			)}
-			<Row wrap gap="tight">
-				{reminders.map((reminder) => (
-					<Badge key={reminder.label} {...reminder} />
-				))}
-			</Row>
 			{acknowledged.map((line, at) => (
 				<Text key={at} look="small" tone="caution">
 					{line}
 				</Text>
 			))}
-			<Row wrap spread style={styles.footer}>
-				<Text look="small" tone="muted" style={styles.yielding}>
+			<Row wrap gap="tight">
+				{reminders.map((reminder) => (
+					<Badge key={reminder.label} {...reminder} />
+				))}
+				<Text look="small" tone="muted" style={styles.defaults}>
 					{joined(readout.defaults)}
 				</Text>
 				<Codes {...readout.codes} />
@@ -88,12 +89,12 @@ function VerdictMark({ label, signal }: Verdict) {
 
 export function Setting({ size, ...figure }: ReadoutFigure) {
 	const look = size === "words" ? "heading" : (size ?? "figure");
-	return <Figure {...figure} look={look} style={[styles.cell, !size && styles.onBaseline]} />;
+	return <Figure {...figure} look={look} style={[styles.cell, !figure.note && lowered[look]]} />;
 }
 
 function Codes(codes: ComparisonCodes) {
 	return (
-		<Row wrap gap="normal" role="group" aria-label={words.codes.title} style={[styles.footer, styles.yielding]}>
+		<Row wrap gap="normal" role="group" aria-label={words.codes.title} style={styles.codes}>
 			{(["runway", "weather", "aircraft"] as const).map((part) => (
 				<Text key={part} look="small" tone="muted">
 					{`${words.codes[part]} `}
@@ -104,14 +105,16 @@ function Codes(codes: ComparisonCodes) {
 	);
 }
 
+// These set a smaller figure on the speeds' baseline.
+const lowered = StyleSheet.create({ hero: {}, figure: { gap: 12 }, heading: { gap: 22 } });
+
 const styles = StyleSheet.create({
+	card: { gap: GAP.tight + GAP.hair, paddingVertical: GAP.close },
 	heading: { gap: 0 },
 	// As wide valid as invalid, or the heading could wrap anew and move the V1 slider under the finger.
 	verdict: { minWidth: 76, justifyContent: "flex-end" },
 	figures: { rowGap: GAP.tight },
 	cell: { flexGrow: 1, maxWidth: "100%" },
-	// Lowers a smaller figure to the speeds' baseline.
-	onBaseline: { gap: GAP.normal },
-	footer: { rowGap: 0 },
-	yielding: { flexShrink: 1 },
+	codes: { rowGap: 0, flexShrink: 1, marginLeft: "auto" },
+	defaults: { flexShrink: 1, marginRight: GAP.close },
 });

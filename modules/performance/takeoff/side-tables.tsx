@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import type { Runway } from "@/contract/airport";
 import { isRefusal } from "@/contract/refusal";
 import type { TakeoffInput } from "@/contract/takeoff";
@@ -29,7 +31,7 @@ export function takeoffSideTables(props: Props, flapInUse: string | null): SideT
 	const ratingId = ratingOption(section);
 	const rating = ratingId === null ? undefined : section.options?.[ratingId];
 	const tables = [
-		{ id: "runways", label: words.runways, content: <EveryRunway {...props} runways={airport.runways} /> },
+		{ id: "runways", label: words.runways, content: <EveryRunway key={airport.icao} {...props} runways={airport.runways} /> },
 		{ id: "flaps", label: words.flaps, content: <EveryFlap {...props} flaps={section.flaps} inUse={flapInUse} /> },
 	];
 	if (ratingId === null || !rating) return tables;
@@ -77,9 +79,12 @@ function EveryRating({ checkedForm, input, id, values, ...rating }: Props & Rati
 }
 
 function EveryRunway({ runways, ...props }: Props & { runways: Runway[] }) {
+	// The runway in use when the table opened comes first, and no row moves under a finger after that.
+	const [first] = useState(props.checkedForm.form.runway);
+	const ordered = [...runways.filter(({ ident }) => ident === first), ...runways.filter(({ ident }) => ident !== first)];
 	return (
 		<Alternatives label={words.everyRunway} changing={words.runway}>
-			{runways.map((runway) => (
+			{ordered.map((runway) => (
 				<Entries key={runway.ident} {...props} runway={runway} />
 			))}
 		</Alternatives>
@@ -95,7 +100,7 @@ function Entries({ checkedForm, input, runway }: Props & { runway: Runway }) {
 	const warning = [
 		closedRunways.includes(ident) && words.closed,
 		!asEntered && words.unreadable,
-		shortenedRunways.includes(ident) && words.shortened,
+		shortenedRunways.includes(ident) && (asEntered?.shortening ? words.shortened : words.notShortened),
 	].find(Boolean);
 	return [null, ...(runway.intersections ?? []).map(({ name }) => name)].map((intersection) => {
 		const run = asEntered && takeoffRun(asEntered.runway, asEntered.shortening, intersection);

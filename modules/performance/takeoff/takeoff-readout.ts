@@ -74,7 +74,7 @@ function distancesOf(result: TakeoffResult, unit: LengthUnit): ReadoutFigure[] {
 function engineOutOf({ input: { runway, elevationFt } }: TakeoffResult) {
 	const { engineOutProcedure, accelerationHeightFt: heightFt } = runway;
 	const altitude = heightFt !== undefined && `${formatNumber(elevationFt + heightFt, 0, "up")} ft`;
-	return joined([engineOutProcedure, altitude && words.accelerationAltitude(altitude)]) || undefined;
+	return joined([altitude && words.accelerationAltitude(altitude), engineOutProcedure]) || undefined;
 }
 
 function ownReminders(result: TakeoffResult) {

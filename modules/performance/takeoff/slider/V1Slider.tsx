@@ -43,6 +43,9 @@ export function V1Slider({ result, onChange, wasReset = false }: Props) {
 	const styles = useStyles();
 	return (
 		<View style={styles.slider}>
+			<Text look={message.tone === "muted" ? "small" : "smallStrong"} tone={message.tone} style={styles.message}>
+				{message.words}
+			</Text>
 			<View style={styles.control}>
 				<View style={styles.rail}>{gauge}</View>
 				{range ? (
@@ -51,9 +54,6 @@ export function V1Slider({ result, onChange, wasReset = false }: Props) {
 					<EmptyRail />
 				)}
 			</View>
-			<Text look={message.tone === "muted" ? "small" : "smallStrong"} tone={message.tone} style={styles.message}>
-				{message.words}
-			</Text>
 		</View>
 	);
 }
