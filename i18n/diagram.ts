@@ -38,7 +38,7 @@ export const diagram = {
 		down: "V1 down 1 kt",
 		up: "V1 up 1 kt",
 		balanced: (v1: number) => `Balanced ${v1}`,
-		fits: (from: number, to: number) => (from === to ? `Only ${from} kt is valid` : `Valid from ${from} to ${to} kt`),
+		fits: (from: number, to: number) => (from === to ? `Only ${from} kt fits` : `Fits from ${from} to ${to} kt`),
 		doesNotFit: (distance: string, length: string) => `Does not fit: ${distance} is ${length} too long`,
 		belowDefault: (v1: number) => `Not valid below ${v1} kt: a later lift-off may not clear the obstacles`,
 		waiting: "V1 comes with the result",

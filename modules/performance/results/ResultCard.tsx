@@ -8,6 +8,7 @@ import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
+import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 
 import type { ComparisonCodes } from "../readout/comparison-codes";
@@ -19,7 +20,12 @@ const words = text.results;
 export function ResultCard({ readout }: { readout: Readout }) {
 	const { heading, verdict, weather, faults, settings, details, engineOut, reminders, acknowledged } = readout;
 	return (
-		<Card role="region" aria-label={words.title} signal={verdict.signal === "good" ? undefined : verdict.signal} style={styles.card}>
+		<Card
+			role="region"
+			aria-label={words.title}
+			signal={verdict.signal === "good" ? undefined : verdict.signal}
+			style={styles.card}
+		>
 			<Column gap="hair">
 				<Row align="top">
 					{/* In parts, so that a narrow screen never breaks the line between a figure and its unit. */}
@@ -58,11 +64,11 @@ export function ResultCard({ readout }: { readout: Readout }) {
 					{engineOut}
 				</Text>
 			)}
-			{acknowledged.map((line, at) => (
-				<Text key={at} look="small" tone="caution">
-					{line}
+			{acknowledged.length > 0 && (
+				<Text look="small" tone="caution">
+					{acknowledged.join("\n")}
 				</Text>
-			))}
+			)}
 			<Row wrap gap="tight">
 				{reminders.map((reminder) => (
 					<Badge key={reminder.label} {...reminder} />
@@ -89,7 +95,8 @@ function VerdictMark({ label, signal }: Verdict) {
 
 export function Setting({ size, ...figure }: ReadoutFigure) {
 	const look = size === "words" ? "heading" : (size ?? "figure");
-	return <Figure {...figure} look={look} style={[styles.cell, !figure.note && lowered[look]]} />;
+	const inOneRow = useFormFactor() !== "phone";
+	return <Figure {...figure} look={look} style={[styles.cell, inOneRow && !figure.note && lowered[look]]} />;
 }
 
 function Codes(codes: ComparisonCodes) {

@@ -41,7 +41,7 @@ beforeEach(() => tick.mockClear());
 test("starts on the default V1, and marks the balanced one and the band that fits", async () => {
 	await show(<Live />);
 	expect(slider()).toHaveAccessibilityValue({ min: balanced.v1Min, max: balanced.v1Max, now: balanced.v1Default });
-	expect(screen.getByText(`Valid from ${balanced.v1FitMin} to ${balanced.v1FitMax} kt`)).toBeOnTheScreen();
+	expect(screen.getByText(`Fits from ${balanced.v1FitMin} to ${balanced.v1FitMax} kt`)).toBeOnTheScreen();
 	expect(screen.getByTestId("v1-balanced")).toHaveStyle({ left: xAt(balanced.v1Bal) - 1 });
 	expect(screen.getByTestId("v1-band")).toHaveStyle({ left: xAt(balanced.v1FitMin - 0.5) });
 });
@@ -85,7 +85,7 @@ test("a V1 that does not fit says by how much", async () => {
 test("with obstacles, a V1 below the default is not valid, though it fits", async () => {
 	await show(<Live ident="24" />);
 	const least = v1();
-	expect(screen.getByText(new RegExp(`^(Valid from|Only) ${least} `))).toBeOnTheScreen();
+	expect(screen.getByText(new RegExp(`^(Fits from|Only) ${least} `))).toBeOnTheScreen();
 	fireEvent.press(button("down"));
 	expect(screen.getByText(new RegExp(`^Not valid below ${least} kt.*obstacles$`))).toBeOnTheScreen();
 });
