@@ -40,8 +40,8 @@ test("acceptance 5: each braking distance is orange, or red past an LDA of 2,500
 test("an overweight return is saved as invalid, and opens as it was", async ({ page }) => {
 	await fillTakeoff(page, { Weight: "72000" });
 	await button(page, "Landing").click();
-	await page.getByRole("button", { name: /Immediate return/ }).click();
-	await expect(field(page, "Weight")).toHaveValue("72000");
+	await enter(page, { Landing: "Return" });
+	await expect(field(page, "Weight")).toHaveValue(/^72,?000$/);
 	await enter(page, { Flaps: "30" });
 	await tile(page, "Autobrake 3").click();
 	await expect(result(page)).toContainText(/LFPG 09R.*Overweight by 6,000 kg.*Autobrake 3/);
@@ -51,7 +51,7 @@ test("an overweight return is saved as invalid, and opens as it was", async ({ p
 	await button(page, "Save as invalid").click();
 	await expect(button(page, "Saved")).toBeDisabled();
 	await button(page, "History").click();
-	await page.getByRole("button", { name: /^Landing LFPG 09R/ }).click();
+	await page.getByRole("button", { name: /^(?!Delete).*LFPG 09R/ }).click();
 	await expect(result(page)).toHaveText(figures);
 	await expectAccessible(page);
 });

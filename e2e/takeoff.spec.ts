@@ -10,7 +10,7 @@ import {
 	signIn,
 } from "./support/crew";
 import { fillLoadsheet, finalise } from "./support/loadsheet";
-import { enter, expectFigures, fillTakeoff, result, tile, v1Slider } from "./support/performance";
+import { enter, expectFigures, fillTakeoff, result, showDetails, tile, v1Slider } from "./support/performance";
 import { expect, test } from "./support/test";
 
 test.beforeEach(async ({ page }) => {
@@ -65,7 +65,9 @@ test("a takeoff goes from the loadsheet and the METAR into History, and back", a
 	await enter(page, { Airport: "lfpg", "Runway condition": "Dry" });
 	await page.getByRole("button", { name: /^Fill from METAR/ }).click();
 	await expect(field(page, "Wind °M")).toHaveValue("089/08");
+	await showDetails(page, "Runways");
 	await tile(page, "09R K3").click();
+	await showDetails(page, "Diagram");
 	await expect(result(page)).toContainText(/LFPG 09R from K3 · TORA 3,300 m · dry · 64,200 kg.*PRELIMINARY/);
 
 	await fillLoadsheet(page, { "Hold 2": 900 });
@@ -77,6 +79,7 @@ test("a takeoff goes from the loadsheet and the METAR into History, and back", a
 	await expect(result(page)).toContainText(/Trim.*Loadsheet edition 1/);
 
 	await v1Slider(page).press("ArrowLeft");
+	const v1 = await figure(page, "V1").textContent();
 	const figures = await result(page).textContent();
 	await button(page, "Save").click();
 	await expect(button(page, "Saved")).toBeDisabled();
@@ -92,6 +95,7 @@ test("a takeoff goes from the loadsheet and the METAR into History, and back", a
 	await button(page.getByRole("dialog"), "Duplicate").click();
 	await expect(field(page, "Airport")).toHaveValue("LFPG");
 	await expect(result(page)).toContainText("LFPG 09R from K3 · TORA 3,300 m · dry · 64,300 kg");
+	await expect(figure(page, "V1")).toHaveText(v1);
 });
 
 test("on a phone, Calculate points to what is missing and then brings the speeds into view", async ({ page }) => {

@@ -1,5 +1,5 @@
 import { chooseAircraft, expectAccessible, field, shown, signIn } from "./support/crew";
-import { fillLanding, fillTakeoff, result, tile } from "./support/performance";
+import { fillLanding, fillTakeoff, result } from "./support/performance";
 import { expect, test } from "./support/test";
 
 test.beforeEach(async ({ page }) => {
@@ -7,35 +7,35 @@ test.beforeEach(async ({ page }) => {
 	await chooseAircraft(page, "F-DEMA");
 });
 
-/** The words that are drawn on the page, then those that a screen reader finds. */
-async function wordsOn(page) {
-	const drawn = await page.evaluate(() => {
-		const isClipped = (part) =>
-			part && (getComputedStyle(part).clipPath === "inset(50%)" || isClipped(part.parentElement));
-		return [...document.querySelectorAll("span")]
-			.filter((span) => span.checkVisibility({ visibilityProperty: true }) && !isClipped(span))
-			.map((span) => span.textContent);
-	});
-	return [...drawn, await page.locator("body").ariaSnapshot()].join("\n");
-}
+/** Every word in the page, hidden or not, with the labels that a screen reader finds. */
+const wordsOn = (page) =>
+	page.evaluate(() =>
+		[...document.querySelectorAll("#root *")]
+			.map((part) =>
+				[part.ariaLabel, part.ariaValueText, part.children.length === 0 && part.textContent].filter(Boolean).join(" "),
+			)
+			.join("\n"),
+	);
 
 const SCREENS = [
-	["Takeoff", fillTakeoff, "Flaps 5", /\bV1 \d|TOD \d|ASD \d|STRUCT|Valid\b/i],
-	["Landing", fillLanding, "Autobrake 3", /VREF|Margin|Lowest|Valid\b/i],
+	["Takeoff", fillTakeoff, /\bV1 \d|TOD \d|ASD \d|STRUCT|Valid\b/i],
+	["Landing", fillLanding, /VREF|Margin|Lowest|Valid\b/i],
 ];
 
-for (const [name, fill, option, figures] of SCREENS) {
+for (const [name, fill, figures] of SCREENS) {
 	test(`${name}: an emptied field takes every figure away, and moves nothing`, async ({ page }) => {
-		const places = () => Promise.all([field(page, "Weight"), tile(page, option)].map((part) => part.boundingBox()));
+		const diagram = page.getByRole("img", { name: /^Diagram of/ });
+		const places = () => Promise.all([field(page, "Weight"), diagram].map((part) => part.boundingBox()));
 		const words = () => wordsOn(page);
 		await fill(page, { Weight: "61200" });
-		await expect(tile(page, option)).toContainText(/\d,\d{3}/);
+		await expect(result(page)).toContainText("Valid");
+		await expect(result(page)).not.toContainText("not checked");
 		expect(await words()).toMatch(figures);
 		const before = await places();
 
 		await field(page, "Wind °M").fill("");
 		expect(await words()).not.toMatch(figures);
-		expect(await words()).not.toMatch(/61,200/);
+		expect(await words()).not.toMatch(/61,200 kg/);
 		expect(await places()).toEqual(before);
 		await expectAccessible(page);
 

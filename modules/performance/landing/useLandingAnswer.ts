@@ -1,7 +1,8 @@
-import type { LandingInput } from "@/contract/landing";
+import { type LandingInput, landingInputSchema } from "@/contract/landing";
 import { isRefusal } from "@/contract/refusal";
 import { calculateLanding, worstRunwayCode } from "@/engine";
 import { digest } from "@/engine/flight/digest";
+import { useCalculationLog } from "@/hooks/useCalculationLog";
 import type { AircraftData } from "@/hooks/useDatabase";
 
 import { useSideTableInput } from "../useSideTableInput";
@@ -15,5 +16,8 @@ export function useLandingAnswer(aircraftData: AircraftData, input: LandingInput
 		input && answer && !isRefusal(answer)
 			? ({ kind: "landing", result: answer, worstCode: worstRunwayCode(database, input).code } as const)
 			: null;
+	// As a result has it, without the runway's drawing.
+	const logged = input && (landing?.result.input ?? landingInputSchema.safeParse(input).data);
+	useCalculationLog("landing", aircraftData, logged && answer ? { input: logged, answer } : null);
 	return { answer, landing, sideInput };
 }

@@ -26,13 +26,21 @@ const WET_MAX_DEPTH_MM = 3;
 
 type Props = { checkedForm: CheckedForm; gaps: Gap[]; answer: object | null; children?: ReactNode };
 
+/** The engine works in whole kg, which in pounds is not the figure that was typed. */
+function asTyped(refusal: Refusal, weightKg: number | undefined): Refusal {
+	const isWeight = refusal.refused === "OUTSIDE_DATA" && refusal.reason === "range" && refusal.variable === "weightKg";
+	return isWeight && weightKg !== undefined ? { ...refusal, value: weightKg } : refusal;
+}
+
 /** Stands in the result's place, and says what is missing or why there is no answer. */
 export function NoResult({ checkedForm, gaps, answer, children }: Props) {
-	const { aircraftData, edit, remarks, deferrals } = checkedForm;
+	const { aircraftData, edit, parsed, remarks, deferrals } = checkedForm;
 	const refusal = answer && isRefusal(answer) ? answer : null;
 	const units = useUnits();
 	const penalties = penaltiesReminder({ remarks, deferrals });
-	const lines = refusal ? [refusalDetail(refusal, aircraftData.database, units)] : describeGaps(gaps);
+	const lines = refusal
+		? [refusalDetail(asTyped(refusal, parsed.weightKg), aircraftData.database, units)]
+		: describeGaps(gaps);
 	return (
 		<Card role="region" aria-label={words.title} signal={refusal ? "danger" : undefined} style={styles.card}>
 			<Row wrap gap="wide">

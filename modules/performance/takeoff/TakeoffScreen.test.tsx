@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
+import { buildSampleWeather } from "@/sample/weather-reports";
 import { startApp } from "@/store/account";
 import { flushStores } from "@/store/persisted";
 import { syncNow } from "@/store/sync";
@@ -75,6 +76,7 @@ describe("the figures", () => {
 	});
 
 	test("are amber until a caution is acknowledged", async () => {
+		server.postWeather(buildSampleWeather(new Date()));
 		await enter({ ...DEPARTURE, OAT: "-15" });
 		await screen.findByText("Acknowledge");
 		expect(result()).toHaveTextContent(/Caution/);
@@ -84,7 +86,7 @@ describe("the figures", () => {
 	});
 
 	test("keep to the registration's own maximum", async () => {
-		server.editAircraft({ limits: { maxTakeoffKg: 70_000 } });
+		server.editAircraft({ limits: JSON.stringify({ maxTakeoffKg: 70_000 }) });
 		await act(syncNow);
 		await enter({ ...DEPARTURE, Weight: "70500" });
 		expect(result()).toHaveTextContent(/Overweight by 500 kg.*70,000 kg STRUCTURAL/);
@@ -185,6 +187,7 @@ describe("the runway analysis", () => {
 	});
 
 	test("marks a runway that a notice closes or shortens", async () => {
+		server.postWeather(buildSampleWeather(new Date()));
 		await enter({ ...DEPARTURE, Details: "Runways" });
 		expect(await within(tile("08R full")).findByText("Closed by NOTAM")).toBeOnTheScreen();
 		expect(tile("08L full")).toHaveTextContent(/NOTAM shortening not applied/);

@@ -1,6 +1,7 @@
 import { isRefusal } from "@/contract/refusal";
-import type { TakeoffInput } from "@/contract/takeoff";
+import { type TakeoffInput, takeoffInputSchema } from "@/contract/takeoff";
 import { calculateTakeoff } from "@/engine";
+import { useCalculationLog } from "@/hooks/useCalculationLog";
 import type { AircraftData } from "@/hooks/useDatabase";
 
 import { useSideTableInput } from "../useSideTableInput";
@@ -12,6 +13,10 @@ export function useTakeoffAnswer(aircraftData: AircraftData, input: TakeoffInput
 	const inputsKey = inputsKeyOf(aircraftData.entry.checksum, input);
 	const v1 = useChosenV1(inputsKey);
 	const answer = input && calculateTakeoff(aircraftData.database, { ...input, v1Sel: v1.knots });
+	const result = answer && !isRefusal(answer) ? answer : null;
+	// As a result has it, without the runway's drawing.
+	const logged = input && (result?.input ?? takeoffInputSchema.safeParse(input).data);
+	useCalculationLog("takeoff", aircraftData, logged && answer ? { input: logged, answer } : null);
 	const sideInput = useSideTableInput(input, inputsKey, answer);
-	return { answer, result: answer && !isRefusal(answer) ? answer : null, v1, sideInput };
+	return { answer, result, v1, sideInput };
 }
