@@ -3,9 +3,10 @@ import { act, fireEvent, render, screen, within } from "@testing-library/react-n
 import { Platform } from "react-native";
 import Toast from "react-native-toast-message";
 
-import { scopeKey, useCockpit } from "@/store/useCockpit";
-import { usePackage } from "@/store/usePackage";
-import { signedInUser } from "@/store/useSession";
+import { useCockpit } from "@/store/useCockpit";
+import { saveRecord, useRecords } from "@/store/useRecords";
+
+import { loadsheetRecord } from "./records";
 
 // A pilot's hands and eyes on the Takeoff and Landing screens.
 
@@ -66,17 +67,29 @@ export const numberIn = (name) =>
 			.props.children[0].replaceAll(",", ""),
 	);
 
-export function currentScope() {
-	const { aircraftId, flight } = useCockpit.getState();
-	const { registration } = usePackage.getState().manifest.aircraft.find(({ id }) => id === aircraftId);
-	return scopeKey(signedInUser().id, registration, flight);
+/** Puts the flight's next edition in force, with these figures. */
+export async function finaliseSheet(
+	server,
+	{ towKg = 72_900, lwKg = 61_200, trim = 5.2, macPct = 24, edition = 1 } = {},
+) {
+	const { flight, flightId } = useCockpit.getState();
+	const earlierSheetIds = useRecords.getState().summaries.flatMap(({ kind, id }) => (kind === "loadsheet" ? id : []));
+	const record = loadsheetRecord(server, { flight, flightId, earlierSheetIds, edition });
+	const { phases } = record.result;
+	phases.takeoff.weightKg = towKg;
+	phases.landing.weightKg = lwKg;
+	Object.assign(record.result, { tow: towKg, lw: lwKg, trim, cgTow: macPct });
+	await act(() => saveRecord(record));
+	await settle();
+	return record;
 }
 
-export const loadsheet = (change = {}) => ({
-	sheetId: "7d0b6a0e-4c0e-4b56-9d0e-3f6d1f0c2a11",
-	...{ edition: 1, standing: "final", towKg: 72_900, lwKg: 61_200, trim: 5.24 },
-	...change,
-});
+/** A caution's buttons rest for a moment after each tap. */
+export async function answerCaution(name = "Acknowledge") {
+	const [button] = await screen.findAllByRole("button", { name, disabled: false }, { timeout: 5000 });
+	await act(async () => fireEvent.press(button));
+	await settle();
+}
 
 /** A report as the server gives it. `groups` follow the time. */
 export function metar(icao, groups, minutesOld = 10) {
