@@ -43,7 +43,7 @@ export const chooseRunway =
 
 export const closeRunway =
 	(ident: string, closure: Closure | null): Change =>
-	({ closures }) => ({ closures: withClosure(closures, ident, closure) });
+	(form) => ({ closures: withClosure(form.closures, ident, closure), acknowledged: lapse(form, ["shortened"]) });
 
 export const setObstacles =
 	(ident: string, added: TemporaryObstacle[]): Change =>
