@@ -17,7 +17,8 @@ export interface Figures {
 
 function describe(kind: LogEntry["kind"], aircraftData: AircraftData, { input, answer }: Figures): Calculation {
 	const { aircraft, flight, database, deferrals } = newRecordHeader(aircraftData, true);
-	return { kind, aircraft, flight, database, input: { deferrals, ...input }, answer: { ...answer } };
+	// A result carries its own input, which need not be logged twice.
+	return { kind, aircraft, flight, database, input: { deferrals, ...input }, answer: { ...answer, input: undefined } };
 }
 
 /** For figures that are used without being saved. */

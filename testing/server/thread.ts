@@ -19,7 +19,10 @@ const worker = new Worker(`require("tsx/cjs"); require(${JSON.stringify(path.joi
 export function callServer(name, args, now = Date.now()) {
 	Atomics.store(answered, 0, 0);
 	port.postMessage({ name, args, now });
-	if (Atomics.wait(answered, 0, 0, GIVE_UP_MS) === "timed-out") throw new Error(`The server did not answer ${name}`);
+	// The last call's notification can come late, so the flag decides.
+	while (Atomics.load(answered, 0) === 0) {
+		if (Atomics.wait(answered, 0, 0, GIVE_UP_MS) === "timed-out") throw new Error(`The server did not answer ${name}`);
+	}
 	const { value, error } = receiveMessageOnPort(port).message;
 	if (error) throw new Error(error);
 	return value;
