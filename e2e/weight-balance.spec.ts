@@ -1,5 +1,3 @@
-import { PDFDocument } from "pdf-lib";
-
 import { lightPalette } from "@/constants/palettes";
 import { hasSharedData, NO_SHARED_DATA, readSharedJson } from "@/testing/shared-data";
 
@@ -17,22 +15,21 @@ import {
 	shown,
 	signIn,
 } from "./support/crew";
-import { addAircraft, CARGO_AFT, fillLoadsheet, finalise, printedPage, toPdf } from "./support/loadsheet";
+import { addAircraft, CARGO_AFT, fillLoadsheet, finalise, pageCount, printedPage } from "./support/loadsheet";
 import { expect, test } from "./support/test";
 
-const pageCount = async (context, html) => (await PDFDocument.load(await toPdf(context, html))).getPageCount();
-
-function expectPoint(page, phase, hex) {
-	const channels = hex.match(/\w\w/g).map((pair) => parseInt(pair, 16));
-	return expect(page.getByTestId(`point-${phase}`)).toHaveCSS("background-color", `rgb(${channels.join(", ")})`);
-}
+const expectPoint = (page, phase, colour) => expect(page.getByTestId(`point-${phase}`)).toHaveAttribute("fill", colour);
 
 /** Whether the takeoff point lies within the outline that the chart library drew, as the browser has laid them out. */
 const takeoffIsDrawnInside = (page) =>
 	page.evaluate((stroke) => {
 		const outline = document.querySelector(`[data-testid="envelope-outlines"] path[stroke="${stroke}"]`);
-		const { x, y, width, height } = document.querySelector('[data-testid="point-takeoff"]').getBoundingClientRect();
-		const centre = new DOMPoint(x + width / 2, y + height / 2);
+		const point = document.querySelector('[data-testid="point-takeoff"]');
+		const [x, y] = point
+			.getAttribute("d")
+			.match(/[\d.]+/g)
+			.map(Number);
+		const centre = new DOMPoint(x, y).matrixTransform(point.getScreenCTM());
 		return outline?.isPointInFill(centre.matrixTransform(outline.getScreenCTM().inverse()));
 	}, lightPalette.accent);
 
@@ -44,7 +41,7 @@ test("acceptance 6: a CG outside the envelope blocks finalising, and its point i
 	await expect(field(page, "Hold 4")).toHaveValue("1500");
 
 	await button(page, "Finalise").click();
-	await expect(page.getByText("Cannot finalise")).toHaveCount(2);
+	await expect(shown(page, "Cannot finalise")).toBeVisible();
 	await expect(shown(page, "Zero-fuel CG is 4.7 %MAC aft of its limit of 31.8.")).toBeVisible();
 	await expect(page.getByRole("dialog")).toHaveCount(0);
 	await expectPoint(page, "zeroFuel", lightPalette.danger);
@@ -53,7 +50,7 @@ test("acceptance 6: a CG outside the envelope blocks finalising, and its point i
 
 	await expect(shown(page, "Move 600 kg from hold 4 to hold 1.")).toBeVisible();
 	await button(page, "Apply").click();
-	await expectPoint(page, "zeroFuel", lightPalette.good);
+	await expectPoint(page, "zeroFuel", lightPalette.zeroFuel);
 	await finalise(page);
 });
 
@@ -74,7 +71,7 @@ test("the chart agrees with the figures on each side of an edge", async ({ page 
 	];
 	for (const [entries, inside] of nearEdges) {
 		await fillIn(page, entries);
-		await expectPoint(page, "takeoff", lightPalette[inside ? "good" : "danger"]);
+		await expectPoint(page, "takeoff", lightPalette[inside ? "accent" : "danger"]);
 		await expect.poll(() => takeoffIsDrawnInside(page), JSON.stringify(entries)).toBe(inside);
 	}
 });
@@ -82,10 +79,8 @@ test("the chart agrees with the figures on each side of an edge", async ({ page 
 test("a sheet is changed at the last minute, printed, superseded and duplicated", async ({ page, context }) => {
 	await signIn(page);
 	await chooseAircraft(page, "F-DEMA");
-	await fillLoadsheet(page);
 	await setFlight(page, "FC214", "LFPG", "EGLL");
-	await openTab(page, "Weight");
-	await button(page, "It is this flight's").click();
+	await fillLoadsheet(page);
 	await button(page, "Finalise").click();
 	await field(page, "Commander").fill("Test commander");
 	await button(page, "Confirm and finalise").dblclick();
@@ -107,8 +102,8 @@ test("a sheet is changed at the last minute, printed, superseded and duplicated"
 	await fillIn(page, { "Block fuel": 7500 });
 	await finalise(page);
 	await button(page, "History").click();
-	await expect(page.getByRole("button", { name: /^Loadsheet/ })).toHaveCount(2);
-	await page.getByRole("button", { name: /^Loadsheet.*Superseded/ }).click();
+	await expect(page.getByRole("button", { name: /^Loadsheet/ })).toHaveCount(3);
+	await page.getByRole("button", { name: /^Loadsheet.*last-minute change 1.*Superseded/ }).click();
 	await expect(figure(page, "TOW")).toContainText("64,368");
 	expect(await printedPage(page)).toContain("SUPERSEDED");
 	await expectAccessible(page);

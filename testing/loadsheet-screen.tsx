@@ -1,6 +1,9 @@
 import { act, configure, fireEvent, render, screen, within } from "@testing-library/react-native";
 
+import { Select } from "@/components/Select";
 import { WeightBalanceScreen } from "@/modules/weight-balance/WeightBalanceScreen";
+import { startApp } from "@/store/account";
+import { flushStores } from "@/store/persisted";
 
 import { signedIn } from "./signed-in";
 
@@ -40,11 +43,27 @@ export async function openWithLoad(overrides = {}, options = {}) {
 	return server;
 }
 
-export async function finalise(edition = 1) {
+export async function restart() {
+	await flushStores();
+	screen.unmount();
+	await startApp();
+	await showScreen();
+}
+
+export const layOutChart = () =>
+	fireEvent(screen.getByTestId("envelope-chart"), "layout", { nativeEvent: { layout: { width: 480, height: 450 } } });
+
+/** Picks from the first list of this name. */
+export function choose(label, value) {
+	const list = screen.UNSAFE_getAllByType(Select).find(({ props }) => props.label === label);
+	fireEvent(list, "change", value);
+}
+
+export async function finalise(edition = 1, standing = `Final: edition ${edition}`) {
 	await tap("Finalise");
 	type({ Commander: "Test commander" });
 	await tap("Confirm and finalise");
-	await screen.findByText(`Final: edition ${edition}`);
+	await screen.findByText(standing);
 }
 
 export const expectFigure = (label, words) => expect(within(figure(label)).getByText(words)).toBeOnTheScreen();

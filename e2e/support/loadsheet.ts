@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { PDFDocument } from "pdf-lib";
 
 import { button, field, fillIn, openTab, shown } from "./crew";
 import { publish } from "./server";
@@ -53,3 +54,5 @@ export async function toPdf(context, html) {
 	await tab.close();
 	return pdf;
 }
+
+export const pageCount = async (context, html) => (await PDFDocument.load(await toPdf(context, html))).getPageCount();

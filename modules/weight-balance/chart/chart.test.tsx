@@ -9,7 +9,7 @@ import { anyInput, loadingDatabase, MAC_ENVELOPE, ROW_BY_ROW, sheetWith } from "
 
 import { EnvelopeChart } from "./EnvelopeChart";
 import { compartments } from "./aircraft-shape";
-import { marksOf } from "./marks";
+import { marksOf, maximumLines } from "./marks";
 import { MARGIN, scaleFor } from "./scale";
 
 jest.mock("expo-router", () => ({}));
@@ -35,9 +35,9 @@ describe.each([
 
 	function expectAgreement(sheet, unit) {
 		const scale = scaleFor(outlines, SIZE, unit);
-		for (const mark of marksOf(sheet, scale)) {
+		for (const mark of marksOf(sheet, scale).filter(({ phase }) => phase !== "ramp")) {
 			const corners = outlines.find(({ phase }) => phase === mark.phase).points.map(scale.place);
-			expect([encloses(corners, mark), mark.inside]).toEqual(Array(2).fill(sheet.phases[mark.phase].inside));
+			expect([encloses(corners, mark), mark.isSound]).toEqual(Array(2).fill(sheet.phases[mark.phase].inside));
 		}
 	}
 
@@ -74,19 +74,43 @@ describe.each([
 test("a point far outside stays in view, with labels that do not overlap", () => {
 	const scale = scaleFor(envelopeOutlines(loadingDatabase()), SIZE, "kg");
 	const marks = marksOf(sheetWith({ dow: 423_000, doi: 4150 }), scale);
-	expect(marks.map(({ x, y }) => [x, y])).toEqual(Array(3).fill([SIZE.width - MARGIN.right, MARGIN.top]));
-	expect(marks.map(({ label }) => label.words)).toEqual(["ZFW off scale", "LW off scale", "TOW off scale"]);
+	expect(marks.map(({ x, y }) => [x, y])).toEqual(Array(4).fill([SIZE.width - MARGIN.right, MARGIN.top]));
+	expect(marks.map(({ label }) => label.words)).toEqual([
+		"ZFW off scale",
+		"LW off scale",
+		"TOW off scale",
+		"Ramp off scale",
+	]);
 	const heights = marks.map(({ label }) => label.y);
-	expect(Math.min(heights[0] - heights[1], heights[1] - heights[2], heights[2])).toBeGreaterThanOrEqual(12);
+	expect(
+		Math.min(heights[0] - heights[1], heights[1] - heights[2], heights[2] - heights[3], heights[3]),
+	).toBeGreaterThanOrEqual(12);
+});
+
+test("every maximum in use is drawn, and a point above one is red though it is inside its envelope", () => {
+	const scale = scaleFor(envelopeOutlines(loadingDatabase()), SIZE, "kg");
+	const sheet = sheetWith({ maxTakeoffKg: 64_000, maxLandingKg: 62_100, limits: { maxZeroFuelKg: 61_000 } });
+	const lines = maximumLines(sheet, scale, "kg");
+	expect(lines.map(({ words, isOver }) => [words, isOver])).toEqual([
+		["Max ramp 78,250", false],
+		["Takeoff limit 64,000", true],
+		["Landing limit 62,100", false],
+		["MZFW 61,000", false],
+	]);
+	lines.slice(1).forEach(({ labelY }, at) => expect(labelY - lines[at].labelY).toBeGreaterThanOrEqual(13));
+	const takeoff = marksOf(sheet, scale).at(-1);
+	expect(takeoff).toMatchObject({ isSound: false, label: { words: "TOW over" } });
+	expect(takeoff.y).toBeLessThan(lines[1].y);
 });
 
 test("the chart library draws each outline on the points' scale, and a point outside is red", async () => {
 	const { file } = loadingDatabase();
-	render(<EnvelopeChart balance={file} result={sheetWith({ doi: 62 })} unit="kg" />);
+	render(<EnvelopeChart balance={file} result={sheetWith({ doi: 62 })} unit="kg" front="landing" />);
 	fireEvent(screen.getByTestId("envelope-chart"), "layout", { nativeEvent: { layout: SIZE } });
 	await screen.findByLabelText("CG envelope chart. ZFW outside. LW. TOW");
-	expect(screen.getByTestId("point-zeroFuel")).toHaveStyle({ backgroundColor: lightPalette.danger });
-	expect(screen.getByTestId("point-takeoff")).toHaveStyle({ backgroundColor: lightPalette.good });
+	const fillOf = (phase) =>
+		screen.UNSAFE_getAllByType(Path).find(({ props }) => props.testID === `point-${phase}`).props.fill;
+	expect([fillOf("zeroFuel"), fillOf("takeoff")]).toEqual([lightPalette.danger, lightPalette.accent]);
 
 	const outlines = envelopeOutlines({ file });
 	const scale = scaleFor(outlines, SIZE, "kg");

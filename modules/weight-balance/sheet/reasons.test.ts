@@ -2,7 +2,7 @@ import { loadingDatabase, LOADING_FILE, sheetWith } from "@/testing/loadsheets";
 
 import { describeReasons, fieldsAtFault } from "./reasons";
 
-const said = (sheet, unit = "kg") => describeReasons(sheet.reasons, unit);
+const said = (sheet, unit = "kg") => describeReasons(sheet, unit);
 
 test("gives every reason at once, with its amount, and the fields at fault", () => {
 	const sheet = sheetWith({ paxByZone: [55, 66, 60], cargoByHoldKg: [1200, 2400, 3000, 0], blockFuelKg: 20_500 });
@@ -16,7 +16,7 @@ test("gives every reason at once, with its amount, and the fields at fault", () 
 		"Holds 1 + 2 are 400 kg over their joint maximum of 3,200 kg.",
 		"Block fuel is 100 kg over its maximum of 20,400 kg.",
 	]);
-	expect(new Set(sheet.reasons.flatMap(fieldsAtFault))).toEqual(new Set(["zone/A", "hold/1", "hold/2", "blockFuelKg"]));
+	expect(new Set(fieldsAtFault(sheet))).toEqual(new Set(["zone/A", "hold/1", "hold/2", "blockFuelKg"]));
 });
 
 test("words a fuel plan that leaves nothing", () => {
@@ -41,4 +41,21 @@ test("words a CG on either side, the burn, a weight under the envelope and a tri
 	expect(said(sheetWith({}, narrow))).toEqual([
 		expect.stringMatching(/^The trim table has no value for .* 2\d\.\d %MAC\.$/),
 	]);
+});
+
+test("a TOW over its maximum does not blame the trim table", () => {
+	const sheet = sheetWith({ blockFuelKg: 20_400, tripFuelKg: 17_000, dow: 43_000 });
+	expect(sheet.blocks).toContain("TRIM");
+	expect(said(sheet).join()).not.toContain("trim");
+});
+
+test("words the crew's seats, and infants with no lap, which the engine does not count as a block", () => {
+	expect(said(sheetWith({ crew: { deck: 1, cabin: 7 } }))).toEqual([
+		"Flight deck: 1 crew, where the least is 2.",
+		"Cabin crew: 7 crew for 6 seats.",
+	]);
+	const sheet = sheetWith({ paxByZone: [{ male: 20, female: 20, child: 5, infant: 41 }, 55, 50] });
+	expect(sheet.blocks).toEqual([]);
+	expect(said(sheet)).toEqual(["Zone A has 41 infants and only 40 adults to hold them."]);
+	expect(fieldsAtFault(sheet)).toEqual(["zone/A/infant"]);
 });
