@@ -22,6 +22,7 @@ export function Pane({ style, contentStyle, ref, children }: PaneProps) {
 			<ScrollView
 				{...KEYBOARD_AWARE}
 				nestedScrollEnabled
+				tabIndex={0}
 				ref={scroller}
 				style={StyleSheet.absoluteFill}
 				contentContainerStyle={[styles.content, contentStyle]}

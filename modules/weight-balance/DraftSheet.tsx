@@ -12,6 +12,7 @@ import { balanceOf } from "@/hooks/loadsheet/calculate-draft";
 import { sheetDraft } from "@/hooks/loadsheet/draft";
 import { type Entries, isStarted } from "@/hooks/loadsheet/entries";
 import type { FieldFault } from "@/hooks/loadsheet/read-entries";
+import { logCalculation, useCalculationLog } from "@/hooks/useCalculationLog";
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { useUnits } from "@/hooks/useUnits";
@@ -63,6 +64,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 		Keyboard.dismiss();
 		layout.current?.showResults();
 	}
+	useCalculationLog("loadsheet", aircraftData, result && { input, answer: result });
 
 	/** The sheet as it stands. Without one, it takes the user to what is missing. */
 	function demandResult() {
@@ -87,6 +89,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 		const sheet = demandResult();
 		if (!sheet) return false;
 		sendWeight(to, sheetFigures(sheet, { edition: sheets.nextEdition }));
+		logCalculation("sent", "loadsheet", aircraftData, { input, answer: sheet });
 		return true;
 	}
 

@@ -15,6 +15,7 @@ import { useFormFactor } from "@/hooks/useFormFactor";
 import { useRecord } from "@/hooks/useRecord";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
+import { logRecord } from "@/store/calculation-log";
 import { startNewLeg } from "@/store/useCockpit";
 
 import { SheetLayout } from "./SheetLayout";
@@ -49,6 +50,7 @@ function SheetInForce({ record, aircraftData }: { record: LoadsheetRecord; aircr
 	function send(to: LimitKind) {
 		if (!sheets.inForce) return false;
 		sendWeight(to, sheets.inForce.figures);
+		logRecord("sent", record);
 		return true;
 	}
 
