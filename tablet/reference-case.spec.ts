@@ -28,5 +28,7 @@ test("a takeoff on the 737-800's tables, with the server stopped", async ({ pilo
 	pilot.expectFigures({ Assumed: `${answer.assumedTempC} °C` });
 	const limit = `${answer.limitWeightKg.toLocaleString("en")} kg ${answer.limitCode}`;
 	expect(pilot.find("group", "Limit weight").text).toContain(limit);
+	// The case has a standard pressure, with more digits than a report gives.
+	await pilot.enter({ QNH: 1013 });
 	await pilot.inspect("takeoff-737");
 });

@@ -29,7 +29,8 @@ test("every other screen of a crew opens, with the server stopped", async ({ pil
 	await pilot.tap(/performance guide/);
 	const viewer = pilot.window.contents.find(({ node }) => node.type === "RNPDFPdfView");
 	expect(readFileSync(viewer.props.path, "latin1")).toMatch(/^%PDF-/);
-	await pilot.send(viewer, "topChange", { message: "loadComplete|400|595|842" });
+	await pilot.send(viewer, "topChange", { message: "loadComplete|1200|595|842" });
+	await pilot.send(viewer, "topChange", { message: "pageChanged|1048|1200" });
 	await pilot.inspect("document-pdf");
 	await pilot.tap("Back");
 
@@ -46,6 +47,6 @@ test("every part of the admin's screen opens", async ({ pilot }) => {
 	await pilot.tap(/^Admin/);
 	for (const { name } of pilot.findAll("radio")) {
 		await pilot.tap(name);
-		await pilot.inspect(`admin-${name.toLowerCase()}`);
+		await pilot.inspect(`admin ${name}`);
 	}
 });

@@ -40,9 +40,9 @@ export class Pilot {
 		throw new Error(`No ${[roles].flat().join(" or ")} is named ${name}. There are: ${names.join(" | ")}`);
 	}
 
-	findText(words: Name): View {
-		const found = this.window.contents.find((view) => view.kind === "text" && matches(words, view.text));
-		if (!found) throw new Error(`No text reads ${words}. The screen says: ${this.window.text}`);
+	findText(words: Name, within = this.window): View {
+		const found = within.contents.find((view) => view.kind === "text" && matches(words, view.text));
+		if (!found) throw new Error(`No text reads ${words}. The screen says: ${within.text}`);
 		return found;
 	}
 
@@ -137,7 +137,7 @@ export class Pilot {
 			await tablet.act(() => scrollers.forEach((scroller) => tablet.screen.scrollTo(scroller, {})));
 			const folder = path.join(PICTURES, `${tablet.platform}-${displayName}`);
 			mkdirSync(folder, { recursive: true });
-			writeFileSync(path.join(folder, `${name}.png`), await paint(tablet.screen));
+			writeFileSync(path.join(folder, `${name.toLowerCase().replaceAll(" ", "-")}.png`), await paint(tablet.screen));
 
 			const outOfView = (inView[displayName]?.() ?? []).filter((view) => !this.sees(view));
 			const faults = [...clippedText(tablet.screen), ...outOfView.map((view) => `"${view.name}" needs scrolling`)];

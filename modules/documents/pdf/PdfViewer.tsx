@@ -109,4 +109,4 @@ function PageField({ page, pageCount, onGo }: { page: number; pageCount: number;
 	);
 }
 
-const styles = StyleSheet.create({ desk: { flex: 1 }, pageField: { width: 136 } });
+const styles = StyleSheet.create({ desk: { flex: 1 }, pageField: { width: 168 } });
