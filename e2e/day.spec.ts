@@ -112,10 +112,7 @@ for (const { name, viewport, colorScheme, mass } of DAYS) {
 				await openTab(page, "Takeoff");
 				await expect(shown(page, /^The loadsheet has changed from/)).toBeVisible();
 				await look("sheet-changed");
-				await page
-					.getByRole("button", { name: /^Use \d/ })
-					.first()
-					.click();
+				await button(page, "Acknowledge").click();
 				await enter(page, { Runway: "27R" });
 				await expect(result(page)).toContainText("EGLL 27R");
 				await land(page, { Runway: "09L" });

@@ -56,11 +56,6 @@ async function accept(page) {
 	await inDialog(page, "Accept").click();
 }
 
-async function takeNewWeight(page) {
-	await openTab(page, "Takeoff");
-	await starting(page, "Use \\d").first().click();
-}
-
 /** Each tablet in turn, twice, so that whatever one has to say reaches all. */
 async function syncAll(...pages) {
 	for (const page of [...pages, ...pages]) await sync(page);
@@ -145,7 +140,6 @@ test("a dispatcher's flight goes with two pilots through an edition, a last-minu
 		await expectFigures(captain, { V1: "139 kt", VR: "142 kt" });
 
 		await starting(copilot, "AF300").click();
-		await look(copilot, "to-accept");
 		await button(copilot, "Send TOW to Takeoff").click();
 		await onDryRunway(copilot, "09R");
 		await fillIn(copilot, { Weight: 54_200 });
@@ -170,6 +164,7 @@ test("a dispatcher's flight goes with two pilots through an edition, a last-minu
 		await expect(homeTile(captain, "Takeoff")).toContainText(/edition 2: 2,000 kg heavier.*Out of date/);
 		await look(captain, "home-outdated");
 		await starting(captain, "AF300").click();
+		await look(captain, "to-accept");
 		await accept(captain);
 	});
 
@@ -186,8 +181,12 @@ test("a dispatcher's flight goes with two pilots through an edition, a last-minu
 
 	await test.step("both work out the new runway, and their codes agree", async () => {
 		const codes = [];
+		await openTab(captain, "Takeoff");
+		await expect(shown(captain, /^The loadsheet has changed from 64,200 kg to 66,284 kg/)).toBeVisible();
+		await expect(result(captain)).not.toContainText("Valid");
+		await button(captain, "Acknowledge").click();
+		await button(copilot, "Send TOW to Takeoff").click();
 		for (const page of [captain, copilot]) {
-			await takeNewWeight(page);
 			await enter(page, { Runway: "08L" });
 			await expect(result(page)).toContainText(/LFPG 08L/);
 			await save(page);

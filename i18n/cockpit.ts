@@ -88,7 +88,7 @@ export const cockpit = {
 		nothing: (pilot: string) => `${pilot}: nothing received yet`,
 		received: (pilot: string, sheet: Edition) => `${pilot}: received ${sheetName(sheet)}`,
 		accepted: (pilot: string, sheet: Edition) => `${pilot}: accepted ${sheetName(sheet)}`,
-		notSent: "The crew does not have this one yet",
+		notSent: "Not sent to the crew",
 		sendTo: (names: string[]) => `Send to ${names.join(", ")}`,
 		waiting: "Dispatch and the crew get this at the next sync.",
 		refused: "Dispatch does not have this tablet's changes to the flight",
@@ -143,7 +143,7 @@ export const cockpit = {
 		enter: "Enter flight",
 		set: "Set flight",
 		correctTitle: "Correct the flight",
-		correct: "Correct",
+		edit: "Edit",
 		recent: "Recent",
 		fields: { number: "Flight number", date: "Date (UTC)", departure: "Departure", destination: "Destination" },
 		problems: {

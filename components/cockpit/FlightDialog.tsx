@@ -69,7 +69,7 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 	return (
 		<ConfirmDialog
 			title={correcting ? words.correctTitle : words.title}
-			confirmLabel={correcting ? words.correct : words.set}
+			confirmLabel={correcting ? text.common.save : words.set}
 			onConfirm={confirm}
 			onClose={onClose}
 		>

@@ -18,7 +18,7 @@ export function FlightField({ style }: Pick<ViewProps, "style">) {
 		<>
 			<Button
 				label={flight?.number ?? words.enter}
-				aria-label={flight ? `${words.correct} ${flight.number}` : words.enter}
+				aria-label={flight ? `${words.edit} ${flight.number}` : words.enter}
 				onPress={() => setIsOpen(true)}
 				style={style}
 			/>

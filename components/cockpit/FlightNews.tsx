@@ -1,3 +1,4 @@
+import { GAP } from "@/constants/metrics";
 import type { Plan } from "@/contract/flight";
 import type { News } from "@/contract/flight-file";
 import type { Sheets } from "@/engine/flight/sheets";
@@ -35,4 +36,4 @@ export function FlightNews() {
 	);
 }
 
-const SLIM = { paddingVertical: 0 };
+const SLIM = { paddingVertical: 0, marginRight: GAP.close, marginBottom: GAP.tight };

@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { LoadsheetRecord } from "@/contract/records/loadsheet";
 import type { SheetSummary } from "@/contract/records/summary";
 import { type Receipt, receiptsOf } from "@/engine/flight/receipts";
-import { formatUtcDateTime } from "@/formats/utc";
+import { formatUtcTime } from "@/formats/utc";
 import { useLeg } from "@/hooks/flight/useLeg";
 import { useSummaryStanding } from "@/hooks/flight/useStanding";
 import { text } from "@/i18n";
@@ -35,8 +35,8 @@ export function SheetStatus({ record }: { record: LoadsheetRecord }) {
 	const isWaiting = role === "pilot" && file.shared && !file.shared.sheetIds.includes(sheet.id) && !file.refusal;
 	const detail = [
 		...lines,
-		sheetWords.by(sheet.by, formatUtcDateTime(sheet.at)),
-		acceptance && signing.accepted(acceptance.name, formatUtcDateTime(acceptance.at)),
+		sheetWords.by(sheet.by, formatUtcTime(sheet.at)),
+		acceptance && signing.accepted(acceptance.name, formatUtcTime(acceptance.at)),
 		needsAcceptance && role !== "pilot" && signing.notAccepted,
 		isWaiting && words.waiting,
 	];

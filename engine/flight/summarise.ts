@@ -47,6 +47,13 @@ function basisOf({ basis, result: { input } }: RecordOf<"takeoff" | "landing">) 
 	return basis ?? { sheet: null, runway: publishedRunway(input.elevationFt, input.runway), notices: [], digest: "" };
 }
 
+/** What was closed, or what a notice's declared distance took off the published one. */
+function shortenedM({ kind, result: { input } }: RecordOf<"takeoff" | "landing">): number {
+	const { startM = 0, endM = 0, declared = {} } = input.shortening ?? {};
+	const distance = kind === "takeoff" ? "toraM" : "ldaM";
+	return Math.max(startM + endM, input.runway[distance] - (declared[distance] ?? Infinity));
+}
+
 export function summarise(record: SavedRecord, senderName: string | null): RecordSummary {
 	const { id, flight, aircraft, database, valid } = record;
 	const common = {
@@ -72,13 +79,13 @@ export function summarise(record: SavedRecord, senderName: string | null): Recor
 		return { ...common, ...lineage, kind, at, by, figures, standard, commander, weightKg: result.tow };
 	}
 
-	const { shortening, weightKg } = record.result.input;
+	const { weightKg } = record.result.input;
 	const onRunway = {
 		...common,
 		weightKg,
 		airport: record.airport,
 		runway: record.runway,
-		shortenedM: shortening ? shortening.startM + shortening.endM : 0,
+		shortenedM: shortenedM(record),
 		deferrals: record.deferrals.map(({ number, perfPenalty }) => ({ number, perfPenalty })),
 		earlierSheetIds: record.earlierSheetIds ?? [],
 		basis: basisOf(record),

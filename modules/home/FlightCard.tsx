@@ -22,7 +22,7 @@ export function FlightCard({ style }: ViewProps) {
 			title={shared.title}
 			action={
 				<>
-					<Button kind="link" label={shared.correct} disabled={!flight} onPress={() => setDialog("correcting")} />
+					<Button kind="link" label={shared.edit} disabled={!flight} onPress={() => setDialog("correcting")} />
 					<Button kind="link" label={words.clear} disabled={!flight} onPress={() => leaveFlight()} />
 				</>
 			}

@@ -12,6 +12,7 @@ import { sheetDraft } from "@/hooks/loadsheet/draft";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 import { useHasDraft } from "@/store/drafts";
+import { useSession } from "@/store/useSession";
 
 // What the three main tiles say of the current leg. A figure that no longer holds gives way to the reason.
 
@@ -37,6 +38,7 @@ export function SheetState() {
 	const { file, sheets } = useLeg();
 	const sheet = sheets.inForce;
 	const { status, label, signal, lines, acceptance } = useSummaryStanding(sheet);
+	const isDispatcher = useSession(({ session }) => session?.user.role === "dispatcher");
 	const hasDraft = useHasDraft(sheetDraft);
 	const { mass } = useUnits();
 	if (!sheet) {
@@ -51,7 +53,10 @@ export function SheetState() {
 	};
 	if (status !== "valid") return <State {...figures} reason={lines[0]} label={label} signal={signal} />;
 	if (hasDraft) return <State {...figures} label={words.nextDraft} signal="caution" />;
-	if (!acceptance && file.shared?.crew.length) return <State {...figures} label={words.toAccept} signal="accent" />;
+	if (!acceptance && file.shared?.crew.length) {
+		const isUnsent = isDispatcher && !file.shared.sheetIds.includes(sheet.id);
+		return <State {...figures} label={isUnsent ? text.home.dispatched.notSent : words.toAccept} signal="caution" />;
+	}
 	return <State {...figures} label={acceptance ? words.accepted : words.final} signal="good" />;
 }
 

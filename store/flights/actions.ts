@@ -15,6 +15,7 @@ import { reportFlight } from "./report";
 /** Accepts a sheet as its commander, or picks it from among those in conflict. */
 export function signSheet({ flightId, id }: SheetSummary, name: string, among?: string[]): Promise<void> {
 	addMark(flightId, { kind: among ? "picked" : "accepted", recordId: id, name, among });
+	changeFlight(flightId, ({ news }) => ({ news: news.filter((kind) => kind !== "loadsheet") }));
 	if (!among) rememberCommander(name);
 	return reportFlight(flightId);
 }
