@@ -32,7 +32,7 @@ export function withCheckedUpload<T>(
 ): Promise<T> {
 	return files.stage(withinLimit(upload, request.kind), async (received) => {
 		if (request.kind === "document") {
-			const format = orRefuse(await workers.run("readDocumentFormat", received.path, upload.name)).value;
+			const format = orRefuse(await workers.run("readDocumentFormat", received, upload.name)).value;
 			return task({ edition: documentEdition(request, format), staged: received, leftOut: [] });
 		}
 		const { value, leftOut = [] } = orRefuse(await workers.run("readDataFile", request, received.path));
