@@ -78,7 +78,7 @@ export class Row<Key extends string> {
 		const cellUnit = lengthUnitNamed(suffix);
 		if (suffix && !cellUnit) this.fail(key, "is not in m or ft");
 		// A workbook's number is known exactly, whatever its separators look like.
-		const value = typeof this.cell(key) === "object" ? Number(figure) : this.largeFigure(key, tidy(figure));
+		const value = figure && typeof this.cell(key) === "object" ? Number(figure) : this.largeFigure(key, tidy(figure));
 		const headingUnit = this.frame.header[key]?.unit;
 		if (cellUnit && headingUnit && cellUnit !== headingUnit) this.fail(key, "is not in the unit of its heading");
 		const unit = cellUnit ?? headingUnit ?? sheetUnit;

@@ -111,6 +111,7 @@ describe("a workbook", () => {
 	test.each([
 		[[HEADER, ["A", { text: "2021-01-01", fault: "is a date" }]], 'Sheet "S", row 2: Run (m) "2021-01-01" is a date'],
 		[[["Run (m)"], ["1"]], 'Sheet "S", row 1: the header has no column "Name"'],
+		[[HEADER, ["A", { number: 0.5, text: "50%" }]], '"50%" is not a number'],
 		[[["a"]], "No header row was found"],
 		[[HEADER, ["A", "1", "x"]], '"x" is under no heading'],
 	])("is refused with its sheet and row: %#", (rows, cause) => {

@@ -57,6 +57,33 @@ test("editing a user cannot undo another admin's disabling", async () => {
 	expect(server.users.pilot).toMatchObject({ role: "pilot", disabled: true });
 });
 
+test("Users says whose tablet holds the current data", async () => {
+	const server = await open("Users");
+	expect(screen.getByRole("button", { name: /^admin/ })).toHaveTextContent(/Last sync .* UTC · App .*Data current/);
+	expect(screen.getByRole("button", { name: /^pilot/ })).toHaveTextContent(/No sync on record/);
+
+	server.call("pilot", "GET", "/package");
+	server.editAircraft({ dow: 44_000 });
+	await press("Users", "radio");
+	expect(screen.getByRole("button", { name: /^admin/ })).toHaveTextContent(/Data out of date/);
+	expect(screen.getByRole("button", { name: /^pilot/ })).toHaveTextContent(/App needs updating/);
+});
+
+test("a restore is announced until an admin confirms the server's data", async () => {
+	const server = await open("Publish");
+	const backUp = server.backUp();
+	server.editAircraft({ dow: 44_000 });
+	await act(syncNow);
+	server.restore(backUp);
+	await act(syncNow);
+	expect(screen.getByText(/has gone back to an earlier state/)).toBeOnTheScreen();
+
+	await press("Confirm data");
+	await press("Confirm");
+	await act(syncNow);
+	expect(screen.queryByText(/has gone back/)).toBeNull();
+});
+
 test("offline, nothing can be added or deleted until the server answers again", async () => {
 	const server = await open("Aircraft");
 	server.isReachable = false;

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 
 import type { PublishRequest } from "@/contract/admin";
+import type { MelFile } from "@/contract/mel";
 import { loadDatabase } from "@/engine";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
@@ -9,6 +10,7 @@ import { accept, andThen, type ParseResult, readJson, refuse } from "@/formats/r
 import type { Source } from "@/formats/sheet/cell";
 
 import { type WeightData, weightDataOf } from "../aircraft/plausibility";
+import type { PenaltyIndex } from "../packages/penalty-index";
 import { readSource } from "../xlsx/source";
 
 import type { Edition } from "./queries";
@@ -43,6 +45,14 @@ function readDatabase(source: Source, request: Extract<DataRequest, { kind: "dat
 	});
 }
 
+function penaltyIndexOf({ items }: MelFile): PenaltyIndex {
+	const others = items.flatMap(({ number, perfPenalty }) => (perfPenalty ? [] : number));
+	return {
+		items: items.flatMap(({ number, perfPenalty }) => (perfPenalty ? [[number, perfPenalty]] : [])),
+		otherItems: `\n${others.join("\n")}\n`,
+	};
+}
+
 function convert(source: Source, request: DataRequest): ParseResult<Converted> {
 	switch (request.kind) {
 		case "database":
@@ -56,7 +66,7 @@ function convert(source: Source, request: DataRequest): ParseResult<Converted> {
 				const edition: Edition = {
 					identity: [request.typeCode],
 					details: { ...request, title: `${request.typeCode} MEL/CDL` },
-					penaltyIndex: { items: data.items.map((item) => [item.number, item.perfPenalty ?? null]) },
+					penaltyIndex: penaltyIndexOf(data),
 				};
 				return accept({ data, edition });
 			});

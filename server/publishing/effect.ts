@@ -6,6 +6,8 @@ import { listAircraftRows } from "../aircraft/queries";
 import { HttpError } from "../http-error";
 import { listFiles } from "../packages/queries";
 import type { Db } from "../storage/tables";
+import { listSyncFacts } from "../tablets/queries";
+import { listUsers } from "../users/queries";
 
 import type { CheckedFile } from "./data-files";
 import { type Edition, findPackage } from "./queries";
@@ -30,11 +32,20 @@ async function aircraftReached(db: Db, operatorId: string, { details }: Edition,
 	);
 }
 
+/** Among the crews of these aircraft, or of all. A user with no sync on record may have any app, and is not named. */
+async function usersWhoCannotRead(db: Db, operatorId: string, format: number, aircraft: { fleetId: string }[] | null) {
+	const syncs = await listSyncFacts(db, operatorId);
+	return (await listUsers(db, operatorId))
+		.filter(({ id, disabled }) => !disabled && (syncs.get(id)?.readsFormat ?? format) < format)
+		.filter(({ fleetIds }) => aircraft?.some(({ fleetId }) => fleetIds.includes(fleetId)) ?? true)
+		.map(({ username }) => username);
+}
+
 /** What a file would replace, and whom it would reach. It is refused if the sender took something else for granted. */
 export async function effectOf(
 	db: Db,
 	operatorId: string,
-	{ edition, weightData }: CheckedFile,
+	{ edition, format = 1, weightData }: CheckedFile,
 	conditions: PublishConditions,
 ): Promise<PublishEffect> {
 	const packageId = await findPackage(db, operatorId, edition);
@@ -53,7 +64,7 @@ export async function effectOf(
 	return {
 		replaces,
 		aircraft: aircraft?.map(({ registration }) => registration) ?? null,
-		outdatedUsers: [],
+		outdatedUsers: format > 1 ? await usersWhoCannotRead(db, operatorId, format, aircraft) : [],
 		warnings: misfits ?? [],
 	};
 }

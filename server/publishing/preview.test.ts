@@ -53,6 +53,16 @@ describeApi("the step before publishing", (air) => {
 		expect((await air.admin.publish(details, sheet)).body.warnings).toEqual(warnings);
 	});
 
+	test("names the users whose app is too old for the file", async () => {
+		const outsider = await air.hire("outsider", "pilot", [air.otherFleet.id]);
+		for (const user of [air.pilot, outsider]) await user.get("/package");
+		await air.dispatcher.get("/package", { "app-version": "0.2.0", "reads-format": "2" });
+		const outdatedFor = async (sheet) =>
+			(await preview({ kind: "mel", typeCode: TYPE, version: "2" }, sheet)).body.outdatedUsers;
+		expect(await outdatedFor("Number,Title,Category,Remarks\n21-1,Pack,C,One may be out")).toEqual(["pilot"]);
+		expect(await outdatedFor(melCsv())).toEqual([]);
+	});
+
 	test("names an aircraft whose DOW does not fit the new database", async () => {
 		const limits = { ...databaseFile().limits, maxZeroFuelKg: 12_000 };
 		const { warnings } = (await preview(DATABASE, databaseFile({ version: "2", limits }))).body;

@@ -4,14 +4,26 @@ import { userSchema } from "@/contract/account";
 import { listedUserSchema, newUserSchema, userChangeSchema } from "@/contract/admin";
 
 import { idParams, type Routes } from "../http/routes";
+import { listSyncFacts } from "../tablets/queries";
 
 import { changeUser, createUser, listUsers } from "./queries";
 
 export const userRoutes: Routes = async (api, backend) => {
 	api.get(
 		"/admin/users",
-		{ schema: { summary: "List the operator's users", response: { 200: z.array(listedUserSchema) } } },
-		async ({ caller }) => (await listUsers(backend.db, caller.operatorId)).map((user) => ({ ...user, lastSync: null })),
+		{
+			schema: {
+				summary: "List the operator's users, with each one's last sync",
+				response: { 200: z.array(listedUserSchema) },
+			},
+		},
+		async ({ caller: { operatorId } }) => {
+			const syncs = await listSyncFacts(backend.db, operatorId);
+			return (await listUsers(backend.db, operatorId)).map((user) => ({
+				...user,
+				lastSync: syncs.get(user.id) ?? null,
+			}));
+		},
 	);
 
 	api.post(
