@@ -21,7 +21,7 @@ export function Card({ title, action, signal, style, children, ...props }: Props
 	return (
 		<View {...props} style={[styles.card, signal && { borderColor: palette[signal] }, style]}>
 			{title && (
-				<Row spread>
+				<Row spread wrap>
 					<Text look="eyebrow" tone={signal} role="heading" aria-level={2} style={styles.title}>
 						{title}
 					</Text>
