@@ -51,7 +51,7 @@ test("an overweight return is saved as invalid, and opens as it was", async ({ p
 	await button(page, "Save as invalid").click();
 	await expect(button(page, "Saved")).toBeDisabled();
 	await button(page, "History").click();
-	await page.getByRole("button", { name: /^(?!Delete).*LFPG 09R/ }).click();
+	await page.getByRole("button", { name: /^Return.* LFPG 09R/ }).click();
 	await expect(result(page)).toHaveText(figures);
 	await expectAccessible(page);
 });

@@ -23,7 +23,8 @@ async function equip({ page, server }, database, cases) {
 	const admin = await server.apiAs("admin");
 	const { id: perfDbId, typeCode } = await publish(admin, { kind: "database" }, database);
 	const { fleetId } = (await admin("GET", "/admin/aircraft")).find(({ registration }) => registration === "F-DEMA");
-	const aircraft = { registration: "F-CASE", typeCode, perfDbId, fleetId, dow: 42_000, doi: 45, engine: "", notes: "" };
+	const dow = database.limits.minKg;
+	const aircraft = { registration: "F-CASE", typeCode, perfDbId, fleetId, dow, doi: 45, engine: "", notes: "" };
 	await admin("POST", "/admin/aircraft", aircraft);
 	const airports = cases.map(({ input: { elevationFt, runway } }, index) => ({
 		...{ icao: `TS0${index}`, elevationFt, magVarDeg: 0 },

@@ -75,8 +75,8 @@ test("a takeoff goes from the loadsheet and the METAR into History, and back", a
 	await openTab(page, "Takeoff");
 	await expect(shown(page, "The loadsheet has changed from 64,200 kg to 64,300 kg")).toBeVisible();
 	await expectAccessible(page);
-	await button(page, "Use 64,300 kg").click();
-	await expect(result(page)).toContainText(/Trim.*Loadsheet edition 1/);
+	await button(page, "Acknowledge").click();
+	await expect(result(page)).toContainText(/64,300 kg.*Trim[\d.]+ units.*Loadsheet edition 1/);
 
 	await v1Slider(page).press("ArrowLeft");
 	const v1 = await figure(page, "V1").textContent();

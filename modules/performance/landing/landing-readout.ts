@@ -72,7 +72,7 @@ export function landingReadout(landing: Landing, context: ReadoutContext, units:
 		],
 		reminders: applicable<Flag>([
 			isOwnAdditive && { label: words.ownAdditive(result.vappAddKt), signal: "accent" },
-			{ label: describePhase(result), signal: "accent" },
+			{ label: describePhase(result), signal: result.phase === "dispatch" ? "accent" : undefined },
 		]),
 		defaults: isOwnAdditive ? [] : [words.additive(result.vappAddKt)],
 	});

@@ -41,10 +41,25 @@ export function Details({ diagram, tables }: Props) {
 	const views = [{ value: DIAGRAM, label: words.diagram }, ...tables.map(({ id, label }) => ({ value: id, label }))];
 	return (
 		<Panel style={StyleSheet.absoluteFill}>
-			<View style={[styles.views, !table && styles.overDiagram, isScrolled && { width: "100%", backgroundColor: palette.card }]}>
-				<ChipChoice label={words.title} options={views} value={table?.id ?? DIAGRAM} onChange={show} />
+			<View
+				style={[
+					styles.views,
+					!table && styles.overDiagram,
+					isScrolled && { width: "100%", backgroundColor: palette.card },
+				]}
+			>
+				{tables.length > 0 && (
+					<ChipChoice label={words.title} options={views} value={table?.id ?? DIAGRAM} onChange={show} />
+				)}
 			</View>
-			<ScrollView {...KEYBOARD_AWARE} key={table?.id} tabIndex={0} onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)} scrollEventThrottle={50} contentContainerStyle={styles.content}>
+			<ScrollView
+				{...KEYBOARD_AWARE}
+				key={table?.id}
+				tabIndex={0}
+				onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+				scrollEventThrottle={50}
+				contentContainerStyle={styles.content}
+			>
 				{table?.content ?? diagram ?? (
 					<Text tone="muted" style={styles.hint}>
 						{words.needsRunway}

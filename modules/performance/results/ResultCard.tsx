@@ -9,16 +9,21 @@ import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
 import { useFormFactor } from "@/hooks/useFormFactor";
+import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
 
 import type { ComparisonCodes } from "../readout/comparison-codes";
-import type { Readout, ReadoutFigure, Verdict } from "../readout/readout";
+import type { Flag, Readout, ReadoutFigure, Verdict } from "../readout/readout";
 import { joined } from "../words/figures";
 
 const words = text.results;
 
 export function ResultCard({ readout }: { readout: Readout }) {
 	const { heading, verdict, weather, faults, settings, details, engineOut, reminders, acknowledged } = readout;
+	// What is unusual stands above the figures, where it is in view however little room the card has.
+	const unusual = reminders.filter(({ signal }) => signal);
+	const firstSpeed = settings.findIndex(({ size }) => size === "hero");
+	const usual = reminders.filter(({ signal }) => !signal);
 	return (
 		<Card
 			role="region"
@@ -48,9 +53,14 @@ export function ResultCard({ readout }: { readout: Readout }) {
 					{detail && <Text look="small">{`  ${detail}`}</Text>}
 				</Text>
 			))}
+			{unusual.length > 0 && (
+				<Row wrap gap="tight">
+					{unusual.map(toBadge)}
+				</Row>
+			)}
 			<Row wrap align="top" style={styles.figures}>
 				{settings.map((figure, at) => (
-					<Setting key={at} {...figure} />
+					<Setting key={at} {...figure} ruled={at === firstSpeed} />
 				))}
 			</Row>
 			<Row wrap align="top" style={styles.figures}>
@@ -70,9 +80,7 @@ export function ResultCard({ readout }: { readout: Readout }) {
 				</Text>
 			)}
 			<Row wrap gap="tight">
-				{reminders.map((reminder) => (
-					<Badge key={reminder.label} {...reminder} />
-				))}
+				{usual.map(toBadge)}
 				<Text look="small" tone="muted" style={styles.defaults}>
 					{joined(readout.defaults)}
 				</Text>
@@ -81,6 +89,8 @@ export function ResultCard({ readout }: { readout: Readout }) {
 		</Card>
 	);
 }
+
+const toBadge = (reminder: Flag) => <Badge key={reminder.label} {...reminder} />;
 
 function VerdictMark({ label, signal }: Verdict) {
 	return (
@@ -93,10 +103,18 @@ function VerdictMark({ label, signal }: Verdict) {
 	);
 }
 
-export function Setting({ size, ...figure }: ReadoutFigure) {
+/** A rule keeps the flap setting from reading as the first digits of a speed. */
+export function Setting({ size, ruled, ...figure }: ReadoutFigure & { ruled?: boolean }) {
+	const rule = { borderLeftWidth: 1, borderColor: usePalette().line, paddingLeft: GAP.normal };
 	const look = size === "words" ? "heading" : (size ?? "figure");
 	const inOneRow = useFormFactor() !== "phone";
-	return <Figure {...figure} look={look} style={[styles.cell, inOneRow && !figure.note && lowered[look]]} />;
+	return (
+		<Figure
+			{...figure}
+			look={look}
+			style={[styles.cell, inOneRow && !figure.note && lowered[look], inOneRow && ruled && rule]}
+		/>
+	);
 }
 
 function Codes(codes: ComparisonCodes) {
@@ -123,5 +141,5 @@ const styles = StyleSheet.create({
 	figures: { rowGap: GAP.tight },
 	cell: { flexGrow: 1, maxWidth: "100%" },
 	codes: { rowGap: 0, flexShrink: 1, marginLeft: "auto" },
-	defaults: { flexShrink: 1, marginRight: GAP.close },
+	defaults: { flexShrink: 1, marginHorizontal: GAP.tight },
 });

@@ -67,7 +67,7 @@ const useStyles = paletteStyles((palette) => ({
 		flexGrow: 1,
 		flexBasis: 132,
 		paddingHorizontal: GAP.close + GAP.hair,
-		paddingVertical: GAP.tight,
+		paddingVertical: GAP.hair,
 		borderRadius: CORNER.control,
 		borderWidth: 1,
 		borderColor: palette.line,

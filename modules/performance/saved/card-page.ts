@@ -13,13 +13,15 @@ import { describeDeferral } from "./SavedDeferrals";
 const words = text.results.card;
 
 const STYLE = markup`
-	h3 { font-size: 14pt; }
+	h3 { font-size: 12pt; }
 	.figures { padding: 2mm 0; border-top: 1px solid; }
 	.figures dd { font-size: 13pt; }
 	.figures small { font-size: 8pt; font-weight: normal; }
-	.settings dd { font-size: 22pt; }
-	.settings dd.words { font-size: 13pt; }
-	ul { padding-left: 4mm; }
+	.settings dd { font-size: 16pt; line-height: 26pt; }
+	.settings dd.hero { font-size: 22pt; }
+	.settings dd.words { font-size: 11pt; line-height: 1.3; }
+	.figures dd.note { font-size: 8pt; font-weight: normal; line-height: 1.3; }
+	ul { padding-left: 5mm; }
 	footer { margin-top: 4mm; padding-top: 1mm; border-top: 1px solid; }
 `;
 
@@ -37,7 +39,7 @@ export type Card = {
 function figures(list: ReadoutFigure[], look = "") {
 	const cells = list.map(
 		({ label, value, unit, note, size }) => markup`<div><dt>${label}</dt>
-			<dd class="${size}">${value} <small>${unit}</small></dd>${note && markup`<dd><small>${note}</small></dd>`}</div>`,
+			<dd class="${size}">${value}<small> ${unit}</small></dd>${note && markup`<dd class="note">${note}</dd>`}</div>`,
 	);
 	return markup`<dl class="figures ${look}">${cells}</dl>`;
 }

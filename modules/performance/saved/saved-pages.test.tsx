@@ -70,6 +70,17 @@ describe("a saved takeoff", () => {
 		expect(card).toMatch(/Thrust TO Assumed 60 °C N1 [\d.]+ % Flaps 1 V1 138 kt VR 142 kt V2 149 kt/);
 	});
 
+	test("is in the log as it stood on screen, and as it was saved and printed, without the airport's drawing", async () => {
+		await printed();
+		await show(<TakeoffScreen />);
+		await act(() => new Promise((resolve) => setTimeout(resolve, 3100)));
+		await act(syncNow);
+		const entries = server.rows("logEntries").map(({ entry }) => JSON.parse(entry));
+		const events = entries.filter(({ input }) => input.v1Sel === 138).map(({ event }) => event);
+		expect(events).toEqual(expect.arrayContaining(["saved", "printed", "shown"]));
+		expect(JSON.stringify(entries)).not.toContain("geometry");
+	});
+
 	test("reads Valid nowhere once its runway has changed, and says what changed on paper too", async () => {
 		const airports = structuredClone(sample().airports);
 		airports.airports[0].runways.find(({ ident }) => ident === "09R").toraM = 3300;
