@@ -7,6 +7,9 @@ import { paletteStyles } from "@/hooks/usePalette";
 /** Keeps a line's height while it has nothing to say, so that what lies below does not move. */
 export const EMPTY_LINE = "\u00a0";
 
+/** The largest figures are legible as they are, and would push the rest of a result out of view. */
+const MOST_GROWTH: Partial<Record<Lettering, number>> = { hero: 1, figure: 1.1 };
+
 type Props = TextProps & { "aria-level"?: number } & { look?: Lettering; tone?: Tone };
 
 export function Text({ look = "body", tone, style, ...props }: Props) {
@@ -15,7 +18,7 @@ export function Text({ look = "body", tone, style, ...props }: Props) {
 	const hyphenated = [props.children].flat().some((child) => typeof child === "string" && child.includes("-"));
 	return (
 		<NativeText
-			maxFontSizeMultiplier={1.6}
+			maxFontSizeMultiplier={MOST_GROWTH[look] ?? 1.6}
 			{...props}
 			style={[!hyphenated && styles.figures, looks[look], ink, style]}
 		/>
