@@ -6,6 +6,7 @@ import { createOperatorCommand } from "./create-operator";
 import { demoCommand } from "./demo";
 import { describeFailure } from "./failure";
 import { importAirportsCommand } from "./import-airports";
+import { reviewCommand } from "./review";
 import { serveCommand } from "./serve";
 import { setPasswordCommand } from "./set-password";
 import { verifyCommand } from "./verify";
@@ -22,6 +23,7 @@ const commands: Command[] = [
 	importAirportsCommand,
 	calcCommand,
 	verifyCommand,
+	reviewCommand,
 ];
 // A mistyped command is reported as one, not handed to the default as an argument.
 const namesCommand = /^\w/.test(process.argv[2] ?? "");

@@ -1,5 +1,5 @@
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -53,4 +53,20 @@ test.each([
 	],
 ])("%s is named, with its cause", (_, file, message) => {
 	expect(cli("verify", file())).toMatchObject({ status: 1, stdout: "", stderr: expect.stringMatching(message) });
+});
+
+test("review names what changed, as text or JSON, and draws a table", () => {
+	const file = JSON.parse(example);
+	file.limits.minKg -= 100;
+	const later = saved("later.json", file);
+	expect(cli("review", later, "--against", database).stdout).toContain("limits.minKg");
+	expect(JSON.parse(cli("review", database, "--json").stdout)).toMatchObject({ suspects: [], suspectCount: 0 });
+
+	const out = path.join(folder, "plot.svg");
+	expect(cli("review", database, "--plot", "tables.takeoff.vrKt", "--out", out).status).toBe(0);
+	expect(readFileSync(out, "utf8")).toMatch(/^<svg.*<path d="M/s);
+	expect(cli("review", database, "--plot", "nowhere")).toMatchObject({
+		status: 1,
+		stderr: expect.stringContaining("No table"),
+	});
 });

@@ -13,6 +13,7 @@ import { landing } from "./landing";
 import { mel } from "./mel";
 import { performance } from "./performance";
 import { results } from "./results";
+import { review } from "./review";
 import { settings } from "./settings";
 import { signIn } from "./sign-in";
 import { sync } from "./sync";
@@ -37,6 +38,7 @@ export const text = {
 	mel,
 	performance,
 	results,
+	review,
 	settings,
 	signIn,
 	sync,
