@@ -136,6 +136,18 @@ export function smallFormat1File() {
 	return file;
 }
 
+/** An edit that leaves a takeoff as a manual with no distances gives it: a V1 and a field limit. */
+export function withoutDistances({ tables: { takeoff } }) {
+	for (const name of ["todM", "torM", "asdM"]) delete takeoff[name];
+	takeoff.v1Kt = [table({ weightKg }, (at) => 55 + at.weightKg / 900)];
+	takeoff.weightLimits.FIELD = [
+		table({ fieldM: [1200, 5000], tempC }, (at) => 32_000 + 15 * at.fieldM - 100 * at.tempC, {
+			when: { surface: ["dry", "wet"] },
+		}),
+		{ op: "add", when: { surface: ["wet"] }, values: -1500 },
+	];
+}
+
 export function open(file) {
 	const { database, problems } = loadDatabase(file);
 	if (problems) throw new Error(problems.join("\n"));

@@ -1,75 +1,24 @@
 import fc from "fast-check";
 
-import { CONTAMINANTS, isLoose } from "@/contract/conditions";
 import { buildSampleDatabase } from "@/sample/aircraft";
+import { anyDay, anyObstacles, between, sometimes } from "@/testing/any-day";
 import { literalTakeoff } from "@/testing/literal-takeoff";
 import { describeShared, readSharedJson } from "@/testing/shared-data";
-import { open, runwayOf, smallDatabase } from "@/testing/small-database";
+import { open, smallDatabase, withoutDistances } from "@/testing/small-database";
 
 import { calculateTakeoff } from "..";
 
 const RUNS = { numRuns: 60 };
 
-/** fast-check leans towards the ends of a range, where most inputs would be refused. */
-const between = (min, max) => fc.noBias(fc.integer({ min, max }));
-const sometimes = (value, otherwise) =>
-	fc.oneof({ arbitrary: value, weight: 1 }, { arbitrary: fc.constant(otherwise), weight: 3 });
-
-const runways = fc
-	.record({
-		lengthM: between(1100, 4200),
-		clearwayM: sometimes(between(0, 900), 0),
-		stopwayM: sometimes(between(-100, 300), 0),
-		slope: between(-15, 15),
-		obstacles: sometimes(
-			fc.array(fc.record({ distanceM: between(900, 4500), heightFt: between(0, 150) }), { maxLength: 3 }),
-		),
-	})
-	.map(({ lengthM, clearwayM, stopwayM, slope, obstacles }) =>
-		runwayOf(lengthM, {
-			todaM: lengthM + clearwayM,
-			asdaM: lengthM + stopwayM,
-			slopePct: slope / 10,
-			obstacles,
-			intersections: [{ name: "B", offsetM: 300 }],
-		}),
-	);
-
-const contaminated = fc.tuple(fc.constantFrom(...CONTAMINANTS), between(3, 14)).map(([contaminant, depthMm]) => ({
-	condition: "contaminated",
-	contaminant,
-	depthMm: isLoose(contaminant) ? depthMm : undefined,
-}));
-
-const anyOptions = ({ options = {} }) =>
-	fc.record(
-		Object.fromEntries(
-			Object.entries(options).map(([id, { values }]) => [id, fc.constantFrom(...values.map(({ id }) => id))]),
-		),
-	);
-
-const inputsFor = ({ tables, penalties }) =>
-	fc
-		.tuple(
-			fc.record({
-				elevationFt: fc.oneof(between(0, 1000), between(0, 8000)),
-				runway: runways,
-				intersection: sometimes(fc.constant("B")),
-				windDir: fc.oneof(between(10, 170), between(0, 360), sometimes(fc.constant(null), 90)),
-				windKt: between(0, 12),
-				gustKt: sometimes(between(12, 20)),
-				oatC: between(-25, 48),
-				qnhHpa: between(985, 1035),
-				melPenalties: sometimes(fc.subarray(Object.keys(penalties)), []),
-				weightKg: between(40_000, 80_500),
-				flap: sometimes(fc.constantFrom(...tables.takeoff.flaps), "auto"),
-				options: anyOptions(tables.takeoff),
-				fullThrust: sometimes(fc.boolean()),
-				maxAssumedTempC: sometimes(between(20, 60)),
-			}),
-			fc.oneof(fc.constant({ condition: "dry" }), sometimes(contaminated, { condition: "wet" })),
-		)
-		.map(([day, surface]) => ({ ...day, ...surface }));
+const inputsFor = (file) =>
+	anyDay(file, file.tables.takeoff, {
+		intersection: sometimes(fc.constant("B")),
+		addedObstacles: sometimes(anyObstacles),
+		flap: sometimes(fc.constantFrom(...file.tables.takeoff.flaps), "auto"),
+		macPct: fc.option(between(10, 40), { nil: undefined }),
+		fullThrust: sometimes(fc.boolean()),
+		maxAssumedTempC: sometimes(between(20, 60)),
+	});
 
 /** Holds one flap's answer against the literal rules. Whole knots leave gaps, so any top edge is a right limit. */
 function checkFlap(rules, input, result) {
@@ -81,10 +30,18 @@ function checkFlap(rules, input, result) {
 		for (let kg = 41_000; kg < input.weightKg; kg += 1000) expect(rules.failure(flap, kg)).not.toBeNull();
 	} else expect(rules.failure(flap, limitWeightKg)).toBeNull();
 	expect(result.limitCode).toBe(rules.failure(flap, limitWeightKg === null ? input.weightKg : limitWeightKg + 1));
-	if (!works) return;
+	expect(result.runwayCode).toBe(rules.runwayCode);
+	if (!works)
+		return expect([result.requiredM, ...Object.values(result.outputs)].filter((each) => each !== null)).toEqual([]);
 	const assumedTempC = rules.assumedC(flap, input.maxAssumedTempC);
-	const speeds = rules.speeds(flap, assumedTempC ?? input.oatC);
+	const tempC = assumedTempC ?? input.oatC;
+	const speeds = rules.speeds(flap, tempC);
 	expect(result).toMatchObject({ assumedTempC, highestAssumedTempC: rules.assumedC(flap), ...speeds });
+	expect(result.outputs).toEqual(rules.outputs(flap, tempC));
+	const { hasDistances, requiredM, field } = result;
+	if (hasDistances) return expect(requiredM).toBeNull();
+	expect([rules.carries(flap, tempC, requiredM - 1), rules.carries(flap, tempC, requiredM)]).toEqual([false, true]);
+	expect(field.marginM).toBe(rules.fieldM - requiredM);
 }
 
 function bestOf(results) {
@@ -93,7 +50,15 @@ function bestOf(results) {
 	return reduced.sort((a, b) => b.highestAssumedTempC - a.highestAssumedTempC || a.limitWeightKg - b.limitWeightKg)[0];
 }
 
-function takeoffProperties(title, database) {
+/** The solver is held against the rules with no output required, so that a gap in one hides none of its answers. */
+function withOptionalOutputs(source) {
+	const file = JSON.parse(JSON.stringify(source));
+	for (const output of Object.values(file.tables.takeoff.outputs ?? {})) delete output.required;
+	return open({ ...file, checks: [] });
+}
+
+function takeoffProperties(title, strict) {
+	const database = strict.sourceFormat === 1 ? strict : withOptionalOutputs(strict.file);
 	const { file } = database;
 	const inputs = inputsFor(file);
 
@@ -111,6 +76,9 @@ function takeoffProperties(title, database) {
 				.map((flap) => calculateTakeoff(database, { ...input, flap }));
 			for (const one of each) checkFlap(rules, input, one);
 			expect(result).toEqual({ ...bestOf(each), input: result.input });
+			const outputs = literalTakeoff(strict.file, input).outputs(result.flap, result.assumedTempC ?? input.oatC);
+			const lacksOutput = result.valid && !outputs;
+			expect(calculateTakeoff(strict, input)).toMatchObject(lacksOutput ? { refused: "OUTSIDE_DATA" } : result);
 		};
 		fc.assert(fc.property(inputs, agrees), { ...RUNS, endOnFailure: true });
 		expect(valid).toBeGreaterThan(RUNS.numRuns / 8);
@@ -126,7 +94,7 @@ function takeoffProperties(title, database) {
 			// On a cold day a light aircraft is held back by its control speed, which heat eases.
 			const input = { ...day, flap, oatC: Math.max(day.oatC, 30) };
 			const [before, after] = [input, { ...input, ...worsen(input) }].map((each) => calculateTakeoff(database, each));
-			fc.pre(before.limitWeightKg > 55_000 && !after.refused);
+			fc.pre(before.limitWeightKg > 1.4 * file.limits.minKg && !after.refused);
 			expect(after.limitWeightKg ?? 0).toBeLessThanOrEqual(before.limitWeightKg);
 		};
 		fc.assert(fc.property(inputs, holds), RUNS);
@@ -169,7 +137,9 @@ takeoffProperties(
 		for (const rows of takeoff.todM[0].values.slice(1).flat(2)) rows[0] = null;
 	}),
 );
+takeoffProperties("small, with no distances", smallDatabase(withoutDistances));
 
 describeShared("the reference databases", () => {
-	for (const name of ["twin", "b737-800"]) takeoffProperties(name, open(readSharedJson(`cases/${name}/database.json`)));
+	for (const name of ["twin", "b737-800", "twin-2", "b777-300er"])
+		takeoffProperties(name, open(readSharedJson(`cases/${name}/database.json`)));
 });
