@@ -106,13 +106,11 @@ export function weighAndBalance(database: Database, input: LoadsheetInput): Answ
 			? burnBreach(balance, envelope.inFlight, fuel.index, dry, takeoffFuelKg)
 			: undefined;
 	const { trim, reason: noTrim } = trimFor(database, phases.takeoff);
-	const margins = {
-		TOW: maxTakeoffKg - phases.takeoff.weightKg,
-		LW: maxLandingKg - phases.landing.weightKg,
-		RAMP: limits.maxRampKg - rampKg,
-	};
-	const underload = leastMargin({ ZFW: limits.maxZeroFuelKg - dry.weightKg, ...margins });
-	const extraFuel = leastMargin({ ...margins, TANKS: fuel.capacityKg - input.blockFuelKg });
+	const TOW = maxTakeoffKg - phases.takeoff.weightKg;
+	const LW = maxLandingKg - phases.landing.weightKg;
+	const RAMP = limits.maxRampKg - rampKg;
+	const underload = leastMargin({ ZFW: limits.maxZeroFuelKg - dry.weightKg, TOW, LW, RAMP });
+	const extraFuel = leastMargin({ TOW, LW, RAMP, TANKS: fuel.capacityKg - input.blockFuelKg });
 
 	const reasons = [
 		...overMaximum("ZFW_MAX", dry.weightKg, limits.maxZeroFuelKg),
@@ -150,7 +148,14 @@ export function weighAndBalance(database: Database, input: LoadsheetInput): Answ
 		maxRampKg: limits.maxRampKg,
 		takeoffFuelKg,
 		landingFuelKg,
-		...payload,
+		crew: payload.crew,
+		options: payload.options,
+		zones: payload.zones,
+		holds: payload.holds,
+		crewChangeKg: payload.crewChangeKg,
+		optionsKg: payload.optionsKg,
+		passengerKg: payload.passengerKg,
+		cargoKg: payload.cargoKg,
 		trafficLoadKg,
 		perfDbVersion: version,
 		forFlight,

@@ -32,8 +32,10 @@ export function applies({ when }: Term, choices: Choices): boolean {
 
 /** Whether some configuration satisfies both. Any penalties can be active together, but no runway is dry at code 3. */
 export function overlap(a: When = {}, b: When = {}): boolean {
-	const shared = Object.keys(a).filter((key) => key !== "penalty" && Object.hasOwn(b, key));
-	if (!shared.every((key) => a[key]?.some((choice) => allows(b[key], choice)) ?? true)) return false;
+	for (const key in a) {
+		const isShared = key !== "penalty" && Object.hasOwn(b, key);
+		if (isShared && a[key]?.some((choice) => allows(b[key], choice)) === false) return false;
+	}
 	if (!a.rwycc && !b.rwycc) return true;
 	const both = (key: string) => (choice: unknown) => allows(a[key], choice) && allows(b[key], choice);
 	const codes = RUNWAY_CODES.filter(both("rwycc"));
