@@ -106,14 +106,16 @@ async function plantRelease(page, server) {
 
 	const { keys, files } = JSON.parse(stored);
 	const isWanted = ([key]) => key.includes(sheet.id) || /\/(cockpit|loadsheet-drafts)$/.test(key);
-	await page.goto("/favicon.ico");
+	await page.goto("/");
 	await page.evaluate(
 		async ([keys, [[path, record]]]) => {
 			for (const [key, value] of keys) localStorage.setItem(key, JSON.stringify(value));
 			const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-			const device = await done(indexedDB.open("flight-crew-performance"));
-			const upgrade = device.transaction("files", "readwrite").objectStore("files");
-			await done(upgrade.put(JSON.stringify(record), path));
+			const opening = indexedDB.open("flight-crew-performance");
+			opening.onupgradeneeded = () => opening.result.createObjectStore("files");
+			const device = await done(opening);
+			const store = device.transaction("files", "readwrite").objectStore("files");
+			await done(store.put(JSON.stringify(record), path));
 		},
 		[keys, files].map((all) => Object.entries(all).filter(isWanted)),
 	);
@@ -126,6 +128,14 @@ test("a first-release sheet and draft open unchanged", async ({ page, server }) 
 	await expect(figure(page, "TOW")).toContainText("64,284");
 	await expect(shown(page, "Zone B: 1 adult on")).toBeVisible();
 	expectSums(await printedPage(page), expect);
+
+	await page.getByRole("button", { name: /^Aircraft: / }).click();
+	await page.getByRole("button", { name: /^F-DEMB/ }).click();
+	await button(page, "Swap aircraft").click();
+	await expect(field(page, "Zone B")).toHaveValue("55");
+	await expect(field(page, "Hold 3")).toHaveValue("1000");
+	await expect(field(page, "Trip fuel")).toHaveValue("3000");
+	await expect(shown(page, "Within all limits")).toBeVisible();
 });
 
 test("40 holds and 28 zones are typed beside the figures, mended and printed whole", async ({ page, server }) => {

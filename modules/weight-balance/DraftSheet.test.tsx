@@ -109,7 +109,7 @@ test("the ramp weight counts in the underload and the extra fuel, is shown, and 
 
 test("the registration's own maxima hold", async () => {
 	const server = await openWithLoad();
-	server.editAircraft({ limits: { maxTakeoffKg: 64_000 } });
+	server.editAircraft({ limits: JSON.stringify({ maxTakeoffKg: 64_000 }) });
 	await act(syncNow);
 	shows("Takeoff weight is 500 kg over its maximum of 64,000 kg.");
 });

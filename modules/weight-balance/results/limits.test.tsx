@@ -25,7 +25,7 @@ async function saveLanding(server, maxWeightKg) {
 	const { icao, elevationFt, runway } = record.result.input;
 	const input = {
 		...{ icao, elevationFt, runway, windDir: 0, windKt: 0, oatC: 15, qnhHpa: 1013, condition: "dry" },
-		...{ melPenalties: [], weightKg: 60_000, flap: "30", phase: "dispatch", braking: "manual" },
+		...{ melPenalties: [], weightKg: 60_000, flap: "30", phase: "dispatch" },
 	};
 	const result = calculateLanding(loadDatabase(sample().database).database, input);
 	await act(() => saveRecord({ ...record, kind: "landing", result: { ...result, maxWeightKg } }));
