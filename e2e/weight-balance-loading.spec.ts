@@ -129,9 +129,7 @@ test("a first-release sheet and draft open unchanged", async ({ page, server }) 
 	await expect(shown(page, "Zone B: 1 adult on")).toBeVisible();
 	expectSums(await printedPage(page), expect);
 
-	await page.getByRole("button", { name: /^Aircraft: / }).click();
-	await page.getByRole("button", { name: /^F-DEMB/ }).click();
-	await button(page, "Swap aircraft").click();
+	await chooseAircraft(page, "F-DEMB");
 	await expect(field(page, "Zone B")).toHaveValue("55");
 	await expect(field(page, "Hold 3")).toHaveValue("1000");
 	await expect(field(page, "Trip fuel")).toHaveValue("3000");

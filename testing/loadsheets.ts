@@ -4,6 +4,7 @@ import { calculateLoadsheet, loadDatabase } from "@/engine";
 import { LIMITS } from "@/sample/aircraft/airframe";
 import { ENVELOPE, LOADING } from "@/sample/aircraft/loading";
 
+import { withManyHolds } from "./loadsheet-places";
 import { withSeatRows } from "./seat-rows";
 
 /** The sample aircraft's loading data alone. */
@@ -14,17 +15,7 @@ export const LOADING_FILE = {
 
 export const ROW_BY_ROW = withSeatRows(LOADING_FILE).loading;
 
-const fortyHolds = Array.from({ length: 40 }, (_, at) => ({ id: `P${at + 1}`, armM: 7 + 0.5 * at, maxKg: 250 }));
-
-/** 28 zones and 40 holds, in groups of four. */
-export const MANY_PLACES = {
-	...ROW_BY_ROW,
-	holds: fortyHolds,
-	holdGroups: Array.from({ length: 10 }, (_, group) => ({
-		holds: fortyHolds.slice(4 * group, 4 * group + 4).map(({ id }) => id),
-		maxKg: 900,
-	})),
-};
+export const MANY_PLACES = withManyHolds(ROW_BY_ROW);
 
 const edge = (...corners) => corners.map(([tonnes, macPct]) => [tonnes * 1000, macPct]);
 const inMac = (topT) => ({ forward: edge([40, 14], [55, 11], [topT, 16]), aft: edge([40, 26], [58, 33], [topT, 29]) });

@@ -41,6 +41,7 @@ import { LIMIT_KEYS, LIMIT_KINDS, type LimitKind } from "./sheet/limits";
 import { fieldsAtFault } from "./sheet/reasons";
 import { draftRecord, isCurrent, startFrom } from "./sheet/records";
 import { useCalculation } from "./sheet/useCalculation";
+import { useIsCramped } from "./useTextScale";
 
 const words = text.weightBalance;
 
@@ -48,6 +49,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 	const unit = useUnits().mass;
 	const formFactor = useFormFactor();
 	const isPhone = formFactor === "phone";
+	const isCramped = useIsCramped();
 	const { key, sheets } = useLeg();
 	const entries = useDraft(sheetDraft);
 	const layout = useRef<SheetLayoutHandle>(null);
@@ -107,16 +109,17 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 			{strays.length > 0 && <StrayNotice strays={strays} unit={unit} />}
 		</>
 	);
+	const sendButtons = <SendButtons send={send} />;
 	const outline = <AircraftOutline loading={loading} input={input} />;
 	const offers = (
 		<>
 			{LIMIT_KINDS.map((kind) => (
 				<LimitCard key={kind} kind={kind} accepted={entries[LIMIT_KEYS[kind]]} unit={unit} />
 			))}
+			{isCramped && sendButtons}
 			{formFactor === "landscape" && outline}
 		</>
 	);
-	const sendButtons = <SendButtons send={send} />;
 	return (
 		<>
 			<SheetLayout
@@ -148,7 +151,6 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 							{blocked && <FixCard offer={offer} loading={loading} unit={unit} />}
 							{entries.appliedFix && <AppliedFixCard fix={entries.appliedFix} unit={unit} />}
 						</SheetResults>
-						{isPhone && sendButtons}
 					</>
 				}
 				actions={
@@ -159,7 +161,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 							</Text>
 						)}
 						<PrintDraftButton recordToPrint={demandRecord} />
-						{!isPhone && sendButtons}
+						{!isCramped && sendButtons}
 						<Button label={words.actions.calculate} onPress={() => demandResult() && showResults()} />
 						<Button kind="primary" label={words.actions.finalise} onPress={tryToFinalise} />
 					</>

@@ -11,7 +11,6 @@ import { useLeg } from "@/hooks/flight/useLeg";
 import { useStanding } from "@/hooks/flight/useStanding";
 import { sheetDraft } from "@/hooks/loadsheet/draft";
 import type { AircraftData } from "@/hooks/useDatabase";
-import { useFormFactor } from "@/hooks/useFormFactor";
 import { useRecord } from "@/hooks/useRecord";
 import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
@@ -25,6 +24,7 @@ import { PrintSheetButton } from "./print/PrintButtons";
 import { SendButtons } from "./results/SendButtons";
 import type { LimitKind } from "./sheet/limits";
 import { startFrom } from "./sheet/records";
+import { useIsCramped } from "./useTextScale";
 
 const words = text.weightBalance;
 
@@ -42,7 +42,7 @@ export function FinalSheet({ id, aircraftData }: { id: string; aircraftData: Air
 
 function SheetInForce({ record, aircraftData }: { record: LoadsheetRecord; aircraftData: AircraftData }) {
 	const unit = useUnits().mass;
-	const isPhone = useFormFactor() === "phone";
+	const isCramped = useIsCramped();
 	const { flight, sheets } = useLeg();
 	const { canChange } = useStanding(record);
 	const [isChanging, setChanging] = useState(false);
@@ -62,6 +62,7 @@ function SheetInForce({ record, aircraftData }: { record: LoadsheetRecord; aircr
 	const sendButtons = <SendButtons send={send} />;
 	const next = (
 		<>
+			{isCramped && sendButtons}
 			<ShareButton record={record} />
 			<Button icon="create-outline" label={words.final.nextEdition} onPress={() => startFrom(record)} />
 			{!flight && <Button icon="document-outline" label={words.final.newSheet} onPress={startNewLeg} />}
@@ -76,18 +77,15 @@ function SheetInForce({ record, aircraftData }: { record: LoadsheetRecord; aircr
 					<RecordWeights key="weights" record={record} unit={unit} />,
 				]}
 				results={
-					<>
-						<RecordResults record={record} unit={unit} fills offers={next}>
-							<SheetStatus record={record} />
-						</RecordResults>
-						{isPhone && sendButtons}
-					</>
+					<RecordResults record={record} unit={unit} fills offers={next}>
+						<SheetStatus record={record} />
+					</RecordResults>
 				}
 				actions={
 					<>
 						<PrintSheetButton record={record} />
 						<Button label={words.lastMinute.title} onPress={change} />
-						{!isPhone && sendButtons}
+						{!isCramped && sendButtons}
 					</>
 				}
 			/>

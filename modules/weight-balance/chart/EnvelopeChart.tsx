@@ -24,7 +24,7 @@ import { pathThrough, type Scale, scaleFor } from "./scale";
 const words = text.weightBalance.chart;
 
 /** With its title and key. It takes the least only where it must share a screen that does not scroll. */
-export const CHART_HEIGHT = { least: 300, usual: 434 };
+export const CHART_HEIGHT = { least: 340, usual: 434 };
 
 type Choice = { front: Envelope; onChoose: (envelope: Envelope) => void };
 type Props = Choice & { balance: Balance; result: LoadsheetResult | null; unit: MassUnit };
@@ -106,7 +106,7 @@ function KeyEntry({ line, isFront }: { line: keyof typeof STROKES; isFront?: boo
 				<Line x1={-14} x2={14} stroke={ink} strokeWidth={width * 1.3} strokeDasharray={dashes} />
 				{line !== "burn" && line !== "inFlight" && <Path d={shapeAt(line, 0, 0)} fill={ink} />}
 			</Svg>
-			<Text look={isFront ? "smallStrong" : "small"} tone={isFront ? colour : "muted"}>
+			<Text look={isFront ? "smallStrong" : "small"} tone={isFront ? colour : "muted"} maxFontSizeMultiplier={1.1}>
 				{words.key[line]}
 			</Text>
 		</Row>

@@ -48,6 +48,8 @@ const ACROSS = { leftLabelsFrom: 0.6, forwardLoadTo: 0.42, maximaLeft: 0.22, max
 
 const LABEL = { gap: 11, height: 15, room: 96, baseline: 4 };
 
+const shareOf = (scale: Scale, x: number) => (x - MARGIN.left) / scale.width;
+
 /** The ramp weight has no CG limit, and so has a point only to show that it is over: above the takeoff's. */
 function pointsOf(result: LoadsheetResult) {
 	const { phases, rampKg, cgTow } = result;
@@ -65,6 +67,8 @@ function pointsOf(result: LoadsheetResult) {
 /** The points that have a CG, from the lightest up, each with a label that covers no other. */
 export function marksOf(result: LoadsheetResult, scale: Scale) {
 	const lastLabelY = { start: Infinity, end: Infinity };
+	// Labels on both sides of points that lie close together would cross.
+	const inwardsIsLeft = shareOf(scale, scale.xOf(result.cgLw ?? result.cgZfw)) > ACROSS.leftLabelsFrom;
 	return pointsOf(result)
 		.sort((a, b) => a.weightKg - b.weightKg)
 		.flatMap(({ phase, name, weightKg, macPct, inside, isOver }, at, all) => {
@@ -74,10 +78,10 @@ export function marksOf(result: LoadsheetResult, scale: Scale) {
 			const fault = scale.isOffScale({ weightKg, macPct }) ? "offScale" : isOver ? "over" : "outside";
 
 			// A label keeps off the nearest limit: a sound point's goes inwards, and another's outwards if there is room.
-			const share = (x - MARGIN.left) / scale.width;
+			const share = shareOf(scale, x);
 			const hasRoom = Math.min(share, 1 - share) * scale.width > LABEL.room;
 			const isOutside = inside !== true && !isOver;
-			const goesLeft = isOutside && hasRoom ? share < 0.5 : share > ACROSS.leftLabelsFrom;
+			const goesLeft = hasRoom ? (isOutside ? share < 0.5 : inwardsIsLeft) : share > 0.5;
 			const anchor = goesLeft ? ("end" as const) : ("start" as const);
 			const highest = LABEL.height * (all.length - at);
 			const labelY = Math.min(Math.max(y + LABEL.baseline, highest), lastLabelY[anchor] - LABEL.height);
@@ -92,7 +96,7 @@ export function maximumLines(result: LoadsheetResult, scale: Scale, unit: MassUn
 	const weights = weightsOf(result, unit);
 	const { phases, input, maxRampKg } = result;
 	const runwayKg = { takeoff: input.maxTakeoffKg, landing: input.maxLandingKg };
-	const isForward = scale.xOf(result.cgZfw) < MARGIN.left + scale.width * ACROSS.forwardLoadTo;
+	const isForward = shareOf(scale, scale.xOf(result.cgZfw)) < ACROSS.forwardLoadTo;
 	const insideX = MARGIN.left + scale.width * (isForward ? ACROSS.maximaRight : ACROSS.maximaLeft);
 	const topY = scale.yOf(scale.thousands(maxRampKg));
 	let lastLabelY = 0;

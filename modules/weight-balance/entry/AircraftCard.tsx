@@ -78,7 +78,7 @@ export function AircraftCard({ entries, input, loading, unit, markings, aircraft
 	return (
 		<EntryCard title={words.aircraft} action={fold}>
 			<Row wrap align="top" gap="tight">
-				<Column gap="hair" style={useRoom(100)}>
+				<Column gap="hair" style={useRoom(86)}>
 					<Text look="small" tone="muted">
 						{words.flight}
 					</Text>

@@ -9,14 +9,14 @@ import { GAP } from "@/constants/metrics";
 import type { LoadingData } from "@/contract/database";
 import { sheetDraft } from "@/hooks/loadsheet/draft";
 import { seatLabel, totalField, totalLabel, zoneField } from "@/hooks/loadsheet/field-names";
-import { useFormFactor } from "@/hooks/useFormFactor";
 import { text } from "@/i18n";
 
 import { setSeats, setTotal, undoSpread } from "../sheet/edits";
 import { seatsTaken } from "../sheet/summary";
+import { useIsCramped } from "../useTextScale";
 
 import type { CardProps } from "./card-props";
-import { FigureField, useTextScale } from "./fields";
+import { FigureField } from "./fields";
 import type { Marking } from "./markings";
 
 const words = text.weightBalance;
@@ -24,12 +24,6 @@ const words = text.weightBalance;
 /** In a long cabin, the names of the categories stay in view. */
 const ROWS_PER_HEADING = 7;
 const HEAD_WIDTH = 56;
-
-/** Where three digits would not fit beside a row's name, the name stands above the row. */
-function useIsStacked() {
-	const isLarge = useTextScale() > 1.1;
-	return useFormFactor() === "phone" || isLarge;
-}
 
 /** A row of totals to spread, and one for each zone, with a column for each of the database's categories. */
 export function CategoryTable({ entries: { passengers, spread }, input, loading, markings }: CardProps) {
@@ -77,8 +71,9 @@ export function CategoryTable({ entries: { passengers, spread }, input, loading,
 const spreadAs = (loading: LoadingData, category: string) => (total: string) =>
 	sheetDraft.edit(setTotal(loading, category, total));
 
+/** Where three digits would not fit beside its name, the name stands above the row. */
 function TableRow({ label, head, children }: { label: string; head: ReactNode; children: ReactNode }) {
-	const isStacked = useIsStacked();
+	const isStacked = useIsCramped();
 	return (
 		<View role="group" aria-label={label} style={[styles.row, isStacked && styles.stacked]}>
 			<View style={isStacked ? styles.headAbove : styles.head}>{head}</View>
@@ -89,7 +84,7 @@ function TableRow({ label, head, children }: { label: string; head: ReactNode; c
 
 function Headings({ categories }: { categories: string[] }) {
 	return (
-		<Row aria-hidden gap="tight" style={!useIsStacked() && styles.headings}>
+		<Row aria-hidden gap="tight" style={!useIsCramped() && styles.headings}>
 			{categories.map((category) => (
 				<Text key={category} look="small" tone="muted" maxFontSizeMultiplier={1.25} style={styles.heading}>
 					{words.category(category)}

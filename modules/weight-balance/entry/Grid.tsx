@@ -3,9 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Column, Row } from "@/components/Layout";
 
-import { useTextScale } from "./fields";
+import { useTextScale } from "../useTextScale";
 
 const COLUMNS = 4;
+/** In columns: text that is only a little larger still fits. */
+const SLACK = 0.3;
 
 type Props = {
 	children: ReactElement[];
@@ -15,7 +17,7 @@ type Props = {
 
 /** Cells of equal width, in even rows. Large text makes the rows shorter. */
 export function Grid({ children, panel }: Props) {
-	const most = Math.max(2, Math.round(COLUMNS / useTextScale() - 0.2));
+	const most = Math.max(2, Math.floor(COLUMNS / useTextScale() + SLACK));
 	const rowCount = Math.ceil(children.length / most);
 	const perRow = Math.ceil(children.length / rowCount);
 	const rows = Array.from({ length: rowCount }, (_, row) =>

@@ -1,17 +1,14 @@
 import { useEffect, useRef } from "react";
-import { type TextInput, useWindowDimensions } from "react-native";
+import type { TextInput } from "react-native";
 
 import { Field, type FieldProps } from "@/components/Field";
 import { UnitField } from "@/components/UnitField";
 import type { MassUnit } from "@/contract/units";
 import { asTyped, type MassEntry } from "@/hooks/loadsheet/entries";
 
+import { useTextScale } from "../useTextScale";
+
 import type { Marking } from "./markings";
-
-/** Text grows no further than this. */
-const LARGEST_SCALE = 1.6;
-
-export const useTextScale = () => Math.min(LARGEST_SCALE, Math.max(1, useWindowDimensions().fontScale));
 
 /** For a field in a row that wraps: the room that its text needs, which grows with the user's text size. */
 export function useRoom(width: number | undefined) {

@@ -76,9 +76,9 @@ function load({ result, lastMinute }: LoadsheetRecord, unit: MassUnit) {
 		${entries([
 			[sheet.entry.passengers, count ? `${count} (${describePeople(paxByZone)})` : "0"],
 			[words.souls, String(count + crewCount(result))],
+			...choiceLines(result),
 		])}
 		${entries(zones.filter(([, people]) => people))}
-		${entries(choiceLines(result))}
 		${entries(fuelLines(result, unit))}
 	</section>`;
 }

@@ -78,18 +78,18 @@ function Tile(props: Choice & { phase: Phase; isFront: boolean } & Partial<Retur
 					{remark || EMPTY_LINE}
 				</Text>
 			</Row>
-			<Row wrap align="baseline" gap="tight" style={styles.weight}>
+			<Row wrap align="baseline" style={styles.weight}>
 				<Text look="figure" tone={isOver ? "danger" : weight ? "text" : "muted"}>
 					{weight ?? words.noFigure}
 				</Text>
 				<Text look="small" tone="muted">
-					{maximum && ` ${maximum}`}
+					{maximum}
 				</Text>
 			</Row>
 			<Text look="strong" tone={isOutside ? "danger" : "text"}>
 				{cg ?? EMPTY_LINE}
 			</Text>
-			<Text look="small" tone="muted">
+			<Text look="small" tone="muted" maxFontSizeMultiplier={1.15}>
 				{`${limits ?? EMPTY_LINE}\n${index ?? EMPTY_LINE}`}
 			</Text>
 			<Touchable
