@@ -33,7 +33,7 @@ test("a shared takeoff reaches the pilot once, opens as saved, duplicates, and s
 	await saveTakeoff(office);
 	for (let times = 0; times < 2; times++) {
 		await button(office, "Share to crew").click();
-		await office.getByRole("switch", { name: "pilot" }).click();
+		await office.getByRole("switch", { name: "pilot", exact: true }).click();
 		await button(office, "Send").click();
 		await expect(office.getByRole("dialog")).toHaveCount(0);
 	}

@@ -145,7 +145,5 @@ export function correctFlight(flight: Flight): void {
 }
 
 /** Names one user's work on one registration and flight. Figures must never cross from one scope to another. */
-export const scopeKey = (userId: string, registration: string, flight: Flight | string | null): string =>
-	[userId, registration, typeof flight === "string" ? flight : flight && useCockpit.getState().flightId]
-		.filter(Boolean)
-		.join("/");
+export const scopeKey = (userId: string, registration: string, flightId: string | null): string =>
+	[userId, registration, flightId].filter(Boolean).join("/");

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, instantSchema } from "../common";
+import { surfaceSchema } from "../conditions";
 import { flightIdSchema, flightSchema, landingRoleSchema, sheetFiguresSchema } from "../flight";
 import { lineageSchema } from "../flight-file";
 
@@ -38,6 +39,7 @@ const runwaySummarySchema = commonSchema.extend({
 	runway: z.string(),
 	intersection: z.string().nullable(),
 	shortenedM: z.number(),
+	surface: surfaceSchema,
 	/** The most that it allows: 0 where no weight works. */
 	limitWeightKg: z.number(),
 	/** V1, VR and V2, or VREF and VAPP. None where the result has none. */

@@ -6,6 +6,7 @@ import type { PublishedRunway } from "@/contract/records/header";
 import type { RecordSummary } from "@/contract/records/summary";
 
 import { isBlocked } from "../loadsheet/laps";
+import { surfaceOf } from "../runway/codes";
 
 import { digest } from "./digest";
 
@@ -76,7 +77,7 @@ export function summarise(record: SavedRecord, senderName: string | null): Recor
 		const final = record.status === "final" && { recordId: id, changes: changes.length, standing: "final" as const };
 		const figures = { ...sheetFigures(result, record), ...final };
 		const lineage = { sheetId, edition, changes: changes.length, earlierSheetIds };
-		return { ...common, ...lineage, kind, at, by, figures, standard, commander, weightKg: result.tow };
+		return { ...common, ...lineage, kind, at, by, figures, standard, commander, weightKg: figures.towKg };
 	}
 
 	const { weightKg } = record.result.input;
@@ -86,6 +87,7 @@ export function summarise(record: SavedRecord, senderName: string | null): Recor
 		airport: record.airport,
 		runway: record.runway,
 		shortenedM: shortenedM(record),
+		surface: surfaceOf(record.result.input),
 		deferrals: record.deferrals.map(({ number, perfPenalty }) => ({ number, perfPenalty })),
 		earlierSheetIds: record.earlierSheetIds ?? [],
 		basis: basisOf(record),

@@ -18,6 +18,14 @@ const ICONS = { loadsheet: "scale-outline", takeoff: "trending-up-outline", land
 
 type Deletable = { onDelete: (id: string) => void };
 
+/** What tells one calculation for a runway from the next. */
+function conditionsOf(record: RecordSummary): string[] {
+	if (record.kind === "loadsheet") return [];
+	const { conditions, contaminants } = text.performance;
+	const surface = { ...conditions, ...contaminants }[record.surface];
+	return record.kind === "landing" && record.isDispatch ? [surface, words.dispatch] : [surface];
+}
+
 export function HistoryRow({ record, onDelete }: Deletable & { record: RecordSummary }) {
 	const standing = useSummaryStanding(record);
 	const title = describeRecord(record, useUnits());
@@ -25,7 +33,7 @@ export function HistoryRow({ record, onDelete }: Deletable & { record: RecordSum
 		<ListRow
 			icon={ICONS[record.kind]}
 			title={title}
-			detail={`${record.registration} · ${formatUtcDateTime(record.at)}`}
+			detail={[record.registration, ...conditionsOf(record), formatUtcDateTime(record.at)].join(" · ")}
 			badges={
 				<>
 					{record.senderName !== null && <Badge signal="accent" label={words.from(record.senderName)} />}
