@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import { idSchema, sha256Schema } from "./common";
+import { idSchema, instantSchema, sha256Schema } from "./common";
 import { packageFileSchema } from "./package";
+import { reviewSchema } from "./review";
 
 /** What the sender takes for granted. If it does not hold, nothing is published. */
 export const publishConditionsSchema = z.object({
@@ -9,7 +10,14 @@ export const publishConditionsSchema = z.object({
 	newVersionOf: idSchema.optional(),
 	/** The checksum of the version in use, or `nothing`. */
 	replaces: z.union([sha256Schema, z.literal("nothing")], 'must be a checksum or "nothing"').optional(),
+	/** The sender has checked a database's suspect cells against the manual. That is recorded in their name. */
+	confirmSuspects: z.enum(["true", "false"]).optional(),
 });
+
+const confirmationSchema = z.object({ by: z.string(), at: instantSchema, suspectCount: z.int() });
+
+/** A file in use, as an admin sees it. */
+export const publishedFileSchema = packageFileSchema.and(z.object({ confirmation: confirmationSchema.optional() }));
 
 const effectSchema = z.object({
 	/** The version that was in use. */
@@ -39,9 +47,14 @@ export const publishPreviewSchema = effectSchema.extend({
 	title: z.string(),
 	version: z.string(),
 	runwayChanges: runwayChangesSchema.optional(),
+	/** Of a database, against the version that it replaces. */
+	review: reviewSchema.optional(),
+	/** Whether publishing needs `confirmSuspects`. */
+	needsConfirmation: z.boolean(),
 });
 
 export type PublishConditions = z.infer<typeof publishConditionsSchema>;
+export type PublishedFile = z.infer<typeof publishedFileSchema>;
 export type PublishEffect = z.infer<typeof effectSchema>;
 export type PublishReply = z.infer<typeof publishReplySchema>;
 export type PublishPreview = z.infer<typeof publishPreviewSchema>;

@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 
 import { buildSampleDatabase } from "@/sample/aircraft";
+import { mistypedDatabase } from "@/testing/mistyped-database";
 import { workbookOf } from "@/testing/workbooks";
 
 import {
@@ -125,6 +126,20 @@ newOperator("an admin goes from create-operator to a pilot's first takeoff, on t
 	await chooseAircraft(page, "G-ACME");
 	await fillTakeoff(page, { Airport: "ZZZZ", Runway: "09", Weight: "64200" });
 	await expectFigures(page, { VR: "142 kt" });
+});
+
+test("a mistyped cell is shown before a database for flight is published", async ({ page }) => {
+	await signIn(page, "admin");
+	await openAdmin(page);
+	await button(page, "Publish a file").click();
+	await upload(page, "tern.json", JSON.stringify(mistypedDatabase("2799")));
+	await expect(dialog(page)).toContainText(/It replaces .*It reaches the crews of F-DEMA.*85,?604/);
+	await expect(button(page, "Publish")).toBeDisabled();
+	await expectAccessible(page);
+
+	await page.getByRole("switch", { name: /I have checked each suspect cell/ }).click();
+	await confirm(page);
+	await expect(shown(page, /suspect cells? confirmed by admin/)).toBeVisible();
 });
 
 test("an admin edits, disables, revises and withdraws, and is told what cannot be done", async ({ page, server }) => {

@@ -158,6 +158,9 @@ export const admin = {
 			removed: (runway: string) => `${runway} is removed`,
 		},
 		more: (count: number) => `And ${count} more`,
+		confirmSuspects: "I have checked each suspect cell against the manual",
+		confirmed: (count: number, user: string, time: string) =>
+			`${count} suspect ${count === 1 ? "cell" : "cells"} confirmed by ${user}, ${time}`,
 		notForFlight: "Not for flight",
 		withdraw: removal("Withdraw", "It is removed from every tablet at the next sync."),
 	},

@@ -11,8 +11,12 @@ import {
 } from "@/contract/admin";
 import { aircraftSchema } from "@/contract/aircraft";
 import { type LogFilter, logPageSchema, type LogQuery } from "@/contract/log-search";
-import { packageFileSchema } from "@/contract/package";
-import { type PublishConditions, publishPreviewSchema, publishReplySchema } from "@/contract/publishing";
+import {
+	type PublishConditions,
+	publishedFileSchema,
+	publishPreviewSchema,
+	publishReplySchema,
+} from "@/contract/publishing";
 
 import { type ApiRequest, request } from "./api";
 import { asFormData, type PickedFile } from "./file-picker";
@@ -44,7 +48,7 @@ export const adminApi = {
 	saveAircraft: (aircraft: AircraftEdit, id?: string) => save("/admin/aircraft", aircraft, id),
 	deleteAircraft: (id: string) => remove(`/admin/aircraft/${id}`),
 
-	listPublished: () => request({ path: "/admin/publish", reply: z.array(packageFileSchema) }),
+	listPublished: () => request({ path: "/admin/publish", reply: z.array(publishedFileSchema) }),
 	withdraw: (id: string) => remove(`/admin/publish/${id}`),
 	preview: (query: UploadQuery, file: PickedFile, controls: UploadControls) =>
 		upload(

@@ -3,14 +3,14 @@ import { type ReactNode, useEffect, useState } from "react";
 import type { Fleet } from "@/contract/account";
 import type { ListedUser } from "@/contract/admin";
 import type { Aircraft } from "@/contract/aircraft";
-import type { PackageFile } from "@/contract/package";
+import type { PublishedFile } from "@/contract/publishing";
 import { adminApi } from "@/services/admin-api";
 import type { ApiFailure } from "@/services/api";
 import { syncNow } from "@/store/sync";
 import { useOnline } from "@/store/useSync";
 
 /** The whole operator, which is more than the admin's own package holds. */
-export type OperatorData = { users: ListedUser[]; fleets: Fleet[]; aircraft: Aircraft[]; files: PackageFile[] };
+export type OperatorData = { users: ListedUser[]; fleets: Fleet[]; aircraft: Aircraft[]; files: PublishedFile[] };
 
 export type SectionProps = { data: OperatorData; toolbar: ReactNode; isOffline: boolean; onChanged: () => void };
 

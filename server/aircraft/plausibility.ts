@@ -1,10 +1,9 @@
-import { readFile } from "node:fs/promises";
-
 import type { Aircraft } from "@/contract/aircraft";
 import type { DatabaseFile } from "@/contract/database";
-import { loadDatabase } from "@/engine";
 import { macPctOf } from "@/engine/loadsheet/balance";
 import { formatNumber, formatQuantity } from "@/formats/figures";
+
+import { openPublishedDatabase } from "../publishing/database-file";
 
 /** An empty aircraft may weigh less than the least weight in flight, though never this much less. */
 const LEAST_SHARE_OF_MINIMUM = 0.5;
@@ -15,11 +14,7 @@ export type WeightData = Pick<DatabaseFile, "limits" | "loading">;
 
 export const weightDataOf = ({ limits, loading }: DatabaseFile): WeightData => ({ limits, loading });
 
-/** Of a published database. */
-export async function readWeightData(path: string) {
-	const loaded = loadDatabase(JSON.parse(await readFile(path, "utf8")));
-	return loaded.ok ? weightDataOf(loaded.database.file) : undefined;
-}
+export const readWeightData = async (path: string) => weightDataOf((await openPublishedDatabase(path)).file);
 
 const kg = (value: number) => formatQuantity(value, "kg", "nearest");
 

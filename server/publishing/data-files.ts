@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { PublishRequest } from "@/contract/admin";
 import type { MelFile } from "@/contract/mel";
 import { loadDatabase } from "@/engine";
+import { findSuspects } from "@/engine/review";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
 import { readMelFile } from "@/formats/mel-file";
@@ -14,6 +15,9 @@ import type { PenaltyIndex } from "../packages/penalty-index";
 import { readSource } from "../xlsx/source";
 
 import type { Edition } from "./queries";
+import type { Suspects } from "./suspects";
+
+const MOST_SUSPECTS_KEPT = 200;
 
 type DataRequest = Exclude<PublishRequest, { kind: "document" }>;
 
@@ -23,6 +27,8 @@ export interface CheckedFile {
 	/** The format of the JSON that tablets will get. */
 	format?: number;
 	weightData?: WeightData;
+	/** Of a database for flight. */
+	suspects?: Suspects;
 }
 
 type Converted = CheckedFile & { data: { format: number } };
@@ -40,8 +46,10 @@ function readDatabase(source: Source, request: Extract<DataRequest, { kind: "dat
 			details: { ...request, title, typeCode, version, forFlight },
 			penaltyIndex: { codes: Object.keys(file.penalties ?? {}) },
 		};
+		const found = forFlight ? findSuspects(loaded.database) : undefined;
+		const suspects = found && { count: found.length, first: found.slice(0, MOST_SUSPECTS_KEPT) };
 		// In the format that it came in, so that tablets with an earlier release can read it wherever possible.
-		return accept({ data: loaded.source, edition, weightData: weightDataOf(file) });
+		return accept({ data: loaded.source, edition, suspects, weightData: weightDataOf(file) });
 	});
 }
 

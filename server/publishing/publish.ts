@@ -1,4 +1,5 @@
 import type { PublishRequest } from "@/contract/admin";
+import type { PackageFile, PackageKind } from "@/contract/package";
 import type { PublishConditions, PublishPreview, PublishReply } from "@/contract/publishing";
 
 import type { Backend } from "../backend";
@@ -8,17 +9,21 @@ import type { Db } from "../storage/tables";
 
 import { type CheckedUpload, withCheckedUpload } from "./check-upload";
 import { effectOf } from "./effect";
-import { documentEdition, makeCurrent } from "./queries";
+import { documentEdition, makeCurrent, wasEverPublished } from "./queries";
+import { recordConfirmation, unconfirmed } from "./suspects";
 import type { Upload } from "./upload";
 import { missingPenalties } from "./warnings";
 
 async function apply(db: Db, operatorId: string, checked: CheckedUpload, conditions: PublishConditions) {
 	const effect = await effectOf(db, operatorId, checked, conditions);
+	// Going back to a file that crews have flown must never wait for anything.
+	const needsConfirmation =
+		!!checked.suspects?.count && !(await wasEverPublished(db, operatorId, checked.staged.checksum));
 	const file = await keepingDeferrals(db, operatorId, () =>
 		makeCurrent(db, operatorId, checked.edition, checked.staged),
 	);
 	const warnings = [...checked.leftOut, ...effect.warnings, ...(await missingPenalties(db, operatorId, file))];
-	return { ...effect, file, warnings };
+	return { ...effect, file, warnings, needsConfirmation };
 }
 
 /** Validates a file and makes it the current version of its package. A refusal changes nothing. */
@@ -27,11 +32,15 @@ export function publish(
 	operatorId: string,
 	request: PublishRequest,
 	upload: Upload,
-	conditions: PublishConditions = {},
+	{ senderId, ...conditions }: PublishConditions & { senderId?: string } = {},
 ): Promise<PublishReply> {
 	return withCheckedUpload(backend, request, upload, (checked) =>
 		changeOperator(backend, operatorId, async (db) => {
-			const reply = await apply(db, operatorId, checked, conditions);
+			const { needsConfirmation, ...reply } = await apply(db, operatorId, checked, conditions);
+			const { suspects } = checked;
+			const confirmedBy = conditions.confirmSuspects === "true" && senderId;
+			if (suspects && confirmedBy) await recordConfirmation(db, reply.file, confirmedBy, suspects);
+			else if (suspects && needsConfirmation) throw unconfirmed(suspects);
 			// After the last check and before the commit: no row ever names a file that is not in the store.
 			await backend.files.keep(checked.staged);
 			return reply;
@@ -63,15 +72,19 @@ export async function previewPublish(
 			{ edition: documentEdition(request, { format: "pdf" }) },
 			conditions,
 		);
-		return { ...effect, title: request.title, version: request.version };
+		return { ...effect, title: request.title, version: request.version, needsConfirmation: false };
 	}
 	return withCheckedUpload(backend, request, await receive(), async (checked) => {
 		const { file, ...effect } = await rehearse(backend, (db) => apply(db, operatorId, checked, conditions));
-		const inUse = effect.replaces && backend.files.pathOf(effect.replaces.checksum);
-		const runwayChanges =
-			inUse && file.kind === "airports"
-				? await backend.workers.run("compareAirportFiles", inUse, checked.staged.path)
-				: undefined;
-		return { ...effect, title: file.title, version: file.version, runwayChanges };
+		const comparison = await compare(backend, file.kind, checked.staged.path, effect.replaces);
+		return { ...effect, ...comparison, title: file.title, version: file.version };
 	});
+}
+
+async function compare({ files, workers }: Backend, kind: PackageKind, path: string, replaced: PackageFile | null) {
+	const inUsePath = replaced ? files.pathOf(replaced.checksum) : undefined;
+	if (kind === "database") return { review: await workers.run("reviewDatabaseFiles", path, inUsePath) };
+	if (kind === "airports" && inUsePath)
+		return { runwayChanges: await workers.run("compareAirportFiles", inUsePath, path) };
+	return {};
 }

@@ -44,6 +44,16 @@ export async function findPackage(db: Db, operatorId: string, { identity, detail
 	return found?.id;
 }
 
+export async function wasEverPublished(db: Db, operatorId: string, checksum: string) {
+	const found = await db
+		.selectFrom("packageVersions")
+		.innerJoin("packages", "packages.id", "packageId")
+		.select("packageId")
+		.where((eb) => eb.and({ operatorId, checksum }))
+		.executeTakeFirst();
+	return found !== undefined;
+}
+
 /** Makes the edition its package's current version. Publishing an earlier file again goes back to it. */
 export async function makeCurrent(db: Db, operatorId: string, edition: Edition, staged: StagedFile) {
 	const { details, penaltyIndex = {} } = edition;

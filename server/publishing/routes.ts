@@ -3,15 +3,20 @@ import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
 import { maxUploadBytes, publishRequestSchema } from "@/contract/admin";
-import { packageFileSchema, type PackageKind } from "@/contract/package";
-import { publishConditionsSchema, publishPreviewSchema, publishReplySchema } from "@/contract/publishing";
+import type { PackageKind } from "@/contract/package";
+import {
+	publishConditionsSchema,
+	publishedFileSchema,
+	publishPreviewSchema,
+	publishReplySchema,
+} from "@/contract/publishing";
 
 import { idParams, noContent, type Routes } from "../http/routes";
-import { listFiles } from "../packages/queries";
 
 import { describeUpload } from "./openapi";
 import { previewPublish, publish } from "./publish";
 import { withdraw } from "./queries";
+import { listPublished } from "./suspects";
 import { tooLarge, unfit, type Upload } from "./upload";
 
 /** More than the boundaries and headers around a file can take. */
@@ -27,8 +32,8 @@ export const publishingRoutes: Routes = async (api, backend) => {
 
 	api.get(
 		"/admin/publish",
-		{ schema: { summary: "List every published file", response: { 200: z.array(packageFileSchema) } } },
-		({ caller }) => listFiles(backend.db, caller.operatorId),
+		{ schema: { summary: "List every published file", response: { 200: z.array(publishedFileSchema) } } },
+		({ caller }) => listPublished(backend.db, caller.operatorId),
 	);
 
 	api.post(
@@ -40,7 +45,14 @@ export const publishingRoutes: Routes = async (api, backend) => {
 		async (request, reply) => {
 			const { caller, query } = request;
 			const upload = await receiveUpload(request, query.kind);
-			const published = await publish(backend, caller.operatorId, publishRequestSchema.parse(query), upload, query);
+			const conditions = { ...query, senderId: caller.userId };
+			const published = await publish(
+				backend,
+				caller.operatorId,
+				publishRequestSchema.parse(query),
+				upload,
+				conditions,
+			);
 			return reply.code(201).send(published);
 		},
 	);

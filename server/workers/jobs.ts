@@ -1,11 +1,19 @@
 import { readWeightData } from "../aircraft/plausibility";
 import { readDataFile } from "../publishing/data-files";
+import { reviewDatabaseFiles } from "../publishing/database-file";
 import { readDocumentFormat } from "../publishing/document-format";
 import { compareAirportFiles } from "../publishing/runway-changes";
 import { readWeatherFeed } from "../weather/read-feed";
 
 /** Arguments and results are copied between threads, so they are plain data. A job returns its refusal. */
-const JOBS = { readDataFile, readDocumentFormat, compareAirportFiles, readWeightData, readWeatherFeed };
+const JOBS = {
+	readDataFile,
+	readDocumentFormat,
+	compareAirportFiles,
+	reviewDatabaseFiles,
+	readWeightData,
+	readWeatherFeed,
+};
 
 export type Jobs = typeof JOBS;
 

@@ -22,7 +22,7 @@ async function openForm({ kind = undefined, preview = {} } = {}) {
 	server.intercept = (request) => {
 		if (!request.path.startsWith("/admin/publish")) return undefined;
 		sent.push(request);
-		return { body: { ...effect, file: inUse, title: inUse.title, version: "2", ...preview } };
+		return { body: { ...effect, file: inUse, title: inUse.title, version: "2", needsConfirmation: false, ...preview } };
 	};
 	// As the library does, it hands over a copy in the app's cache.
 	jest.mocked(getDocumentAsync).mockImplementation(async () => {
@@ -45,6 +45,15 @@ test("it names what is replaced and who is reached before it publishes, and hold
 
 	await press("Publish");
 	expect(sent[1]).toMatchObject({ path: "/admin/publish", query: { kind: "database", replaces: inUse.checksum } });
+});
+
+test("a database with suspect cells is published only once they are confirmed", async () => {
+	const { sent } = await openForm({ preview: { needsConfirmation: true } });
+	await press("Continue");
+	expect(screen.getByRole("button", { name: "Publish" })).toBeDisabled();
+	fireEvent.press(screen.getByRole("switch", { name: /I have checked each suspect/ }));
+	await press("Publish");
+	expect(sent[1].query.confirmSuspects).toBe("true");
 });
 
 test("a new version of a document keeps its manual and title, and is uploaded once", async () => {

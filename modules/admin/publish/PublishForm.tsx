@@ -1,20 +1,24 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
 import { Dialog } from "@/components/Dialog";
 import { Field } from "@/components/Field";
+import { Row } from "@/components/Layout";
 import { Meter } from "@/components/Meter";
 import { Select } from "@/components/Select";
 import { Text } from "@/components/Text";
 import { publishRequestSchema } from "@/contract/admin";
 import type { PackageFile } from "@/contract/package";
-import type { PublishPreview, PublishReply } from "@/contract/publishing";
+import type { PublishConditions, PublishPreview, PublishReply } from "@/contract/publishing";
 import { text } from "@/i18n";
 import { adminApi } from "@/services/admin-api";
 
 import { FailureBanner } from "../FailureBanner";
 import type { FormProps } from "../FormDialog";
+import { DatabaseReview } from "../review/DatabaseReview";
 import { useAdminForm } from "../useAdminForm";
 
 import { Reach, RunwayChangeList } from "./Effect";
@@ -45,6 +49,7 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 	const [upload] = useState(() => new AbortController());
 	const [sent, setSent] = useState(0);
 	const [preview, setPreview] = useState<PublishPreview>();
+	const [isConfirmed, setIsConfirmed] = useState(false);
 	const [published, setPublished] = useState<PublishReply>();
 
 	const file = choice.usable;
@@ -60,7 +65,11 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 
 	function publish({ replaces }: PublishPreview) {
 		setSent(0);
-		const conditions = { newVersionOf: current?.id, replaces: replaces?.checksum ?? "nothing" };
+		const conditions: PublishConditions = {
+			newVersionOf: current?.id,
+			replaces: replaces?.checksum ?? "nothing",
+			confirmSuspects: isConfirmed ? "true" : undefined,
+		};
 		form.submit(file && ((request) => adminApi.publish({ ...request, ...conditions }, file, controls)), (reply) => {
 			setPublished(reply);
 			onChanged();
@@ -70,6 +79,7 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 	function back() {
 		form.clearFailure();
 		setPreview(undefined);
+		setIsConfirmed(false);
 	}
 
 	function cancel() {
@@ -99,16 +109,32 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 		);
 	}
 	if (preview) {
-		const { replaces, runwayChanges } = preview;
+		const { replaces, runwayChanges, review, needsConfirmation } = preview;
 		return (
 			<Dialog
 				title={words.beforePublishing}
 				onClose={cancel}
 				actions={
 					<>
+						{needsConfirmation && (
+							<Row style={styles.confirmation}>
+								<Chip
+									icon={isConfirmed ? "checkbox" : "square-outline"}
+									label={words.confirmSuspects}
+									on={isConfirmed}
+									onPress={() => setIsConfirmed(!isConfirmed)}
+								/>
+							</Row>
+						)}
 						<Button label={text.common.cancel} onPress={cancel} />
 						<Button label={words.back} disabled={form.busy} onPress={back} />
-						<Button kind="primary" label={words.confirm} busy={form.busy} onPress={() => publish(preview)} />
+						<Button
+							kind="primary"
+							label={words.confirm}
+							disabled={needsConfirmation && !isConfirmed}
+							busy={form.busy}
+							onPress={() => publish(preview)}
+						/>
 					</>
 				}
 			>
@@ -122,6 +148,7 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 				)}
 				<Reach effect={preview} kind={kind} />
 				{runwayChanges && <RunwayChangeList changes={runwayChanges} />}
+				{review && <DatabaseReview review={review} />}
 			</Dialog>
 		);
 	}
@@ -160,3 +187,5 @@ export function PublishForm({ current, onClose, onChanged }: FormProps & { curre
 		</Dialog>
 	);
 }
+
+const styles = StyleSheet.create({ confirmation: { width: "100%" } });

@@ -1,7 +1,8 @@
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
 import type { PackageFile } from "@/contract/package";
-import { formatUtcDate } from "@/formats/utc";
+import { formatUtcDate, formatUtcDateTime } from "@/formats/utc";
 import { text } from "@/i18n";
 import { adminApi } from "@/services/admin-api";
 
@@ -48,7 +49,17 @@ export function PublishSection({ data, toolbar, isOffline, onChanged }: SectionP
 						/>
 					}
 					onPress={revise}
-				/>
+				>
+					{file.confirmation && (
+						<Text look="small" tone="muted">
+							{words.confirmed(
+								file.confirmation.suspectCount,
+								file.confirmation.by,
+								formatUtcDateTime(file.confirmation.at),
+							)}
+						</Text>
+					)}
+				</ListRow>
 			)}
 			form={(current, onClose) => <PublishForm {...{ current, onClose, onChanged }} />}
 		/>
