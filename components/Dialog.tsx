@@ -21,7 +21,7 @@ export function Dialog({ title, onClose, actions, children }: Props) {
 					<Text look="title" role="heading" aria-level={2}>
 						{title}
 					</Text>
-					<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+					<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
 						{children}
 					</ScrollView>
 					<Row wrap style={styles.actions}>
