@@ -103,7 +103,7 @@ test("two users of one tablet keep their own records, and Clear local data takes
 	await expect(shown(page, "Takeoff LFPG 09R")).toBeVisible();
 });
 
-test("a session holds for 30 days offline, warns before it ends, and loses nothing when it does", async ({
+test("a session holds for 30 days offline, warns before it ends, and comes back whole when the clock is corrected", async ({
 	page,
 	server,
 }) => {
@@ -127,7 +127,7 @@ test("a session holds for 30 days offline, warns before it ends, and loses nothi
 
 	await page.clock.setFixedTime(Date.now() + 6.2 * 60_000);
 	await server.start();
-	await submitSignIn(page, "pilot");
+	await page.reload();
 	await expect(shown(page, "This device's clock is 6 min ahead of the server's")).toBeVisible();
 	await button(page, "History").click();
 	await expect(shown(page, "Takeoff LFPG 09R")).toBeVisible();

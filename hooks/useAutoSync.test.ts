@@ -3,6 +3,8 @@ import { AppState } from "react-native";
 
 import { setFlight } from "@/store/useCockpit";
 import { deferItem } from "@/store/useDeferrals";
+import { useSync } from "@/store/useSync";
+import { fetchWeather } from "@/store/useWeather";
 import { signedIn } from "@/testing/signed-in";
 import { changeNetwork } from "@/testing/tablet/hardware";
 
@@ -33,6 +35,18 @@ test.each([
 	await act(async () => trigger(server));
 	await pass(1000);
 	expect(syncs()).toBe(2);
+	unmount();
+});
+
+test('one failed request is checked at once, so the app does not stay offline beside "Synced"', async () => {
+	const server = await signedIn();
+	jest.useFakeTimers();
+	const { unmount } = renderHook(useAutoSync);
+	await pass(1000);
+	server.intercept = ({ path }) => (path === "/weather" ? { status: 403, body: "Log in" } : undefined);
+	await act(() => fetchWeather(["LFPG"]).catch(() => {}));
+	await pass(1000);
+	expect(useSync.getState()).toEqual({ state: { status: "idle" }, online: true });
 	unmount();
 });
 

@@ -128,6 +128,23 @@ test("expired, refused and unlisted deferrals say so, and each can be cleared", 
 	expect(server.openDeferrals()).toEqual([]);
 });
 
+test("an item shows its remarks and limitations", async () => {
+	const server = await signedIn();
+	const texts = { remarks: "Placard the switch", limitations: "Day flights only" };
+	server.publishMel("2", [{ number: "33-01", title: "Beacon", category: "C", ...texts }]);
+	await syncNow();
+	showItem("33-01");
+	for (const passage of Object.values(texts)) expect(await screen.findByText(passage)).toBeOnTheScreen();
+});
+
+test("a user with no fleet is told so, and not that nothing is published", async () => {
+	const server = await signedIn();
+	server.changeUser("pilot", { fleetIds: [] });
+	await syncNow();
+	render(<MelScreen />);
+	expect(screen.getByText("You are not in a fleet")).toBeOnTheScreen();
+});
+
 test("a deferral can be cleared with no MEL at all", async () => {
 	const server = await signedIn();
 	server.defer({ melItemNumber: "32-41-01" });
