@@ -1,4 +1,6 @@
-import { chooseAircraft, goOffline, ORDINARY_LOAD, signIn } from "./support/steps";
+import { ORDINARY_LOAD } from "@/e2e/support/loadsheet";
+
+import { chooseAircraft, goOffline, signIn } from "./support/steps";
 import { expect, test } from "./support/test";
 
 /** In landscape every field shows too. In portrait the drawing may be cut, but not the label at its point or line. */

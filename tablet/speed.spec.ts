@@ -1,6 +1,9 @@
+import { ORDINARY_LOAD } from "@/e2e/support/loadsheet";
 import { LANDING, TAKEOFF } from "@/e2e/support/performance";
+import { publish } from "@/e2e/support/server";
+import { buildSampleAirports } from "@/sample/airports";
 
-import { chooseAircraft, ORDINARY_LOAD, signIn } from "./support/steps";
+import { chooseAircraft, signIn } from "./support/steps";
 import { expect, test } from "./support/test";
 
 const MOST_VIEWS = 80;
@@ -25,13 +28,12 @@ async function measure(tablet, send: (repeat: number) => void) {
 	return { views, "script ms": +ms.toFixed(1), "views in all": allViews, "script ms in all": +allMs.toFixed(1) };
 }
 
-test("a keystroke or a slider step changes few native views", async ({ pilot, tablet }) => {
-	let eventCount = 1000;
+/** Fills each calculation in, and measures a change to it. */
+async function measureScreens(pilot) {
+	const { tablet } = pilot;
 	function retype(label: string, texts: string[]) {
 		const field = pilot.find("textbox", label);
-		return measure(tablet, (repeat) =>
-			tablet.screen.send(field, "topChange", { text: texts[repeat % 2], eventCount: ++eventCount }),
-		);
+		return measure(tablet, (repeat) => pilot.keystroke(field, texts[repeat % 2]));
 	}
 	function slide() {
 		const slider = pilot.find("adjustable", "V1");
@@ -40,8 +42,6 @@ test("a keystroke or a slider step changes few native views", async ({ pilot, ta
 		);
 	}
 
-	await signIn(pilot);
-	await chooseAircraft(pilot, "F-DEMA");
 	const costs = {};
 	await pilot.openTab("Weight");
 	await pilot.enter(ORDINARY_LOAD);
@@ -53,10 +53,33 @@ test("a keystroke or a slider step changes few native views", async ({ pilot, ta
 	await pilot.openTab("Landing");
 	await pilot.enter({ ...LANDING, Weight: 61200 });
 	costs["Landing: the weight"] = await retype("Weight", ["59200", "61200"]);
+	return costs;
+}
 
+function withMoreAirports(count: number) {
+	const file = buildSampleAirports();
+	const copies = Array.from({ length: count }, (_, index) => ({ ...file.airports.at(-1), icao: `Z${100 + index}` }));
+	return { ...file, airports: [...file.airports, ...copies] };
+}
+
+test("a keystroke or a slider step changes few native views, however many airports there are", async ({
+	pilot,
+	server,
+}) => {
+	await signIn(pilot);
+	await chooseAircraft(pilot, "F-DEMA");
+	const costs = await measureScreens(pilot);
 	console.table(costs);
+
+	await publish(await server.apiAs("admin"), { kind: "airports", version: "large" }, withMoreAirports(800));
+	await pilot.tap(/^Sync state/);
+	await pilot.openTab("Home");
+	expect(pilot.window.text).toContain("Version large");
+	const costsWhenLarge = await measureScreens(pilot);
+
 	for (const [name, { views }] of Object.entries(costs)) {
 		expect(views, name).toBeGreaterThan(1);
 		expect(views, name).toBeLessThanOrEqual(MOST_VIEWS);
+		expect(costsWhenLarge[name].views, name).toBe(views);
 	}
 });

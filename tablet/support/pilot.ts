@@ -81,8 +81,10 @@ export class Pilot {
 	send = (view: View, event: string, payload = {}) =>
 		this.tablet.act(() => this.tablet.screen.send(view, event, payload));
 
-	/** One change of what a field holds. */
-	keystroke = (field: View, text: string) => this.send(field, "topChange", { text, eventCount: ++this.#typedCount });
+	/** One change of what a field holds, for `Tablet.act`. */
+	keystroke(field: View, text: string) {
+		this.tablet.screen.send(field, "topChange", { text, eventCount: ++this.#typedCount });
+	}
 
 	/** Types or chooses each entry, in order, by the label of its control. */
 	async enter(entries: Record<string, string | number>) {
@@ -95,9 +97,10 @@ export class Pilot {
 	}
 
 	async #type(field: View, text: string) {
+		if (field.props.editable === false) throw new Error(`"${field.name}" is disabled`);
 		await this.scrollTo(field);
 		await this.send(field, "topFocus");
-		await this.keystroke(field, text);
+		await this.tablet.act(() => this.keystroke(field, text));
 		await this.send(field, "topBlur");
 	}
 

@@ -4,9 +4,6 @@ import { PASSWORD, type TestServer } from "@/e2e/support/server";
 
 import type { Pilot } from "./pilot";
 
-/** On the sample type: ZFW 57,400, TOW 64,200 and LW 61,200 kg, within every limit. */
-export { ORDINARY_LOAD } from "@/e2e/support/loadsheet";
-
 const SYNC_MS = 3000;
 
 export async function signIn(pilot: Pilot, username = "pilot") {
