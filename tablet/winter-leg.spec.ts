@@ -21,7 +21,7 @@ test("a winter leg: a derate on slush, a crane, and a flap failure into a typed 
 	await pilot.tap("Add obstacle");
 	await pilot.inspect("takeoff obstacles dialog");
 	await pilot.tap("Done");
-	expect(result()).toMatch(/Valid.*OBSTACLE.*1 temporary obstacle added/);
+	expect(result()).toMatch(/Valid.*1 temporary obstacle added.*OBSTACLE/);
 	expect(numberIn("Limit weight")).toBeLessThan(clearKg);
 	await pilot.inspect("takeoff winter", { landscape: () => [pilot.find("region", "Result")] });
 	await pilot.tap("Save");
