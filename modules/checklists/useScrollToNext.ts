@@ -22,7 +22,7 @@ export function useScrollToNext(ticked: number, isHeld: boolean) {
 			if (isInView && ticked > 0) return;
 			const above = Math.max(0, Math.min(pageHeight * LOOK_BACK, pageHeight - height - LOOK_AHEAD));
 			page.current?.scrollTo({ y: ticked === 0 ? 0 : Math.max(0, top - above), animated: from !== undefined });
-			offset.current ??= 0;
+			offset.current = from ?? 0;
 		});
 	}, [ticked, isHeld, pageHeight]);
 
