@@ -136,6 +136,7 @@ function readDeparture(row: SheetRow) {
 	const procedure = row.optional("engineOut")?.replace(/\s+/g, " ");
 	if (procedure && procedure.length > MAX_PROCEDURE_LENGTH)
 		row.fail("engineOut", `is over ${MAX_PROCEDURE_LENGTH} characters`);
+	if (procedure && /\p{Cc}/u.test(procedure)) row.fail("engineOut", "holds a control character: retype it");
 	return {
 		engineOutProcedure: procedure,
 		accelerationHeightFt: feet(row, "acceleration"),
