@@ -135,7 +135,6 @@ export const performance = {
 			record: (age: string) => `Copied from weather that was typed ${age} ago: check the ATIS.`,
 		},
 		newer: "A newer METAR has arrived: fill again to use it.",
-		sample: "Sample METAR: made up, not for flight.",
 	},
 	weight: {
 		use: (weight: string) => `Use ${weight}`,

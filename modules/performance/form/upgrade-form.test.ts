@@ -1,3 +1,9 @@
+import { readFileSync } from "node:fs";
+
+import { startApp } from "@/store/account";
+import { freshInstall } from "@/testing/signed-in";
+import { tablet } from "@/testing/tablet/hardware";
+
 import { landingDrafts } from "./landing-form";
 import { takeoffDraft } from "./takeoff-form";
 
@@ -41,4 +47,16 @@ test("a landing goes on following the loadsheet that its weight came from", () =
 		...{ weight: null, seenSheet: { isDraft: false, kg: 64_200 } },
 		...{ braking: "2", phase: "dispatch", options: { reversers: "none" } },
 	});
+});
+
+test("a form that was open on a released tablet is there after the update", async () => {
+	(await freshInstall()).isReachable = false;
+	const { keys } = JSON.parse(readFileSync("modules/frame/fixtures/release-0.1.json", "utf8"));
+	const form = { ...RELEASED, weightFrom: null, antiIce: true, packsOn: true, fullThrust: false, maxAssumed: "" };
+	for (const [key, value] of Object.entries(keys)) {
+		if (key.endsWith("/takeoff")) Object.assign(value.data, { form, editedAt: Date.now() });
+		tablet.keyValues.set(key, JSON.stringify(value));
+	}
+	await startApp();
+	expect(takeoffDraft.read()).toMatchObject({ ...RELEASED, options: { antiIce: "on" } });
 });

@@ -58,11 +58,10 @@ export function MetarButton({ checkedForm }: { checkedForm: CheckedForm }) {
 type NotesProps = { filledFrom: NonNullable<ConditionsForm["filledFrom"]>; metar: LatestMetar | undefined; now: Date };
 
 /** Why the values that were filled in may not be the ones to fly on. */
-export function MetarNotes({ filledFrom: { source, observedAt, sample }, metar, now }: NotesProps) {
+export function MetarNotes({ filledFrom: { source, observedAt }, metar, now }: NotesProps) {
 	const notes = [
 		weatherFreshness(observedAt, now) !== "fresh" && words.old[source](formatAge(observedAt, now)),
 		metar && metar.observedAt > observedAt && words.newer,
-		sample && words.sample,
 	];
 	return notes.map(
 		(note) =>

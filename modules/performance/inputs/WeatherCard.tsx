@@ -26,8 +26,8 @@ const direction = (degrees: number) => `${String(degrees).padStart(3, "0")}°`;
 
 function describeWind({ headwindKt, tailwindKt, crosswindKt, crosswindFrom }: WindComponents) {
 	return joined([
-		tailwindKt > 0 ? words.air.tailwind(knots(tailwindKt, "up")) : words.air.headwind(knots(headwindKt, "down")),
-		words.air.crosswind(knots(crosswindKt, "up"), crosswindFrom),
+		tailwindKt > 0 ? words.air.tailwind(knots(tailwindKt)) : words.air.headwind(knots(headwindKt, "down")),
+		words.air.crosswind(knots(crosswindKt), crosswindFrom),
 	]);
 }
 

@@ -47,7 +47,7 @@ describe("on Takeoff", () => {
 		await act(syncNow);
 		await screen.findByText("Still needed: Thrust, Packs");
 		await enter({ Thrust: "D2", Packs: "Off" });
-		expect(result()).toHaveTextContent(/D2.*Packs: Off/);
+		expect(result()).toHaveTextContent(/Packs: Off.*D2/);
 	});
 
 	test("a crane lowers the limit, and leaves an unsurveyed runway unchecked", async () => {
