@@ -4,6 +4,7 @@ import { Command } from "commander";
 import { calcCommand } from "./calc";
 import { createOperatorCommand } from "./create-operator";
 import { demoCommand } from "./demo";
+import { exportDatabaseCommand } from "./export-database";
 import { describeFailure } from "./failure";
 import { importAirportsCommand } from "./import-airports";
 import { reviewCommand } from "./review";
@@ -24,6 +25,7 @@ const commands: Command[] = [
 	calcCommand,
 	verifyCommand,
 	reviewCommand,
+	exportDatabaseCommand,
 ];
 // A mistyped command is reported as one, not handed to the default as an argument.
 const namesCommand = /^\w/.test(process.argv[2] ?? "");

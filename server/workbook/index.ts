@@ -1,0 +1,2 @@
+export { loadDatabaseSource } from "./read";
+export { writeWorkbook } from "./write";
