@@ -27,8 +27,7 @@ export const sync = {
 	},
 	restore: {
 		title: "Your operator's server has gone back to an earlier state",
-		ahead:
-			"This device keeps its newer data, and has sent its open deferrals again. An admin must confirm the server's.",
+		ahead: "This device sends its open deferrals again, and keeps its newer data until an admin publishes or confirms.",
 		level: "Recent changes may be missing. Check runways, weights and deferrals with your operator.",
 	},
 };

@@ -7,7 +7,7 @@ import type { ApiOutcome } from "@/services/api";
 import { type Envelope, outboxFiles } from "@/services/outbox-files";
 
 import { createQueue } from "./queue";
-import { useAccounts } from "./useSession";
+import { signedInUser, useAccounts } from "./useSession";
 import { reportStorageFault } from "./useStorageFaults";
 
 // All that a tablet sends waits here until the server has it. `sync-outbox.ts` does the sending.
@@ -86,10 +86,12 @@ export async function readMessage(queued: Queued): Promise<Message<unknown> | nu
 		return { ...content, payload: kind.upgrade?.(content.payload, fromFormat) ?? content.payload };
 	};
 	const format = { format: kind.format, schema: contentSchema.extend({ payload: kind.schema }), upgrade };
-	const read = unpack(format, await outboxFiles.read(queued));
+	const text = await outboxFiles.read(queued).catch(() => null);
+	const read = unpack(format, text ?? "");
 	if (read.status === "ready") return { ...queued, ...read.value };
 	reportStorageFault(`outbox/${name}`, read.status);
-	if (read.status === "damaged") await discardMessages([queued]);
+	// A file that could not be opened may open another time.
+	if (read.status === "damaged" && text !== null) await discardMessages([queued]);
 	return null;
 }
 
@@ -146,12 +148,6 @@ export interface MessageQueue<Payload> extends MessageKind<Payload> {
 	waiting(): Message<Payload>[];
 }
 
-function currentUser() {
-	const { session } = useAccounts.getState();
-	if (!session) throw new Error("No one is signed in");
-	return session.user;
-}
-
 /** Call it at the top of a module that `sync.ts` imports, so that the kind is known when the outbox is opened. */
 export function defineMessage<Payload>(kind: MessageKind<Payload>): MessageQueue<Payload> {
 	KINDS.set(kind.kind, kind);
@@ -159,7 +155,7 @@ export function defineMessage<Payload>(kind: MessageKind<Payload>): MessageQueue
 	return {
 		...kind,
 		among,
-		async post(payload, { id: madeBy, operatorId } = currentUser()) {
+		async post(payload, { id: madeBy, operatorId } = signedInUser()) {
 			const message = { id: ++lastId, kind: kind.kind, madeBy, operatorId, payload };
 			useOutbox.setState(({ queued }) => ({ queued: [...queued, message] }));
 			await store(message.id);

@@ -6,6 +6,7 @@ import { signIn, signOut, startApp } from "./account";
 import { syncNow } from "./sync";
 import { clearDeferral, deferItem, openDeferrals } from "./useDeferrals";
 import { usePackage } from "./usePackage";
+import { useStorageFaults } from "./useStorageFaults";
 
 const BRAKE = "32-41-01";
 
@@ -161,6 +162,20 @@ test("one that cannot be stored says so, and applies meanwhile", async () => {
 	tablet.isFull = true;
 	await expect(deferBrake()).rejects.toThrow("No space");
 	expect(open()).toHaveLength(1);
+});
+
+test("a damaged message is reported and holds back no others, and one of a later version is left alone", async () => {
+	for (const melItemNumber of [BRAKE, "78-31-01", "33-45-01"]) {
+		await deferItem({ aircraftId: server.aircraft[0].id, melItemNumber, expiresAt: "2099-01-01" });
+	}
+	const [, damaged, newer] = storedFiles("/outbox/").sort();
+	tablet.files.set(damaged, Buffer.from("{"));
+	await startApp();
+	expect(Object.values(useStorageFaults.getState())).toEqual(["damaged"]);
+	tablet.files.set(newer, Buffer.from(JSON.stringify({ format: 99, data: {} })));
+	await startApp();
+	await syncNow();
+	expect([server.openDeferrals(), storedFiles("/outbox/")]).toMatchObject([[{ melItemNumber: BRAKE }], [newer]]);
 });
 
 describe("on a tablet with two users", () => {

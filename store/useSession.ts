@@ -49,9 +49,9 @@ export const useAccounts = createDeviceStore<z.infer<typeof accountsSchema>>({
 	initial: { session: null, userIds: {}, wiping: [] },
 });
 
-/** For actions that only a signed-in user can reach. */
+/** For actions that only a signed-in user can reach. It holds from a sign-in's first sync, before its screens show. */
 export function signedInUser(): Session["user"] {
-	const { session } = useSession.getState();
+	const { session } = useAccounts.getState();
 	if (!session) throw new Error("No one is signed in");
 	return session.user;
 }
