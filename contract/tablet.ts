@@ -8,7 +8,7 @@ export const READS_FORMAT = 2;
 /** The headers in which a tablet says what it is and holds, as it asks for the manifest. The first release sends none. */
 export const tabletReportSchema = z
 	.object({
-		"app-version": z.string().max(40),
+		"app-version": z.string().regex(/^[\w.+-]{1,40}$/, "must be a version, such as 1.2.0"),
 		"reads-format": z.coerce.number().int().min(1).max(1000),
 		// These three are from the manifest that it holds.
 		"held-data-stamp": sha256Schema,

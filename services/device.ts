@@ -1,9 +1,11 @@
-import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 
-export const APP_VERSION = Constants.expoConfig?.version ?? "unknown";
+import appConfig from "@/app.json";
+
+/** Not from expo-constants, which on the web gives the version that the bundler's cache first saw. */
+export const APP_VERSION = appConfig.expo.version;
 
 export const newId = (): string => randomUUID();
 

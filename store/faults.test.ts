@@ -37,7 +37,6 @@ const STATELESS = [
 	"zod",
 	"zustand",
 	"react-native",
-	"expo-constants",
 	"@/engine",
 	"@/contract/records/summary",
 	"@/contract/airport",

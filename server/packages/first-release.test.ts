@@ -65,6 +65,18 @@ describeApi("a first-release tablet", (air) => {
 		expect(formats).toEqual({ database: 1, airports: 1, mel: 1 });
 	});
 
+	test("cannot calculate past a registration's own maxima, and learns of them once it is updated", async () => {
+		const limits = { maxTakeoffKg: 24_000 };
+		await air.editAircraft({ limits });
+		const before = await air.pilot.get("/package");
+		expect(before.body.aircraft).toMatchObject([{ perfDbId: null }]);
+
+		const updated = { "app-version": "0.2.0", "reads-format": "2", "if-none-match": before.headers.get("etag") };
+		expect((await air.pilot.get("/package", updated)).body.aircraft).toMatchObject([
+			{ perfDbId: air.database.id, limits },
+		]);
+	});
+
 	test("defers and clears", async () => {
 		const request = deferralOn(air.aircraft);
 		const entered = deferralSchema.parse((await air.pilot.post("/deferrals", request)).body);

@@ -1,4 +1,6 @@
+import type { Aircraft } from "@/contract/aircraft";
 import type { Manifest, PackageFile } from "@/contract/package";
+import type { TabletReport } from "@/contract/tablet";
 
 import { listAircraft } from "../aircraft/queries";
 import { listOpenDeferrals } from "../deferrals/queries";
@@ -13,8 +15,12 @@ import { getUser } from "../users/queries";
 import { findVersion, listFiles } from "./queries";
 import { dataStampOf, shareOfFleets } from "./share";
 
+/** That app would ignore a registration's own maxima and allow too much, so it gets no database to calculate with. */
+const forFirstRelease = (aircraft: Aircraft): Aircraft =>
+	Object.keys(aircraft.limits ?? {}).length > 0 ? { ...aircraft, perfDbId: null } : aircraft;
+
 /** Read from one snapshot, so that it never pairs an aircraft or a deferral with the files of another moment. */
-export function readManifest(database: Db, caller: Caller, heldRevision: string | undefined): Promise<Manifest> {
+export function readManifest(database: Db, caller: Caller, report: TabletReport): Promise<Manifest> {
 	const { operatorId } = caller;
 	return database
 		.transaction()
@@ -27,13 +33,14 @@ export function readManifest(database: Db, caller: Caller, heldRevision: string 
 				user,
 				operator: await getOperator(db, operatorId),
 				fleets: (await listFleets(db, operatorId)).filter(({ id }) => user.fleetIds.includes(id)),
-				...share,
+				files: share.files,
+				aircraft: report["reads-format"] ? share.aircraft : share.aircraft.map(forFirstRelease),
 				deferrals: (await listOpenDeferrals(db, operatorId)).filter(({ aircraftId }) => aircraftIds.has(aircraftId)),
 				operatorHasAircraft: published.aircraft.length > 0,
 				dataStamp: dataStampOf(share),
 				revision: await getRevision(db, operatorId),
 				revisedAt: await findRevisedAt(db, operatorId),
-				restore: await findRestore(db, operatorId, heldRevision),
+				restore: await findRestore(db, operatorId, report["held-revision"]),
 			};
 		});
 }

@@ -13,9 +13,6 @@ import { noteSync } from "../tablets/queries";
 
 import { getListedFile, readManifest } from "./manifest";
 
-/** Raise it when manifests gain a field, so that each tablet reads its own afresh. */
-const MANIFEST_EDITION = 2;
-
 const bytes = (description: string) => ({
 	description,
 	content: { "application/octet-stream": { schema: z.unknown() } },
@@ -44,9 +41,10 @@ export const packageRoutes: Routes = async (api, backend) => {
 		async ({ caller, headers }, reply) => {
 			await noteSync(db, caller.userId, headers);
 			await noticeRestore(backend, caller, headers);
-			if (isUnchanged(reply, [MANIFEST_EDITION, caller.userId, caller.operatorRevision]))
+			// An app drops the fields that it does not know, so once updated it must read the manifest afresh.
+			if (isUnchanged(reply, [headers["app-version"] ?? "first", caller.userId, caller.operatorRevision]))
 				return reply.code(304).send(undefined);
-			return readManifest(db, caller, headers["held-revision"]);
+			return readManifest(db, caller, headers);
 		},
 	);
 
