@@ -58,9 +58,14 @@ test.each([
 test("review names what changed, as text or JSON, and draws a table", () => {
 	const file = JSON.parse(example);
 	file.limits.minKg -= 100;
+	delete file.checks;
+	file.forFlight = false;
+	file.tables.takeoff.outputs.n1.formula[0].values[1] = 69;
 	const later = saved("later.json", file);
 	expect(cli("review", later, "--against", database).stdout).toContain("limits.minKg");
-	expect(JSON.parse(cli("review", database, "--json").stdout)).toMatchObject({ suspects: [], suspectCount: 0 });
+	expect(JSON.parse(cli("review", later, "--json").stdout).suspects).toMatchObject([
+		{ place: "tables.takeoff.outputs.n1.formula[0].values[1]", value: 69 },
+	]);
 
 	const out = path.join(folder, "plot.svg");
 	expect(cli("review", database, "--plot", "tables.takeoff.vrKt", "--out", out).status).toBe(0);
@@ -69,4 +74,10 @@ test("review names what changed, as text or JSON, and draws a table", () => {
 		status: 1,
 		stderr: expect.stringContaining("No table"),
 	});
+});
+
+test("export-database writes a workbook, which verify takes", () => {
+	const out = path.join(folder, "database.xlsx");
+	expect(cli("export-database", database, "--out", out).status).toBe(0);
+	expect(cli("verify", out)).toMatchObject({ status: 0, stdout: expect.stringContaining("2 of 2 pass") });
 });
