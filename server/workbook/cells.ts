@@ -7,7 +7,7 @@ import { type Kind, type Quantity, simplify } from "./vocabulary";
 export function readText(placed: Placed): string {
 	const { cell, text } = placed;
 	if (typeof cell === "object" && "fault" in cell) throw new CellProblem(placed, `it ${cell.fault}`);
-	return text;
+	return text.replaceAll("\u00a0", " ");
 }
 
 export const isEmpty = (placed: Placed) => readText(placed) === "";
