@@ -26,7 +26,7 @@ import { AircraftCard } from "./entry/AircraftCard";
 import { ClearButton } from "./entry/ClearButton";
 import { FuelCard } from "./entry/FuelCard";
 import { HoldsCard } from "./entry/HoldsCard";
-import { PassengersCard } from "./entry/PassengersCard";
+import { PassengersCard, useCounting } from "./entry/PassengersCard";
 import { StrayNotice } from "./entry/StrayNotice";
 import { markFields } from "./entry/markings";
 import { FinaliseDialog } from "./final/FinaliseDialog";
@@ -59,6 +59,8 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 
 	const { aircraft, database } = aircraftData;
 	const balance = balanceOf(database);
+	const { loading } = balance;
+	const counting = useCounting(entries, loading);
 	const { calculation, blocked, offer } = useCalculation(entries, aircraftData, unit);
 	const { input, result, soFar, faults, strays } = calculation;
 
@@ -98,7 +100,6 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 	// A sync that changes the figures under the dialog closes it, so that nothing is signed unseen.
 	if (signing && !isCurrent(signing, aircraftData)) setSigning(undefined);
 
-	const { loading } = balance;
 	const blamed = [...(blocked ? fieldsAtFault(blocked) : []), ...(offer?.fix ? fieldsToEase(offer.fix) : [])];
 	const cards = { entries, input, loading, unit, markings: markFields(faults, blamed, pointer) };
 	const facts = [databaseFact(aircraftData), ...operatingFacts(aircraftData, unit)];
@@ -110,6 +111,8 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 		</>
 	);
 	const sendButtons = <SendButtons send={send} />;
+	// The table of categories takes its room below the cards.
+	const isOutlineAside = formFactor === "landscape" && counting.mode === "categories";
 	const outline = <AircraftOutline loading={loading} input={input} />;
 	const offers = (
 		<>
@@ -117,7 +120,7 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 				<LimitCard key={kind} kind={kind} accepted={entries[LIMIT_KEYS[kind]]} unit={unit} />
 			))}
 			{isCramped && sendButtons}
-			{formFactor === "landscape" && outline}
+			{isOutlineAside && outline}
 		</>
 	);
 	return (
@@ -128,12 +131,12 @@ export function DraftSheet({ aircraftData }: { aircraftData: AircraftData }) {
 					<>
 						{isPhone && notices}
 						<AircraftCard {...cards} aircraft={aircraft} soFar={soFar} />
-						<PassengersCard {...cards} />
+						<PassengersCard {...cards} {...counting} />
 					</>,
 					<>
 						<HoldsCard {...cards} />
 						<FuelCard {...cards} result={result} />
-						{formFactor !== "landscape" && outline}
+						{!isOutlineAside && outline}
 					</>,
 				]}
 				results={

@@ -10,14 +10,14 @@ type Axis = { least: number; most: number; step: number; ticks: number[] };
 /** The room around the plot, for the axes' labels. */
 export const MARGIN = { left: 34, right: 12, top: 24, bottom: 36 };
 
-const PIXELS_PER_TICK = 28;
+const PIXELS_PER_TICK = { across: 34, up: 28 };
 /** The plot reaches this share past every outline, so a point held at its edge is clearly outside. */
 const CLEARANCE = 0.04;
 
-function axisOver(values: number[], pixels: number): Axis {
+function axisOver(values: number[], mostTicks: number): Axis {
 	const [low, high] = [Math.min(...values), Math.max(...values)];
 	const clearance = (high - low) * CLEARANCE || 1;
-	const leastStep = (high - low + 2 * clearance) / Math.max(2, pixels / PIXELS_PER_TICK);
+	const leastStep = (high - low + 2 * clearance) / Math.max(2, mostTicks);
 	const decade = 10 ** Math.floor(Math.log10(leastStep));
 	const step = Math.max(1, decade * ([1, 2, 5].find((multiple) => multiple * decade >= leastStep) ?? 10));
 	const [first, last] = [Math.floor((low - clearance) / step), Math.ceil((high + clearance) / step)];
@@ -36,7 +36,10 @@ export function scaleFor(outlines: EnvelopeOutline[], size: Size, unit: MassUnit
 	const thousands = (weightKg: number) => toUnit(weightKg, unit) / 1000;
 	const macs = outlinePoints.map(({ macPct }) => macPct);
 	const weights = outlinePoints.map(({ weightKg }) => thousands(weightKg));
-	const [macAxis, weightAxis] = [axisOver(macs, width), axisOver(weights, height)];
+	const [macAxis, weightAxis] = [
+		axisOver(macs, width / PIXELS_PER_TICK.across),
+		axisOver(weights, height / PIXELS_PER_TICK.up),
+	];
 	const xOf = (macPct: number) => MARGIN.left + width * within(share(macAxis, macPct));
 	const yOf = (weight: number) => MARGIN.top + height * (1 - within(share(weightAxis, weight)));
 	return {

@@ -5,7 +5,7 @@ import { Column, Row } from "@/components/Layout";
 import { Meter } from "@/components/Meter";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { GAP } from "@/constants/metrics";
+import { GAP, TOUCH_TARGET } from "@/constants/metrics";
 import type { LoadingData } from "@/contract/database";
 import { sheetDraft } from "@/hooks/loadsheet/draft";
 import { seatLabel, totalField, totalLabel, zoneField } from "@/hooks/loadsheet/field-names";
@@ -28,11 +28,20 @@ const HEAD_WIDTH = 56;
 /** A row of totals to spread, and one for each zone, with a column for each of the database's categories. */
 export function CategoryTable({ entries: { passengers, spread }, input, loading, markings }: CardProps) {
 	const categories = Object.keys(loading.passengerMassKg);
+	const isStacked = useIsCramped();
 	const headings = <Headings categories={categories} />;
 	return (
 		<Column gap="tight">
-			{headings}
-			<TableRow label={words.entry.total} head={<TotalHead canUndo={spread !== null} />}>
+			{!isStacked && headings}
+			<TableRow
+				label={words.entry.total}
+				head={
+					<>
+						<TotalHead canUndo={spread !== null} />
+						{isStacked && headings}
+					</>
+				}
+			>
 				{categories.map((category) => (
 					<FigureField
 						key={category}
@@ -95,9 +104,15 @@ function Headings({ categories }: { categories: string[] }) {
 }
 
 function TotalHead({ canUndo }: { canUndo: boolean }) {
-	if (!canUndo) return <Text look="smallStrong">{words.entry.totalShort}</Text>;
+	if (!canUndo) {
+		return (
+			<View style={styles.totalHead}>
+				<Text look="smallStrong">{words.entry.totalShort}</Text>
+			</View>
+		);
+	}
 	return (
-		<Touchable onPress={() => sheetDraft.edit(undoSpread)} style={styles.undo}>
+		<Touchable onPress={() => sheetDraft.edit(undoSpread)} style={styles.totalHead}>
 			<Text look="smallStrong" tone="accent">
 				{words.entry.undoSpread}
 			</Text>
@@ -135,5 +150,5 @@ const styles = StyleSheet.create({
 	headings: { paddingLeft: HEAD_WIDTH + GAP.tight, marginBottom: -GAP.hair },
 	heading: { flex: 1, fontSize: 12 },
 	zoneName: { rowGap: 0 },
-	undo: { justifyContent: "center" },
+	totalHead: { minHeight: TOUCH_TARGET, justifyContent: "center" },
 });

@@ -6,9 +6,10 @@ import { ChipChoice } from "@/components/Chip";
 import { Column } from "@/components/Layout";
 import { toast } from "@/components/Toasts";
 import { GAP } from "@/constants/metrics";
+import type { LoadingData } from "@/contract/database";
 import { ADULT } from "@/contract/loadsheet";
 import { sheetDraft } from "@/hooks/loadsheet/draft";
-import { usesCategories } from "@/hooks/loadsheet/entries";
+import { type Entries, usesCategories } from "@/hooks/loadsheet/entries";
 import { totalField, zoneField } from "@/hooks/loadsheet/field-names";
 import { text } from "@/i18n";
 
@@ -32,8 +33,8 @@ const MODES = [
 
 type Mode = (typeof MODES)[number]["value"];
 
-export function PassengersCard(props: CardProps) {
-	const { entries, input, loading } = props;
+/** Whether passengers are typed as adults or by category. A load that has other categories decides for itself. */
+export function useCounting(entries: Entries, loading: LoadingData) {
 	const [mode, setMode] = useState<Mode>("adults");
 	const needsCategories = usesCategories(entries) || !(ADULT in loading.passengerMassKg);
 	// Emptying the last child's field must not take the table away from under the finger.
@@ -43,7 +44,11 @@ export function PassengersCard(props: CardProps) {
 		if (chosen === "categories" || !needsCategories) setMode(chosen);
 		else toast("caution", words.entry.categoriesInUse, words.entry.categoriesInUseHint);
 	}
+	return { mode, choose };
+}
 
+export function PassengersCard({ mode, choose, ...props }: CardProps & ReturnType<typeof useCounting>) {
+	const { input } = props;
 	return (
 		<EntryCard
 			title={`${words.entry.passengers} · ${headCount(input.paxByZone)}`}

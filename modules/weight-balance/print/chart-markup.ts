@@ -10,7 +10,7 @@ import { MARGIN, pathThrough, scaleFor } from "../chart/scale";
 
 const words = text.weightBalance.chart;
 
-const SIZE = { width: 400, height: 400 };
+const SIZE = { width: 400, height: 370 };
 const KEY_HEIGHT = 18;
 
 function line(path: string, name: keyof typeof STROKES) {

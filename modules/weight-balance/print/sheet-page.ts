@@ -153,9 +153,8 @@ export function sheetPage(record: LoadsheetRecord, unit: MassUnit, standing?: Pr
 			<section>
 				${weights(lastMinute ? [lastMinute.before, result] : [result], unit)}
 				${balance(record)}
-				${remarks(record, unit)}
 			</section>
-			<section><h2>${sheet.chart.title}</h2>${chartMarkup(record, unit)}</section>
+			<section><h2>${sheet.chart.title}</h2>${chartMarkup(record, unit)}${remarks(record, unit)}</section>
 		</div>
 		${changes(record, unit)}
 		<div class="signatures">${signatures.map(([role, name]) => markup`<p>${role}<br><b>${name}</b></p>`)}</div>

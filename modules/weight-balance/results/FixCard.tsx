@@ -20,7 +20,11 @@ export function FixCard({ offer, loading, unit }: { offer: Offer | null; loading
 	const fix = offer?.fix;
 	return (
 		<Card title={words.title} style={styles.room}>
-			{offer && !fix && <Text look="small">{words.none}</Text>}
+			{offer && !fix && (
+				<Text look="small" style={styles.none}>
+					{words.none}
+				</Text>
+			)}
 			{fix && <Text look="strong">{describeFix(fix, unit)}</Text>}
 			{fix && <Button kind="soft" label={words.apply} onPress={() => sheetDraft.edit(applyFix(loading, fix))} />}
 		</Card>
@@ -36,4 +40,4 @@ export function AppliedFixCard({ fix, unit }: { fix: NonNullable<Entries["applie
 	);
 }
 
-const styles = StyleSheet.create({ room: { minHeight: 144 } });
+const styles = StyleSheet.create({ room: { minHeight: 144, justifyContent: "space-between" }, none: { flexGrow: 1 } });
