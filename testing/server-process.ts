@@ -6,19 +6,17 @@ const ROOT = path.join(__dirname, "..");
 
 type Storage = { dataDir: string; databaseUrl?: string };
 
-/** The command line, from its sources, in a process of its own. `preload` is a module to load into it first. */
-export function spawnCli(args: string[], { dataDir, databaseUrl = "" }: Storage, preload?: string) {
-	const imports = ["tsx", ...(preload ? [preload] : [])].flatMap((module) => ["--import", module]);
-	return spawn(process.execPath, [...imports, "cli/main.ts", ...args], {
+/** The command line, from its sources, in a process of its own. */
+export function spawnCli(args: string[], { dataDir, databaseUrl = "" }: Storage) {
+	return spawn(process.execPath, ["--import", "tsx", "cli/main.ts", ...args], {
 		cwd: ROOT,
 		env: { ...process.env, DATA_DIR: dataDir, DATABASE_URL: databaseUrl, PORT: "0", HOST: "", TRUST_PROXY: "" },
-		stdio: ["pipe", "pipe", "pipe", preload ? "ipc" : "ignore"],
 	});
 }
 
 /** Runs `serve` on a free loopback port. `stop` gives its exit code. */
-export async function spawnServer(storage: Storage, preload?: string) {
-	const child = spawnCli(["serve"], storage, preload);
+export async function spawnServer(storage: Storage) {
+	const child = spawnCli(["serve"], storage);
 	const exited = once(child, "exit");
 	let errors = "";
 	child.stderr?.on("data", (text) => (errors += text));
