@@ -7,6 +7,7 @@ import path from "node:path";
 import { expect, test } from "@playwright/test";
 
 import manifest from "@/package.json";
+import { buildSampleDatabase } from "@/sample/aircraft";
 import { docExample } from "@/testing/doc-examples";
 
 // Runs each command line of the manual as it is written, on what `npm pack` would ship.
@@ -28,6 +29,9 @@ function commandsOn(page) {
 /** The files that the manual's commands name. */
 function exampleFiles() {
 	const database = docExample("database-format.md", "json database");
+	const sample = buildSampleDatabase();
+	const revised = structuredClone(sample);
+	revised.tables.takeoff.weightLimits.FIELD = sample.tables.takeoff.weightLimits.CLIMB;
 	const ends = ["le", "he"].flatMap((end) =>
 		["ident", "latitude_deg", "longitude_deg", "elevation_ft", "displaced_threshold_ft"].map(
 			(name) => `${end}_${name}`,
@@ -38,6 +42,8 @@ function exampleFiles() {
 	return {
 		"database.json": database,
 		"cases.json": JSON.stringify(JSON.parse(database).checks),
+		"in-use.json": JSON.stringify(sample),
+		"new.json": JSON.stringify(revised),
 		"sheet.csv": "ICAO,Runway,TORA (m),TODA (m),ASDA (m),LDA (m)\nZZZZ,09,3000,3000,3000,3000",
 		"airports.csv": "id,ident,name,latitude_deg,longitude_deg,elevation_ft\n7,ZZZZ,Equator,0,0,120",
 		"runways.csv": `airport_ref,length_ft,${ends}\n7,10000,9,0,0,100,,27,0,0.027,120,`,
@@ -62,7 +68,7 @@ function install() {
 
 /** It must end without a fault. One that serves must answer, and is then stopped. */
 async function expectToWork(folder, line) {
-	const words = (line.match(/"[^"]*"|\S+/g) ?? []).map((word) => word.replaceAll('"', ""));
+	const words = (line.match(/"[^"]*"|\S+/g) ?? []).map((word) => word.replace(/["']/g, ""));
 	const env = { ...process.env, DATA_DIR: `${folder}/data`, PORT: "0", DATABASE_URL: undefined, HOST: undefined };
 	const command = spawn(process.execPath, [manifest.bin["flight-crew-performance"], ...words], { cwd: folder, env });
 	command.stdin.on("error", () => {}).end("a long enough password\n");

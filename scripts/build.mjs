@@ -11,9 +11,10 @@ const WEB = "dist/web";
 const TABLET = "node_modules/.cache/tablet";
 const COMMON = ["package.json", "package-lock.json", "scripts/build.mjs", "contract", "engine", "formats"];
 const BACKEND = ["cli", "sample", "server"];
-const APP = "app app.json assets components constants data entry.ts hooks i18n modules public services store".split(
-	" ",
-);
+const APP =
+	"app app.json assets babel.config.js components constants data entry.ts hooks i18n modules public services store".split(
+		" ",
+	);
 
 /** pdf.js, and what it fetches by name: fonts, character maps, colour profiles and the decoders for scans. */
 const PDF_FILES = [
