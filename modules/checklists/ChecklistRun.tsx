@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
 		alignSelf: "center",
 		paddingHorizontal: GAP.wide,
 		paddingTop: GAP.normal,
+		paddingBottom: GAP.tight,
 	},
 	title: { flexShrink: 1 },
 	remarks: { marginBottom: GAP.tight },

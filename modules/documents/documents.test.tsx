@@ -18,13 +18,6 @@ jest.mock(
 	"react-native-pdf/fabric/RNPDFPdfNativeComponent",
 	() => jest.requireActual("@/testing/tablet/pdf-view").nativeComponentModule,
 );
-jest.mock("react-native-blob-util", () => ({
-	fs: {
-		...jest.requireActual("@/testing/tablet/file-system").blobUtil?.fs,
-		dirs: { CacheDir: "/cache" },
-		unlink: async () => {},
-	},
-}));
 
 let server;
 

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 import { Platform } from "react-native";
 
@@ -56,14 +56,7 @@ export const secureStore = {
 	},
 };
 
-/** jest-expo's own digest is all zeros. */
-export const crypto = {
-	CryptoDigestAlgorithm: { SHA256: "SHA-256" },
-	randomUUID,
-	async digest(algorithm, data) {
-		return new Uint8Array(createHash(algorithm.replace("-", "")).update(data).digest()).buffer;
-	},
-};
+export const crypto = { randomUUID };
 
 export const network = {
 	addNetworkStateListener(listener) {

@@ -45,7 +45,7 @@ export function PdfViewer({ file, source, onShown }: Props) {
 		<>
 			<DocumentBar file={file}>
 				{pageCount > 0 && !failure && (
-					<Row gap="tight">
+					<Row gap="tight" style={styles.controls}>
 						<IconButton icon="chevron-up" label={words.previous} disabled={page <= 1} onPress={() => goTo(page - 1)} />
 						<PageField page={page} pageCount={pageCount} onGo={goTo} />
 						<IconButton
@@ -109,4 +109,8 @@ function PageField({ page, pageCount, onGo }: { page: number; pageCount: number;
 	);
 }
 
-const styles = StyleSheet.create({ desk: { flex: 1 }, pageField: { width: 168 } });
+const styles = StyleSheet.create({
+	desk: { flex: 1 },
+	pageField: { width: 168, flexShrink: 1 },
+	controls: { flexShrink: 1 },
+});
