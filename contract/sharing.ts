@@ -18,11 +18,13 @@ export const shareRequestSchema = z.object({
 	flight: flightReferenceSchema.optional(),
 });
 
+export const MAX_SHEETS_REPORTED = 20;
+
 /** What one tablet has to say of a flight. Sending it twice changes nothing. */
 export const flightReportSchema = flightReferenceSchema.extend({
 	marks: z.array(markSchema).max(500),
 	/** The loadsheets that were made in the cockpit. */
-	sheets: z.array(anyRecordSchema).max(20),
+	sheets: z.array(anyRecordSchema).max(MAX_SHEETS_REPORTED),
 });
 
 export const sharedRecordSchema = z.object({

@@ -79,10 +79,12 @@ test("a damaged record hides no others, a later version's is left untouched, and
 	await startApp();
 
 	expect(listedIds()).toEqual([whole.id]);
-	expect(useRecords.getState().unreadable).toEqual([
-		{ id: damaged.id, status: "damaged" },
-		{ id: newer.id, status: "newer" },
-	]);
+	expect(new Set(useRecords.getState().unreadable)).toEqual(
+		new Set([
+			{ id: damaged.id, status: "damaged" },
+			{ id: newer.id, status: "newer" },
+		]),
+	);
 	expect(tablet.files.get(storedFiles(newer.id)[0])).toBe(future);
 });
 

@@ -161,8 +161,8 @@ export const cockpit = {
 
 	swap: {
 		title: (number: string, registration: string) => `Is ${number} now flown by ${registration}?`,
-		message: (registration: string, isShared: boolean) =>
-			`A swap supersedes its loadsheet, takeoff and landing on ${registration}${isShared ? ", for dispatch and the crew too" : ""}. For another flight, leave this one.`,
+		message: (isShared: boolean) =>
+			`A swap supersedes its loadsheet, takeoff and landing${isShared ? ", for dispatch and the crew too" : ""}. For another flight, leave this one.`,
 		leave: "Leave the flight",
 		confirm: "Swap aircraft",
 	},

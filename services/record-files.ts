@@ -16,6 +16,8 @@ import { userRoot } from "./user-data";
 
 const FILE = { format: 2, schema: z.object({ record: z.unknown(), senderName: z.string().nullable() }) };
 const EXTENSION = ".json";
+/** The first start after an upgrade reads every record. */
+const READ_AT_ONCE = 100;
 
 export const summaryFiles = shardedList("summaries", { format: 1, schema: recordSummarySchema });
 
@@ -54,11 +56,14 @@ export async function listRecords(userId: string): Promise<RecordListing> {
 	const ids = new Set(names.filter((name) => name.endsWith(EXTENSION)).map((name) => name.slice(0, -EXTENSION.length)));
 	const listing: RecordListing = { summaries: items.filter(({ id }) => ids.has(id)), unreadable: [] };
 	for (const { id } of items) ids.delete(id);
-	for (const id of ids) {
+	const unlisted = [...ids];
+	async function list(id: string) {
 		const read = await readRecord(userId, id);
 		if (read.status === "ready") listing.summaries.push(summarise(read.value.record, read.value.senderName));
 		else if (read.status !== "missing") listing.unreadable.push({ id, status: read.status });
 	}
-	await Promise.allSettled([summaryFiles.write(userId, listing.summaries, [...ids])]);
+	for (let at = 0; at < unlisted.length; at += READ_AT_ONCE)
+		await Promise.all(unlisted.slice(at, at + READ_AT_ONCE).map(list));
+	await Promise.allSettled([summaryFiles.write(userId, listing.summaries, unlisted)]);
 	return listing;
 }

@@ -26,13 +26,15 @@ export function SheetStatus({ record }: { record: LoadsheetRecord }) {
 	const role = useSession(({ session }) => session?.user.role);
 	const { file, sheets } = useLeg();
 	const sheet = sheets.inForce;
-	const { status, label, signal, lines, acceptance } = useSummaryStanding(sheet);
+	const { status, label, signal, lines, changes, acceptance } = useSummaryStanding(sheet);
 	// It names its sheet, so that one which arrives under the dialog is never accepted unseen.
 	const [acceptingId, setAcceptingId] = useState<string>();
 	if (sheet?.id !== record.id) return null;
 
-	const needsAcceptance = !acceptance && (sheet.senderName !== null || !!file.shared?.crew.length);
-	const isWaiting = role === "pilot" && file.shared && !file.shared.sheetIds.includes(sheet.id) && !file.refusal;
+	const isOnCrew = changes.every(({ kind }) => kind !== "offCrew");
+	const needsAcceptance = isOnCrew && !acceptance && (sheet.senderName !== null || !!file.shared?.crew.length);
+	const isWaiting =
+		isOnCrew && role === "pilot" && file.shared && !file.shared.sheetIds.includes(sheet.id) && !file.refusal;
 	const detail = [
 		...lines,
 		sheetWords.by(sheet.by, formatUtcTime(sheet.at)),

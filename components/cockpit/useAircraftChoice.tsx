@@ -30,7 +30,7 @@ export function useAircraftChoice(onChosen?: () => void) {
 		setQuestion({
 			aircraftId,
 			title: words.title(plan.flight.number, fleet.find(({ id }) => id === aircraftId)?.registration ?? ""),
-			message: words.message(plan.aircraft.registration, !!shared?.crew.length),
+			message: words.message(!!shared?.crew.length),
 		});
 	}
 

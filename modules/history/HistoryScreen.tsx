@@ -14,7 +14,7 @@ import { useFlights } from "@/store/flights/files";
 import { useRecords } from "@/store/useRecords";
 
 import { HistoryRow, UnreadableRow } from "./HistoryRow";
-import { describeEntry, groupByFlight } from "./groups";
+import { describeEntry, groupByFlight, joinDates } from "./groups";
 
 const words = text.history;
 
@@ -34,7 +34,9 @@ export function HistoryScreen() {
 	const unreadable = useRecords((records) => records.unreadable);
 	const [kind, setKind] = useState<(typeof FILTERS)[number]["value"]>("all");
 	const [query, setQuery] = useState("");
-	const found = useSearch(entries, describeEntry, query).filter(({ record }) => kind === "all" || record.kind === kind);
+	const found = useSearch(entries, describeEntry, joinDates(query)).filter(
+		({ record }) => kind === "all" || record.kind === kind,
+	);
 	const [deletingId, setDeletingId] = useState<string>();
 	if (entries.length + unreadable.length === 0) return <EmptyState icon="time-outline" {...words.empty} />;
 

@@ -27,5 +27,11 @@ export function groupByFlight(records: RecordSummary[], flights: FlightIndex): E
 	return [...groups.values()].flat().sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
 }
 
+const DAY_AND_MONTH = /\b(\d\d?) ?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/gi;
+
+/** Makes `7 Jan` one word, or a search for it would match any record with a 7 in it. */
+export const joinDates = (words: string) =>
+	words.replace(DAY_AND_MONTH, (_, day: string, month: string) => day.padStart(2, "0") + month);
+
 export const describeEntry = ({ record, heading, day }: Entry) =>
-	[recordTitle(record), record.registration, heading, day, record.senderName].join(" ");
+	[recordTitle(record), record.registration, joinDates(heading), day, record.senderName].join(" ");

@@ -29,7 +29,7 @@ import { useSession } from "@/store/useSession";
 
 const words = text.home.dispatched;
 
-const FLIGHTS_IN_VIEW = 2;
+const FLIGHTS_IN_VIEW = 3;
 const MORE_AT_ONCE = 20;
 
 type Planned = FlightFile & { plan: Plan };

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import type { ViewProps } from "react-native";
 
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { FlightDialog } from "@/components/cockpit/FlightDialog";
 import { formatUtcDate } from "@/formats/utc";
-import { useFlight } from "@/hooks/useAircraft";
+import { useLeg } from "@/hooks/flight/useLeg";
 import { text } from "@/i18n";
 import { leaveFlight } from "@/store/useCockpit";
 
@@ -15,7 +16,7 @@ const words = text.home.flight;
 const shared = text.cockpit.flight;
 
 export function FlightCard({ style }: ViewProps) {
-	const flight = useFlight();
+	const { flight, file } = useLeg();
 	const [dialog, setDialog] = useState<"entering" | "correcting">();
 	return (
 		<Card
@@ -34,6 +35,7 @@ export function FlightCard({ style }: ViewProps) {
 				</Text>
 				<Text tone="muted">{flight ? words.route(flight, formatUtcDate(flight.date)) : words.optional}</Text>
 			</Column>
+			{file.refusal && <Banner signal="danger" title={text.cockpit.crew.refused} detail={file.refusal} />}
 			<Button kind="soft" label={flight ? words.next : shared.enter} onPress={() => setDialog("entering")} />
 			{dialog && <FlightDialog correcting={dialog === "correcting"} onClose={() => setDialog(undefined)} />}
 		</Card>

@@ -2,8 +2,8 @@ import { create } from "zustand";
 
 import { type FlightFile, flightFileSchema } from "@/contract/flight-file";
 import type { RecordSummary } from "@/contract/records/summary";
-import { FlightIndex } from "@/engine/flight/flight-index";
 import { newFlightFile } from "@/engine/flight/files";
+import { FlightIndex } from "@/engine/flight/flight-index";
 import { shardedList } from "@/services/shards";
 
 import { createQueue } from "../queue";

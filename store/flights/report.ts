@@ -3,11 +3,12 @@ import { z } from "zod";
 import type { User } from "@/contract/account";
 import { flightIdSchema } from "@/contract/flight";
 import type { FlightFile } from "@/contract/flight-file";
-import type { ApiOutcome } from "@/services/api";
+import { MAX_SHEETS_REPORTED } from "@/contract/sharing";
+import { isOnFlight } from "@/engine/flight/files";
 import { flightApi } from "@/services/flight-api";
 import { readRecord } from "@/services/record-files";
 
-import { defineMessage } from "../outbox";
+import { defineMessage, type Delivery } from "../outbox";
 import { useAccounts } from "../useSession";
 
 import { changeFlight, flightFile } from "./files";
@@ -36,19 +37,21 @@ export function hasUnsent(file: FlightFile, user: User): boolean {
 	const { plan, shared } = file;
 	if (!plan?.aircraft) return false;
 	if (!shared) return user.role === "dispatcher";
-	if (![...shared.crew, ...shared.dispatchers].some(({ id }) => id === user.id)) return false;
+	if (!isOnFlight(shared, user.id)) return false;
 	return plan.revision > shared.plan.revision || unsentMarks(file).length + unsentSheetIds(file, user).length > 0;
 }
 
-const NOTHING_TO_SEND: ApiOutcome<void> = { status: "ok", value: undefined, etag: null, serverTime: null };
+const DONE: Delivery = { status: "ok" };
 const FINAL_REFUSALS = ["INVALID", "FORBIDDEN", "NOT_FOUND", "CONFLICT", "TOO_LARGE"];
 
 /** The message names only the flight, and what is sent is the flight as it then stands. */
-async function send({ flightId }: { flightId: string }, signal: AbortSignal): Promise<ApiOutcome<void>> {
+async function send({ flightId }: { flightId: string }, signal: AbortSignal): Promise<Delivery> {
 	const user = currentUser();
 	const file = flightFile(flightId);
-	if (!file.plan || !hasUnsent(file, user)) return NOTHING_TO_SEND;
-	const reads = await Promise.all(unsentSheetIds(file, user).map((id) => readRecord(user.id, id)));
+	if (!file.plan || !hasUnsent(file, user)) return DONE;
+	// The server's answer to these prompts the next report, with any that are left.
+	const ids = unsentSheetIds(file, user).slice(0, MAX_SHEETS_REPORTED);
+	const reads = await Promise.all(ids.map((id) => readRecord(user.id, id)));
 	const sheets = reads.flatMap((read) => (read.status === "ready" ? [read.value.record] : []));
 	const outcome = await flightApi.report({ ids: file.ids, plan: file.plan, marks: unsentMarks(file), sheets }, signal);
 
@@ -56,7 +59,7 @@ async function send({ flightId }: { flightId: string }, signal: AbortSignal): Pr
 	if (outcome.status !== "ok" && refusal === null) return outcome;
 	// A refusal is shown with the flight, and the next change to it tries again.
 	if (refusal !== file.refusal) changeFlight(flightId, () => ({ refusal }));
-	return NOTHING_TO_SEND;
+	return DONE;
 }
 
 const reports = defineMessage({ kind: "flight", format: 1, schema: z.object({ flightId: flightIdSchema }), send });
