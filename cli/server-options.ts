@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 
 import { type Command, InvalidArgumentError, Option } from "commander";
 
+import type { DatabaseFile } from "@/contract/database";
 import type { Backend, RunningServer, ServerSettings } from "@/server";
 
 /** dist/web, as seen from the sources in cli/ or from their bundle in dist/cli/. */
@@ -36,6 +37,12 @@ export const withNetworkOptions = (command: Command) =>
 		.addOption(portOption())
 		.addOption(setting("--trust-proxy <addresses>", "proxies whose X-Forwarded-For is believed", "TRUST_PROXY"));
 
+let sample: Promise<DatabaseFile> | undefined;
+
+/** Generating it takes half a second, so that is done once, and only when an admin asks. */
+const sampleDatabase = () =>
+	(sample ??= import("@/sample/aircraft").then((aircraft) => aircraft.buildSampleDatabase()));
+
 /** Starts the server with the web build, and stops it cleanly on Ctrl+C or a service manager's signal. */
 export async function runServer(
 	settings: ServerSettings,
@@ -45,7 +52,8 @@ export async function runServer(
 	const hasWebBuild = existsSync(path.join(webBuild(), "index.html"));
 	if (!hasWebBuild) console.error("The web app is not built, so only the API is served. Run: npm run build");
 
-	const server = await startServer({ ...settings, webRoot: hasWebBuild ? webBuild() : undefined }, prepare);
+	const webRoot = hasWebBuild ? webBuild() : undefined;
+	const server = await startServer({ ...settings, webRoot, sampleDatabase }, prepare);
 	let closing: Promise<void> | undefined;
 	for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (closing ??= server.close()));
 	return server;

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
 
-import { buildSampleDatabase } from "@/sample/aircraft";
 import { mistypedDatabase } from "@/testing/mistyped-database";
 import { workbookOf } from "@/testing/workbooks";
 
@@ -65,7 +65,11 @@ newOperator("an admin goes from create-operator to a pilot's first takeoff, on t
 	await openAdmin(page);
 
 	await button(page, "Publish a file").click();
-	await upload(page, "tern.json", JSON.stringify(buildSampleDatabase()));
+	const [sample] = await Promise.all([
+		page.waitForEvent("download"),
+		button(page, "Sample workbook to start from").click(),
+	]);
+	await upload(page, "tern.xlsx", readFileSync(await sample.path()));
 	await expect(dialog(page)).toContainText(/It replaces nothing.*It reaches no aircraft/);
 	await confirm(page);
 

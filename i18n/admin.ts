@@ -112,16 +112,21 @@ export const admin = {
 			document: "Document",
 		},
 		accepts: {
-			database: (megabytes: number) => `JSON, up to ${megabytes} MB. It names its own type and version.`,
+			database: (megabytes: number) =>
+				`Excel (.xlsx) or JSON, up to ${megabytes} MB. It names its own type and version.`,
 			airports: (megabytes: number) => `${spreadsheet(megabytes)} It replaces the whole list.`,
 			mel: spreadsheet,
 			checklists: spreadsheet,
 			document: (pdfMb: number, textMb: number) => `PDF up to ${pdfMb} MB, or Markdown or text up to ${textMb} MB.`,
 		},
+		sampleWorkbook: "Sample workbook to start from",
+		ownWorkbook: "Workbook of the version in use",
+		workbookName: (database?: Database & { version: string }) =>
+			`${database ? `${typeOf(database)} ${database.version}`.replace(/[^\w.]+/g, "-") : "sample-database"}.xlsx`,
 		databaseFor: (database: Database) => `${typeOf(database)} database`,
 		versionOf: (version: string, date: string) => `Version ${version} · ${date}`,
 		variant: "Variant (optional)",
-		variantNote: "Tells apart two databases of one type, such as two thrust ratings.",
+		variantNote: "Tells apart two databases of one type, such as for two engine models.",
 		manual: "Manual",
 		title: "Title",
 		version: "Version",

@@ -4,6 +4,7 @@ import path from "node:path";
 import { Kysely } from "kysely";
 
 import type { Operator } from "@/contract/account";
+import type { DatabaseFile } from "@/contract/database";
 
 import { FileStore } from "./storage/file-store";
 import { migrate } from "./storage/migrate";
@@ -21,8 +22,13 @@ export interface StorageSettings {
 	checkOperators?: (operators: Pick<Operator, "code" | "name">[]) => void;
 }
 
+export interface BackendSettings extends StorageSettings {
+	/** What Admin offers as a workbook to start from. */
+	sampleDatabase?: () => Promise<DatabaseFile>;
+}
+
 /** All of a server's state. A process keeps none of its own. */
-export interface Backend {
+export interface Backend extends Pick<BackendSettings, "sampleDatabase"> {
 	db: Db;
 	files: FileStore;
 	workers: Workers;
@@ -34,7 +40,8 @@ async function operatorsIn(db: Db) {
 	return isNew ? [] : db.selectFrom("operators").select(["code", "name"]).execute();
 }
 
-export async function openBackend({ dataDir, databaseUrl, checkOperators }: StorageSettings): Promise<Backend> {
+export async function openBackend(settings: BackendSettings): Promise<Backend> {
+	const { dataDir, databaseUrl, checkOperators, sampleDatabase } = settings;
 	await mkdir(dataDir, { recursive: true, mode: 0o700 });
 	const files = await FileStore.open(path.resolve(dataDir, "files"));
 	const dialect = databaseUrl
@@ -49,5 +56,5 @@ export async function openBackend({ dataDir, databaseUrl, checkOperators }: Stor
 		throw error;
 	}
 	const workers = new Workers();
-	return { db, files, workers, close: () => workers.close().finally(() => db.destroy()) };
+	return { db, files, workers, sampleDatabase, close: () => workers.close().finally(() => db.destroy()) };
 }

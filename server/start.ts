@@ -1,7 +1,7 @@
 import { buildServer, type HttpSettings } from "./app";
-import { type Backend, openBackend, type StorageSettings } from "./backend";
+import { type Backend, type BackendSettings, openBackend } from "./backend";
 
-export interface ServerSettings extends StorageSettings, HttpSettings {
+export interface ServerSettings extends BackendSettings, HttpSettings {
 	host: string;
 	/** 0 takes any free port. */
 	port: number;

@@ -58,6 +58,10 @@ export const adminApi = {
 	publish: (query: UploadQuery, file: PickedFile, controls: UploadControls) =>
 		upload({ ...controls, path: "/admin/publish", query, reply: publishReplySchema }, file),
 
+	/** Of a published database or, with no id, of the sample. */
+	saveWorkbook: (name: string, id?: string) =>
+		saveDownload(id ? `/admin/publish/${id}/workbook` : "/admin/sample-workbook", name),
+
 	confirmRestore: () => request({ method: "POST", path: "/admin/restore/confirm", reply: z.void() }),
 
 	searchLog: (query: LogQuery) => request({ path: "/admin/log", query, reply: logPageSchema }),

@@ -5,8 +5,11 @@ import { signIn } from "@/server/sessions/queries";
 
 import { databaseFile, melCsv, TYPE } from "./api-files";
 import { describeOnBothDatabases, emptyStorage } from "./api-storage";
+import { smallFile } from "./small-database";
 
 export const PASSWORD = "correct horse";
+
+const sampleDatabase = async () => smallFile();
 
 /** Calls the API over HTTP. Each call gives `{status, headers, body, bytes}`, a refusal too. */
 export function clientOf(url, token = undefined) {
@@ -80,7 +83,7 @@ export function describeApi(title, body, settings = {}) {
 		const air = {};
 		beforeAll(async () => {
 			air.storage = await emptyStorage(kind);
-			air.server = await startServer({ ...air.storage, ...settings, host: "127.0.0.1", port: 0 });
+			air.server = await startServer({ ...air.storage, ...settings, sampleDatabase, host: "127.0.0.1", port: 0 });
 			air.anonymous = clientOf(air.server.url);
 		});
 		beforeEach(async () => void Object.assign(air, await createAirline(air.server)));

@@ -35,7 +35,7 @@ export function useAdminForm<Entry extends object, Request>(
 ) {
 	const [entry, setEntry] = useState(initial);
 	const [tried, setTried] = useState(false);
-	const { run, ...call } = useAdminCall();
+	const call = useAdminCall();
 	const read = schema.safeParse(toRequest ? toRequest(entry) : entry);
 
 	const change = (changes: Partial<Entry>) => setEntry((before) => ({ ...before, ...changes }));
@@ -47,14 +47,11 @@ export function useAdminForm<Entry extends object, Request>(
 		return { value: entry[name], onChange, problem: issue && describe(issue) };
 	}
 
-	/** With no `send`, it only shows what is wrong. */
-	function submit<Value>(
-		send: ((request: Request) => Promise<ApiOutcome<Value>>) | null,
-		onDone: (value: Value) => void,
-	) {
+	/** The request, unless a field is wrong. From now on, each wrong field says so. */
+	function validate() {
 		setTried(true);
-		if (read.success && send) void run(() => send(read.data), onDone);
+		return read.data;
 	}
 
-	return { entry, change, field, submit, tried, ...call };
+	return { entry, change, field, validate, tried, ...call };
 }

@@ -2,16 +2,16 @@ import { readFile } from "node:fs/promises";
 
 import type { PublishRequest } from "@/contract/admin";
 import type { MelFile } from "@/contract/mel";
-import { loadDatabase } from "@/engine";
 import { findSuspects } from "@/engine/review";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
 import { readMelFile } from "@/formats/mel-file";
-import { accept, andThen, type ParseResult, readJson, refuse } from "@/formats/read";
+import { accept, andThen, type ParseResult } from "@/formats/read";
 import type { Source } from "@/formats/sheet/cell";
 
 import { type WeightData, weightDataOf } from "../aircraft/plausibility";
 import type { PenaltyIndex } from "../packages/penalty-index";
+import { loadDatabaseSource } from "../workbook";
 import { readSource } from "../xlsx/source";
 
 import type { Edition } from "./queries";
@@ -34,10 +34,7 @@ export interface CheckedFile {
 type Converted = CheckedFile & { data: { format: number } };
 
 function readDatabase(source: Source, request: Extract<DataRequest, { kind: "database" }>): ParseResult<Converted> {
-	if (typeof source !== "string") return refuse("A database must be JSON.");
-	return andThen(readJson(source), (json) => {
-		const loaded = loadDatabase(json);
-		if (!loaded.ok) return refuse(loaded.problems);
+	return andThen(loadDatabaseSource(source), (loaded) => {
 		const { file } = loaded.database;
 		const { typeCode, version, forFlight } = file;
 		const title = request.variant ? `${file.title} (${request.variant})` : file.title;

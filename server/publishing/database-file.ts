@@ -3,6 +3,8 @@ import { readFile } from "node:fs/promises";
 import { loadDatabase } from "@/engine";
 import { reviewDatabase } from "@/engine/review";
 
+import { writeWorkbook } from "../workbook";
+
 /** A database that has passed validation before. */
 export async function openPublishedDatabase(path: string) {
 	const loaded = loadDatabase(JSON.parse(await readFile(path, "utf8")));
@@ -14,3 +16,5 @@ export async function reviewDatabaseFiles(nextPath: string, inUsePath?: string) 
 	const inUse = inUsePath === undefined ? undefined : await openPublishedDatabase(inUsePath);
 	return reviewDatabase(await openPublishedDatabase(nextPath), inUse);
 }
+
+export const writePublishedWorkbook = async (path: string) => writeWorkbook((await openPublishedDatabase(path)).file);

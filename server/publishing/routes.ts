@@ -18,6 +18,7 @@ import { previewPublish, publish } from "./publish";
 import { withdraw } from "./queries";
 import { listPublished } from "./suspects";
 import { tooLarge, unfit, type Upload } from "./upload";
+import { workbookRoutes } from "./workbook-routes";
 
 /** More than the boundaries and headers around a file can take. */
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
@@ -25,6 +26,7 @@ const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const uploadQuery = publishRequestSchema.and(publishConditionsSchema);
 
 export const publishingRoutes: Routes = async (api, backend) => {
+	await api.register(workbookRoutes, backend);
 	// The parser would cut a long file short without an error, so `publish` does the counting.
 	await api.register(multipart, { limits: { fileSize: Infinity, parts: 20 } });
 	// A browser reads the reply only when it has sent everything, so the rest is read and dropped.

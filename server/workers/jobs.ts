@@ -1,9 +1,10 @@
 import { readWeightData } from "../aircraft/plausibility";
 import { readDataFile } from "../publishing/data-files";
-import { reviewDatabaseFiles } from "../publishing/database-file";
+import { reviewDatabaseFiles, writePublishedWorkbook } from "../publishing/database-file";
 import { readDocumentFormat } from "../publishing/document-format";
 import { compareAirportFiles } from "../publishing/runway-changes";
 import { readWeatherFeed } from "../weather/read-feed";
+import { writeWorkbook } from "../workbook";
 
 /** Arguments and results are copied between threads, so they are plain data. A job returns its refusal. */
 const JOBS = {
@@ -11,6 +12,8 @@ const JOBS = {
 	readDocumentFormat,
 	compareAirportFiles,
 	reviewDatabaseFiles,
+	writePublishedWorkbook,
+	writeWorkbook,
 	readWeightData,
 	readWeatherFeed,
 };

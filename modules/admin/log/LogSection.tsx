@@ -9,6 +9,7 @@ import { Field } from "@/components/Field";
 import { Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { ListPage } from "@/components/Page";
+import { GAP } from "@/constants/metrics";
 import type { LogFilter, LoggedEntry } from "@/contract/log-search";
 import { formatUtcDateTime } from "@/formats/utc";
 import { text } from "@/i18n";
@@ -52,13 +53,13 @@ export function LogSection({ toolbar, isOffline }: SectionProps) {
 					<>
 						{toolbar}
 						<Row wrap align="top">
-							<DateField {...field("from")} />
-							<DateField {...field("to")} />
+							<DateField {...field("from")} style={styles.day} />
+							<DateField {...field("to")} style={styles.day} />
 							<Field {...field("registration")} keypad="code" />
 							<Field {...field("flight")} keypad="code" />
 							<Field {...field("user")} />
 						</Row>
-						<Row spread align="top">
+						<Row spread align="top" style={styles.actions}>
 							<Button
 								kind="link"
 								label={text.common.clearSearch}
@@ -88,4 +89,8 @@ export function LogSection({ toolbar, isOffline }: SectionProps) {
 	);
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({
+	field: { flexGrow: 1, flexBasis: 120 },
+	day: { flexGrow: 1, flexBasis: 160 },
+	actions: { marginTop: GAP.tight },
+});

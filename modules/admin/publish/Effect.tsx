@@ -1,10 +1,32 @@
 import { Banner } from "@/components/Banner";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import type { PublishEffect, RunwayChanges } from "@/contract/publishing";
+import type { PackageKind } from "@/contract/package";
+import type { PublishEffect, PublishPreview, RunwayChanges } from "@/contract/publishing";
 import { text } from "@/i18n";
 
+import { DatabaseReview } from "../review/DatabaseReview";
+
 const words = text.admin.publish;
+
+type PreviewProps = { preview: PublishPreview; kind: PackageKind; isMeantToReplace: boolean };
+
+export function Preview({ preview, kind, isMeantToReplace }: PreviewProps) {
+	const { replaces, runwayChanges, review } = preview;
+	return (
+		<>
+			<Text look="strong">{words.edition(preview)}</Text>
+			{replaces ? (
+				<Banner signal={isMeantToReplace ? "accent" : "caution"} title={words.replaces(words.edition(replaces))} />
+			) : (
+				<Text>{words.replacesNothing}</Text>
+			)}
+			<Reach effect={preview} kind={kind} />
+			{runwayChanges && <RunwayChangeList changes={runwayChanges} />}
+			{review && <DatabaseReview review={review} />}
+		</>
+	);
+}
 
 /** Whom a file reaches, and what to look out for. It reads the same before and after publishing. */
 export function Reach({
@@ -12,7 +34,7 @@ export function Reach({
 	kind,
 }: {
 	effect: PublishEffect;
-	kind: string;
+	kind: PackageKind;
 }) {
 	return (
 		<>
@@ -33,7 +55,7 @@ export function Reach({
 	);
 }
 
-export function RunwayChangeList({ changes: { count, first } }: { changes: RunwayChanges }) {
+function RunwayChangeList({ changes: { count, first } }: { changes: RunwayChanges }) {
 	return (
 		<Column>
 			<Text look="eyebrow" role="heading" aria-level={3}>
