@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+import { openAdmin, section } from "./support/admin";
 import { button, chooseAircraft, expectAccessible, fillIn, shown, signIn, sync } from "./support/crew";
 import { fillTakeoff } from "./support/performance";
 import { expect, test } from "./support/test";
@@ -12,8 +13,8 @@ test("a pilot's takeoff is found in the log, opened and exported", async ({ page
 	await sync(page);
 
 	await signIn(office, "admin");
-	await office.getByRole("button", { name: /^Admin/ }).click();
-	await office.getByRole("radio", { name: "Log" }).click();
+	await openAdmin(office);
+	await section(office, "Log");
 	await fillIn(office, { Registration: "F-DEMB" });
 	await expect(shown(office, "Nothing matches your search")).toBeVisible();
 	await fillIn(office, { Registration: "fdema", User: "Pilot" });

@@ -4,6 +4,7 @@ import { readFileSync } from "node:fs";
 import { mistypedDatabase } from "@/testing/mistyped-database";
 import { workbookOf } from "@/testing/workbooks";
 
+import { confirm, confirmSuspects, dialog, openAdmin, save, section, upload } from "./support/admin";
 import {
 	button,
 	chooseAircraft,
@@ -22,31 +23,6 @@ import { expect, test } from "./support/test";
 
 const HEADER = "ICAO;Elevation (ft);Variation;Runway;Heading;Slope (%);TORA (m);TODA (m);ASDA (m);LDA (m)";
 const runwaySheet = (todaM) => `Our runways\r\n\r\n${HEADER}\r\nZZZZ;420;2W;09;92;0,4;3200;${todaM};3200;2900\r\n`;
-
-const section = (page, name) => page.getByRole("radio", { name, exact: true }).click();
-const dialog = (page) => page.getByRole("dialog");
-
-async function openAdmin(page) {
-	await page.getByRole("button", { name: /^Admin/ }).click();
-	await expect(button(page, "Publish a file")).toBeVisible();
-}
-
-async function upload(page, name, content) {
-	const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(page, "Choose file").click()]);
-	await chooser.setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) });
-	await expect(shown(page, name)).toBeVisible();
-	await button(page, "Continue").click();
-}
-
-async function confirm(page) {
-	await button(page, "Publish").click();
-	await button(page, "Done").click();
-}
-
-async function save(page) {
-	await button(page, "Save").click();
-	await expect(dialog(page)).toHaveCount(0);
-}
 
 const newOperator = test.extend({
 	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -141,7 +117,7 @@ test("a mistyped cell is shown before a database for flight is published", async
 	await expect(button(page, "Publish")).toBeDisabled();
 	await expectAccessible(page);
 
-	await page.getByRole("switch", { name: /I have checked each suspect cell/ }).click();
+	await confirmSuspects(page);
 	await confirm(page);
 	await expect(shown(page, /suspect cells? confirmed by admin/)).toBeVisible();
 });

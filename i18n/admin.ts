@@ -93,7 +93,8 @@ export const admin = {
 			maxTakeoffKg: "Max takeoff",
 			maxLandingKg: "Max landing",
 		},
-		maximaIgnored: (users: string[]) => `These users' app ignores such maxima until it is updated: ${listOf(users)}.`,
+		maximaTooNew: (users: string[]) =>
+			`With any of these set, these users cannot calculate on this aircraft until their app is updated: ${listOf(users)}.`,
 		remove: removal("Delete", "It leaves every tablet at the next sync. Saved records stay."),
 	},
 

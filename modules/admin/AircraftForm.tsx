@@ -55,7 +55,7 @@ export function AircraftForm({ aircraft, data, ...dialog }: Props) {
 	const { entry } = form;
 	const doi = readDecimal(entry.doi);
 	const databases = data.files.filter((file) => file.kind === "database");
-	const unheeding = data.users.filter(
+	const outdatedUsers = data.users.filter(
 		({ disabled, fleetIds, lastSync }) =>
 			!disabled && fleetIds.includes(entry.fleetId ?? "") && lastSync?.readsFormat === 1,
 	);
@@ -116,9 +116,9 @@ export function AircraftForm({ aircraft, data, ...dialog }: Props) {
 							))}
 						</Row>
 					))}
-					{unheeding.length > 0 && (
+					{outdatedUsers.length > 0 && (
 						<Text look="small" tone="caution">
-							{words.maximaIgnored(unheeding.map(({ username }) => username))}
+							{words.maximaTooNew(outdatedUsers.map(({ username }) => username))}
 						</Text>
 					)}
 				</>

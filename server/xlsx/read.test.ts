@@ -63,7 +63,8 @@ test("a merge, a name or a validation over the whole sheet costs nothing", async
 
 test.each([
 	["over 100 MB when unpacked", () => withSheet(" ".repeat(101 * 1024 * 1024))],
-	["more than a million filled cells", () => withSheet("<c><v>1</v></c>".repeat(1_000_001))],
+	["more than a million cells", () => withSheet('<row r="1"><c r="XFD1"><v>1</v></c></row>'.repeat(62))],
+	["more than a million cells", () => withSheet("<c><v>1</v></c>".repeat(1_000_001))],
 	["damaged or cut short", async () => (await workbookOf({ S: [["a"]] })).subarray(0, 2000)],
 	["not an Excel workbook", () => new JSZip().file("content.xml", "").generateAsync({ type: "nodebuffer" })],
 	["has a password", () => Buffer.from("d0cf11e0a1b11ae1", "hex")],

@@ -40,9 +40,19 @@ function element(xml: string, name: string) {
 const filledCells = (sheet: string) =>
 	element(sheet, "sheetData").replace(EMPTY_CELL, "").replace(EMPTY_RESULT, "").replace(EMPTY_ROW, "");
 
+const columnNumber = (letters: string) =>
+	[...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+/** Each row counts up to its last filled cell, since the gaps before that take memory too. */
 function countCells(xml: string) {
 	let count = 0;
-	for (let at = xml.indexOf("</c>"); at >= 0; at = xml.indexOf("</c>", at + 1)) count += 1;
+	let column = 0;
+	for (const [tag] of xml.matchAll(/<(?:row|c)\b[^<>]*/g)) {
+		const letters = / r="([A-Z]+)/.exec(tag)?.[1];
+		const next = tag.startsWith("<row") ? 0 : letters ? columnNumber(letters) : column + 1;
+		count += next === 0 ? 0 : Math.max(1, next - column);
+		column = next;
+	}
 	return count;
 }
 
@@ -70,7 +80,7 @@ export async function onlyCells(bytes: Uint8Array): Promise<ParseResult<ArrayBuf
 		if (sheets.includes(part)) {
 			xml = `<worksheet>${filledCells(xml)}</worksheet>`;
 			cells += countCells(xml);
-			if (cells > MOST_CELLS) return refuse("The workbook has more than a million filled cells.");
+			if (cells > MOST_CELLS) return refuse("The workbook has more than a million cells.");
 		}
 		slim.file(part.name, Buffer.from(xml));
 	}
