@@ -1,8 +1,6 @@
 export const landing = {
-	reversers: (used: boolean) => (used ? "Reversers used" : "No reversers"),
 	kind: "Landing",
 	kinds: { destination: "Destination", return: "Return", alternate: "Alternate" },
-	phase: "Calculated for",
 	phases: { inFlight: "In flight", dispatch: "Dispatch" },
 	factored: (phase: string, factor: string) => `${phase}: factor ${factor} included`,
 	figures: {

@@ -1,12 +1,7 @@
 export const takeoff = {
-	fullLength: "Full",
 	place: (runway: string, intersection: string | null | undefined) =>
 		`${runway} ${intersection ? `from ${intersection}` : "full length"}`,
 	shortCode: (limitCode: string) => (limitCode === "STRUCTURAL" ? "STRUCT" : limitCode),
-	autoFlap: "Auto",
-	antiIce: "Anti-ice",
-	packs: "Packs",
-	switched: (name: string, on: boolean) => `${name} ${on ? "on" : "off"}`,
 	figures: {
 		v1: "V1",
 		vr: "VR",

@@ -13,6 +13,7 @@ import { text } from "@/i18n";
 import { haptics } from "@/services/haptics";
 import { saveRecord } from "@/store/useRecords";
 
+import { PrintCard } from "./saved/PrintCard";
 import type { CheckedForm } from "./useCheckedForm";
 
 const words = text.results.actions;
@@ -27,7 +28,7 @@ type Props = {
 	children?: ReactNode;
 };
 
-/** Calculate, Share and Save. Save stays tappable when it cannot save, and shows why. */
+/** Calculate and Save, then Print and Share. Save stays tappable when it cannot save, and shows why. */
 export function SaveActions({ checkedForm, content, onCalculate, onSaved, children }: Props) {
 	const { aircraftData, icao, published, parsed, sheet, remarks, cautions } = checkedForm;
 	const role = checkedForm.role === "takeoff" ? undefined : checkedForm.role;
@@ -64,6 +65,7 @@ export function SaveActions({ checkedForm, content, onCalculate, onSaved, childr
 	return (
 		<>
 			<Button label={words.calculate} onPress={onCalculate} style={styles.calculate} />
+			{saved && <PrintCard record={saved} />}
 			<ShareButton record={saved} />
 			{children}
 			<Button

@@ -119,12 +119,16 @@ export function Setting({ size, ruled, ...figure }: ReadoutFigure & { ruled?: bo
 
 function Codes(codes: ComparisonCodes) {
 	return (
-		<Row wrap gap="normal" role="group" aria-label={words.codes.title} style={styles.codes}>
+		<Row wrap gap="tight" role="group" aria-label={words.codes.title} style={styles.codes}>
 			{(["runway", "weather", "aircraft"] as const).map((part) => (
-				<Text key={part} look="small" tone="muted">
-					{`${words.codes[part]} `}
-					<Text look="smallStrong">{codes[part]}</Text>
-				</Text>
+				<Row key={part} gap="tight">
+					<Text look="small" tone="muted">
+						{words.codes[part]}
+					</Text>
+					<Text look="smallStrong" style={styles.code}>
+						{codes[part]}
+					</Text>
+				</Row>
 			))}
 		</Row>
 	);
@@ -140,6 +144,8 @@ const styles = StyleSheet.create({
 	verdict: { minWidth: 76, justifyContent: "flex-end" },
 	figures: { rowGap: GAP.tight },
 	cell: { flexGrow: 1, maxWidth: "100%" },
+	// As wide whatever its letters, so that a new code never wraps the line anew.
+	code: { minWidth: 46 },
 	codes: { rowGap: 0, flexShrink: 1, marginLeft: "auto" },
-	defaults: { flexShrink: 1, marginHorizontal: GAP.tight },
+	defaults: { flexShrink: 1, marginRight: GAP.tight },
 });
