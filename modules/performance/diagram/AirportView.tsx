@@ -19,8 +19,8 @@ import type { RunwayChoice, Scene } from "./scene";
 import { useViewport } from "./useViewport";
 import { rulerOf } from "./viewport";
 
-/** The runway, a row of labels on each side, and the bars, whose controls leave a margin that the labels may use. */
-export const leastHeight = (labelLines: number) => heightWithLabels(labelLines) + 2 * (BAR - GAP.tight);
+/** The runway, a row of labels on each side, and the bars. */
+export const leastHeight = (labelLines: number) => heightWithLabels(labelLines) + 2 * BAR;
 
 export type DiagramProps<Result> = {
 	airport?: Airport | null;

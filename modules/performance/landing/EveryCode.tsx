@@ -9,6 +9,7 @@ import { useUnits } from "@/hooks/useUnits";
 import { text } from "@/i18n";
 
 import { Tile, Tiles } from "../results/Tile";
+import { useDebouncedInput } from "../side-figures";
 import { knots } from "../words/figures";
 
 import { SurfaceTable, type SurfaceTableProps } from "./SurfaceTable";
@@ -24,7 +25,8 @@ function crosswindLimitOf(answer: LandingResult | Refusal) {
 /** The distance and the crosswind limit at each runway condition code. */
 export function EveryCode({ database, input, braking, inUse }: SurfaceTableProps & { inUse?: number | null }) {
 	const { length } = useUnits();
-	const answers = input && worstRunwayCode(database, input).byCode;
+	const debounced = useDebouncedInput(input);
+	const answers = debounced && worstRunwayCode(database, debounced).byCode;
 	return (
 		<SurfaceTable braking={braking}>
 			<Tiles>

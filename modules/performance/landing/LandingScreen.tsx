@@ -18,6 +18,7 @@ import { Cautions } from "../notices/Cautions";
 import { liveContext } from "../readout/live-context";
 import { NoResult } from "../results/NoResult";
 import { Outcome } from "../results/Outcome";
+import { isTooLight, useDebouncedInput } from "../side-figures";
 import { useCalculateButton } from "../useCalculateButton";
 
 import { EveryCode } from "./EveryCode";
@@ -44,10 +45,15 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 	const { form, edit, gaps, input, airport, parsed } = checkedForm;
 	const { layout, problems, calculate } = useCalculateButton(gaps);
 
-	const { answer, landing, sideInput } = useLandingAnswer(aircraftData, input);
+	const { answer, landing } = useLandingAnswer(aircraftData, input);
+	const penalised = useDebouncedInput(input?.melPenalties.length ? input : null);
 	const settings = database.file.tables?.landing?.brakings ?? [];
 	const braking = form.braking ?? manualBraking(database);
-	const side = { database, input: sideInput, braking: settings.find(({ id }) => id === braking)?.label ?? "" };
+	const side = {
+		database,
+		input: isTooLight(answer) ? null : input,
+		braking: settings.find(({ id }) => id === braking)?.label ?? "",
+	};
 
 	return (
 		<CalculationLayout
@@ -61,7 +67,7 @@ function Landing({ aircraftData }: { aircraftData: AircraftData }) {
 						key={kind}
 						checkedForm={checkedForm}
 						problems={problems}
-						costOf={sideInput && ((code) => landingPenaltyCost(database, sideInput, code, units))}
+						costOf={penalised && ((code) => landingPenaltyCost(database, penalised, code, units))}
 					/>
 				</>
 			}

@@ -10,7 +10,7 @@ import { text } from "@/i18n";
 
 export type SurfaceTableProps = {
 	database: Database;
-	/** `null` while the inputs are incomplete or still being typed: the table is then blank. */
+	/** `null` while the inputs are incomplete: the table is then blank. */
 	input: LandingInput | null;
 	/** The chosen setting's name. */
 	braking: string;

@@ -6,6 +6,7 @@ import { gapsIn } from "../form/gaps";
 import { readDepth } from "../form/read-conditions";
 import { ContaminantFields } from "../inputs/SurfaceFields";
 import { Tile, type TileFigures, Tiles } from "../results/Tile";
+import { useDebouncedInput } from "../side-figures";
 import type { CheckedForm } from "../useCheckedForm";
 import { describeSurface, NO_FIGURE, type SurfaceInput } from "../words/figures";
 import { problemsOf } from "../words/gaps";
@@ -20,8 +21,14 @@ const WET: SurfaceInput = { ...DRY, condition: "wet" };
 const UNCHOSEN: TileFigures = { figure: NO_FIGURE, tone: "muted", note: words.chooseContaminant };
 
 /** The chosen braking on each surface. On a dry or wet runway, the contaminant to compare with is chosen here. */
-export function WhatIf({ database, input, braking, checkedForm }: SurfaceTableProps & { checkedForm: CheckedForm }) {
+export function WhatIf({
+	database,
+	input: typed,
+	braking,
+	checkedForm,
+}: SurfaceTableProps & { checkedForm: CheckedForm }) {
 	const { length } = useUnits();
+	const input = useDebouncedInput(typed);
 	const { condition, contaminant, depth } = checkedForm.form;
 	const depthMm = readDepth({ contaminant, depth });
 	const worst: SurfaceInput | null =

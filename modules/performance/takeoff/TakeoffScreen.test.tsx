@@ -116,7 +116,7 @@ describe("the figures", () => {
 		await enter(DEPARTURE);
 		await press("More");
 		await enter({ "Max assumed": "45" });
-		expect(result()).toHaveTextContent(/Highest assumed 60 °C.*Assumed45 °C/);
+		expect(result()).toHaveTextContent(/Assumed45 °C.*Highest assumed 60 °C/);
 		await press("Full thrust", "radio");
 		expect(figure("Assumed")).toHaveTextContent(/FULL THRUSTCrew's choice/);
 	});

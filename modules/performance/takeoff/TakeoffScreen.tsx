@@ -1,18 +1,21 @@
+import type { ReactNode, Ref } from "react";
+
 import type { AircraftData } from "@/hooks/useDatabase";
 import { useUnits } from "@/hooks/useUnits";
 
 import { DataGate } from "../DataGate";
 import { SaveActions } from "../SaveActions";
 import { TakeoffDiagram } from "../diagram/TakeoffDiagram";
-import { useTakeoffForm } from "../form/useTakeoffForm";
+import { type CheckedTakeoff, useTakeoffForm } from "../form/useTakeoffForm";
 import { TakeoffInputs } from "../inputs/TakeoffInputs";
-import { CalculationLayout } from "../layout/CalculationLayout";
+import { CalculationLayout, type LayoutHandle } from "../layout/CalculationLayout";
 import { Details } from "../layout/Details";
 import { Cautions } from "../notices/Cautions";
 import { liveContext } from "../readout/live-context";
 import { NoResult } from "../results/NoResult";
 import { Outcome } from "../results/Outcome";
 import { Setting } from "../results/ResultCard";
+import { isTooLight, useDebouncedInput } from "../side-figures";
 import { useCalculateButton } from "../useCalculateButton";
 
 import { ToLanding } from "./ToLanding";
@@ -28,25 +31,37 @@ export function TakeoffScreen() {
 }
 
 function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
-	const { database } = aircraftData;
-	const units = useUnits();
+	const { mass } = useUnits();
 	const checkedForm = useTakeoffForm(aircraftData);
-	const { form, gaps, input, airport } = checkedForm;
-	const { runway, shortening, wind } = checkedForm.parsed;
+	const { gaps, input } = checkedForm;
 	const { layout, problems, calculate } = useCalculateButton(gaps);
-	const { answer, result, v1, sideInput } = useTakeoffAnswer(aircraftData, input);
-	const hasSlider = database.file.tables?.takeoff?.todM !== undefined;
+	const penalised = useDebouncedInput(input?.melPenalties.length ? input : null);
+	return (
+		<WithResult ref={layout} checkedForm={checkedForm} onCalculate={calculate}>
+			<TakeoffInputs
+				checkedForm={checkedForm}
+				problems={problems}
+				costOf={penalised && ((code) => takeoffPenaltyCost(aircraftData.database, penalised, code, mass))}
+			/>
+		</WithResult>
+	);
+}
+
+type Props = { checkedForm: CheckedTakeoff; onCalculate: () => void; ref: Ref<LayoutHandle>; children: ReactNode };
+
+/** Holds the chosen V1, so that a step of the slider renders no input. */
+function WithResult({ checkedForm, onCalculate, ref, children }: Props) {
+	const units = useUnits();
+	const { aircraftData, form, gaps, input, airport } = checkedForm;
+	const { runway, shortening, wind } = checkedForm.parsed;
+	const { answer, result, v1 } = useTakeoffAnswer(aircraftData, input);
+	const hasSlider = aircraftData.database.file.tables?.takeoff?.todM !== undefined;
+	const sideInput = isTooLight(answer) ? null : input;
 
 	return (
 		<CalculationLayout
-			ref={layout}
-			inputs={
-				<TakeoffInputs
-					checkedForm={checkedForm}
-					problems={problems}
-					costOf={sideInput && ((code) => takeoffPenaltyCost(database, sideInput, code, units.mass))}
-				/>
-			}
+			ref={ref}
+			inputs={children}
 			result={
 				<>
 					<Cautions checkedForm={checkedForm} />
@@ -78,7 +93,7 @@ function Takeoff({ aircraftData }: { aircraftData: AircraftData }) {
 				<SaveActions
 					checkedForm={checkedForm}
 					content={result && { kind: "takeoff", result }}
-					onCalculate={calculate}
+					onCalculate={onCalculate}
 					onSaved={acceptV1Reset}
 				>
 					<ToLanding sheet={checkedForm.sheet} />

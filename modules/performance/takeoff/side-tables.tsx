@@ -11,6 +11,7 @@ import { text } from "@/i18n";
 import { chooseOption } from "../form/changes";
 import { runwayFor } from "../form/read-runway";
 import type { SideTable } from "../layout/Details";
+import { useDebouncedInput } from "../side-figures";
 import type { CheckedForm } from "../useCheckedForm";
 
 import { Alternative, Alternatives } from "./Alternatives";
@@ -19,7 +20,7 @@ const words = text.takeoff.tables;
 
 type Props = {
 	checkedForm: CheckedForm;
-	/** `null` while the inputs are incomplete or still being typed: the tables are then blank. */
+	/** `null` while the inputs are incomplete: the tables are then blank. */
 	input: TakeoffInput | null;
 };
 
@@ -31,7 +32,11 @@ export function takeoffSideTables(props: Props, flapInUse: string | null): SideT
 	const ratingId = ratingOption(section);
 	const rating = ratingId === null ? undefined : section.options?.[ratingId];
 	const tables = [
-		{ id: "runways", label: words.runways, content: <EveryRunway key={airport.icao} {...props} runways={airport.runways} /> },
+		{
+			id: "runways",
+			label: words.runways,
+			content: <EveryRunway key={airport.icao} {...props} runways={airport.runways} />,
+		},
 		{ id: "flaps", label: words.flaps, content: <EveryFlap {...props} flaps={section.flaps} inUse={flapInUse} /> },
 	];
 	if (ratingId === null || !rating) return tables;
@@ -41,7 +46,8 @@ export function takeoffSideTables(props: Props, flapInUse: string | null): SideT
 	];
 }
 
-function EveryFlap({ checkedForm, input, flaps, inUse }: Props & { flaps: string[]; inUse: string | null }) {
+function EveryFlap({ checkedForm, input: typed, flaps, inUse }: Props & { flaps: string[]; inUse: string | null }) {
+	const input = useDebouncedInput(typed);
 	return (
 		<Alternatives label={words.everyFlap} changing={words.setting}>
 			{flaps.map((flap) => (
@@ -60,7 +66,8 @@ function EveryFlap({ checkedForm, input, flaps, inUse }: Props & { flaps: string
 
 type Rating = { id: string; default?: string; values: { id: string; label: string }[] };
 
-function EveryRating({ checkedForm, input, id, values, ...rating }: Props & Rating) {
+function EveryRating({ checkedForm, input: typed, id, values, ...rating }: Props & Rating) {
+	const input = useDebouncedInput(typed);
 	const inUse = checkedForm.form.options[id] ?? rating.default;
 	return (
 		<Alternatives label={words.everyRating} changing={words.rating}>
@@ -78,14 +85,18 @@ function EveryRating({ checkedForm, input, id, values, ...rating }: Props & Rati
 	);
 }
 
-function EveryRunway({ runways, ...props }: Props & { runways: Runway[] }) {
+function EveryRunway({ checkedForm, input: typed, runways }: Props & { runways: Runway[] }) {
+	const input = useDebouncedInput(typed);
 	// The runway in use when the table opened comes first, and no row moves under a finger after that.
-	const [first] = useState(props.checkedForm.form.runway);
-	const ordered = [...runways.filter(({ ident }) => ident === first), ...runways.filter(({ ident }) => ident !== first)];
+	const [first] = useState(checkedForm.form.runway);
+	const ordered = [
+		...runways.filter(({ ident }) => ident === first),
+		...runways.filter(({ ident }) => ident !== first),
+	];
 	return (
 		<Alternatives label={words.everyRunway} changing={words.runway}>
 			{ordered.map((runway) => (
-				<Entries key={runway.ident} {...props} runway={runway} />
+				<Entries key={runway.ident} checkedForm={checkedForm} input={input} runway={runway} />
 			))}
 		</Alternatives>
 	);
