@@ -13,6 +13,7 @@ import { LandingScreen } from "../landing/LandingScreen";
 import { SavedLanding } from "../landing/SavedLanding";
 import { SavedTakeoff } from "../takeoff/SavedTakeoff";
 import { TakeoffScreen } from "../takeoff/TakeoffScreen";
+import { inputsKeyOf, upgradeChoice } from "../takeoff/chosen-v1";
 
 let mockId;
 jest.mock("expo-router", () => ({
@@ -119,8 +120,15 @@ test("a saved landing prints every braking setting, and the worst code", async (
 	);
 });
 
+const stored = Object.values(release.files).find(({ data }) => data.record.kind === "takeoff").data.record;
+
+test("a V1 that was chosen in the first release still belongs to the same inputs", () => {
+	const [, { data }] = Object.entries(release.keys).find(([key]) => key.endsWith("/takeoff-v1"));
+	const { database, result: upgraded } = readSavedRecord(stored).value;
+	expect(upgradeChoice(data.choice)).toEqual({ knots: 135, inputsKey: inputsKeyOf(database.checksum, upgraded.input) });
+});
+
 test("a takeoff that the first release saved opens with every figure as it was", async () => {
-	const stored = Object.values(release.files).find(({ data }) => data.record.kind === "takeoff").data.record;
 	await saveRecord(readSavedRecord(stored).value);
 	mockId = stored.id;
 	await open(<SavedTakeoff />);

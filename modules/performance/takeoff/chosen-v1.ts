@@ -18,7 +18,7 @@ const choiceSchema = z.object({
 });
 
 /** Format 1 kept the inputs themselves as its key. */
-function upgrade(stored: unknown) {
+export function upgradeChoice(stored: unknown) {
 	const { inputsKey, knots } = choiceSchema.parse(stored);
 	const [checksum, released] = JSON.parse(inputsKey ?? "[]") as [string, Record<string, boolean>];
 	const { antiIce, packsOn, ...input } = released;
@@ -30,7 +30,7 @@ const choiceDraft = createDraft({
 	name: "takeoff-v1",
 	schema: choiceSchema,
 	blank: () => ({ inputsKey: null, knots: null }),
-	upgrade,
+	upgrade: upgradeChoice,
 	shortLived: true,
 });
 
