@@ -56,6 +56,8 @@ const ROUTES = {
 	"DELETE /admin/publish/:id": [ADMIN, OPERATORS, (air) => ({ id: air.mel.id })],
 	"POST /admin/publish/preview": [ADMIN, OWN, () => ({ query: "?kind=airports&version=1", body: formWith(AIRPORTS) })],
 	"DELETE /admin/fleets/:id": [ADMIN, OPERATORS, (air) => ({ id: air.otherFleet.id })],
+	"GET /admin/publish/:id/workbook": [ADMIN, OPERATORS, (air) => ({ id: air.database.id })],
+	"GET /admin/sample-workbook": [ADMIN, OWN],
 	"GET /admin/log": [ADMIN, OWN],
 	"GET /admin/log/export": [ADMIN, OWN],
 	"POST /admin/restore/confirm": [ADMIN, OWN],
