@@ -7,7 +7,6 @@ import path from "node:path";
 import { expect, test } from "@playwright/test";
 
 import manifest from "@/package.json";
-import { buildSampleDatabase } from "@/sample/aircraft";
 import { docExample } from "@/testing/doc-examples";
 
 // Runs each command line of the manual as it is written, on what `npm pack` would ship.
@@ -29,9 +28,9 @@ function commandsOn(page) {
 /** The files that the manual's commands name. */
 function exampleFiles() {
 	const database = docExample("database-format.md", "json database");
-	const sample = buildSampleDatabase();
-	const revised = structuredClone(sample);
-	revised.tables.takeoff.weightLimits.FIELD = sample.tables.takeoff.weightLimits.CLIMB;
+	const revised = JSON.parse(database);
+	const { weightLimits } = revised.tables.takeoff;
+	weightLimits.FIELD = [{ ...weightLimits.CLIMB[0], when: { surface: ["dry", "wet"] } }];
 	const ends = ["le", "he"].flatMap((end) =>
 		["ident", "latitude_deg", "longitude_deg", "elevation_ft", "displaced_threshold_ft"].map(
 			(name) => `${end}_${name}`,
@@ -42,7 +41,7 @@ function exampleFiles() {
 	return {
 		"database.json": database,
 		"cases.json": JSON.stringify(JSON.parse(database).checks),
-		"in-use.json": JSON.stringify(sample),
+		"in-use.json": database,
 		"new.json": JSON.stringify(revised),
 		"sheet.csv": "ICAO,Runway,TORA (m),TODA (m),ASDA (m),LDA (m)\nZZZZ,09,3000,3000,3000,3000",
 		"airports.csv": "id,ident,name,latitude_deg,longitude_deg,elevation_ft\n7,ZZZZ,Equator,0,0,120",

@@ -21,10 +21,8 @@ test("a takeoff on the 737-800's tables, with the server stopped", async ({ pilo
 	await goOffline(pilot, server);
 
 	await pilot.openTab("Takeoff");
-	await pilot.enter({
-		...{ Airport: "TEST", Runway: "09", "Runway condition": "Wet", "Wind °M": `0${input.windDir}/${input.windKt}` },
-		...{ OAT: input.oatC, QNH: input.qnhHpa, Weight: input.weightKg, Flaps: input.flap },
-	});
+	await pilot.enter({ Airport: "TEST", Runway: "09", "Runway condition": "Wet", "Wind °M": `090/${input.windKt}` });
+	await pilot.enter({ OAT: input.oatC, QNH: input.qnhHpa, Weight: input.weightKg, Flaps: input.flap });
 	pilot.expectFigures({ Assumed: `${answer.assumedTempC} °C` });
 	const limit = `${answer.limitWeightKg.toLocaleString("en")} kg ${answer.limitCode}`;
 	expect(pilot.find("group", "Limit weight").text).toContain(limit);

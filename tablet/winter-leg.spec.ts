@@ -25,7 +25,7 @@ test("a winter leg: a derate on slush, a crane, and a flap failure into a typed 
 	expect(numberIn("Limit weight")).toBeLessThan(clearKg);
 	await pilot.inspect("takeoff winter", { landscape: () => [pilot.find("region", "Result")] });
 	await pilot.tap("Save");
-	pilot.find("button", "Saved");
+	expect(pilot.findAll("button", "Saved")).toHaveLength(1);
 
 	await pilot.openTab("Landing");
 	await pilot.enter({ Landing: "Alternate", Airport: "ENXX" });
@@ -42,5 +42,5 @@ test("a winter leg: a derate on slush, a crane, and a flap failure into a typed 
 	expect(numberIn("Required")).toBeGreaterThan(requiredM);
 	await pilot.inspect("landing winter", { landscape: () => [pilot.find("region", "Result")] });
 	await pilot.tap("Save");
-	pilot.find("button", "Saved");
+	expect(pilot.findAll("button", "Saved")).toHaveLength(1);
 });

@@ -9,22 +9,13 @@ import type { Tablet } from "./tablet";
 // A module that is not named here is missing, as one would be that the build had not linked.
 
 /** The app may call these, and nothing comes of it. */
-const IDLE_MODULES = [
-	...["AccessibilityInfo", "AccessibilityManager", "DeviceEventManager", "ExceptionsManager", "ImageLoader"],
-	...["KeyboardObserver", "ModalManager", "NativeAnimatedModule", "NativeAnimatedTurboModule", "SoundManager"],
-	...[
-		"NativeIdleCallbacksCxx",
-		"NativeReactNativeFeatureFlagsCxx",
-		"RNSModule",
-		"RNSVGRenderableModule",
-		"RNSVGSvgViewModule",
-	],
-	...["RNCDatePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker", "RNCTimePicker"],
-];
-const IDLE_EXPO_MODULES = [
-	...["ExpoDocumentPicker", "ExpoGlassEffect", "ExpoHaptics", "ExpoNetwork", "ExpoRouter", "ExpoSplashScreen"],
-	"ExpoUI",
-];
+const IDLE_MODULES = `
+	AccessibilityInfo AccessibilityManager DeviceEventManager ExceptionsManager ImageLoader KeyboardObserver
+	ModalManager NativeAnimatedModule NativeAnimatedTurboModule NativeIdleCallbacksCxx NativeReactNativeFeatureFlagsCxx
+	RNCDatePicker RNCMaterialDatePicker RNCMaterialTimePicker RNCTimePicker RNSModule RNSVGRenderableModule
+	RNSVGSvgViewModule SoundManager`;
+const IDLE_EXPO_MODULES =
+	"ExpoDocumentPicker ExpoGlassEffect ExpoHaptics ExpoNetwork ExpoRouter ExpoSplashScreen ExpoUI";
 
 /** A module in which each function that `members` lacks does nothing. */
 const moduleOf = (members = {}) =>
@@ -37,8 +28,11 @@ const moduleOf = (members = {}) =>
 		},
 	});
 
-const modulesOf = (idle: string[], working: object) =>
-	Object.fromEntries([...idle.map((name) => [name]), ...Object.entries(working)].map(([k, v]) => [k, moduleOf(v)]));
+const modulesOf = (idle: string, working: object) =>
+	Object.fromEntries([
+		...idle.match(/\w+/g).map((name) => [name, moduleOf()]),
+		...Object.entries(working).map(([name, members]) => [name, moduleOf(members)]),
+	]);
 
 export function reactNativeModules(tablet: Tablet, dom) {
 	const { disk, screen, system } = tablet;

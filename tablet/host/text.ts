@@ -3,8 +3,15 @@ import { type Font, openSync } from "fontkit";
 import type { ShadowNode } from "./view";
 
 const INHERITED = [
-	...["color", "fontFamily", "fontSize", "fontVariant", "letterSpacing", "lineHeight", "textTransform"],
-	...["allowFontScaling", "maxFontSizeMultiplier"],
+	"allowFontScaling",
+	"color",
+	"fontFamily",
+	"fontSize",
+	"fontVariant",
+	"letterSpacing",
+	"lineHeight",
+	"maxFontSizeMultiplier",
+	"textTransform",
 ];
 
 /** A line may end after a space, or after a hyphen that no digit follows. */
