@@ -26,6 +26,10 @@ export function readRunwayNotice(
 	const isCodedClosed = whole.includes("/QMRLC/") && !effects.some(({ closed, shortened }) => closed || shortened);
 	if (isCodedClosed) effects.push(...effects.map(({ ident }) => ({ ident, closed: true as const })));
 
+	// Metres closed at an end would pass for the whole of a notice that also shortens in a way that was not read.
+	const inDoubt = effects.filter(({ shortened, closedEnds, declared }) => shortened && !closedEnds && !declared);
+	for (const effect of effects) if (inDoubt.some(({ ident }) => ident === effect.ident)) delete effect.closedEnds;
+
 	const byIdent = new Map<string, RunwayEffect>();
 	for (const effect of effects) byIdent.set(effect.ident, merge(byIdent.get(effect.ident), effect));
 	return { runways: [...byIdent.values()], closesAirport: closesAirport(text) || undefined };
