@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-
 import { useLastSync } from "@/store/useSync";
 
 /**
@@ -8,5 +6,5 @@ import { useLastSync } from "@/store/useSync";
  */
 export function useReportTime(now: Date): Date {
 	const behindMs = useLastSync(({ clockOffsetMs }) => Math.max(0, -clockOffsetMs));
-	return useMemo(() => new Date(now.getTime() + behindMs), [behindMs, now]);
+	return new Date(now.getTime() + behindMs);
 }

@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-
 import type { Operator } from "@/contract/account";
 import type { Units } from "@/contract/units";
 import { useChosenUnits } from "@/store/usePreferences";
@@ -14,5 +12,5 @@ const OPERATOR_UNITS: Record<Operator["units"], Units> = {
 export function useUnits(): Units {
 	const system = useSession(({ session }) => session?.operator.units ?? "metric");
 	const chosen = useChosenUnits();
-	return useMemo(() => ({ ...OPERATOR_UNITS[system], ...chosen }), [chosen, system]);
+	return { ...OPERATOR_UNITS[system], ...chosen };
 }

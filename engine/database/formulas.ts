@@ -41,7 +41,12 @@ export const isTakeoffDistance = (placed: PlacedFormula) =>
 
 const without = (names: string[], barred: string) => names.filter((name) => name !== barred);
 
-function siteOf(section: PlacedFormula["section"], parent: string, name: string, formula: Formula): PlacedFormula {
+function placeFormula(
+	section: PlacedFormula["section"],
+	parent: string,
+	name: string,
+	formula: Formula,
+): PlacedFormula {
 	return { place: `${parent}.${name}`, name, section, isLimit: false, terms: termsOf(formula), ...SECTIONS[section] };
 }
 
@@ -58,7 +63,7 @@ function fitted(placed: PlacedFormula): PlacedFormula {
 	return WIND_LIMITS.some((limit) => limit === name) ? { ...placed, choices: without(choices, "flap") } : placed;
 }
 
-function runwaySites<Key extends string>(
+function runwayFormulas<Key extends string>(
 	section: "takeoff" | "landing",
 	tables: (RunwayTables & { [key in NoInfer<Key>]?: Formula }) | undefined,
 	keys: readonly Key[],
@@ -66,14 +71,14 @@ function runwaySites<Key extends string>(
 	if (!tables) return [];
 	const figures = [...WIND_LIMITS, ...keys].flatMap((key) => {
 		const formula: Formula | undefined = tables[key];
-		return formula === undefined ? [] : siteOf(section, `tables.${section}`, key, formula);
+		return formula === undefined ? [] : placeFormula(section, `tables.${section}`, key, formula);
 	});
 	const limits = Object.entries(tables.weightLimits).map(([code, formula]) => ({
-		...siteOf(section, `tables.${section}.weightLimits`, code, formula),
+		...placeFormula(section, `tables.${section}.weightLimits`, code, formula),
 		isLimit: true,
 	}));
 	const outputs = Object.entries(tables.outputs ?? {}).map(([id, { formula }]) => ({
-		...siteOf(section, `tables.${section}.outputs.${id}`, "formula", formula),
+		...placeFormula(section, `tables.${section}.outputs.${id}`, "formula", formula),
 		name: `outputs.${id}`,
 	}));
 	const choices = [...SECTIONS[section].choices, ...Object.keys(tables.options ?? {})];
@@ -84,10 +89,10 @@ function runwaySites<Key extends string>(
 export function listFormulas({ tables = {}, loading }: DatabaseFile): PlacedFormula[] {
 	return [
 		...Object.entries(tables.derived ?? {}).map(([name, formula]) =>
-			siteOf("derived", "tables.derived", name, formula),
+			placeFormula("derived", "tables.derived", name, formula),
 		),
-		...runwaySites("takeoff", tables.takeoff, [...TAKEOFF_FIGURES, ...TAKEOFF_DISTANCES]),
-		...runwaySites("landing", tables.landing, LANDING_FIGURES),
-		...(loading?.trim === undefined ? [] : [siteOf("trim", "loading", "trim", loading.trim)]),
+		...runwayFormulas("takeoff", tables.takeoff, [...TAKEOFF_FIGURES, ...TAKEOFF_DISTANCES]),
+		...runwayFormulas("landing", tables.landing, LANDING_FIGURES),
+		...(loading?.trim === undefined ? [] : [placeFormula("trim", "loading", "trim", loading.trim)]),
 	];
 }

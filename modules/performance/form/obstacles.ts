@@ -6,7 +6,7 @@ import { readQuantity } from "@/formats/fields";
 import { ok, readDecimal, readWholeNumber, tidy, wrong } from "@/formats/numbers";
 import { toUnit } from "@/formats/units";
 
-import { type Reading, within } from "./gaps";
+import { type ParsedInput, within } from "./gaps";
 
 /** As a NOTAM gives it: its top above sea level, and its distance from the published end of the TORA. */
 export const temporaryObstacleSchema = z.object({ topFt: z.number(), distanceM: z.number() });
@@ -30,12 +30,12 @@ export const aboveRunway = ({ topFt, distanceM }: TemporaryObstacle, lowestFt: n
 });
 
 /** A top below the runway is most likely a height above the ground, which a NOTAM gives too. */
-export function readObstacleTop(text: string, lowestFt: number): Reading<number> {
+export function readObstacleTop(text: string, lowestFt: number): ParsedInput<number> {
 	const top = readWholeNumber(tidy(text).replace(/(\d) ?(FT)? ?(A?MSL)?$/, "$1"));
 	return top.state === "ok" && top.value <= lowestFt ? wrong("belowRunway") : top;
 }
 
-export function readObstacleDistance(text: string, unit: ObstacleUnit): Reading<number> {
+export function readObstacleDistance(text: string, unit: ObstacleUnit): ParsedInput<number> {
 	if (unit === "m") return within(readQuantity({ text, unit }), 0, FURTHEST_OBSTACLE_M);
 	// Read as a decimal, 1,200 would put an obstacle given in metres almost twice as far away.
 	if (/^[1-9]\d*,\d{3}$/.test(text.trim())) return wrong("ambiguousSeparator");

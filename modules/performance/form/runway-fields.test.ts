@@ -4,7 +4,7 @@ import { lowestElevationFt, readObstacleDistance, readObstacleTop } from "./obst
 import { blankDeclared, NOTHING_CLOSED, readShortening, withClosure } from "./shortening";
 import { readTypedRunway } from "./typed-runway";
 
-const outcome = (reading) => reading.value ?? reading.problem;
+const outcome = (parsed) => parsed.value ?? parsed.problem;
 const gapsOf = ({ gaps }) => gaps.map(({ field, problem }) => `${field} ${problem}`);
 
 describe("declared distances", () => {

@@ -8,7 +8,7 @@ import { readQuantity, type Typed } from "@/formats/fields";
 import { figureIn } from "@/formats/figures";
 import { ok, wrong } from "@/formats/numbers";
 
-import { type Gap, gapsIn, type Reading, valueOf } from "./gaps";
+import { type Gap, gapsIn, type ParsedInput, valueOf } from "./gaps";
 
 export const DISTANCES = ["toraM", "todaM", "asdaM", "ldaM"] as const;
 export type Distance = (typeof DISTANCES)[number];
@@ -52,19 +52,18 @@ export function withClosure(closures: Closures, ident: string, closure: Closure 
 }
 
 function readClosed(typed: Typed<LengthUnit>) {
-	const reading = readQuantity(typed);
-	return reading.state === "empty" ? ok(0) : reading;
+	const parsed = readQuantity(typed);
+	return parsed.state === "empty" ? ok(0) : parsed;
 }
 
 function readDeclared(typed: NonNullable<Closure["declared"]>, runway: Runway, required: Distance[]) {
 	const metres = (distance: Distance) => readQuantity({ text: typed[distance], unit: typed.unit });
-	function read(distance: Distance): Reading<number | undefined> {
-		const reading = metres(distance);
-		if (reading.state !== "ok")
-			return reading.state === "empty" && !required.includes(distance) ? ok(undefined) : reading;
-		if (reading.value === 0) return wrong("zero");
-		if (reading.value > runway[distance] + CONVERSION_M) return wrong("abovePublished");
-		return distance === "todaM" && reading.value < (valueOf(metres("toraM")) ?? 0) ? wrong("underTora") : reading;
+	function read(distance: Distance): ParsedInput<number | undefined> {
+		const parsed = metres(distance);
+		if (parsed.state !== "ok") return parsed.state === "empty" && !required.includes(distance) ? ok(undefined) : parsed;
+		if (parsed.value === 0) return wrong("zero");
+		if (parsed.value > runway[distance] + CONVERSION_M) return wrong("abovePublished");
+		return distance === "todaM" && parsed.value < (valueOf(metres("toraM")) ?? 0) ? wrong("underTora") : parsed;
 	}
 	return DISTANCES.map((distance) => [distance, read(distance)] as const);
 }
@@ -87,7 +86,7 @@ export function readShortening(
 	const gaps = gapsIn([["closedStart", start], ["closedEnd", end], ...distances]);
 	if (gaps.length > 0) return { gaps };
 	if (!isDeclared) return { gaps, shortening: isClosed ? closed : null };
-	const given = distances.flatMap(([distance, reading]) => (valueOf(reading) ? [[distance, valueOf(reading)]] : []));
+	const given = distances.flatMap(([distance, parsed]) => (valueOf(parsed) ? [[distance, valueOf(parsed)]] : []));
 	return { gaps, shortening: { ...closed, declared: Object.fromEntries(given) } };
 }
 

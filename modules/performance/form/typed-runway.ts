@@ -14,7 +14,7 @@ import { angleBetween } from "@/formats/angles";
 import { readQuantity } from "@/formats/fields";
 import { EMPTY, ok, readDecimal, readWholeNumber, tidy, wrong } from "@/formats/numbers";
 
-import { type Gap, gapsIn, type Reading, valueOf, within } from "./gaps";
+import { type Gap, gapsIn, type ParsedInput, valueOf, within } from "./gaps";
 
 /** A runway that the airport file lacks, from the approach chart. */
 export const typedRunwaySchema = z.object({
@@ -36,19 +36,19 @@ export const BLANK_RUNWAY: TypedRunway = {
 	elevation: "",
 };
 
-function readDirection(text: string): Reading<string> {
+function readDirection(text: string): ParsedInput<string> {
 	const ident = readIdent(text);
 	if (ident) return ok(ident);
 	return text.trim() === "" ? EMPTY : wrong("notIdent");
 }
 
-function readHeading(text: string, ident: string | undefined): Reading<number> {
+function readHeading(text: string, ident: string | undefined): ParsedInput<number> {
 	const heading = within(readWholeNumber(text.replace("°", "")), 0, 360);
 	if (heading.state !== "ok" || !ident || ident.endsWith("T")) return heading;
 	return angleBetween(heading.value, identDeg(ident)) > HEADING_FROM_IDENT_DEG ? wrong("farFromIdent") : heading;
 }
 
-function readElevation(text: string): Reading<number> {
+function readElevation(text: string): ParsedInput<number> {
 	const [, minus, digits = ""] = /^(-?)(.*?)(?: ?FT)?$/.exec(tidy(text)) ?? [];
 	const size = readWholeNumber(digits);
 	return size.state === "ok"
