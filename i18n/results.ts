@@ -31,7 +31,6 @@ export const results = {
 		start: (length: string) => `first ${length}`,
 		end: (length: string) => `last ${length}`,
 		penalties: (items: string[]) => `MEL / CDL: ${list(items)}`,
-		typedCg: "CG typed",
 		copiedWeather: (time: string) => `Weather as typed ${time}`,
 		metar: (time: string, sample: boolean) => `${sample ? "Sample METAR" : "METAR"} ${time}`,
 		sheet: {

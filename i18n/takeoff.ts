@@ -1,6 +1,7 @@
 export const takeoff = {
-	place: (runway: string, intersection: string | null | undefined) =>
-		`${runway} ${intersection ? `from ${intersection}` : "full length"}`,
+	place: (runway: string, intersection: string | null | undefined, shortened: boolean) =>
+		intersection ? `${runway} from ${intersection}` : `${runway} ${shortened ? "shortened" : "full length"}`,
+	cg: (macPct: string, typed: boolean) => `CG ${macPct} %MAC${typed ? ", typed" : ""}`,
 	shortCode: (limitCode: string) => (limitCode === "STRUCTURAL" ? "STRUCT" : limitCode),
 	figures: {
 		v1: "V1",
@@ -47,7 +48,8 @@ export const takeoff = {
 		setting: "Setting",
 		rating: "Rating",
 		thrust: "Thrust",
-		entry: (runway: string, intersection: string | null) => `${runway} ${intersection ?? "full"}`,
+		entry: (runway: string, intersection: string | null, shortened: boolean) =>
+			`${runway} ${intersection ?? (shortened ? "shortened" : "full")}`,
 		flapSetting: (flap: string) => `Flaps ${flap}`,
 		closed: "Closed by NOTAM",
 		shortened: "Shortened by NOTAM",

@@ -21,7 +21,8 @@ const valueOf = (readout, name) => numberOf(figure(readout, name).value);
 describe("a takeoff", () => {
 	test("reads in the order in which the crew sets it", () => {
 		const result = takeoffAt(paris, "09R", { options: { thrust: "TO-1" }, macPct: 24 });
-		const readout = takeoff(result, { remarks: { trim: 9.9 } });
+		const readout = takeoff(result, { remarks: { trim: 9.9, typedCg: true } });
+		expect(labelsOf(readout.reminders)).toContain("CG 24.0 %MAC, typed");
 		expect(labelsOf(readout.settings)).toEqual(["Thrust", "Assumed", "N1", "Flaps", "V1", "VR", "V2", "Trim"]);
 		expect(figure(readout, "Thrust").value).toBe("TO-1");
 		expect(figure(readout, "N1")).toMatchObject({ value: result.outputs.n1.toFixed(1), unit: "%" });

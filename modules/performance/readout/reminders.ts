@@ -48,14 +48,13 @@ const sheetReminder = ({ standing, edition, changes = 0 }: NonNullable<Remarks["
 
 /** Where the inputs came from, and what was not checked. */
 export function remindersOf({ input, forFlight }: RunwayResult, context: ReadoutContext, units: Units): Flag[] {
-	const { typedRunway, unchecked = [], sheet, typedCg, metar, weatherTypedAt } = context.remarks;
+	const { typedRunway, unchecked = [], sheet, metar, weatherTypedAt } = context.remarks;
 	return applicable<Flag>([
 		typedRunway && caution(words.typedRunway),
 		input.shortening && caution(describeShortening(input.shortening, units.length)),
 		penaltiesReminder(context),
 		unchecked.length > 0 && caution(words.unchecked(unchecked)),
 		sheet && sheetReminder(sheet),
-		typedCg && { label: words.typedCg },
 		weatherTypedAt !== undefined && caution(words.copiedWeather(formatUtcDateTime(weatherTypedAt))),
 		metar && { label: words.metar(formatUtcTime(metar.observedAt), metar.sample) },
 		!forFlight && { label: text.common.notForFlight },

@@ -198,8 +198,10 @@ describe("the runway analysis", () => {
 		await enter({ ...DEPARTURE, Details: "Runways" });
 		await press("Shorten");
 		await enter({ "Closed at the start": "500" });
-		expect(result()).toHaveTextContent(/TORA 3,700 m.*Shortened: first 500 m/);
-		expect(tile("09R K2")).toHaveTextContent(/Closed by the shortening/);
+		expect(result()).toHaveTextContent(/09R shortened · TORA 3,700 m.*Shortened: first 500 m/);
+		expect(tile("09R shortened")).toBeChecked();
+		expect(tile("09R K3")).toHaveTextContent(/kg/);
+		expect(screen.queryByRole("radio", { name: /^09R K2/ })).toBeNull();
 
 		await enter({ Runway: "09L" });
 		expect(result()).not.toHaveTextContent(/Shortened/);

@@ -102,7 +102,7 @@ function EveryRunway({ checkedForm, input: typed, runways }: Props & { runways: 
 	);
 }
 
-/** One runway's full length, and each of its intersections. */
+/** One runway's full length, and each intersection that its shortening leaves. */
 function Entries({ checkedForm, input, runway }: Props & { runway: Runway }) {
 	const { length } = useUnits();
 	const { form, edit, closedRunways, shortenedRunways, aircraftData } = checkedForm;
@@ -115,13 +115,15 @@ function Entries({ checkedForm, input, runway }: Props & { runway: Runway }) {
 	].find(Boolean);
 	return [null, ...(runway.intersections ?? []).map(({ name }) => name)].map((intersection) => {
 		const run = asEntered && takeoffRun(asEntered.runway, asEntered.shortening, intersection);
+		const chosen = ident === form.runway && intersection === form.intersection;
+		if (intersection && !chosen && run && isRefusal(run)) return null;
 		return (
 			<Alternative
 				key={intersection ?? ""}
-				name={words.entry(ident, intersection)}
+				name={words.entry(ident, intersection, !!asEntered?.shortening)}
 				detail={run && !isRefusal(run) ? formatQuantity(run.toraM, length, "down") : undefined}
 				warning={warning || undefined}
-				chosen={ident === form.runway && intersection === form.intersection}
+				chosen={chosen}
 				onPress={() => edit(() => ({ runway: ident, intersection }))}
 				database={aircraftData.database}
 				input={input && asEntered && { ...input, ...asEntered, intersection }}

@@ -77,7 +77,7 @@ function engineOutOf({ input: { runway, elevationFt } }: TakeoffResult) {
 	return joined([altitude && words.accelerationAltitude(altitude), engineOutProcedure]) || undefined;
 }
 
-function ownReminders(result: TakeoffResult) {
+function ownReminders(result: TakeoffResult, { remarks }: ReadoutContext) {
 	const { assumedTempC, highestAssumedTempC: highestC, noAssumedTempReason: reason, input } = result;
 	const added = input.addedObstacles?.length ?? 0;
 	return applicable<Flag>([
@@ -86,6 +86,7 @@ function ownReminders(result: TakeoffResult) {
 		assumedTempC !== null &&
 			highestC !== null &&
 			highestC > assumedTempC && { label: words.highest(celsius(highestC)) },
+		typeof input.macPct === "number" && { label: words.cg(formatNumber(input.macPct, 1), !!remarks.typedCg) },
 		// The heading already names a contaminant.
 		isBarred(reason) && reason !== "contaminated" && { label: words.barredBy[reason] },
 	]);
@@ -97,7 +98,7 @@ export function takeoffReadout(result: TakeoffResult, context: ReadoutContext, u
 	const { weight, margin, figures } = weighAgainst(input.weightKg, { limitKg, marginKg, code }, units.mass);
 	const excess = margin === undefined ? words.noWeightWorks : text.results.overweightBy(quantity(-margin, units.mass));
 	return readoutOf(result, context, units, {
-		place: words.place(input.runway.ident ?? "", input.intersection),
+		place: words.place(input.runway.ident ?? "", input.intersection, !!input.shortening),
 		length: `TORA ${formatQuantity(result.declared.toraM, units.length, "down")}`,
 		weight,
 		overweight,
@@ -105,6 +106,6 @@ export function takeoffReadout(result: TakeoffResult, context: ReadoutContext, u
 		settings: settingsOf(result, context.remarks.trim),
 		details: [...figures, ...distancesOf(result, units.length)],
 		engineOut: engineOutOf(result),
-		reminders: ownReminders(result),
+		reminders: ownReminders(result, context),
 	});
 }

@@ -14,7 +14,7 @@ export const NO_FIGURE = "—";
 /** With a decimal only where the value has one. */
 const plain = (value: number) => formatNumber(value, Number.isInteger(value) ? 0 : 1);
 
-export const knots = (value: number, rounding: Rounding) => formatNumber(value, 1, rounding).replace(/\.0$/, "");
+export const knots = (value: number, rounding?: Rounding) => formatNumber(value, 1, rounding).replace(/\.0$/, "");
 
 export const celsius = (value: number) => `${plain(value)} °C`;
 
@@ -39,9 +39,9 @@ export function describeWeather(
 	return [
 		weather.wind(windText(input)),
 		wind.tailwindKt > 0
-			? limited(weather.tailwind(knots(wind.tailwindKt, "up")), windLimits?.tailwindKt)
+			? limited(weather.tailwind(knots(wind.tailwindKt)), windLimits?.tailwindKt)
 			: weather.headwind(knots(wind.headwindKt, "down")),
-		limited(weather.crosswind(knots(wind.crosswindKt, "up")), windLimits?.crosswindKt),
+		limited(weather.crosswind(knots(wind.crosswindKt)), windLimits?.crosswindKt),
 		weather.oat(celsius(input.oatC)),
 		weather.qnh(formatQnh(input.qnhHpa, units.pressure)),
 	];
