@@ -3,8 +3,6 @@ import type { DatabaseFile } from "@/contract/database";
 import { macPctOf } from "@/engine/loadsheet/balance";
 import { formatNumber, formatQuantity } from "@/formats/figures";
 
-import { openPublishedDatabase } from "../publishing/database-file";
-
 /** An empty aircraft may weigh less than the least weight in flight, though never this much less. */
 const LEAST_SHARE_OF_MINIMUM = 0.5;
 /** Far wider than any envelope: with engines at the tail, an empty aircraft balances well aft of it. */
@@ -13,8 +11,6 @@ const EMPTY_CG_MAC_PCT = { least: -10, most: 80 };
 export type WeightData = Pick<DatabaseFile, "limits" | "loading">;
 
 export const weightDataOf = ({ limits, loading }: DatabaseFile): WeightData => ({ limits, loading });
-
-export const readWeightData = async (path: string) => weightDataOf((await openPublishedDatabase(path)).file);
 
 const kg = (value: number) => formatQuantity(value, "kg", "nearest");
 

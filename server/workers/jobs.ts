@@ -1,6 +1,5 @@
-import { readWeightData } from "../aircraft/plausibility";
 import { readDataFile } from "../publishing/data-files";
-import { reviewDatabaseFiles, writePublishedWorkbook } from "../publishing/database-file";
+import { readWeightData, reviewDatabaseFiles, writePublishedWorkbook } from "../publishing/database-file";
 import { readDocumentFormat } from "../publishing/document-format";
 import { compareAirportFiles } from "../publishing/runway-changes";
 import { readWeatherFeed } from "../weather/read-feed";
