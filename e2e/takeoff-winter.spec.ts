@@ -46,7 +46,9 @@ test("a winter leg runs offline: a derate on slush, a crane, and a flap failure 
 	await enter(page, { "Top, above sea level": "400", "From the runway's end": "1500" });
 	await button(page, "Add obstacle").click();
 	await button(page, "Done").click();
-	await expect(result(page)).toContainText(/Valid.*1 temporary obstacle added.*OBSTACLE/);
+	await expect(result(page)).toContainText(
+		/Valid.*1 temporary obstacle added: \d+ ft above the runway at 1,500 m.*OBSTACLE/,
+	);
 	expect(await numberIn(page, "Limit weight")).toBeLessThan(clearKg);
 	await expectAccessible(page);
 	await save(page);
@@ -61,7 +63,9 @@ test("a winter leg runs offline: a derate on slush, a crane, and a flap failure 
 	await button(page, "More").click();
 	await enter(page, { Failure: "Flaps stuck at 15" });
 	await expect(result(page)).toContainText(/ENXX 27 · LDA 2,900 m · wet snow 5 mm · RWYCC 3\/3\/2 · 56,000 kg.*Valid/);
-	await expect(result(page)).toContainText(/Failure: Flaps stuck at 15.*Runway typed by hand/);
+	await expect(result(page)).toContainText(
+		/Failure: Flaps stuck at 15.*Runway typed by hand: heading 270°M, slope 0.00 %, elevation 300 ft/,
+	);
 	expect(await numberIn(page, "VREF")).toBeGreaterThan(vref);
 	expect(await numberIn(page, "Required")).toBeGreaterThan(required);
 	expect(await numberIn(page, "Worst code")).toBeLessThanOrEqual(2);

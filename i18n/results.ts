@@ -22,7 +22,8 @@ export const results = {
 		qnh: (pressure: string) => `QNH ${pressure}`,
 	},
 	reminders: {
-		typedRunway: "Runway typed by hand",
+		typedRunway: (heading: string, slope: string, elevation: string) =>
+			`Runway typed by hand: heading ${heading}°M, slope ${slope} %, elevation ${elevation} ft`,
 		unchecked: (what: ("notices" | "weather")[]) =>
 			what.length > 1
 				? "Notices and weather not checked"

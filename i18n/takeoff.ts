@@ -34,7 +34,9 @@ export const takeoff = {
 	noWeightWorks: "No weight is allowed here",
 	overweightHint: "No speeds are given. Compare the other runways and settings, or offload.",
 	obstaclesUnchecked: "Obstacles not checked",
-	addedObstacles: (count: number) => `${count} temporary ${count === 1 ? "obstacle" : "obstacles"} added`,
+	addedObstacles: (each: string[]) =>
+		`${each.length} temporary ${each.length === 1 ? "obstacle" : "obstacles"} added: ${each.join("; ")}`,
+	obstacle: (height: string, distance: string) => `${height} above the runway at ${distance}`,
 	engineOut: "Engine out",
 	accelerationAltitude: (altitude: string) => `Acceleration altitude ${altitude}`,
 	cardTitle: "TAKEOFF",

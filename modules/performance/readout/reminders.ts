@@ -1,8 +1,8 @@
-import type { Shortening } from "@/contract/conditions";
+import type { Conditions, Shortening } from "@/contract/conditions";
 import type { ChosenOption } from "@/contract/options";
 import type { Remarks } from "@/contract/records/remarks";
 import type { LengthUnit, Units } from "@/contract/units";
-import { formatQuantity } from "@/formats/figures";
+import { formatNumber, formatQuantity } from "@/formats/figures";
 import { formatUtcDateTime, formatUtcTime } from "@/formats/utc";
 import { text } from "@/i18n";
 
@@ -20,6 +20,13 @@ export const applicable = <Entry>(entries: (Entry | false | null | undefined)[])
 	entries.filter((entry): entry is Entry => Boolean(entry));
 
 export const describeOption = ({ label, valueLabel }: ChosenOption) => text.results.option(label, valueLabel);
+
+const describeTypedRunway = ({ runway, elevationFt }: Conditions) =>
+	words.typedRunway(
+		formatNumber(runway.headingDeg).padStart(3, "0"),
+		formatNumber(runway.slopePct, 2),
+		formatNumber(elevationFt),
+	);
 
 function describeShortening({ startM, endM, declared }: Shortening, unit: LengthUnit) {
 	const distances = (["toraM", "todaM", "asdaM", "ldaM"] as const).map((key) => {
@@ -50,7 +57,7 @@ const sheetReminder = ({ standing, edition, changes = 0 }: NonNullable<Remarks["
 export function remindersOf({ input, forFlight }: RunwayResult, context: ReadoutContext, units: Units): Flag[] {
 	const { typedRunway, unchecked = [], sheet, metar, weatherTypedAt } = context.remarks;
 	return applicable<Flag>([
-		typedRunway && caution(words.typedRunway),
+		typedRunway && caution(describeTypedRunway(input)),
 		input.shortening && caution(describeShortening(input.shortening, units.length)),
 		penaltiesReminder(context),
 		unchecked.length > 0 && caution(words.unchecked(unchecked)),

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { SIGNAL_ICONS } from "@/components/Banner";
@@ -90,7 +90,11 @@ export function ResultCard({ readout }: { readout: Readout }) {
 	);
 }
 
-const toBadge = (reminder: Flag) => <Badge key={reminder.label} {...reminder} />;
+const toBadge = (reminder: Flag) => (
+	<View key={reminder.label} style={styles.badge}>
+		<Badge {...reminder} />
+	</View>
+);
 
 function VerdictMark({ label, signal }: Verdict) {
 	return (
@@ -147,5 +151,6 @@ const styles = StyleSheet.create({
 	// As wide whatever its letters, so that a new code never wraps the line anew.
 	code: { minWidth: 46 },
 	codes: { rowGap: 0, flexShrink: 1, marginLeft: "auto" },
+	badge: { maxWidth: "100%" },
 	defaults: { flexShrink: 1, marginRight: GAP.tight },
 });

@@ -77,12 +77,14 @@ function engineOutOf({ input: { runway, elevationFt } }: TakeoffResult) {
 	return joined([altitude && words.accelerationAltitude(altitude), engineOutProcedure]) || undefined;
 }
 
-function ownReminders(result: TakeoffResult, { remarks }: ReadoutContext) {
+function ownReminders(result: TakeoffResult, { remarks }: ReadoutContext, unit: LengthUnit) {
 	const { assumedTempC, highestAssumedTempC: highestC, noAssumedTempReason: reason, input } = result;
-	const added = input.addedObstacles?.length ?? 0;
+	const added = (input.addedObstacles ?? []).map(({ heightFt, distanceM }) =>
+		words.obstacle(`${formatNumber(heightFt, 0, "up")} ft`, formatQuantity(distanceM, unit, "down")),
+	);
 	return applicable<Flag>([
 		!result.obstaclesChecked && caution(words.obstaclesUnchecked),
-		added > 0 && caution(words.addedObstacles(added)),
+		added.length > 0 && caution(words.addedObstacles(added)),
 		assumedTempC !== null &&
 			highestC !== null &&
 			highestC > assumedTempC && { label: words.highest(celsius(highestC)) },
@@ -106,6 +108,6 @@ export function takeoffReadout(result: TakeoffResult, context: ReadoutContext, u
 		settings: settingsOf(result, context.remarks.trim),
 		details: [...figures, ...distancesOf(result, units.length)],
 		engineOut: engineOutOf(result),
-		reminders: ownReminders(result, context),
+		reminders: ownReminders(result, context, units.length),
 	});
 }
