@@ -75,7 +75,8 @@ export type SheetFigures = z.infer<typeof sheetFiguresSchema>;
 export type LandingRole = z.infer<typeof landingRoleSchema>;
 
 /** Flights that were entered apart are one if this is the same. */
-export const flightKey = ({ number, date, departure }: Flight) => `${date}/${number}/${departure}`;
+export const flightKey = ({ number, date, departure }: Flight) => `${date}/${number.replaceAll(" ", "")}/${departure}`;
 
 /** The first release gave a flight no id, so every tablet and the server derive the same one. */
-export const releasedFlightId = (flight: Flight) => `${flightKey(flight)}/${flight.destination}`;
+export const releasedFlightId = ({ date, number, departure, destination }: Flight) =>
+	[date, number, departure, destination].join("/");

@@ -67,7 +67,7 @@ test("a leg with one's own loadsheet takes at most 22 taps, and Home then shows 
 	await page.getByRole("radio", { name: "F-DEMA" }).click();
 	await button(page, "Enter flight").click();
 	await expect(field(page, "Flight number")).toBeFocused();
-	await typeThrough(page, { "Flight number": "FC214", Departure: "LFPG", Destination: "EGLL" });
+	await page.keyboard.type("FC214\nLFPG\nEGLL");
 	await button(page, "Set flight").click();
 
 	await homeTile(page, "Weight & Balance").click();

@@ -7,7 +7,7 @@ import { useSession } from "@/store/useSession";
 
 import { useSummary } from "./flight/useLeg";
 
-export type RecordState<Kind extends RecordKind> =
+type RecordState<Kind extends RecordKind> =
 	/** `newer` was saved by a later version of the app. */
 	| { status: "loading" | "missing" | "damaged" | "newer" }
 	| { status: "ready"; record: RecordOf<Kind>; senderName: string | null };

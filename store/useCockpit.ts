@@ -8,9 +8,10 @@ import { newId } from "@/services/device";
 
 import { changeFlight, flightFile, putFlights, useFlights } from "./flights/files";
 import { recordsOf } from "./flights/records";
-import { currentUser, reportFlight } from "./flights/report";
+import { reportFlight } from "./flights/report";
 import { createUserStore } from "./persisted";
 import { usePackage } from "./usePackage";
+import { signedInUser } from "./useSession";
 
 const RECENT_FLIGHTS = 8;
 
@@ -131,7 +132,7 @@ export function setFlight(flight: Flight | null, { takesOver = false } = {}): vo
 /** Typing a flight again never swaps its aircraft unasked, nor lets a pilot's slip reroute it for all. */
 function reenter(flightId: string, { flight, aircraft }: Plan): void {
 	const { plan, shared } = flightFile(flightId);
-	if (!shared || currentUser().role === "dispatcher") changePlan(flightId, { flight });
+	if (!shared || signedInUser().role === "dispatcher") changePlan(flightId, { flight });
 	if (!aircraft || aircraft.id === plan?.aircraft?.id) return;
 	if (isUnderWay(flightId)) changeFlight(flightId, ({ news }) => ({ news: unique([...news, "aircraft" as const]) }));
 	else changePlan(flightId, { aircraft });

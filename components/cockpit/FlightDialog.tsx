@@ -1,5 +1,6 @@
 import { differenceInHours } from "date-fns/differenceInHours";
-import { useState } from "react";
+import { useRef, useState } from "react";
+import type { TextInput } from "react-native";
 
 import { type Flight, flightSchema } from "@/contract/flight";
 import { formatQuantity } from "@/formats/figures";
@@ -39,6 +40,8 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 	});
 	const sheet = sheets.inForce;
 	const [takesOver, setTakesOver] = useState(() => !sheet || differenceInHours(Date.now(), sheet.at) < PRESUMED_HOURS);
+	const departureField = useRef<TextInput>(null);
+	const destinationField = useRef<TextInput>(null);
 	const [tried, setTried] = useState(false);
 
 	const sheetOffer = sheet && words.takesSheet(sheet, formatQuantity(sheet.weightKg, mass, "up"));
@@ -58,6 +61,13 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 		onClose();
 	}
 
+	/** The keyboard's return key goes on to what is still empty. */
+	function goOn() {
+		if (departure.trim() === "") departureField.current?.focus();
+		else if (destination.trim() === "") destinationField.current?.focus();
+		else confirm();
+	}
+
 	const field = (name: keyof Flight) => ({
 		grow: true,
 		label: words.fields[name],
@@ -74,12 +84,12 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 			onClose={onClose}
 		>
 			<Row align="top">
-				<Field {...field("number")} autoFocus={!correcting} keypad="code" onSubmitEditing={confirm} />
+				<Field {...field("number")} autoFocus={!correcting} {...CODE} onSubmitEditing={goOn} />
 				<DateField {...field("date")} />
 			</Row>
 			<Row align="top">
-				<Field {...field("departure")} keypad="code" onSubmitEditing={confirm} />
-				<Field {...field("destination")} keypad="code" onSubmitEditing={confirm} />
+				<Field {...field("departure")} ref={departureField} {...CODE} onSubmitEditing={goOn} />
+				<Field {...field("destination")} ref={destinationField} {...CODE} onSubmitEditing={goOn} />
 			</Row>
 			{offer && (
 				<Row>
@@ -112,4 +122,5 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 	);
 }
 
+const CODE = { keypad: "code", submitBehavior: "submit", blurOnSubmit: false } as const;
 const CLOSE_ROWS = { rowGap: 0 };

@@ -7,7 +7,7 @@ import { flightIdSchema, flightSchema, landingRoleSchema, sheetFiguresSchema } f
 export const RECORD_FORMAT = 2;
 
 /** A runway as the operator published it, before any shortening or temporary obstacle. */
-export const publishedRunwaySchema = z.object({
+const publishedRunwaySchema = z.object({
 	toraM: z.number(),
 	ldaM: z.number(),
 	obstacles: z.int(),

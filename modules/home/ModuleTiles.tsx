@@ -27,13 +27,10 @@ export function ModuleTiles() {
 		<Row wrap align="stretch" gap="normal">
 			{MODULES.map(({ id, icon, route }) => {
 				const state = LEG_STATES[id];
-				const tablet = state ? styles.third : styles.quarter;
+				const leading = [styles.leading, phone ? styles.whole : styles.third];
+				const other = phone ? styles.half : styles.quarter;
 				return (
-					<Touchable
-						key={id}
-						onPress={() => router.navigate(route)}
-						style={[styles.tile, state && styles.leading, phone ? styles.half : tablet]}
-					>
+					<Touchable key={id} onPress={() => router.navigate(route)} style={[styles.tile, state ? leading : other]}>
 						<Icon name={icon} size={28} tone="accent" />
 						<Column gap="hair">
 							<Text look={state && !phone ? "title" : "heading"}>{text.frame.modules[id].title}</Text>
@@ -61,6 +58,7 @@ const useStyles = paletteStyles((palette) => ({
 		backgroundColor: palette.card,
 	},
 	leading: { backgroundColor: palette.accentSoft },
+	whole: { flexBasis: "100%" },
 	half: { flexBasis: "40%" },
 	third: { flexBasis: "30%", minHeight: 184 },
 	quarter: { flexBasis: "20%", minHeight: 112 },

@@ -39,7 +39,7 @@ describe("a dispatched flight", () => {
 	test("is the flight that a pilot had entered apart, and outdates a takeoff typed too light", async () => {
 		await air.share(first);
 		await air.on("pilot");
-		setFlight({ ...AF300, destination: "XMID" });
+		setFlight({ ...AF300, number: "AF 300", destination: "XMID" });
 		const takeoff = await saveOnRunway("takeoff", { weightKg: 54_200 });
 		expect(await said(takeoff)).toBe("Valid");
 

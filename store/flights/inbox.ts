@@ -11,11 +11,12 @@ import { flightApi } from "@/services/flight-api";
 
 import { defineMessage } from "../outbox";
 import { createUserStore } from "../persisted";
+import { signedInUser } from "../useSession";
 
 import { changeFlight, flightFile, flushFlights, putFlights, useFlights } from "./files";
 import { addMark } from "./marks";
 import { type Arrival, keepRecords, recordsOf, useRecords } from "./records";
-import { currentUser, reportFlight } from "./report";
+import { reportFlight } from "./report";
 
 const inboxStateSchema = z.object({
 	/** Everything up to here is on the device. */
@@ -54,7 +55,7 @@ export async function receiveInbox(signal: AbortSignal): Promise<void> {
 }
 
 async function receive({ flights, records }: Inbox): Promise<void> {
-	const user = currentUser();
+	const user = signedInUser();
 	// Flights first: until its sheet is on the device, a flight has none in force.
 	for (const shared of flights) {
 		const file = useFlights.getState().flights.find(shared) ?? newFlightFile(shared.ids[0] ?? newId(), null);

@@ -9,17 +9,11 @@ import { flightApi } from "@/services/flight-api";
 import { readRecord } from "@/services/record-files";
 
 import { defineMessage, type Delivery } from "../outbox";
-import { useAccounts } from "../useSession";
+import { refusalIn } from "../sync-outbox";
+import { signedInUser } from "../useSession";
 
 import { changeFlight, flightFile } from "./files";
 import { recordsOf } from "./records";
-
-/** A sign-in's first sync runs before its screens show, and so before `useSession` has the user. */
-export function currentUser(): User {
-	const { session } = useAccounts.getState();
-	if (!session) throw new Error("No one is signed in");
-	return session.user;
-}
 
 /** A pilot's sheets go to dispatch by themselves. A dispatcher's wait until they are shared. */
 function unsentSheetIds(file: FlightFile, { role }: User): string[] {
@@ -33,7 +27,7 @@ const unsentMarks = ({ marks, shared }: FlightFile) =>
 	marks.filter((mark) => !shared?.marks.some(({ id }) => id === mark.id));
 
 /** Whether this tablet knows something of the flight that the server should. A pilot's own flight stays here. */
-export function hasUnsent(file: FlightFile, user: User): boolean {
+function hasUnsent(file: FlightFile, user: User): boolean {
 	const { plan, shared } = file;
 	if (!plan?.aircraft) return false;
 	if (!shared) return user.role === "dispatcher";
@@ -42,11 +36,10 @@ export function hasUnsent(file: FlightFile, user: User): boolean {
 }
 
 const DONE: Delivery = { status: "ok" };
-const FINAL_REFUSALS = ["INVALID", "FORBIDDEN", "NOT_FOUND", "CONFLICT", "TOO_LARGE"];
 
 /** The message names only the flight, and what is sent is the flight as it then stands. */
 async function send({ flightId }: { flightId: string }, signal: AbortSignal): Promise<Delivery> {
-	const user = currentUser();
+	const user = signedInUser();
 	const file = flightFile(flightId);
 	if (!file.plan || !hasUnsent(file, user)) return DONE;
 	// The server's answer to these prompts the next report, with any that are left.
@@ -55,8 +48,7 @@ async function send({ flightId }: { flightId: string }, signal: AbortSignal): Pr
 	const sheets = reads.flatMap((read) => (read.status === "ready" ? [read.value.record] : []));
 	const outcome = await flightApi.report({ ids: file.ids, plan: file.plan, marks: unsentMarks(file), sheets }, signal);
 
-	const refusal = outcome.status === "refused" && FINAL_REFUSALS.includes(outcome.code) ? outcome.message : null;
-	if (outcome.status !== "ok" && refusal === null) return outcome;
+	const refusal = refusalIn(outcome);
 	// A refusal is shown with the flight, and the next change to it tries again.
 	if (refusal !== file.refusal) changeFlight(flightId, () => ({ refusal }));
 	return DONE;
@@ -66,5 +58,5 @@ const reports = defineMessage({ kind: "flight", format: 1, schema: z.object({ fl
 
 /** Tells the server at the next sync. What cannot be queued is found again when the app next starts. */
 export async function reportFlight(flightId: string): Promise<void> {
-	if (hasUnsent(flightFile(flightId), currentUser())) await Promise.allSettled([reports.post({ flightId })]);
+	if (hasUnsent(flightFile(flightId), signedInUser())) await Promise.allSettled([reports.post({ flightId })]);
 }
