@@ -40,6 +40,8 @@ export const inboxSchema = z.object({
 	/** Given as `after`, it fetches what has come since. `null` while the inbox is empty. */
 	cursor: z.string().nullable(),
 	more: z.boolean(),
+	/** The cursor was not taken, as after a restore, so the inbox is being sent from its start. */
+	restarted: z.boolean().default(false),
 });
 
 export type AnyRecord = z.infer<typeof anyRecordSchema>;

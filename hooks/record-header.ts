@@ -52,7 +52,7 @@ export type RunwayContent = Pick<RecordOf<"takeoff" | "landing">, "kind" | "resu
 
 export const contentDigest = ({ result, remarks }: RunwayContent) => digest([result.input, remarks]);
 
-interface RunwayBasis {
+interface RunwaySave {
 	content: RunwayContent;
 	/** `undefined` for a runway that was typed by hand. */
 	airport: Airport | undefined;
@@ -62,15 +62,15 @@ interface RunwayBasis {
 	role?: LandingRole;
 }
 
-export function newRunwayHeader(aircraftData: AircraftData, basis: RunwayBasis): RecordHeader {
-	const { content, airport, runway, sheet, role } = basis;
+export function newRunwayHeader(aircraftData: AircraftData, saving: RunwaySave): RecordHeader {
+	const { content, airport, runway, sheet, role } = saving;
 	const header = newRecordHeader(aircraftData, content.result.valid);
 	const published = airport?.runways.find(({ ident }) => ident === runway);
 	const notams = useWeather.getState().reports[content.result.input.icao ?? ""]?.notams ?? [];
 	const use = { kind: content.kind, runway, flight: header.flight, at: header.createdAt };
 	return {
 		...header,
-		basis: {
+		heldAgainst: {
 			sheet,
 			runway: airport && published ? publishedRunway(airport.elevationFt, published) : null,
 			notices: noticesBearingOn(use, notams),

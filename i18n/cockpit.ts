@@ -99,6 +99,7 @@ export const cockpit = {
 			valid: "Valid",
 			invalid: "Invalid",
 			preliminary: "Preliminary",
+			tooLight: "Check weight",
 			outdated: "Out of date",
 			superseded: "Superseded",
 			conflict: "In conflict",
@@ -116,6 +117,7 @@ export const cockpit = {
 		conflict: "The flight's loadsheets are in conflict, and the crew has not agreed on one.",
 		offCrew: "You are no longer on this flight's crew, so its changes do not reach you.",
 		sheetMissing: "The flight's latest loadsheet is not on this device.",
+		sheetSuperseded: "The loadsheet that it was held against is superseded.",
 		sheetOutdated: "The flight's loadsheet is out of date.",
 		preliminary: "Its weight was held against a loadsheet that is not final.",
 		overLimit: (kind: "takeoff" | "landing", over: string, place: string) =>
@@ -153,6 +155,10 @@ export const cockpit = {
 			destination: "Enter a four-letter ICAO code",
 		},
 		takesSheet: (sheet: Edition, tow: string) => `Edition ${sheet.edition}, TOW ${tow}, is this flight's`,
+		taken: {
+			title: "Another flight has this number, date and departure",
+			detail: "Open it from Home, or enter it as the next flight.",
+		},
 		takesDraft: "The load typed in Weight is this flight's",
 		consequence: "Each flight has its own loadsheet, takeoff and landing.",
 		correction: (isShared: boolean) =>

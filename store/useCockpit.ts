@@ -138,11 +138,14 @@ function reenter(flightId: string, { flight, aircraft }: Plan): void {
 	else changePlan(flightId, { aircraft });
 }
 
-/** Corrects the current flight, which keeps its loadsheets, takeoffs and landings. */
-export function correctFlight(flight: Flight): void {
+/** Corrects the current flight, which keeps its loadsheets, takeoffs and landings. Refuses to fuse it with another. */
+export function correctFlight(flight: Flight): "corrected" | "taken" {
 	const { flightId } = useCockpit.getState();
+	const other = useFlights.getState().flights.find({ ids: [], plan: { flight, aircraft: null, revision: 0 } });
+	if (other && !other.ids.includes(flightId) && isUnderWay(other.id)) return "taken";
 	changePlan(flightId, { flight });
 	openFlight(flightId);
+	return "corrected";
 }
 
 /** Names one user's work on one registration and flight. Figures must never cross from one scope to another. */

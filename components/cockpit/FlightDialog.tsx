@@ -14,6 +14,7 @@ import { text } from "@/i18n";
 import { useDraft } from "@/store/drafts";
 import { correctFlight, setFlight, useCockpit } from "@/store/useCockpit";
 
+import { Banner } from "../Banner";
 import { Chip } from "../Chip";
 import { DateField } from "../DateField";
 import { ConfirmDialog } from "../Dialog";
@@ -42,6 +43,7 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 	const [takesOver, setTakesOver] = useState(() => !sheet || differenceInHours(Date.now(), sheet.at) < PRESUMED_HOURS);
 	const departureField = useRef<TextInput>(null);
 	const destinationField = useRef<TextInput>(null);
+	const [taken, setTaken] = useState<Flight>();
 	const [tried, setTried] = useState(false);
 
 	const sheetOffer = sheet && words.takesSheet(sheet, formatQuantity(sheet.weightKg, mass, "up"));
@@ -56,8 +58,8 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 
 	function confirm() {
 		if (!read.success) return setTried(true);
-		if (correcting) correctFlight(read.data);
-		else setFlight(read.data, { takesOver: !!offer && takesOver });
+		if (!correcting) setFlight(read.data, { takesOver: !!offer && takesOver });
+		else if (correctFlight(read.data) === "taken") return setTaken(entry);
 		onClose();
 	}
 
@@ -91,6 +93,7 @@ export function FlightDialog({ correcting = false, onClose }: { correcting?: boo
 				<Field {...field("departure")} ref={departureField} {...CODE} onSubmitEditing={goOn} />
 				<Field {...field("destination")} ref={destinationField} {...CODE} onSubmitEditing={goOn} />
 			</Row>
+			{taken === entry && <Banner signal="danger" {...words.taken} />}
 			{offer && (
 				<Row>
 					<Chip

@@ -19,7 +19,7 @@ const publishedRunwaySchema = z.object({
 const noticeRefSchema = z.object({ id: z.string(), start: instantSchema.nullable() });
 
 /** What a takeoff or a landing was held against when it was saved. */
-export const basisSchema = z.object({
+export const heldAgainstSchema = z.object({
 	sheet: sheetFiguresSchema.nullable(),
 	/** `null` for a runway that was typed by hand. */
 	runway: publishedRunwaySchema.nullable(),
@@ -51,7 +51,7 @@ export const recordHeaderSchema = z.object({
 	flight: flightSchema.nullable(),
 	/** The flight's loadsheets that the tablet knew of. A loadsheet supersedes them all. */
 	earlierSheetIds: z.array(idSchema).optional(),
-	basis: basisSchema.optional(),
+	heldAgainst: heldAgainstSchema.optional(),
 	database: z.object({
 		id: idSchema,
 		version: z.string(),

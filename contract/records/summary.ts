@@ -5,7 +5,7 @@ import { surfaceSchema } from "../conditions";
 import { flightIdSchema, flightSchema, landingRoleSchema, sheetFiguresSchema } from "../flight";
 import { lineageSchema } from "../flight-file";
 
-import { basisSchema } from "./header";
+import { heldAgainstSchema } from "./header";
 
 const commonSchema = z.object({
 	id: idSchema,
@@ -46,7 +46,7 @@ const runwaySummarySchema = commonSchema.extend({
 	speeds: z.array(z.number()),
 	deferrals: z.array(z.object({ number: z.string(), perfPenalty: z.string().optional() })),
 	earlierSheetIds: z.array(idSchema),
-	basis: basisSchema,
+	heldAgainst: heldAgainstSchema,
 });
 
 /** Enough to list a record and to say how it stands, without opening it. */

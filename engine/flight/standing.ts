@@ -10,7 +10,7 @@ import type { Leg } from "./leg";
 import { publishedRunway } from "./summarise";
 
 /** All that the tablet knows that bears on one record. */
-export interface Knowledge {
+export interface CurrentData {
 	userId: string;
 	/** The record's flight, on the record's aircraft. */
 	leg: Leg;
@@ -34,9 +34,9 @@ export type Change =
 	| { kind: "swapped"; registration: string }
 	| { kind: "replaced"; by: SheetFigures | null }
 	| { kind: "notPicked"; names: string[] }
-	| { kind: "conflict" | "offCrew" | "sheetMissing" | "sheetOutdated" | "preliminary" }
+	| { kind: "conflict" | "offCrew" | "sheetMissing" | "sheetSuperseded" | "sheetOutdated" | "preliminary" }
 	| { kind: "overLimit"; by: RunwaySummary; overKg: number }
-	| { kind: "weight"; sheet: SheetFigures; which: "towKg" | "lwKg"; usedKg: number }
+	| { kind: "weight" | "tooLight"; sheet: SheetFigures; which: "towKg" | "lwKg"; usedKg: number }
 	| { kind: "balance"; sheet: SheetFigures }
 	| { kind: "takeoffWeight"; weightKg: number }
 	| { kind: "route"; airport: string }
@@ -45,31 +45,34 @@ export type Change =
 	| { kind: "notices"; ids: string[] };
 
 export interface Standing {
-	/** Only `valid` may be flown on as it is. `preliminary` rests on a loadsheet that is not final. */
-	status: "valid" | "invalid" | "preliminary" | "outdated" | "superseded" | "conflict";
+	/** Only `valid` may be flown on as it is. `preliminary` rests on a draft, and `tooLight` is far below its sheet. */
+	status: "valid" | "invalid" | "preliminary" | "tooLight" | "outdated" | "superseded" | "conflict";
 	changes: Change[];
 }
 
 /** How a record stands. Every screen, row, dialog and print-out that speaks of one asks here. */
-export function standingOf(record: RecordSummary, knowledge: Knowledge): Standing {
-	const { file } = knowledge.leg;
+export function standingOf(record: RecordSummary, current: CurrentData): Standing {
+	const { file } = current.leg;
 	const flown = file.plan?.aircraft;
 	if (flown && flown.id !== record.aircraftId) {
 		return { status: "superseded", changes: [{ kind: "swapped", registration: flown.registration }] };
 	}
-	const ending = record.kind === "loadsheet" && endOfSheet(record, knowledge.leg);
+	const ending = record.kind === "loadsheet" && endOfSheet(record, current.leg);
 	if (ending) return { status: ending.kind === "conflict" ? "conflict" : "superseded", changes: [ending] };
 
 	const changes: Change[] = [
-		...when(file.shared && !isOnFlight(file.shared, knowledge.userId), { kind: "offCrew" }),
-		...dataChanges(record, knowledge),
+		...when(file.shared && !isOnFlight(file.shared, current.userId), { kind: "offCrew" }),
+		...dataChanges(record, current),
 		...(record.kind === "loadsheet"
-			? brokenLimits(record, knowledge.leg)
-			: [...loadChanges(record, knowledge), ...runwayChanges(record, knowledge)]),
+			? brokenLimits(record, current.leg)
+			: [...loadChanges(record, current), ...returnChanges(record, current.leg), ...runwayChanges(record, current)]),
 	];
 	if (!record.valid) return { status: "invalid", changes };
-	if (changes.length === 0) return { status: "valid", changes };
-	return { status: changes.every(({ kind }) => kind === "preliminary") ? "preliminary" : "outdated", changes };
+	const [first, second] = changes;
+	if (!first) return { status: "valid", changes };
+	// These two were so when it was saved, and are no change.
+	if (!second && (first.kind === "preliminary" || first.kind === "tooLight")) return { status: first.kind, changes };
+	return { status: "outdated", changes };
 }
 
 const when = <const Found extends Change>(happened: unknown, change: Found): Found[] => (happened ? [change] : []);
@@ -86,7 +89,7 @@ function endOfSheet({ id }: SheetSummary, { sheets }: Leg): Change | null {
 
 export function dataChanges(
 	record: RecordSummary,
-	{ aircraft, database }: Pick<Knowledge, "aircraft" | "database">,
+	{ aircraft, database }: Pick<CurrentData, "aircraft" | "database">,
 ): DataChange[] {
 	if (!aircraft) return [{ kind: "aircraftGone" }];
 	const { dow, doi } = record.kind === "loadsheet" ? record.standard : aircraft;
@@ -107,24 +110,20 @@ function brokenLimits({ figures }: SheetSummary, { takeoff, limitingLanding }: L
 
 /** A field holds a sheet's weight rounded up. */
 const SAME_WEIGHT_KG = 1;
-/** A weight typed with no sheet at hand may be this much on the safe side of the sheet that follows. */
-const ALLOWANCE = 0.01;
+/** From this share of the sheet's weight on, a difference is more likely a slip than a choice. */
+const GROSS_ERROR = 0.01;
 
-function loadChanges(record: RunwaySummary, knowledge: Knowledge): Change[] {
-	const { sheets, takeoff } = knowledge.leg;
-	const used = record.basis.sheet;
+function loadChanges(record: RunwaySummary, current: CurrentData): Change[] {
+	const { sheets } = current.leg;
+	const used = record.heldAgainst.sheet;
 	const isReturn = record.kind === "landing" && record.role === "return";
 	if (sheets.conflict.length > 0) return [{ kind: "conflict" }];
 	if (!sheets.inForce) {
-		const isUnseen = (id: string) => id === used?.recordId || !record.earlierSheetIds.includes(id);
-		const takeoffKg = takeoff?.weightKg ?? 0;
+		// Its own sheet has gone, or one has come and gone since.
+		const isOvertaken = sheets.knownIds.some((id) => id === used?.recordId || !record.earlierSheetIds.includes(id));
 		return [
-			...when(sheets.missingIds.some(isUnseen), { kind: "sheetMissing" }),
+			...when(isOvertaken, { kind: sheets.missingIds.length > 0 ? "sheetMissing" : "sheetSuperseded" }),
 			...when(used && used.standing !== "final", { kind: "preliminary" }),
-			...when(isReturn && takeoffKg - record.weightKg >= SAME_WEIGHT_KG, {
-				kind: "takeoffWeight",
-				weightKg: takeoffKg,
-			}),
 		];
 	}
 
@@ -134,34 +133,49 @@ function loadChanges(record: RunwaySummary, knowledge: Knowledge): Change[] {
 	// A weight that differed from its sheet when it was saved is the crew's own choice, until the sheet moves.
 	const weightMoved = used
 		? used[which] !== sheet[which] && Math.abs(heavierKg) >= SAME_WEIGHT_KG
-		: heavierKg >= SAME_WEIGHT_KG || -heavierKg >= sheet[which] * ALLOWANCE;
+		: heavierKg >= SAME_WEIGHT_KG || -heavierKg >= sheet[which] * GROSS_ERROR;
 	const balanceMoved =
 		record.kind === "takeoff" &&
 		(used
 			? used.trim !== sheet.trim || used.macPct !== sheet.macPct
 			: record.trim !== null && record.trim !== sheet.trim);
-	const sheetChanges = dataChanges(sheets.inForce, knowledge);
+	const isTooLight = record.kind === "takeoff" && heavierKg >= sheet.towKg * GROSS_ERROR;
+	const sheetChanges = dataChanges(sheets.inForce, current);
 	return [
-		...when(weightMoved, { kind: "weight", sheet, which, usedKg: record.weightKg }),
+		...when(weightMoved || isTooLight, {
+			kind: weightMoved ? "weight" : "tooLight",
+			sheet,
+			which,
+			usedKg: record.weightKg,
+		}),
 		...when(balanceMoved && !weightMoved, { kind: "balance", sheet }),
 		...when(sheetChanges.length > 0, { kind: "sheetOutdated" }),
 	];
 }
 
-function runwayChanges(record: RunwaySummary, { leg, airport, deferrals, notices }: Knowledge): Change[] {
+/** An immediate return is made at the weight of the leg's takeoff. */
+function returnChanges(record: RunwaySummary, { takeoff }: Leg): Change[] {
+	if (record.kind !== "landing" || record.role !== "return" || !takeoff) return [];
+	return when(takeoff.weightKg - record.weightKg >= SAME_WEIGHT_KG, {
+		kind: "takeoffWeight",
+		weightKg: takeoff.weightKg,
+	});
+}
+
+function runwayChanges(record: RunwaySummary, { leg, airport, deferrals, notices }: CurrentData): Change[] {
 	const flight = leg.file.plan?.flight;
 	const role = record.kind === "landing" ? record.role : "takeoff";
 	const end = role === "destination" ? "destination" : "departure";
 	const isRerouted = role !== "alternate" && flight?.[end] !== record.flight?.[end] && flight?.[end] !== record.airport;
 
-	const before = record.basis.runway;
+	const before = record.heldAgainst.runway;
 	const runway = airport?.runways.find(({ ident }) => ident === record.runway);
 	const now = airport && runway && publishedRunway(airport.elevationFt, runway);
 
 	const added = absentFrom(record.deferrals, deferrals);
 	const removed = absentFrom(deferrals, record.deferrals);
 	const wasHeld = ({ id, start }: NoticeRef) =>
-		record.basis.notices.some((held) => held.id === id && held.start === start);
+		record.heldAgainst.notices.some((held) => held.id === id && held.start === start);
 	const ids = notices.filter((notice) => !wasHeld(notice)).map(({ id }) => id);
 	return [
 		...(flight ? when(isRerouted, { kind: "route", airport: flight[end] }) : []),
@@ -171,7 +185,7 @@ function runwayChanges(record: RunwaySummary, { leg, airport, deferrals, notices
 	];
 }
 
-type Deferrals = Knowledge["deferrals"];
+type Deferrals = CurrentData["deferrals"];
 
 const absentFrom = (list: Deferrals, sought: Deferrals) =>
 	sought
@@ -181,6 +195,15 @@ const absentFrom = (list: Deferrals, sought: Deferrals) =>
 		.map(({ number }) => number);
 
 /** Changes that leave a takeoff's or a landing's limit weight as it was. */
-const OF_THE_LOAD = ["conflict", "sheetMissing", "sheetOutdated", "preliminary", "weight", "takeoffWeight"];
+const OF_THE_LOAD = [
+	"conflict",
+	"sheetMissing",
+	"sheetSuperseded",
+	"sheetOutdated",
+	"preliminary",
+	"weight",
+	"tooLight",
+	"takeoffWeight",
+];
 
 export const limitHolds = (changes: Change[]): boolean => changes.every(({ kind }) => OF_THE_LOAD.includes(kind));

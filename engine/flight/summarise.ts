@@ -38,14 +38,16 @@ export function flightIdOf(record: SavedRecord): string {
 	return record.kind === "loadsheet" ? record.sheetId : record.id;
 }
 
-export function landingRoleOf({ basis, flight, airport }: RecordOf<"landing">): LandingRole {
-	if (basis?.role) return basis.role;
+export function landingRoleOf({ heldAgainst, flight, airport }: RecordOf<"landing">): LandingRole {
+	if (heldAgainst?.role) return heldAgainst.role;
 	if (!flight || airport === flight.destination) return "destination";
 	return airport === flight.departure ? "return" : "alternate";
 }
 
-function basisOf({ basis, result: { input } }: RecordOf<"takeoff" | "landing">) {
-	return basis ?? { sheet: null, runway: publishedRunway(input.elevationFt, input.runway), notices: [], digest: "" };
+function heldAgainstOf({ heldAgainst, result: { input } }: RecordOf<"takeoff" | "landing">) {
+	return (
+		heldAgainst ?? { sheet: null, runway: publishedRunway(input.elevationFt, input.runway), notices: [], digest: "" }
+	);
 }
 
 /** What was closed, or what a notice's declared distance took off the published one. */
@@ -90,7 +92,7 @@ export function summarise(record: SavedRecord, senderName: string | null): Recor
 		surface: surfaceOf(record.result.input),
 		deferrals: record.deferrals.map(({ number, perfPenalty }) => ({ number, perfPenalty })),
 		earlierSheetIds: record.earlierSheetIds ?? [],
-		basis: basisOf(record),
+		heldAgainst: heldAgainstOf(record),
 	};
 	if (record.kind === "takeoff") {
 		const { input, limitWeightKg, v1Sel, vr, v2 } = record.result;

@@ -60,6 +60,7 @@ export function describeChange(change: Change, units: Units): string | string[] 
 			return words.notPicked(change.names);
 		case "overLimit":
 			return words.overLimit(change.by.kind, mass(change.overKg), describePlace(change.by));
+		case "tooLight":
 		case "weight": {
 			const { sheet, which, usedKg } = change;
 			return words.weight(

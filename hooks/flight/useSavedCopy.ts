@@ -20,7 +20,7 @@ export function useSavedCopy(
 	if (!content || state.status !== "ready" || state.senderName !== null) return null;
 	// Saving again would not mend these.
 	const holds = changes.every((change) => LASTING.includes(change.kind));
-	return holds && latest?.basis.digest === contentDigest(content) ? state.record : null;
+	return holds && latest?.heldAgainst.digest === contentDigest(content) ? state.record : null;
 }
 
-const LASTING = ["preliminary", "conflict", "sheetOutdated", "offCrew", "takeoffWeight"];
+const LASTING = ["preliminary", "tooLight", "conflict", "sheetOutdated", "offCrew", "takeoffWeight"];

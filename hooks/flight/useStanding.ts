@@ -3,7 +3,7 @@ import type { Flight, Mark } from "@/contract/flight";
 import type { SavedRecord } from "@/contract/records";
 import type { RecordSummary } from "@/contract/records/summary";
 import { acceptanceOf } from "@/engine/flight/files";
-import { type Change, dataChanges, type Knowledge, type Standing, standingOf } from "@/engine/flight/standing";
+import { type Change, dataChanges, type CurrentData, type Standing, standingOf } from "@/engine/flight/standing";
 import { summarise } from "@/engine/flight/summarise";
 import { text } from "@/i18n";
 import { useSession } from "@/store/useSession";
@@ -37,6 +37,7 @@ const SIGNALS = {
 	valid: "good",
 	checking: "caution",
 	preliminary: "caution",
+	tooLight: "caution",
 	outdated: "caution",
 	invalid: "danger",
 	superseded: "danger",
@@ -58,14 +59,14 @@ export function useSummaryStanding(summary: RecordSummary | null | undefined): R
 	const notams = useWeather(({ reports }) => onRunway && reports[onRunway.airport]?.notams);
 
 	const deferrals = open.status === "ready" ? open.value : [];
-	const knowledge: Knowledge = {
+	const current: CurrentData = {
 		...{ userId, leg, aircraft, database },
 		airport: onRunway && airports.status === "ready" ? airports.value.find(onRunway.airport) : undefined,
 		deferrals: deferrals.map(({ item, melItemNumber }) => item ?? { number: melItemNumber }),
 		notices: onRunway && notams ? noticesBearingOn(onRunway, notams) : [],
 	};
 	const isReading = onRunway && (open.status === "loading" || airports.status === "loading");
-	const { status, changes } = summary && !isReading ? standingOf(summary, knowledge) : CHECKING;
+	const { status, changes } = summary && !isReading ? standingOf(summary, current) : CHECKING;
 	return {
 		status,
 		changes,
@@ -74,7 +75,7 @@ export function useSummaryStanding(summary: RecordSummary | null | undefined): R
 		lines: changes.flatMap((change) => describeChange(change, units)),
 		flight: leg.file.plan?.flight ?? summary?.flight ?? null,
 		acceptance: summary ? acceptanceOf(leg.file, summary.id) : null,
-		canChange: !!summary && leg.sheets.inForce?.id === summary.id && dataChanges(summary, knowledge).length === 0,
+		canChange: !!summary && leg.sheets.inForce?.id === summary.id && dataChanges(summary, current).length === 0,
 	};
 }
 

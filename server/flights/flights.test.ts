@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
 
+import { releasedFlightId } from "@/contract/flight";
 import { readSavedRecord } from "@/contract/records/upgrade";
 import { describeApi, refusal } from "@/testing/api";
 import { releasedRecord } from "@/testing/api-record";
+
+import { adoptFlightsInProgress } from "../storage/migrations/flights-in-progress";
 
 const AF300 = { number: "AF300", date: "2027-01-06", departure: "LFPG", destination: "EGLL" };
 
@@ -56,6 +59,30 @@ describeApi("flights", (air) => {
 			expect(await inbox(user)).toMatchObject({ flights: [], records: [] });
 	});
 
+	test("a flight that was shared before the upgrade has its crew, its dispatcher and its last sheet", async () => {
+		const { db } = air.server.backend;
+		const sheetOn = (date, edition) => {
+			const sheet = releasedRecord("loadsheet", air.aircraft);
+			return { ...sheet, edition, flight: { ...AF300, date } };
+		};
+		const today = new Date().toISOString().slice(0, 10);
+		const sheets = [sheetOn("2020-01-01", 1), sheetOn(today, 1), sheetOn(today, 2)];
+		for (const record of sheets) {
+			await air.dispatcher.post(`/calculations/${record.id}/share`, { record, recipientIds: [air.pilot.id] });
+		}
+		// What is left is what the first release stored.
+		for (const table of ["flights", "flightAliases", "inboxEntries"]) await db.deleteFrom(table).execute();
+		await db.deleteFrom("deliveries").where("recipientId", "=", air.dispatcher.id).execute();
+		await adoptFlightsInProgress(db);
+
+		const people = { crew: [{ username: "pilot" }], dispatchers: [{ username: "dispatcher" }] };
+		expect((await inbox(air.pilot)).flights).toMatchObject([{ ...people, sheetIds: [sheets[2].id] }]);
+		const flight = reference(releasedFlightId(sheets[2].flight), sheets[2].flight);
+		const change = sheetOf(flight.ids[0]);
+		await report(air.pilot, { ...flight, sheets: [change] });
+		expect((await inbox(air.dispatcher)).flights).toMatchObject([{ sheetIds: [sheets[2].id, change.id] }]);
+	});
+
 	test("only its people and its fleet's dispatchers can change a flight", async () => {
 		await dispatch();
 		const swap = reference("first", { ...AF300, destination: "XMID" }, 1);
@@ -72,6 +99,14 @@ describeApi("flights", (air) => {
 		await dispatch([await air.hire("colleague", "pilot")]);
 		await dispatch([air.pilot], reference("own", { ...AF300, number: "AF301" }));
 		expect(await report(air.pilot, reference("own", AF300, 1))).toMatchObject(refusal("CONFLICT", /another crew's/));
+	});
+
+	test("no correction fuses two flights that each have a crew", async () => {
+		await dispatch();
+		await dispatch([air.pilot], reference("other", { ...AF300, number: "AF700" }));
+		for (const user of [air.pilot, air.dispatcher]) {
+			expect(await report(user, reference("other", AF300, 1))).toMatchObject(refusal("CONFLICT"));
+		}
 	});
 
 	test("a second dispatcher who enters the flight apart gets its sheet, and leaves its plan alone", async () => {

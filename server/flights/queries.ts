@@ -48,7 +48,8 @@ export async function openFlight(db: Db, caller: Caller, { ids, plan }: FlightRe
 	);
 	const [first] = before;
 	if (!first && !isDispatcher) throw notFound("flight of yours");
-	if (before.length < found.length) {
+	// A slip in a correction must not fuse two flights that each have a crew.
+	if (before.length < found.length || before.filter(({ state }) => state.crew.length > 0).length > 1) {
 		throw new HttpError("CONFLICT", `${plan.flight.number} on that day is another crew's flight`);
 	}
 

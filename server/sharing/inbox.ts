@@ -88,8 +88,9 @@ export async function readInbox(db: Db, caller: Caller, after?: string): Promise
 		.orderBy("position")
 		.limit(PAGE)
 		.execute();
+	const restarted = !!after && from === 0;
 	const last = entries.at(-1);
-	if (!last) return { flights: [], records: [], cursor: from > 0 ? (after ?? null) : null, more: false };
+	if (!last) return { flights: [], records: [], cursor: from > 0 ? (after ?? null) : null, more: false, restarted };
 
 	const idsOf = (wanted: Entry["kind"]) =>
 		entries.filter(({ kind }) => kind === wanted).map(({ subjectId }) => subjectId);
@@ -104,6 +105,7 @@ export async function readInbox(db: Db, caller: Caller, after?: string): Promise
 		})),
 		cursor: [last.position, last.token, fleets].join("."),
 		more: entries.length === PAGE,
+		restarted,
 	};
 }
 

@@ -61,7 +61,13 @@ describeApi("sharing", (air) => {
 		const first = await after("");
 		const second = await after(first.cursor);
 		expect([first.records.length, first.more, second.records.length, second.more]).toEqual([50, true, 1, false]);
-		expect(await after(second.cursor)).toEqual({ flights: [], records: [], cursor: second.cursor, more: false });
+		expect(await after(second.cursor)).toEqual({
+			flights: [],
+			records: [],
+			cursor: second.cursor,
+			more: false,
+			restarted: false,
+		});
 		const latest = recordFor(air.aircraft);
 		await share(latest);
 		expect((await after(second.cursor)).records).toMatchObject([{ record: { id: latest.id } }]);

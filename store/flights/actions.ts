@@ -1,15 +1,18 @@
 import type { SavedRecord } from "@/contract/records";
 import type { SheetSummary } from "@/contract/records/summary";
 import { flightIdOf } from "@/engine/flight/summarise";
-import type { ApiOutcome } from "@/services/api";
+import type { ApiFailure } from "@/services/api";
 import { flightApi } from "@/services/flight-api";
+import { readRecord } from "@/services/record-files";
 
 import { logRecord } from "../calculation-log";
 import { syncNow } from "../sync";
 import { rememberCommander } from "../useCockpit";
+import { signedInUser } from "../useSession";
 
 import { changeFlight, flightFile } from "./files";
 import { addMark } from "./marks";
+import { legNow } from "./records";
 import { reportFlight } from "./report";
 
 /** Accepts a sheet as its commander, or picks it from among those in conflict. */
@@ -24,17 +27,35 @@ export function markRead(flightId: string): void {
 	if (flightFile(flightId).news.length > 0) changeFlight(flightId, () => ({ news: [] }));
 }
 
-/** Needs a connection, so that a dispatcher knows at once whether it has gone. */
+/** The flight's sheet in force, unless the server has it. */
+async function unsentSheet(record: SavedRecord): Promise<SavedRecord[]> {
+	const { file, sheets } = legNow(flightIdOf(record), record.aircraft.id);
+	const id = sheets.inForce?.id;
+	if (!file.plan || !id || file.shared?.sheetIds.includes(id)) return [];
+	const read = await readRecord(signedInUser().id, id);
+	return read.status === "ready" ? [read.value.record] : [];
+}
+
+/**
+ * Needs a connection, so that a dispatcher knows at once whether it has gone. A takeoff or a landing takes its flight's
+ * sheet along, or the crew would hold it against an earlier one.
+ */
 export async function shareRecord(
-	record: SavedRecord,
+	shared: SavedRecord,
 	recipientIds: string[],
 	removedIds: string[] = [],
-): Promise<ApiOutcome<void>> {
-	const { ids, plan } = flightFile(flightIdOf(record));
-	const outcome = await flightApi.share({ record, recipientIds, removedIds, flight: plan ? { ids, plan } : undefined });
-	if (outcome.status === "ok") {
+): Promise<ApiFailure | { status: "ok" }> {
+	const { ids, plan } = flightFile(flightIdOf(shared));
+	for (const record of [...(shared.kind === "loadsheet" ? [] : await unsentSheet(shared)), shared]) {
+		const outcome = await flightApi.share({
+			record,
+			recipientIds,
+			removedIds,
+			flight: plan ? { ids, plan } : undefined,
+		});
+		if (outcome.status !== "ok") return outcome;
 		logRecord("sent", record);
-		void syncNow();
 	}
-	return outcome;
+	void syncNow();
+	return { status: "ok" };
 }

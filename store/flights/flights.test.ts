@@ -140,6 +140,27 @@ describe("a dispatched flight", () => {
 			expect(await said(record)).toBe("Superseded | The flight is now flown by G-TRNB.");
 	});
 
+	test("sends an unsent edition along with a takeoff that rests on it", async () => {
+		await air.share(first);
+		const second = await finalise(12_000);
+		const takeoff = await saveOnRunway("takeoff");
+		await air.share(takeoff);
+		await air.sync("pilot").then(openDispatched);
+		expect([inForceId(), await said(takeoff)]).toEqual([second.id, "Valid"]);
+	});
+
+	test("reads as not sent once a restore has lost it, and works again when it is sent", async () => {
+		const backUp = air.server.backUp();
+		await dispatch(["pilot"]);
+		air.server.restore(backUp);
+		const changed = await changeLastMinute();
+		await air.sync("pilot", "dispatcher");
+		expect(currentLeg().file.shared).toMatchObject({ sheetIds: [], crew: [{ username: "pilot" }] });
+		await air.share(first, ["pilot"]);
+		await air.sync("pilot", "dispatcher");
+		expect(inForceId()).toBe(changed.id);
+	});
+
 	test("gets its sheet back from the cockpit after the server is restored", async () => {
 		await dispatch(["pilot"]);
 		const backUp = air.server.backUp();
@@ -169,6 +190,45 @@ describe("a pilot's own flight", () => {
 		expect(inForceId()).toBeUndefined();
 		await air.sync("pilot");
 		expect([air.server.rows("flights"), air.server.rows("sharedRecords")]).toEqual([[], []]);
+	});
+
+	test("does not bring a takeoff back by a swap back, once a later sheet was made", async () => {
+		const [first, other] = air.server.aircraft;
+		setFlight(AF300);
+		await finalise();
+		const takeoff = await saveOnRunway("takeoff");
+		selectAircraft(other.id);
+		await finalise(11_000);
+		selectAircraft(first.id);
+		expect(await said(takeoff)).toBe("Out of date | The loadsheet that it was held against is superseded.");
+	});
+
+	test("never calls a takeoff Valid that was saved far below its sheet", async () => {
+		setFlight(AF300);
+		await finalise();
+		expect(await said(await saveOnRunway("takeoff", { weightKg: 54_200 }))).toMatch(/^Check weight \| .* kg heavier/);
+		expect(await said(await saveOnRunway("takeoff", { weightKg: 65_000 }))).toBe("Valid");
+	});
+
+	test("cannot be corrected into another flight that is under way", async () => {
+		setFlight(AF300);
+		await finalise();
+		setFlight({ ...AF300, number: "AF700" });
+		expect([correctFlight(AF300), useCockpit.getState().flight.number]).toEqual(["taken", "AF700"]);
+	});
+
+	test("has its return outdated by a heavier takeoff", async () => {
+		setFlight(AF300);
+		const { result } = await finalise();
+		const landing = await saveOnRunway("landing", {
+			role: "return",
+			airport: sampleAirport("LFPG"),
+			weightKg: result.tow,
+		});
+		await saveOnRunway("takeoff");
+		expect(await said(landing)).toBe("Valid");
+		await saveOnRunway("takeoff", { weightKg: 65_900 });
+		expect(await said(landing)).toBe("Out of date | The takeoff is now saved at 65,900 kg.");
 	});
 
 	test("does not go back to an earlier edition when the last is deleted", async () => {

@@ -54,8 +54,9 @@ export async function receiveInbox(signal: AbortSignal): Promise<void> {
 	}
 }
 
-async function receive({ flights, records }: Inbox): Promise<void> {
+async function receive({ flights, records, restarted }: Inbox): Promise<void> {
 	const user = signedInUser();
+	if (restarted && user.role === "dispatcher") forgetWhatWasSent();
 	// Flights first: until its sheet is on the device, a flight has none in force.
 	for (const shared of flights) {
 		const file = useFlights.getState().flights.find(shared) ?? newFlightFile(shared.ids[0] ?? newId(), null);
@@ -70,6 +71,14 @@ async function receive({ flights, records }: Inbox): Promise<void> {
 	for (const { id, shared } of files) if (shared) markReceived(id, shared, user);
 	await flushFlights();
 	for (const { id } of files) await reportFlight(id);
+}
+
+/** A restored server may have lost a flight. Each reads as not sent, and is one tap from it, until the server names it. */
+function forgetWhatWasSent(): void {
+	const { all } = useFlights.getState().flights;
+	putFlights(
+		all.flatMap((file) => (file.shared ? [{ ...file, shared: { ...file.shared, sheetIds: [], marks: [] } }] : [])),
+	);
 }
 
 /** The user's own sheets come back too, for their other tablets, but not to one on which they were deleted. */

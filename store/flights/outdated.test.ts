@@ -115,24 +115,36 @@ const EVENTS = {
 		view.plan = { aircraft: 1 - view.plan.aircraft, revision: view.plan.revision + 1 };
 		selectAircraft(air.server.aircraft[view.plan.aircraft].id);
 	},
-	operatorChange({ air, server, size, step }) {
-		const { dow, isDeferred, airport } = server.published;
+	runwayChange({ air, server }) {
+		const { toraM } = server.published.airport.runways[0];
+		publish(server, { airport: republishRunway(air.server, { toraM: toraM - 10 }) });
+	},
+	aircraftChange({ air, server, size, step }) {
+		const { dow, isDeferred } = server.published;
 		const forBoth = (change) => [0, 1].forEach(change);
-		if (size === 0) {
-			forBoth((at) => air.server.editAircraft({ dow: air.server.aircraft[at].dow + 10 }, at));
-			publish(server, { dow: dow + 10 });
-		} else if (size === 1) {
-			publish(server, { database: air.server.publishDatabase({ version: `2.${step}` }).version });
-		} else if (size === 2 && !isDeferred) {
+		if (size > 1 && !isDeferred) {
 			forBoth((at) => air.server.defer({ aircraftId: air.server.aircraft[at].id, melItemNumber: "32-41-01" }));
 			publish(server, { isDeferred: true });
+		} else if (size === 1) {
+			publish(server, { database: air.server.publishDatabase({ version: `2.${step}` }).version });
 		} else {
-			publish(server, { airport: republishRunway(air.server, { toraM: airport.runways[0].toraM - 10 }) });
+			forBoth((at) => air.server.editAircraft({ dow: air.server.aircraft[at].dow + 10 }, at));
+			publish(server, { dow: dow + 10 });
 		}
 	},
 };
 
-const WEIGHTS = { sync: 8, takeoff: 5, edition: 3, lastMinuteChange: 2, share: 3, pick: 4, swap: 1, operatorChange: 2 };
+const WEIGHTS = {
+	sync: 8,
+	takeoff: 7,
+	edition: 4,
+	lastMinuteChange: 2,
+	share: 3,
+	pick: 4,
+	swap: 2,
+	runwayChange: 2,
+	aircraftChange: 1,
+};
 
 const eventOf = fc.oneof(
 	...Object.entries(WEIGHTS).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight })),
@@ -141,6 +153,13 @@ const turnOf = fc.record({
 	username: fc.constantFrom(...USERS),
 	events: fc.array(fc.tuple(eventOf, fc.nat(3)), { minLength: 2, maxLength: 4 }),
 });
+
+/** Rare by chance: a pick, a deferral by itself, and a swap there and back. */
+const RARE = [
+	["copilot", "edition"],
+	["pilot", "edition", "sync"],
+	["copilot", "sync", "pick", "takeoff", "aircraftChange", "sync", "takeoff", "swap", "edition", "swap"],
+].map(([username, ...events]) => ({ username, events: events.map((event) => [event, 2]) }));
 
 test("no outdated figure reads Valid, whatever happens to a flight and in whatever order", async () => {
 	const seen = new Set();
@@ -164,18 +183,30 @@ test("no outdated figure reads Valid, whatever happens to a flight and in whatev
 				const { summaries } = useRecords.getState();
 				expect(summaries.map(({ id }) => id).sort()).toEqual(Object.keys(view.made).sort());
 				for (const { id, kind } of summaries) {
-					const { status, lines } = await standingOf({ id });
+					const { status, lines, changes } = await standingOf({ id });
 					expect({ kind, isValid: status === "valid", saysWhy: lines.length > 0 }).toEqual({
 						kind,
 						isValid: holds(view, view.made[id]),
 						saysWhy: status !== "valid",
 					});
-					seen.add(`${kind} ${status}`);
+					seen.add(`${kind} ${changes.map((change) => change.kind).join() || status}`);
 				}
 			}
 		}
 	});
-	await fc.assert(property, { seed: 20270106, numRuns: 5, endOnFailure: true });
-	const wanted = ["valid", "outdated", "superseded"].flatMap((status) => [`takeoff ${status}`, `loadsheet ${status}`]);
-	expect([...seen]).toEqual(expect.arrayContaining([...wanted, "loadsheet conflict"]));
+	await fc.assert(property, { seed: 20270106, numRuns: 8, examples: [[RARE]], endOnFailure: true });
+	// Each of these was at some step the only thing against a record, so no other reason has masked it.
+	const ofTakeoffs = [
+		"valid",
+		"weight",
+		"runway",
+		"deferrals",
+		"conflict",
+		"swapped",
+		"sheetSuperseded",
+		"sheetOutdated",
+	];
+	const ofSheets = ["valid", "replaced", "conflict", "notPicked", "swapped", "dow", "database"];
+	const wanted = [...ofTakeoffs.map((each) => `takeoff ${each}`), ...ofSheets.map((each) => `loadsheet ${each}`)];
+	expect(wanted.filter((each) => !seen.has(each))).toEqual([]);
 }, 240_000);

@@ -2,6 +2,8 @@ import { type Kysely, sql } from "kysely";
 
 import { idOf, required } from "../columns";
 
+import { adoptFlightsInProgress } from "./flights-in-progress";
+
 export async function createFlightTables(db: Kysely<unknown>) {
 	const { schema } = db;
 	const statements = [
@@ -36,4 +38,5 @@ export async function createFlightTables(db: Kysely<unknown>) {
 			"recordId", 'record', "recordId"
 		from "deliveries" where "deleted" = 0
 	`.execute(db);
+	await adoptFlightsInProgress(db);
 }
