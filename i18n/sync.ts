@@ -15,6 +15,7 @@ export const sync = {
 		checksum: "A download failed its checksum and was discarded",
 		unreadable: "This version of the app cannot read the server's answer",
 		newerFormat: "The app needs updating to read your operator's newest data",
+		olderServer: "Your operator's server needs updating: flights, shared records and the log wait for it",
 		storage: "This device has no room left",
 		sessionEnded: "Your session has ended",
 		accountDisabled: "Account disabled",

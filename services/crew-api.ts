@@ -26,8 +26,15 @@ export const crewApi = {
 	defer: (body: DeferralRequest, signal: AbortSignal) =>
 		request({ method: "POST", path: "/deferrals", body, signal, reply: deferralSchema }),
 
-	clearDeferral: (id: string, entryIds: string[], signal: AbortSignal) =>
-		request({ method: "POST", path: `/deferrals/${id}/clear`, body: { entryIds }, signal, reply: z.void() }),
+	clearDeferral: (id: string, entryIds: string[], at: string | undefined, signal: AbortSignal) =>
+		request({
+			method: "POST",
+			path: `/deferrals/${id}/clear`,
+			query: { at },
+			body: { entryIds },
+			signal,
+			reply: z.void(),
+		}),
 
 	log: (entries: LogEntry[], signal: AbortSignal) =>
 		request({ method: "POST", path: "/log", body: { entries }, signal, reply: z.void() }),

@@ -11,6 +11,8 @@ export type FailureCause =
 	| "unreadable"
 	/** A published file is of a later format than this version of the app reads. */
 	| "newerFormat"
+	/** The server is of an earlier release than the app. */
+	| "olderServer"
 	/** The device could not store it, most likely for lack of space. */
 	| "storage"
 	| "sessionEnded"

@@ -6,12 +6,12 @@ import { APP_VERSION, newId } from "@/services/device";
 import { defineMessage } from "./outbox";
 import { useAccounts, useSession } from "./useSession";
 
-/** Entries belong to the operator, so any of its users sends them, and no one else. */
+/** Entries belong to the operator, so any of its users sends them, and no one else. A refused one is offered again. */
 export const logEntries = defineMessage<LogEntry>({
 	kind: "log",
 	format: 1,
 	schema: logEntrySchema,
-	isDue: ({ operatorId, refusal }) => operatorId === useAccounts.getState().session?.operator.id && !refusal,
+	isDue: ({ operatorId }) => operatorId === useAccounts.getState().session?.operator.id,
 	send: (entry, signal) => crewApi.log([entry], signal),
 	bulk: { size: LOG_BATCH_SIZE, send: crewApi.log },
 });

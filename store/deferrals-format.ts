@@ -1,11 +1,16 @@
 import { z } from "zod";
 
-import { idSchema } from "@/contract/common";
+import { idSchema, instantSchema } from "@/contract/common";
 import { deferralSchema } from "@/contract/mel";
 import type { StoredFormat } from "@/contract/stored";
 
 /** To clear, the deferral's `entryIds` are all that the crew had seen of the item. */
-export const deferralChangeSchema = z.object({ action: z.enum(["defer", "clear"]), deferral: deferralSchema });
+export const deferralChangeSchema = z.object({
+	action: z.enum(["defer", "clear"]),
+	deferral: deferralSchema,
+	/** Of a clear. The first release's server goes by this, as it knows no entries. */
+	madeAt: instantSchema.optional(),
+});
 
 const format1ChangeSchema = deferralChangeSchema.extend({
 	madeBy: idSchema,

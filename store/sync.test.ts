@@ -1,10 +1,13 @@
 import { READS_FORMAT } from "@/contract/tablet";
 import { APP_VERSION } from "@/services/device";
+import { takeoffRecord } from "@/testing/records";
 import { signedIn } from "@/testing/signed-in";
 import { storedFiles, tablet } from "@/testing/tablet/hardware";
 import { refusal, sample, TestServer } from "@/testing/test-server";
 
+import { logRecord } from "./calculation-log";
 import { syncNow } from "./sync";
+import { deferItem } from "./useDeferrals";
 import { usePackage } from "./usePackage";
 import { useLastSync, useSync } from "./useSync";
 
@@ -163,6 +166,25 @@ test("the server knows each user's last sync, app version, and whether their dat
 
 	server.call("pilot", "GET", "/package");
 	expect(facts()).toMatchObject({ appVersion: null, readsFormat: 1, hasCurrentData: null });
+});
+
+test("a first-release server still gives data and takes deferrals, and the log waits until it is updated", async () => {
+	const server = await signedIn();
+	server.intercept = (request) => {
+		if (["/inbox", "/log"].includes(request.path)) return refusal("NOT_FOUND");
+		if (request.path !== "/package") return undefined;
+		const { revision, revisedAt, dataStamp, ...body } = server.call("pilot", "GET", "/package");
+		return { body };
+	};
+	server.publishDatabase({ version: "2" });
+	await deferItem({ aircraftId: server.aircraft[0].id, melItemNumber: "32-41-01", expiresAt: "2099-01-01" });
+	logRecord("printed", takeoffRecord(server));
+	await syncNow();
+	expect([syncState().cause, databaseVersion(), server.openDeferrals().length]).toEqual(["olderServer", "2", 1]);
+
+	server.intercept = () => undefined;
+	await syncNow();
+	expect([syncState(), server.rows("logEntries").length]).toEqual([{ status: "idle" }, 1]);
 });
 
 test("documents leave room for calculation data and records", async () => {

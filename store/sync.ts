@@ -35,9 +35,9 @@ export function syncNow(): Promise<void> {
 		return runPass(async (run) => {
 			const reported = usePackage.getState().manifest?.dataStamp;
 			const offer = await exchangeCalculationData(run);
-			await exchangeRecords(run);
+			if (isFromOlderServer(offer)) run.problems.push({ cause: "olderServer", fileTitle: null });
+			else await exchangeRecords(run);
 			await attempt(run, () => fetchWeather(airportsOfInterest(), run.signal));
-			await attempt(run, () => wipeDisabledUsers(run.signal));
 			if (usePackage.getState().manifest?.dataStamp !== reported) await fetchManifest(run.signal, offer.etag);
 			await exchangeBulk({ ...run, signal: bulkStopper.signal }, offer);
 		});
@@ -63,6 +63,9 @@ export function withoutSync(task: () => Promise<void>): Promise<void> {
 	});
 }
 
+/** The first release's server has no inbox, flights or log. What is meant for them waits in the outbox. */
+const isFromOlderServer = ({ manifest }: Offer) => manifest.revision === undefined;
+
 async function exchangeCalculationData(run: SyncRun): Promise<Offer> {
 	await attempt(run, () => sendMessages(deferralChanges, run.signal));
 	const offer = await fetchOffer(run);
@@ -76,10 +79,11 @@ async function exchangeRecords(run: SyncRun): Promise<void> {
 		if (kind.kind !== deferralChanges.kind && !kind.bulk) await attempt(run, () => sendMessages(kind, run.signal));
 	}
 	await attempt(run, () => receiveInbox(run.signal));
+	await attempt(run, () => wipeDisabledUsers(run.signal));
 }
 
 async function exchangeBulk(run: SyncRun, offer: Offer): Promise<void> {
-	await attempt(run, () => sendMessages(logEntries, run.signal));
+	if (!isFromOlderServer(offer)) await attempt(run, () => sendMessages(logEntries, run.signal));
 	const documents = offer.manifest.files.filter((file) => !isCalculationData(file));
 	await attempt(run, () => bringUpToDate(run, offer, documents));
 }

@@ -24,7 +24,7 @@ export const deferralChanges = defineMessage<DeferralChange>({
 	isDue: ({ payload, refusal }) =>
 		(payload?.action === "defer" || !refusal) &&
 		(usePackage.getState().manifest?.aircraft ?? []).some(({ id }) => id === payload?.deferral.aircraftId),
-	send: ({ action, deferral }, signal) => (action === "defer" ? sendDeferral : sendClear)(deferral, signal),
+	send: (change, signal) => (change.action === "defer" ? sendDeferral : sendClear)(change, signal),
 });
 
 /** All that this device knows of deferrals. */
@@ -105,7 +105,8 @@ export async function clearDeferral(open: Deferral): Promise<void> {
 	const waiting = overtaken.flatMap(({ payload, refusal }) => (refusal ? [] : payload.deferral));
 	const seen = [...publishedOn(open.aircraftId).filter((each) => isSameItem(each, open)), ...waiting];
 	const entryIds = seen.flatMap(entriesOf);
-	const posts = seen.map((each) => deferralChanges.post({ action: "clear", deferral: { ...each, entryIds } }));
+	const madeAt = new Date().toISOString();
+	const posts = seen.map((each) => deferralChanges.post({ action: "clear", deferral: { ...each, entryIds }, madeAt }));
 	await Promise.all(posts);
 	await discardMessages(overtaken);
 }
@@ -122,14 +123,14 @@ async function notePublished(deferral: Deferral): Promise<void> {
 	await useDeferrals.flush();
 }
 
-async function sendDeferral(deferral: Deferral, signal: AbortSignal): Promise<Delivery> {
+async function sendDeferral({ deferral }: DeferralChange, signal: AbortSignal): Promise<Delivery> {
 	const outcome = await crewApi.defer(deferralRequestSchema.parse(deferral), signal);
 	if (outcome.status === "ok") await notePublished(outcome.value);
 	return outcome;
 }
 
-async function sendClear(deferral: Deferral, signal: AbortSignal): Promise<Delivery> {
-	const outcome = await crewApi.clearDeferral(deferral.id, entriesOf(deferral), signal);
+async function sendClear({ deferral, madeAt }: DeferralChange, signal: AbortSignal): Promise<Delivery> {
+	const outcome = await crewApi.clearDeferral(deferral.id, entriesOf(deferral), madeAt, signal);
 	const isGone = outcome.status === "ok" || (outcome.status === "refused" && outcome.code === "NOT_FOUND");
 	if (!isGone) return outcome;
 	await notePublished({ ...deferral, cleared: true });
@@ -142,9 +143,7 @@ export async function upgradeDeferralChanges(): Promise<void> {
 	if (!changes) return;
 	const due = changes.filter(({ action, state }) => action === "defer" || state !== "refused");
 	await Promise.all(
-		due.map(({ action, deferral, madeBy }) =>
-			deferralChanges.post({ action, deferral }, { id: madeBy, operatorId: "" }),
-		),
+		due.map(({ madeBy, state, ...change }) => deferralChanges.post(change, { id: madeBy, operatorId: "" })),
 	);
 	await useDeferrals.commit({ published });
 }
