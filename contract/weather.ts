@@ -31,6 +31,7 @@ export const runwayEffectSchema = z.object({
 		.partial()
 		.optional(),
 	rwycc: z.tuple([codeSchema, codeSchema, codeSchema]).optional(),
+	slipperyWhenWet: z.literal(true).optional(),
 	/** Only in a condition report. It is empty where none could be read. */
 	contaminants: z.array(reportedSurfaceSchema).optional(),
 });

@@ -74,6 +74,7 @@ export const performance = {
 		closed: { all: "closed", takeoff: "closed to takeoffs", landing: "closed to landings" },
 		shortened: "shortened, see its text",
 		partClosed: (parts: string) => `${parts} closed`,
+		slippery: "slippery when wet",
 		unreadReport: "a condition to read",
 		period: (from: string | null, until: string, estimated: boolean) =>
 			`${from ? `${from} to` : "until"} ${until}${estimated ? ", estimated" : ""}`,
@@ -102,6 +103,7 @@ export const performance = {
 		open: "Shorten",
 		remove: "Remove shortening",
 		declare: "Type declared distances",
+		endsAlone: "Use the closed ends alone",
 		declaredUnit: "Unit of the declared distances",
 		declaredHint: {
 			takeoff:

@@ -52,7 +52,10 @@ test("the README's first flight, with the server stopped", async ({ pilot, serve
 		await pilot.tap(/^Fill from METAR/);
 		pilot.expectFigures({ V1: "139 kt", VR: "142 kt", V2: "149 kt" });
 		const { landscape, portrait } = withoutScrolling(pilot, "Valid", /09R/, /^ASD/);
-		await pilot.inspect("takeoff", { landscape: () => [...landscape(), pilot.findText(/from \d+ to \d+ kt/)], portrait });
+		await pilot.inspect("takeoff", {
+			landscape: () => [...landscape(), pilot.findText(/from \d+ to \d+ kt/)],
+			portrait,
+		});
 		await inspectSideTables(pilot, "takeoff");
 		await pilot.tap("Save");
 	});

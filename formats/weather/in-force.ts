@@ -31,7 +31,9 @@ const startOf = ({ start }: Notam) => (start ? Date.parse(start) : -Infinity);
 
 /** A NOTAM outlasts an estimated end, until it is replaced or cancelled. What was observed on a runway does not. */
 const hasEnded = ({ end, endKind }: Notam, effect: RunwayEffect, now: number) =>
-	end !== null && Date.parse(end) < now && (endKind === "fixed" || isConditionReport(effect));
+	end !== null &&
+	Date.parse(end) < now &&
+	(endKind === "fixed" || (isConditionReport(effect) && !effect.slipperyWhenWet));
 
 /** The notices of one direction that are in force at any time in the period, whatever their daily schedule. */
 export function noticesFor(notams: Notam[], ident: string, { from, until }: Period): RunwayNotice[] {
@@ -39,13 +41,15 @@ export function noticesFor(notams: Notam[], ident: string, { from, until }: Peri
 		const effect = effectOn(notam, ident);
 		return effect && startOf(notam) <= until ? [{ notam, effect, expired: hasEnded(notam, effect, from) }] : [];
 	});
-	const reports = named.filter(({ effect }) => isConditionReport(effect));
+	const reports = named.filter(({ notam, effect }) => isConditionReport(effect) && startOf(notam) <= from);
 	const latest = Math.max(...reports.map(({ notam }) => startOf(notam)));
 	return named.flatMap((notice): RunwayNotice[] => {
 		const { rwycc: _codes, contaminants: _lying, ...rest } = notice.effect;
 		if (!isConditionReport(notice.effect)) return notice.expired ? [] : [notice];
-		if (startOf(notice.notam) === latest || !notice.notam.start) return [notice];
-		// A later report replaces its surface, but not a closure that came with it.
-		return !notice.expired && (rest.closed ?? rest.shortened) ? [{ ...notice, effect: rest }] : [];
+		if (startOf(notice.notam) >= latest || !notice.notam.start) return [notice];
+		// A later report replaces its surface, but not what else it says.
+		return !notice.expired && (rest.closed ?? rest.shortened ?? rest.slipperyWhenWet)
+			? [{ ...notice, effect: rest }]
+			: [];
 	});
 }

@@ -66,6 +66,11 @@ test.each([
 	expect(notice(raw)).toMatchObject({ airports: [icao], start: "2015-07-28T20:45:00.000Z", end, endKind });
 });
 
+test("refuses a SNOWTAM that is dated ahead, which would displace the true ones", () => {
+	const raw = "(SNOWTAM 0012 EFHK 01062200 04L 6/6/6 NR/NR/NR NR/NR/NR DRY/DRY/DRY)";
+	expect(problemsIn(readNotam(raw, new Date("2027-01-06T02:00Z")))).toContain("still to come");
+});
+
 test("refuses text that names no airport", () => {
 	expect(problemsIn(readNotam("RWY 09 CLSD", NOW))).toContain("names no airport");
 });

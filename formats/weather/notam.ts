@@ -26,6 +26,9 @@ export function readNotam(raw: string, now: Date): ParseResult<ParsedNotam> {
 	const part = Number(PART.exec(whole)?.[1]) || undefined;
 	const text = whole.replace(new RegExp(PART, "g"), "").trim();
 	const notam = readUsNotice(text) ?? readSnowtam(text, now) ?? readIcaoNotam(text);
+	// It would outrank every true report until its time came.
+	if (notam?.layout === "snowtam" && Date.parse(notam.start ?? "") > now.getTime() + millisecondsInHour)
+		return refuse(`${quote(whole)} has a time of observation that is still to come`);
 	if (notam) return accept({ ...notam, part });
 	return refuse(`${quote(whole)} names no airport, as in A) EGLL, SNOWTAM 0012 EGLL or !JFK 01/001 JFK`);
 }

@@ -2,7 +2,7 @@ import type { ReportedSurface, RunwayEffect } from "@/contract/weather";
 
 import { reciprocal } from "../../airports/ident";
 
-import { IDENT, IDENTS, identsIn } from "./wording";
+import { IDENT, IDENTS, identsIn, type Mention } from "./wording";
 
 const SURFACES: Record<string, ReportedSurface["surface"]> = {
 	DRY: "dry",
@@ -37,6 +37,12 @@ export function readConditions(text: string): RunwayEffect[] {
 	const mirrored = reports.map(reversed).filter(({ ident }) => !reports.some((report) => report.ident === ident));
 	return [...reports, ...mirrored];
 }
+
+/** Worn or rubbered pavement is so in both directions, whatever lies on it today. */
+export const slipperyAt = ({ idents, before, after }: Mention): RunwayEffect[] =>
+	/\bSLIPPERY (?:WHEN |IF )?WET\b/.test(`${before} ${after}`)
+		? [...idents, ...idents.map(reciprocal)].map((ident) => ({ ident, slipperyWhenWet: true }))
+		: [];
 
 const reversed = ({ ident, rwycc, contaminants }: RunwayEffect): RunwayEffect => ({
 	ident: reciprocal(ident),

@@ -1,7 +1,7 @@
 import type { Notam, RunwayEffect } from "@/contract/weather";
 
 import { closesAirport, closuresAt, isAboutSomethingElse } from "./closures";
-import { readConditions } from "./conditions";
+import { readConditions, slipperyAt } from "./conditions";
 import { readDistances } from "./distances";
 import { mentionsIn, normalise } from "./wording";
 
@@ -19,6 +19,7 @@ export function readRunwayNotice(
 	const effects: RunwayEffect[] = [
 		...mentions.flatMap(({ idents }) => idents.map((ident) => ({ ident }))),
 		...mentions.flatMap(closuresAt),
+		...mentions.flatMap(slipperyAt),
 		...readDistances(text, icao),
 		...readConditions(text),
 	];
@@ -52,6 +53,7 @@ function merge(earlier: RunwayEffect | undefined, later: RunwayEffect): RunwayEf
 		shortened: earlier.shortened ?? later.shortened,
 		closedEnds: ends.length > 0 ? { startM: longest("startM"), endM: longest("endM") } : undefined,
 		declared: earlier.declared ?? later.declared,
+		slipperyWhenWet: earlier.slipperyWhenWet ?? later.slipperyWhenWet,
 		rwycc: report?.rwycc,
 		contaminants: report?.contaminants,
 	};

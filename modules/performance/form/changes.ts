@@ -20,10 +20,11 @@ const ACKNOWLEDGEMENTS_KEPT = 40;
 const lapse = ({ acknowledged }: ConditionsForm, kinds: readonly string[]) =>
 	acknowledged.filter(({ kind }) => !kinds.includes(kind));
 
-/** Another airport starts afresh, but for a weight that is the loadsheet's. */
+/** Another airport starts afresh, but for a weight and CG that are the loadsheet's. */
 function enterAirport(form: ConditionsForm, icao: string | undefined): Partial<ConditionsForm> {
 	if (!icao || icao === form.enteredFor) return {};
-	return form.enteredFor ? { enteredFor: icao, ...NOTHING_LOCAL, weight: null } : { enteredFor: icao };
+	const typedLoad = { weight: null, ...("cg" in form && { cg: "" }) };
+	return form.enteredFor ? { enteredFor: icao, ...NOTHING_LOCAL, ...typedLoad } : { enteredFor: icao };
 }
 
 /** `published` is the published airport that the text names, if any. Beside a typed runway, any code is an airport. */

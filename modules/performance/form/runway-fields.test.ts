@@ -32,6 +32,22 @@ describe("declared distances", () => {
 		expect(gapsOf(readShortening(closures["27R"], runway, "landing"))).toEqual(["ldaM empty"]);
 		expect(withClosure(closures, "27R", null)).toEqual({});
 	});
+
+	const END_CLOSED = { ...NOTHING_CLOSED, end: { text: "300", unit: "m" } };
+
+	test("are asked of the opposite direction although an end is closed", () => {
+		const closures = withClosure({}, "09L", { ...declare({ ldaM: "2000" }), end: END_CLOSED.end });
+		expect(gapsOf(readShortening(closures["27R"], runway, "landing"))).toEqual(["ldaM empty"]);
+	});
+
+	test("outlast a change to the opposite direction", () => {
+		const closures = withClosure(withClosure({}, "09L", declare({ ldaM: "2000" })), "27R", END_CLOSED);
+		expect(readShortening(closures["09L"], runway, "landing").shortening).toEqual({
+			startM: 300,
+			endM: 0,
+			declared: { ldaM: 2000 },
+		});
+	});
 });
 
 describe("a temporary obstacle", () => {
@@ -66,7 +82,15 @@ describe("a typed runway", () => {
 			elevationFt: -11,
 			runways: [{ ident: "07L", headingDeg: 68, ldaM: 2800, slopePct: -0.4 }],
 		});
-		expect(readTypedRunway(TYPED, "ZZZZ", { elevationFt: 5600 }).airport.elevationFt).toBe(5600);
+		expect(readTypedRunway(TYPED, "ZZZZ", { elevationFt: 5600, runways: [] }).airport.elevationFt).toBe(5600);
+	});
+
+	test("is no longer than the published one of its name", () => {
+		const published = (ldaM) => ({ elevationFt: 0, runways: [{ ident: "07L", ldaM }] });
+		expect([2700, 2900].map((ldaM) => gapsOf(readTypedRunway(TYPED, "ZZZZ", published(ldaM))))).toEqual([
+			["typedLda abovePublished"],
+			[],
+		]);
 	});
 
 	test.each([

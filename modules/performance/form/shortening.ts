@@ -39,6 +39,9 @@ export const NOTHING_CLOSED: Closure = { start: { text: "", unit: "m" }, end: { 
 
 export const blankDeclared = (unit: LengthUnit) => ({ unit, toraM: "", todaM: "", asdaM: "", ldaM: "" });
 
+export const hasDeclared = (closure: Closure | undefined) =>
+	DISTANCES.some((distance) => closure?.declared?.[distance].trim());
+
 /**
  * Works close the pavement for both directions, so the opposite runway gets the mirror image. Declared distances
  * cannot be mirrored: it is asked for its own.
@@ -47,7 +50,9 @@ export function withClosure(closures: Closures, ident: string, closure: Closure 
 	const opposite = reciprocal(ident);
 	const { [ident]: _own, [opposite]: mirrored, ...others } = closures;
 	if (!closure) return others;
-	const declared = closure.declared && (mirrored?.declared ?? blankDeclared(closure.declared.unit));
+	const declared = hasDeclared(mirrored)
+		? mirrored?.declared
+		: closure.declared && blankDeclared(closure.declared.unit);
 	return { ...others, [opposite]: { start: closure.end, end: closure.start, declared }, [ident]: closure };
 }
 
@@ -68,26 +73,22 @@ function readDeclared(typed: NonNullable<Closure["declared"]>, runway: Runway, r
 	return DISTANCES.map((distance) => [distance, read(distance)] as const);
 }
 
-/** `shortening` is `null` where nothing is shortened, and `undefined` where there are gaps. */
+/** `shortening` is `null` where nothing is shortened, and `undefined` where there are gaps. `legible` passes over those. */
 export function readShortening(
-	closure: Closure | undefined,
+	closure: Closure = NOTHING_CLOSED,
 	runway: Runway,
 	screen: Screen,
-): { gaps: Gap[]; shortening?: Shortening | null } {
-	if (!closure) return { gaps: [], shortening: null };
+): { gaps: Gap[]; legible: Shortening; shortening?: Shortening | null } {
 	const [start, end] = [readClosed(closure.start), readClosed(closure.end)];
 	const closed = { startM: valueOf(start) ?? 0, endM: valueOf(end) ?? 0 };
-	const isClosed = closed.startM + closed.endM > 0;
-	const typed = closure.declared;
-	// A distance left blank beside a shorter one would pass for the published one.
-	const isDeclared = typed && (!isClosed || DISTANCES.some((distance) => typed[distance].trim() !== ""));
-	const distances = isDeclared ? readDeclared(typed, runway, DISTANCES_OF[screen]) : [];
+	// A distance left blank would pass for the published one.
+	const distances = closure.declared ? readDeclared(closure.declared, runway, DISTANCES_OF[screen]) : [];
+	const given = distances.flatMap(([distance, parsed]) => (valueOf(parsed) ? [[distance, valueOf(parsed)]] : []));
+	const legible = closure.declared ? { ...closed, declared: Object.fromEntries(given) } : closed;
 
 	const gaps = gapsIn([["closedStart", start], ["closedEnd", end], ...distances]);
-	if (gaps.length > 0) return { gaps };
-	if (!isDeclared) return { gaps, shortening: isClosed ? closed : null };
-	const given = distances.flatMap(([distance, parsed]) => (valueOf(parsed) ? [[distance, valueOf(parsed)]] : []));
-	return { gaps, shortening: { ...closed, declared: Object.fromEntries(given) } };
+	if (gaps.length > 0) return { gaps, legible };
+	return { gaps, legible, shortening: closure.declared || closed.startM + closed.endM > 0 ? legible : null };
 }
 
 /** As if typed, with no more runway than `shortening` leaves. */

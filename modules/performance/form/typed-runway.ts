@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { Airport } from "@/contract/airport";
+import type { Airport, Runway } from "@/contract/airport";
 import { unitsSchema } from "@/contract/units";
 import {
 	ELEVATION_FT,
@@ -15,6 +15,7 @@ import { readQuantity } from "@/formats/fields";
 import { EMPTY, ok, readDecimal, readWholeNumber, tidy, wrong } from "@/formats/numbers";
 
 import { type Gap, gapsIn, type ParsedInput, valueOf, within } from "./gaps";
+import { CONVERSION_M } from "./shortening";
 
 /** A runway that the airport file lacks, from the approach chart. */
 export const typedRunwaySchema = z.object({
@@ -48,6 +49,11 @@ function readHeading(text: string, ident: string | undefined): ParsedInput<numbe
 	return angleBetween(heading.value, identDeg(ident)) > HEADING_FROM_IDENT_DEG ? wrong("farFromIdent") : heading;
 }
 
+function readLda(typed: TypedRunway["lda"], published: Runway | undefined): ParsedInput<number> {
+	const lda = within(readQuantity(typed), SHORTEST_M, LONGEST_M);
+	return published && (valueOf(lda) ?? 0) > published.ldaM + CONVERSION_M ? wrong("abovePublished") : lda;
+}
+
 function readElevation(text: string): ParsedInput<number> {
 	const [, minus, digits = ""] = /^(-?)(.*?)(?: ?FT)?$/.exec(tidy(text)) ?? [];
 	const size = readWholeNumber(digits);
@@ -64,7 +70,10 @@ export function readTypedRunway(
 ): { gaps: Gap[]; airport?: Airport } {
 	const ident = readDirection(typed.ident);
 	const heading = readHeading(typed.heading, valueOf(ident));
-	const lda = within(readQuantity(typed.lda), SHORTEST_M, LONGEST_M);
+	const lda = readLda(
+		typed.lda,
+		published?.runways.find((runway) => runway.ident === valueOf(ident)),
+	);
 	const slope = within(readDecimal(typed.slope.replace("%", "")), -STEEPEST_PCT, STEEPEST_PCT);
 	const elevation = published ? ok(published.elevationFt) : readElevation(typed.elevation);
 	const gaps = gapsIn([

@@ -9,10 +9,13 @@ import { useDraft } from "@/store/drafts";
 import { useCheckedForm } from "../useCheckedForm";
 
 import { followSheet } from "./changes";
-import { gapsIn, optional, valueOf } from "./gaps";
+import { gapsIn, optional, valueOf, within } from "./gaps";
 import { mayAssume, takeoffDraft } from "./takeoff-form";
 
 const { edit } = takeoffDraft;
+
+/** A rear-engined aircraft's CG may be a little ahead of its mean chord. */
+const MAC_PCT = { min: -10, max: 70 };
 
 /** The takeoff's form, with the engine's input at the default V1. */
 export function useTakeoffForm(aircraftData: AircraftData) {
@@ -20,7 +23,7 @@ export function useTakeoffForm(aircraftData: AircraftData) {
 	useSentWeight("takeoff", (sheet) => edit((sent) => ({ ...followSheet(sheet, "towKg")(sent), cg: "" })));
 
 	const needsCg = readsCg(aircraftData.database);
-	const cg = optional(readDecimal(needsCg ? form.cg.replace("%", "") : ""));
+	const cg = optional(within(readDecimal(needsCg ? form.cg.replace("%", "") : ""), MAC_PCT.min, MAC_PCT.max));
 	const cap = optional(readTemperature(mayAssume(form) ? form.maxAssumed : ""));
 	const checkedForm = useCheckedForm({ aircraftData, role: "takeoff", form, edit, typedCg: valueOf(cg) ?? undefined });
 	const { parsed, matchingSheet } = checkedForm;

@@ -10,7 +10,7 @@ import { text } from "@/i18n";
 
 import { closeRunway } from "../form/changes";
 import type { Edit } from "../form/conditions-form";
-import { blankDeclared, type Closure, DISTANCES, type Screen } from "../form/shortening";
+import { blankDeclared, type Closure, DISTANCES, hasDeclared, type Screen } from "../form/shortening";
 import type { Problems } from "../words/gaps";
 
 import { Cell, FieldRow } from "./FieldRow";
@@ -74,6 +74,9 @@ export function ShorteningFields({ screen, ident, closure, problems, edit }: Pro
 					/>
 				) : (
 					<Button kind="link" label={words.declare} onPress={() => change({ declared: blankDeclared(length) })} />
+				)}
+				{declared && !hasDeclared(closure) && !!(closure.start.text || closure.end.text) && (
+					<Button kind="link" label={words.endsAlone} onPress={() => change({ declared: undefined })} />
 				)}
 				<Button kind="link" label={words.remove} onPress={() => edit(closeRunway(ident, null))} />
 			</Row>

@@ -50,6 +50,13 @@ describe("on Takeoff", () => {
 		expect(result()).toHaveTextContent(/Packs: Off.*D2/);
 	});
 
+	test("a typed CG must be plausible, and goes with the typed weight at another airport", async () => {
+		await enter({ ...DEPARTURE, CG: "240" });
+		expect(screen.getByText("Out of range: check the figure and its unit")).toBeOnTheScreen();
+		await enter({ CG: "24", Airport: "XSEA" });
+		expect(field("CG")).toHaveDisplayValue("");
+	});
+
 	test("a crane lowers the limit, and leaves an unsurveyed runway unchecked", async () => {
 		await enter({ ...DEPARTURE, Airport: "XSEA", Runway: "31", "Wind °M": "310/5", Weight: "48.0" });
 		const clear = numberIn("Limit weight");

@@ -36,9 +36,9 @@ export function RunwayNotices({ ident, checkedForm }: { ident: string; checkedFo
 	const fetched = fetchedAge && words.fetched(fetchedAge);
 
 	function timesOf({ notam, effect, expired }: CheckedNotice) {
-		if (isConditionReport(effect) && notam.start)
-			return joined([expired && words.expired, words.observed(formatAge(notam.start, now))]);
 		const hasBegun = !notam.start || new Date(notam.start) <= now;
+		if (isConditionReport(effect) && notam.start && hasBegun)
+			return joined([expired && words.expired, words.observed(formatAge(notam.start, now))]);
 		return joined([describeValidity(hasBegun ? { ...notam, start: null } : notam), fetched]);
 	}
 

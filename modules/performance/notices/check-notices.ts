@@ -1,12 +1,20 @@
 import type { Runway } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
 import type { Caution } from "@/contract/records/remarks";
+import { writeRunwayCodes } from "@/formats/fields";
 import { closes, isConditionReport, type RunwayNotice, shortens } from "@/formats/weather/in-force";
+import { text } from "@/i18n";
 
 import type { Change, ConditionsForm } from "../form/conditions-form";
 import type { Screen } from "../form/shortening";
 
-import { isBetterThanReport, isReportEntered, reportedFields } from "./condition-report";
+import {
+	isBetterThanReport,
+	isBetterThanSlippery,
+	isReportEntered,
+	reportedFields,
+	SLIPPERY_WET_CODES,
+} from "./condition-report";
 import { describeEntered, describeReport } from "./describe-notice";
 import { applyShortening, compareShortening, noticedShortening } from "./shortening-notice";
 
@@ -41,15 +49,19 @@ export function checkNotice(
 		if (shortfall) cautions.push({ kind: "shortened", ...about, ...shortfall });
 		if (noticed && shortfall) changes.push(applyShortening(runway, noticed, screen));
 	}
+	const betterThan = (reported: string, entered: Conditions): Caution => ({
+		kind: "surface",
+		...about,
+		entered: describeEntered(entered),
+		reported,
+	});
 	if (isConditionReport(effect) && !expired) {
 		if (conditions && isBetterThanReport(conditions, effect))
-			cautions.push({
-				kind: "surface",
-				...about,
-				entered: describeEntered(conditions),
-				reported: describeReport(effect),
-			});
+			cautions.push(betterThan(describeReport(effect), conditions));
 		if (!isReportEntered(form, effect)) changes.push(() => reportedFields(effect));
+	} else if (effect.slipperyWhenWet && !expired && conditions && isBetterThanSlippery(conditions)) {
+		cautions.push(betterThan(text.performance.notices.slippery, conditions));
+		changes.push(() => ({ codes: writeRunwayCodes(SLIPPERY_WET_CODES) }));
 	}
 
 	const apply: Change = (now) => Object.assign({}, ...changes.map((change) => change(now)));

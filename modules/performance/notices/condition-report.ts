@@ -1,4 +1,4 @@
-import { type Conditions, DRY_CODE, isLoose, type Surface, WET_CODE } from "@/contract/conditions";
+import { type Conditions, type Contaminant, DRY_CODE, isLoose, type Surface, WET_CODE } from "@/contract/conditions";
 import type { ReportedSurface, RunwayEffect } from "@/contract/weather";
 import { matrixCode } from "@/engine";
 import { writeRunwayCodes } from "@/formats/fields";
@@ -12,6 +12,17 @@ const PATCH_PERCENT = 25;
 
 /** For ranking only: compacted snow counts as the warmer, worse kind, and a loose layer of unknown depth as deep. */
 const RANKED_AT = { oatC: 0, depthMm: 100 };
+
+/** The usual specific gravities, by which loose layers of different kinds are compared. */
+const SPECIFIC_GRAVITY: Partial<Record<Contaminant, number>> = {
+	standingWater: 1,
+	slush: 0.85,
+	wetSnow: 0.5,
+	drySnow: 0.2,
+};
+
+/** The assessment matrix's codes for a slippery wet runway. */
+export const SLIPPERY_WET_CODES: [number, number, number] = [3, 3, 3];
 
 function surfaceOf(surface: Surface, depthMm: number | undefined): RunwaySurface {
 	if (surface === "dry" || surface === "wet") return { condition: surface };
@@ -31,13 +42,34 @@ function counts({ surface, third, percent = 100, depthMm }: ReportedSurface, rwy
 	return surface !== "dry" && (percent > PATCH_PERCENT || rankOf(surfaceOf(surface, depthMm)) >= Math.min(...rwycc));
 }
 
-/** The worst third's surface, or `null` where the report has none that the tables name. */
-export function reportedSurface({ rwycc, contaminants = [] }: RunwayEffect): RunwaySurface | null {
-	if (rwycc?.every((code) => code === DRY_CODE)) return { condition: "dry" };
+/** A layer too deep to count as wet also drags, which no code says. This is its depth as water. */
+const dragOf = (surface: RunwaySurface) =>
+	surface.contaminant && rankOf(surface) < WET_CODE
+		? depthOf(surface) * (SPECIFIC_GRAVITY[surface.contaminant] ?? 0)
+		: 0;
+
+/** What counts of a report, the one that drags most first and then the most slippery. It is empty if any has no table. */
+function countedSurfaces({ rwycc, contaminants = [] }: RunwayEffect): RunwaySurface[] {
+	if (rwycc?.every((code) => code === DRY_CODE)) return [{ condition: "dry" }];
 	const counted = contaminants.filter((each) => counts(each, rwycc));
 	const named = counted.flatMap(({ surface, depthMm }) => (surface ? [surfaceOf(surface, depthMm)] : []));
-	if (named.length < counted.length) return null;
-	return named.sort((a, b) => rankOf(a) - rankOf(b) || depthOf(b) - depthOf(a))[0] ?? null;
+	return named.length < counted.length
+		? []
+		: named.sort((a, b) => dragOf(b) - dragOf(a) || rankOf(a) - rankOf(b) || depthOf(b) - depthOf(a));
+}
+
+/** The surface that drags most and, if another is more slippery, that one too. */
+export function worstSurfaces(effect: RunwayEffect): RunwaySurface[] {
+	const surfaces = countedSurfaces(effect);
+	const lowest = Math.min(...surfaces.map(rankOf));
+	const slickest = surfaces.find((surface) => rankOf(surface) === lowest);
+	return surfaces.filter((surface, at) => at === 0 || surface === slickest);
+}
+
+/** The one surface to enter, if there is one. Of two, the codes stand for the more slippery. */
+export function reportedSurface(effect: RunwayEffect): RunwaySurface | null {
+	const [first = null, slicker] = worstSurfaces(effect);
+	return slicker && !effect.rwycc ? null : first;
 }
 
 /** The form's fields as the report fills them. A surface that could not be read is emptied, for the crew to choose. */
@@ -59,14 +91,19 @@ export function isReportEntered(form: ConditionsForm, effect: RunwayEffect) {
 	);
 }
 
+const codeOf = (entered: Conditions) => (entered.rwycc ? Math.min(...entered.rwycc) : matrixCode(entered));
+
+export const isBetterThanSlippery = (entered: Conditions) =>
+	matrixCode(entered) === WET_CODE && codeOf(entered) > Math.min(...SLIPPERY_WET_CODES);
+
 /** Whether what was entered may be better than the report. Against a surface that no table names, anything may. */
 export function isBetterThanReport(entered: Conditions, effect: RunwayEffect) {
-	const code = entered.rwycc ? Math.min(...entered.rwycc) : matrixCode(entered);
-	if (effect.rwycc && code > Math.min(...effect.rwycc)) return true;
+	if (effect.rwycc && codeOf(entered) > Math.min(...effect.rwycc)) return true;
 	const reported = reportedSurface(effect);
 	if (!reported) return !effect.rwycc || !!effect.contaminants?.length;
-	const least = reported.depthMm ? reported : { ...reported, depthMm: entered.depthMm };
-	if (rankOf(entered) > rankOf(least)) return true;
-	// A layer too deep to count as wet also drags, which no code says.
-	return rankOf(least) < WET_CODE && depthOf(entered) < depthOf(least);
+	const atLeast = (surface: RunwaySurface) => (surface.depthMm ? surface : { ...surface, depthMm: entered.depthMm });
+	return (
+		rankOf(entered) > rankOf(atLeast(reported)) ||
+		countedSurfaces(effect).some((surface) => dragOf(entered) < dragOf(atLeast(surface)))
+	);
 }

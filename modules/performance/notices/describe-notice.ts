@@ -10,7 +10,7 @@ import { text } from "@/i18n";
 import { DISTANCES_OF, type Screen } from "../form/shortening";
 import { describeSurface } from "../words/figures";
 
-import { reportedSurface } from "./condition-report";
+import { worstSurfaces } from "./condition-report";
 
 const { fields, notices: words, shortening } = text.performance;
 
@@ -28,12 +28,11 @@ export function describeValidity({ start, end, endKind }: Pick<Notam, "start" | 
 export const describeEntered = (conditions: Conditions) =>
 	listed([conditions.rwycc && writeRunwayCodes(conditions.rwycc), describeSurface(conditions).toLowerCase()]);
 
-/** Its codes and its worst third, or all that it names where the tables do not. */
+/** Its codes and its worst surfaces, or all that it names where the tables do not. */
 export function describeReport(effect: RunwayEffect) {
-	const surface = reportedSurface(effect);
-	const lying = surface
-		? [describeSurface(surface)]
-		: (effect.contaminants ?? []).map(({ description }) => description);
+	const worst = worstSurfaces(effect);
+	const lying =
+		worst.length > 0 ? worst.map(describeSurface) : (effect.contaminants ?? []).map(({ description }) => description);
 	const parts = [effect.rwycc && writeRunwayCodes(effect.rwycc), ...new Set(lying)];
 	return listed(parts).toLowerCase() || words.unreadReport;
 }
@@ -54,5 +53,5 @@ export const describeNotice = (effect: RunwayEffect, screen: Screen, unit: Lengt
 	listed([
 		effect.closed && words.closed[effect.closedTo ?? "all"],
 		effect.shortened && describeShortened(effect, screen, unit),
-		isConditionReport(effect) && describeReport(effect),
+		isConditionReport(effect) ? describeReport(effect) : effect.slipperyWhenWet && words.slippery,
 	]);

@@ -4,11 +4,12 @@ import { describeShared, readSharedJson } from "@/testing/shared-data";
 import { runwayOf } from "@/testing/small-database";
 
 import { blankConditions } from "../form/conditions-form";
-import { readShortening } from "../form/shortening";
+import { blankDeclared, readShortening } from "../form/shortening";
 
 import { checkNotice } from "./check-notices";
 import { checkWeather, varyingTailwind } from "./check-weather";
 import { isBetterThanReport, reportedFields, reportedSurface } from "./condition-report";
+import { describeReport } from "./describe-notice";
 
 const NOW = new Date("2027-01-06T10:00:00Z");
 const at = (hours) => new Date(NOW.getTime() + hours * 3_600_000).toISOString();
@@ -47,6 +48,10 @@ describe("a notice counts", () => {
 		const reports = [notam({ rwycc: [2, 2, 2] }, -12, 9), notam({ rwycc: [5, 5, 5] }, -9, -1)];
 		expect(listed(reports)).toMatchObject([{ effect: { rwycc: [5, 5, 5] }, expired: true }]);
 	});
+
+	test("as the report in force, although a later one is yet to begin", () => {
+		expect(listed([notam({ rwycc: [2, 2, 2] }, -1, 7), notam({ rwycc: [6, 6, 6] }, 9, 17)])).toHaveLength(2);
+	});
 });
 
 describe("a shortening", () => {
@@ -84,6 +89,35 @@ describe("a shortening", () => {
 			expect(applied.closures["09"].start.text).toBe("100");
 		}
 	});
+
+	test("is added to declared distances that are half typed", () => {
+		const form = closed("100", "");
+		form.closures["09"].declared = { ...blankDeclared("m"), toraM: "2000" };
+		expect(check(LAST_600, form).apply(form).closures["09"]).toMatchObject({
+			start: { text: "100" },
+			end: { text: "600" },
+			declared: { toraM: "2,000", asdaM: "" },
+		});
+	});
+});
+
+describe("a runway that is slippery when wet", () => {
+	const DRY_SINCE = notam({ rwycc: [6, 6, 6] }, -9, -1);
+
+	test.each(["RWY 27 MAY BE SLIPPERY WHEN WET", "RWY 09/27 FICON 3/3/3 SLIPPERY WHEN WET"])(
+		"is a caution when wet above code 3, whatever was observed since: %s",
+		(text) => {
+			const [notice] = listed([notam({}, -99, 99, readRunwayNotice(text, "ZZZZ")), DRY_SINCE]);
+			const form = blankConditions("ZZZZ");
+			const [dry, wet, coded] = [
+				{ condition: "dry" },
+				{ condition: "wet" },
+				{ condition: "wet", rwycc: [3, 3, 3] },
+			].map((conditions) => checkNotice(notice, { screen: "landing", form, runway: runwayOf(3000), conditions }));
+			expect([dry, wet, coded].map(({ cautions }) => cautions.length)).toEqual([0, 1, 0]);
+			expect(wet.apply(form)).toEqual({ codes: "3/3/3" });
+		},
+	);
 });
 
 describe("a condition report", () => {
@@ -102,8 +136,26 @@ describe("a condition report", () => {
 		lying("slush", 3, { depthMm: 6 }),
 	);
 
+	const ICE_AND_SLUSH = report([1, 2, 2], lying("ice", 1), lying("slush", 2, { depthMm: 20 }));
+	const SNOW_AND_WATER = report(
+		[3, 3, 2],
+		lying("drySnow", 1, { depthMm: 60 }),
+		lying("standingWater", 3, { depthMm: 4 }),
+	);
+
+	test("names both the deepest layer and the most slippery", () => {
+		expect(describeReport(ICE_AND_SLUSH)).toBe("1/2/2, slush 20 mm, ice");
+	});
+
 	test.each([
 		["the worst third", SLUSH, ["contaminated", "slush", "6", "5/3/2"]],
+		["the layer that drags, with the code of the ice", ICE_AND_SLUSH, ["contaminated", "slush", "20", "1/2/2"]],
+		["the layer that holds the most water", SNOW_AND_WATER, ["contaminated", "drySnow", "60", "3/3/2"]],
+		[
+			"neither of those where no code stands for the other",
+			{ ...ICE_AND_SLUSH, rwycc: undefined },
+			[null, null, "", ""],
+		],
 		["dry for 6/6/6 with patches", report([6, 6, 6], lying("ice", 1, { percent: 10 })), ["dry", null, "", ""]],
 		[
 			"wet where the codes pass over a patch",
@@ -131,6 +183,10 @@ describe("a condition report", () => {
 		[{ condition: "dry" }, SLUSH, true],
 		[{ condition: "wet", rwycc: [2, 2, 2] }, SLUSH, true],
 		[contaminated("slush", 4), SLUSH, true],
+		[contaminated("ice"), ICE_AND_SLUSH, true],
+		[contaminated("slush", 20), ICE_AND_SLUSH, true],
+		[contaminated("slush", 20, [1, 2, 2]), ICE_AND_SLUSH, false],
+		[contaminated("standingWater", 4), SNOW_AND_WATER, true],
 		[contaminated("slush", 6), SLUSH, false],
 		[contaminated("slush", 9, [2, 2, 2]), SLUSH, false],
 		[{ condition: "wet" }, report([3, 3, 3], lying("wet")), true],

@@ -55,7 +55,8 @@ export function compareShortening(
 export const applyShortening =
 	(runway: Runway, noticed: Shortening, screen: Screen): Change =>
 	(form) => {
-		const entered = readShortening(form.closures[runway.ident], runway, screen).shortening ?? OPEN;
+		const typed = form.closures[runway.ident];
+		const entered = readShortening(typed, runway, screen).legible;
 		const declared = DISTANCES.flatMap((distance) => {
 			const given = [entered, noticed].flatMap((each) => each.declared?.[distance] ?? []);
 			return given.length > 0 ? [[distance, Math.min(runway[distance], ...given)]] : [];
@@ -66,5 +67,6 @@ export const applyShortening =
 			declared: declared.length > 0 ? Object.fromEntries(declared) : undefined,
 		};
 		// In metres whatever the display, so that two tablets get the same figures.
-		return closeRunway(runway.ident, writeClosure(both, "m"))(form);
+		const written = writeClosure(both, "m");
+		return closeRunway(runway.ident, { ...written, declared: written.declared ?? typed?.declared })(form);
 	};

@@ -12,7 +12,6 @@ import { tryWeather, useWeather, weatherFreshness } from "@/store/useWeather";
 
 import { latestMetar } from "../latest-metar";
 
-
 const CLOCK_MS = 30_000;
 const REFETCH_AFTER_MS = 10 * millisecondsInMinute;
 
