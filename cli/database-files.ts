@@ -4,6 +4,8 @@ import { loadDatabaseSource } from "@/server/workbook";
 
 import { readFileWith, readSourceWith } from "./read-file";
 
-export const openDatabase = async (file: string) => (await readSourceWith(file, loadDatabaseSource)).database;
+export const openSource = (file: string) => readSourceWith(file, loadDatabaseSource);
+
+export const openDatabase = async (file: string) => (await openSource(file)).database;
 
 export const openCases = (file: string) => readFileWith(file, (text) => readJsonWith(casesFileSchema, text));

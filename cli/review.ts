@@ -4,10 +4,12 @@ type Options = { against?: string; json?: boolean; plot?: string; out?: string }
 
 async function run(databaseFile: string, { against, json, plot, out }: Options) {
 	const { reviewDatabase } = await import("@/engine/review");
-	const { openDatabase } = await import("./database-files");
+	const { withCells } = await import("@/server/workbook");
+	const { openDatabase, openSource } = await import("./database-files");
 	const { describeReview, drawPlots } = await import("./review-report");
-	const database = await openDatabase(databaseFile);
-	const { tables, ...review } = reviewDatabase(database, against ? await openDatabase(against) : undefined);
+	const opened = await openSource(databaseFile);
+	const { tables, ...review } = reviewDatabase(opened.database, against ? await openDatabase(against) : undefined);
+	review.suspects = withCells(review.suspects, opened);
 	if (!plot) return console.log(json ? JSON.stringify(review) : describeReview(review));
 
 	// A suspect's place will do, and so will a formula's.

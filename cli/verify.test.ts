@@ -66,6 +66,9 @@ test("review names what changed, as text or JSON, and draws a table", () => {
 	expect(JSON.parse(cli("review", later, "--json").stdout).suspects).toMatchObject([
 		{ place: "tables.takeoff.outputs.n1.formula[0].values[1]", value: 69 },
 	]);
+	const workbook = path.join(folder, "later.xlsx");
+	cli("export-database", later, "--out", workbook);
+	expect(cli("review", workbook).stdout).toMatch(/69 stands out.*\s+Takeoff![A-Z]+\d+, tables/);
 
 	const out = path.join(folder, "plot.svg");
 	expect(cli("review", database, "--plot", "tables.takeoff.vrKt", "--out", out).status).toBe(0);

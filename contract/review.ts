@@ -5,6 +5,8 @@ const suspectSchema = z.object({
 	place: z.string(),
 	/** Its configuration and axis points, to find it in the manual. */
 	at: z.string(),
+	/** Its sheet and cell, if the database came as a workbook. */
+	cell: z.string().optional(),
 	kind: z.enum(["spike", "risesWithHeat", "fallsWithLength", "braking", "surface"]),
 	value: z.number(),
 	/** What its neighbours suggest. */

@@ -47,6 +47,7 @@ test("the 777 goes from a workbook to a pilot's takeoff, and a mistyped cell is 
 	await button(page, "Publish a file").click();
 	await upload(page, "mistyped.xlsx", await workbook.xlsx.writeBuffer());
 	await expect(dialog(page)).toContainText(/349,?600/);
+	await expect(dialog(page)).toContainText(`Takeoff!${fieldLimit.address},`);
 	await expect(button(page, "Publish")).toBeDisabled();
 
 	fieldLimit.value = 294_600;

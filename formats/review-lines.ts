@@ -13,9 +13,9 @@ export type ReviewLine = { finding: string; where: string };
 
 const whereIs = (place: string, at: string) => (at ? `${place} (${at})` : place);
 
-export const suspectLine = ({ place, at, kind, value, suggested }: Suspect): ReviewLine => ({
+export const suspectLine = ({ place, cell, at, kind, value, suggested }: Suspect): ReviewLine => ({
 	finding: `${value} ${CAUSES[kind]}: about ${suggested} would fit`,
-	where: whereIs(place, at),
+	where: whereIs(cell ? `${cell}, ${place}` : place, at),
 });
 
 export const cellChangeLine = ({ place, at, from, to }: CellChange): ReviewLine => ({

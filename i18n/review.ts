@@ -7,7 +7,7 @@ export const review = {
 			: `Figures that differ from version ${since}: ${count}, of which ${lessCautious} less cautious`,
 	cells: (since: string, count: number) => `Cells that differ from version ${since}: ${count}`,
 	unchecked: (count: number) => `Tables that no check reads: ${count}`,
-	showMore: (count: number) => `Show more of ${count}`,
+	showMore: (left: number) => `Show more (${left} left)`,
 	notListed: (count: number) => `${count} more are not listed`,
 	table: "Plot a table",
 	plot: (place: string) => `Plot of ${place}`,

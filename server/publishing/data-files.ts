@@ -11,7 +11,7 @@ import type { Source } from "@/formats/sheet/cell";
 
 import { type WeightData, weightDataOf } from "../aircraft/plausibility";
 import type { PenaltyIndex } from "../packages/penalty-index";
-import { loadDatabaseSource } from "../workbook";
+import { loadDatabaseSource, withCells } from "../workbook";
 import { readSource } from "../xlsx/source";
 
 import type { Edition } from "./queries";
@@ -27,7 +27,6 @@ export interface CheckedFile {
 	/** The format of the JSON that tablets will get. */
 	format?: number;
 	weightData?: WeightData;
-	/** Of a database for flight. */
 	suspects?: Suspects;
 }
 
@@ -43,8 +42,8 @@ function readDatabase(source: Source, request: Extract<DataRequest, { kind: "dat
 			details: { ...request, title, typeCode, version, forFlight },
 			penaltyIndex: { codes: Object.keys(file.penalties ?? {}) },
 		};
-		const found = forFlight ? findSuspects(loaded.database) : undefined;
-		const suspects = found && { count: found.length, first: found.slice(0, MOST_SUSPECTS_KEPT) };
+		const found = findSuspects(loaded.database);
+		const suspects = { count: found.length, first: withCells(found.slice(0, MOST_SUSPECTS_KEPT), loaded) };
 		// In the format that it came in, so that tablets with an earlier release can read it wherever possible.
 		return accept({ data: loaded.source, edition, suspects, weightData: weightDataOf(file) });
 	});

@@ -14,11 +14,13 @@ import { recordConfirmation, unconfirmed } from "./suspects";
 import type { Upload } from "./upload";
 import { missingPenalties } from "./warnings";
 
+const suspectsToConfirm = ({ edition, suspects }: CheckedUpload) => (edition.details.forFlight ? suspects : undefined);
+
 async function apply(db: Db, operatorId: string, checked: CheckedUpload, conditions: PublishConditions) {
 	const effect = await effectOf(db, operatorId, checked, conditions);
 	// Going back to a file that crews have flown must never wait for anything.
 	const needsConfirmation =
-		!!checked.suspects?.count && !(await wasEverPublished(db, operatorId, checked.staged.checksum));
+		!!suspectsToConfirm(checked)?.count && !(await wasEverPublished(db, operatorId, checked.staged.checksum));
 	const file = await keepingDeferrals(db, operatorId, () =>
 		makeCurrent(db, operatorId, checked.edition, checked.staged),
 	);
@@ -37,7 +39,7 @@ export function publish(
 	return withCheckedUpload(backend, request, upload, (checked) =>
 		changeOperator(backend, operatorId, async (db) => {
 			const { needsConfirmation, ...reply } = await apply(db, operatorId, checked, conditions);
-			const { suspects } = checked;
+			const suspects = suspectsToConfirm(checked);
 			const confirmedBy = conditions.confirmSuspects === "true" && senderId;
 			if (suspects && confirmedBy) await recordConfirmation(db, reply.file, confirmedBy, suspects);
 			else if (suspects && needsConfirmation) throw unconfirmed(suspects);
@@ -76,14 +78,21 @@ export async function previewPublish(
 	}
 	return withCheckedUpload(backend, request, await receive(), async (checked) => {
 		const { file, ...effect } = await rehearse(backend, (db) => apply(db, operatorId, checked, conditions));
-		const comparison = await compare(backend, file.kind, checked.staged.path, effect.replaces);
+		const comparison = await compare(backend, file.kind, checked, effect.replaces);
 		return { ...effect, ...comparison, title: file.title, version: file.version };
 	});
 }
 
-async function compare({ files, workers }: Backend, kind: PackageKind, path: string, replaced: PackageFile | null) {
+async function compare(
+	{ files, workers }: Backend,
+	kind: PackageKind,
+	{ staged: { path }, suspects }: CheckedUpload,
+	replaced: PackageFile | null,
+) {
 	const inUsePath = replaced ? files.pathOf(replaced.checksum) : undefined;
-	if (kind === "database") return { review: await workers.run("reviewDatabaseFiles", path, inUsePath) };
+	// The staged file is JSON, so only the upload's own suspects know their cells.
+	if (suspects)
+		return { review: { ...(await workers.run("reviewDatabaseFiles", path, inUsePath)), suspects: suspects.first } };
 	if (kind === "airports" && inUsePath)
 		return { runwayChanges: await workers.run("compareAirportFiles", inUsePath, path) };
 	return {};

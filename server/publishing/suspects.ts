@@ -14,8 +14,8 @@ export function unconfirmed({ count, first }: Suspects) {
 	const message =
 		`This database is for flight, and has ${count} suspect ${count === 1 ? "cell" : "cells"}. ` +
 		"Check each against the manual, and then publish it with confirmSuspects=true";
-	const describe = ({ place, value, suggested }: Suspect) =>
-		`${place}: ${value}, where its neighbours suggest ${suggested}`;
+	const describe = ({ cell, place, value, suggested }: Suspect) =>
+		`${cell ?? place}: ${value}, where its neighbours suggest ${suggested}`;
 	return new HttpError("CONFLICT", message, first.slice(0, MOST_PROBLEMS).map(describe));
 }
 

@@ -1,2 +1,2 @@
-export { loadDatabaseSource } from "./read";
+export { loadDatabaseSource, withCells } from "./read";
 export { writeWorkbook } from "./write";

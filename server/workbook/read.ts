@@ -1,4 +1,5 @@
 import { DATABASE_FORMAT } from "@/contract/database";
+import type { Suspect } from "@/contract/review";
 import { type Database, loadDatabase } from "@/engine";
 import { accept, andThen, MOST_PROBLEMS, type ParseResult, readJson, refuse } from "@/formats/read";
 import type { Source, Worksheet } from "@/formats/sheet/cell";
@@ -11,8 +12,11 @@ import { readPrintedTable } from "./read-printed-table";
 import { readTable } from "./read-table";
 import { FORMULAS, LISTS, SETTINGS } from "./vocabulary";
 
-/** `source` is the JSON that tablets get. */
-type Loaded = { database: Database; source: { format: number } };
+/** `source` is the JSON that tablets get. `cellOf` finds a place of it in the workbook. */
+type Loaded = { database: Database; source: { format: number }; cellOf?: (place: string) => string | undefined };
+
+export const withCells = (suspects: Suspect[], { cellOf }: Loaded): Suspect[] =>
+	suspects.map((suspect) => ({ ...suspect, cell: cellOf?.(suspect.place) }));
 
 const READERS: Record<Block["kind"], (block: Block, draft: Draft) => void> = {
 	settings: readSettings,
@@ -62,7 +66,7 @@ function loadWorkbook(sheets: Worksheet[]): ParseResult<Loaded> {
 		if (held) Object.assign(held, { [key]: draft.get([...section, key]) ?? value });
 	}
 	const loaded = loadDatabase({ format: DATABASE_FORMAT, ...draft.root });
-	if (loaded.ok) return { ok: true, value: loaded, leftOut };
+	if (loaded.ok) return { ok: true, value: { ...loaded, cellOf: (place) => draft.cellOf(place) }, leftOut };
 	const inWorkbook = (problem: string) => {
 		const [place = ""] = problem.split(/: | "/, 1);
 		if (NAMES.has(place) && draft.get(place.split(".")) === undefined) return `The workbook lacks ${NAMES.get(place)}`;

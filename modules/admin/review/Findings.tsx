@@ -47,7 +47,7 @@ export function Findings({ title, hint, tone, count, lines, shownAtFirst, onChoo
 				<Row>
 					<Button
 						kind="link"
-						label={text.review.showMore(count)}
+						label={text.review.showMore(count - shown)}
 						onPress={() => setShown(shown + SHOWN_WITH_EACH_TAP)}
 					/>
 				</Row>
