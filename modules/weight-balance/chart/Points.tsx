@@ -69,7 +69,7 @@ function Maximum({ name, y, labelX, labelY, scale, tone }: MaximumProps) {
 	return (
 		<>
 			<View style={[styles.rule, { top: y - 0.5, width: scale.width, backgroundColor: usePalette()[tone] }]} />
-			<Text tone={tone} allowFontScaling={false} style={[styles.maximum, place]}>
+			<Text tone={tone} allowFontScaling={false} style={[styles.label, styles.maximum, place]}>
 				{name}
 			</Text>
 		</>
@@ -92,7 +92,7 @@ function Label({ name, tone, anchor, inset, baseline }: LabelProps) {
 const useStyles = paletteStyles((palette) => ({
 	layer: { position: "absolute", inset: 0 },
 	rule: { position: "absolute", left: MARGIN.left, height: 1, opacity: 0.55 },
-	maximum: { position: "absolute", fontFamily: FONT.semibold, fontSize: 11, lineHeight: 14 },
+	maximum: { fontFamily: FONT.semibold, fontSize: 11, lineHeight: 13 },
 	label: {
 		position: "absolute",
 		marginHorizontal: -GAP.hair,

@@ -1,8 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Column, Row } from "@/components/Layout";
-import { Pane } from "@/components/Pane";
+import { Pane, type PaneHandle } from "@/components/Pane";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
 import type { LoadsheetResult } from "@/contract/loadsheet";
@@ -57,6 +57,13 @@ export function SheetResults({
 	const isPhone = useFormFactor() === "phone";
 	const [chosen, setChosen] = useState<Envelope>();
 	const front = chosen ?? envelopeToShow(soFar);
+	// A limit is accepted at the foot of this column, and its verdict is at the top.
+	const side = useRef<PaneHandle>(null);
+	const { maxTakeoffKg, maxLandingKg } = soFar?.input ?? {};
+	useEffect(() => {
+		side.current?.scrollTo(0);
+	}, [maxTakeoffKg, maxLandingKg]);
+
 	const tiles = <PhaseTiles result={result} soFar={soFar} unit={unit} front={front} onChoose={setChosen} />;
 	const chart = <EnvelopeChart balance={balance} result={soFar} unit={unit} front={front} onChoose={setChosen} />;
 	const margins = <Margins result={result} unit={unit} />;
@@ -93,7 +100,7 @@ export function SheetResults({
 			{tiles}
 			<Row align="stretch" style={fills ? styles.rest : styles.usual}>
 				<View style={styles.chart}>{chart}</View>
-				<Pane style={styles.side} contentStyle={styles.scrolled}>
+				<Pane ref={side} style={styles.side} contentStyle={styles.scrolled}>
 					{children}
 					{margins}
 					{offers}
