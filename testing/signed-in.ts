@@ -1,4 +1,5 @@
 import { signIn, startApp } from "@/store/account";
+import { useOutbox } from "@/store/outbox";
 import { flushStores } from "@/store/persisted";
 import { syncNow, withoutSync } from "@/store/sync";
 import { selectAircraft } from "@/store/useCockpit";
@@ -12,6 +13,7 @@ export const credentials = (username = "pilot") => ({ operatorCode: "DEMO", user
 export async function freshInstall(server = new TestServer().publishSample()) {
 	// What the last test left under way must not reach the new tablet.
 	await withoutSync(flushStores);
+	useOutbox.setState({ queued: [] });
 	resetTablet();
 	tablet.server = server;
 	await startApp();
