@@ -14,7 +14,7 @@ export type TablePlot = {
 };
 
 export const PLOT_SIZE = { width: 640, height: 320 };
-export const PLOT_AREA = { left: 64, right: 584, top: 12, bottom: 296 };
+const PLOT_AREA = { left: 64, right: 584, top: 12, bottom: 296 };
 
 const TICKS = 5;
 const LABEL_HEIGHT = 11;

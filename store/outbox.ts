@@ -123,9 +123,6 @@ export async function discardMessages(messages: Envelope[]): Promise<void> {
 	});
 }
 
-export const discardMessage = (id: number) =>
-	discardMessages(useOutbox.getState().queued.filter((each) => each.id === id));
-
 export const discardOwnedBy = (userId: string) =>
 	discardMessages(
 		useOutbox.getState().queued.filter(({ kind, madeBy }) => madeBy === userId && !KINDS.get(kind)?.isDue),

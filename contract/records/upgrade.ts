@@ -10,7 +10,7 @@ import { type SavedRecord, savedRecordSchema } from "./index";
 const formatOf = (json: unknown) => z.object({ format: z.int() }).safeParse(json).data?.format;
 
 /** Brings a sound record of an earlier format up to this one. Anything else is left for the schema to judge. */
-export function upgradeRecord(json: unknown): unknown {
+function upgradeRecord(json: unknown): unknown {
 	const old = formatOf(json) === 1 ? format1RecordSchema.safeParse(json).data : undefined;
 	return old ? upgradeFormat1Record(old) : json;
 }

@@ -22,7 +22,7 @@ export const listTables = (file: DatabaseFile): PlacedTable[] =>
 	);
 
 /** A cell's position on each axis. */
-export const positionsOf = (axes: Axis[], cell: number) =>
+const positionsOf = (axes: Axis[], cell: number) =>
 	stridesOf(axes).map((stride, at) => Math.floor(cell / stride) % axes[at]!.points.length);
 
 export const describeWhen = ({ op = "base", when = {} }: Term) =>

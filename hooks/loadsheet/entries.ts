@@ -88,7 +88,7 @@ export const asTyped = (entry: MassEntry, unit: MassUnit): Typed<MassUnit> =>
 export const zoneEntry = (zone: ZonePassengers = 0) =>
 	Object.fromEntries(Object.entries(byCategory(zone)).map(([name, count]) => [name, count ? String(count) : ""]));
 
-export const passengerEntries = (paxByZone: ZonePassengers[], { zones }: LoadingData): Entries["passengers"] =>
+const passengerEntries = (paxByZone: ZonePassengers[], { zones }: LoadingData): Entries["passengers"] =>
 	Object.fromEntries(zones.map(({ id }, at) => [id, zoneEntry(paxByZone[at])]));
 
 export function holdEntry(load: HoldLoad = 0): HoldEntry {

@@ -68,7 +68,7 @@ function compare(runway: string, before?: PlacedRunway, after?: PlacedRunway) {
 }
 
 /** A slip that lengthens a runway is the dangerous one, so those come first, by how much they gain. */
-export function runwayChanges(inUse: AirportFile, next: AirportFile): RunwayChanges {
+function runwayChanges(inUse: AirportFile, next: AirportFile): RunwayChanges {
 	const [before, after] = [runwaysOf(inUse), runwaysOf(next)];
 	const changes = [...new Set([...before.keys(), ...after.keys()])]
 		.flatMap((runway) => compare(runway, before.get(runway), after.get(runway)))

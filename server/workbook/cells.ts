@@ -34,7 +34,7 @@ export function readNumber(placed: Placed): number {
 	return typeof cell === "object" && "number" in cell && !text.endsWith("%") ? cell.number : parseFigure(text, placed);
 }
 
-export function readYesNo(placed: Placed): boolean {
+function readYesNo(placed: Placed): boolean {
 	const word = simplify(readText(placed));
 	if (/^(yes|y|true|x|1)$/.test(word)) return true;
 	if (/^(no|n|false|0)$/.test(word)) return false;

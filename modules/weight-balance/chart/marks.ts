@@ -30,7 +30,7 @@ export const STROKES: Record<Envelope | "burn", Stroke> = {
 export const colourOf = (weight: Weight): Tone => (weight === "ramp" ? "muted" : STROKES[weight].colour);
 
 /** A weight has one shape and one colour: on its tile, its point, its maximum and in the key. */
-export const SHAPES: Record<Weight, string> = {
+const SHAPES: Record<Weight, string> = {
 	zeroFuel: "m-5.5-5.5h11v11h-11z",
 	takeoff: "m0-8 7.5 13h-15z",
 	landing: "m0 8 7.5-13h-15z",
