@@ -14,7 +14,8 @@ import { recordConfirmation, unconfirmed } from "./suspects";
 import type { Upload } from "./upload";
 import { missingPenalties } from "./warnings";
 
-const suspectsToConfirm = ({ edition, suspects }: CheckedUpload) => (edition.details.forFlight ? suspects : undefined);
+const suspectsToConfirm = ({ edition: { details }, suspects }: CheckedUpload) =>
+	details.kind === "database" && details.forFlight ? suspects : undefined;
 
 async function apply(db: Db, operatorId: string, checked: CheckedUpload, conditions: PublishConditions) {
 	const effect = await effectOf(db, operatorId, checked, conditions);
