@@ -5,7 +5,7 @@ import type { Tone } from "@/constants/palettes";
 import { Column } from "./Layout";
 import { Text } from "./Text";
 
-type Props = ViewProps & {
+type Props = Pick<ViewProps, "style"> & {
 	label: string;
 	value: string;
 	unit?: string;
@@ -15,9 +15,9 @@ type Props = ViewProps & {
 };
 
 /** A result: a small label over a heavy figure. Screen readers get it as one group, named by its label. */
-export function Figure({ label, value, unit, note, look = "figure", tone, ...props }: Props) {
+export function Figure({ label, value, unit, note, look = "figure", tone, style }: Props) {
 	return (
-		<Column role="group" aria-label={label} gap="hair" {...props}>
+		<Column role="group" aria-label={label} gap="hair" style={style}>
 			<Text look="eyebrow">{label}</Text>
 			<Text look={look} tone={tone}>
 				{value}

@@ -11,6 +11,7 @@ import type { Runway } from "@/contract/airport";
 import type { Shortening } from "@/contract/conditions";
 import { isRefusal } from "@/contract/refusal";
 import { takeoffRun } from "@/engine";
+import { useDeepMemo } from "@/hooks/useDeepMemo";
 import { text } from "@/i18n";
 
 import { chooseRunway, closeRunway, startTypedRunway } from "../form/changes";
@@ -46,7 +47,7 @@ export function RunwayCard({ checkedForm, problems }: Props) {
 	const idents = (published?.runways ?? []).map(({ ident }) => ident);
 	const nameOf = (ident: string) => (closedRunways.includes(ident) ? words.notices.closedRunway(ident) : ident);
 	const mayType = screen === "landing" && role !== "return";
-	const choices = idents.map((ident) => ({ value: ident, label: nameOf(ident) }));
+	const choices = useDeepMemo(idents.map((ident) => ({ value: ident, label: nameOf(ident) })));
 	// Until a runway is chosen, each is one tap away.
 	const shortcuts = !runway && !typedRunway && idents.length > 0 && idents.length <= MOST_RUNWAY_CHIPS && (
 		<Row wrap gap="tight" style={styles.shortcuts}>

@@ -6,6 +6,7 @@ import { ChipChoice } from "@/components/Chip";
 import { KEYBOARD_AWARE } from "@/components/Page";
 import { Text } from "@/components/Text";
 import { GAP } from "@/constants/metrics";
+import { useDeepMemo } from "@/hooks/useDeepMemo";
 import { useFormFactor } from "@/hooks/useFormFactor";
 import { usePalette } from "@/hooks/usePalette";
 import { text } from "@/i18n";
@@ -24,6 +25,10 @@ export function Details({ diagram, tables }: Props) {
 	const [isScrolled, setScrolled] = useState(false);
 	const palette = usePalette();
 	const table = tables.find(({ id }) => id === chosen);
+	const views = useDeepMemo([
+		{ value: DIAGRAM, label: words.diagram },
+		...tables.map(({ id, label }) => ({ value: id, label })),
+	]);
 	if (useFormFactor() === "phone") {
 		return (
 			<>
@@ -38,7 +43,6 @@ export function Details({ diagram, tables }: Props) {
 		if (id !== chosen) setScrolled(false);
 		setChosen(id);
 	}
-	const views = [{ value: DIAGRAM, label: words.diagram }, ...tables.map(({ id, label }) => ({ value: id, label }))];
 	return (
 		<Panel style={StyleSheet.absoluteFill}>
 			<View

@@ -121,19 +121,25 @@ export function Setting({ size, ruled, ...figure }: ReadoutFigure & { ruled?: bo
 	);
 }
 
-function Codes(codes: ComparisonCodes) {
+function Codes({ runway, weather, aircraft }: ComparisonCodes) {
 	return (
 		<Row wrap gap="tight" role="group" aria-label={words.codes.title} style={styles.codes}>
-			{(["runway", "weather", "aircraft"] as const).map((part) => (
-				<Row key={part} gap="tight">
-					<Text look="small" tone="muted">
-						{words.codes[part]}
-					</Text>
-					<Text look="smallStrong" style={styles.code}>
-						{codes[part]}
-					</Text>
-				</Row>
-			))}
+			<Code label={words.codes.runway} code={runway} />
+			<Code label={words.codes.weather} code={weather} />
+			<Code label={words.codes.aircraft} code={aircraft} />
+		</Row>
+	);
+}
+
+function Code({ label, code }: { label: string; code: string }) {
+	return (
+		<Row gap="tight">
+			<Text look="small" tone="muted">
+				{label}
+			</Text>
+			<Text look="smallStrong" style={styles.code}>
+				{code}
+			</Text>
 		</Row>
 	);
 }
