@@ -7,7 +7,7 @@ const KINDS = {
 
 const REGISTRATIONS_NAMED = 5;
 
-type Package = { kind: keyof typeof KINDS | "document"; title: string; typeCode?: string };
+type Package = { kind: keyof typeof KINDS | "document"; title: string; typeCode?: string; variant?: string };
 
 export const home = {
 	aircraft: {
@@ -57,8 +57,8 @@ export const home = {
 	admin: { title: "Admin", detail: "Users, fleets, aircraft and publishing" },
 	packages: {
 		title: "Package versions",
-		name: ({ kind, title, typeCode }: Package) =>
-			kind === "document" ? title : [KINDS[kind], typeCode].filter(Boolean).join(" · "),
+		name: ({ kind, title, typeCode, variant }: Package) =>
+			kind === "document" ? title : [KINDS[kind], typeCode, variant].filter(Boolean).join(" · "),
 		version: (version: string, date: string) => `Version ${version} · ${date}`,
 		old: "Over 28 days",
 		more: (count: number, old: number) => `Show more (${count}${old ? `, ${old} over 28 days` : ""})`,
