@@ -74,7 +74,7 @@ export const performance = {
 		closed: { all: "closed", takeoff: "closed to takeoffs", landing: "closed to landings" },
 		shortened: "shortened, see its text",
 		partClosed: (parts: string) => `${parts} closed`,
-		slippery: "slippery when wet",
+		slippery: "slippery when wet (code 3)",
 		unreadReport: "a condition to read",
 		period: (from: string | null, until: string, estimated: boolean) =>
 			`${from ? `${from} to` : "until"} ${until}${estimated ? ", estimated" : ""}`,

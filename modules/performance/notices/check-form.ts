@@ -79,11 +79,11 @@ export function checkForm({ aircraftData, role, form, typedCg, published, flight
 	const { sheet, problem } = sheets;
 	const followed = followedSheet(form, sheets);
 	const parsed = readConditions(form, { screen, aircraftData, published, sheetKg: followed?.[sheetWeight] });
-	const { conditions, runway, shortening, wind } = parsed;
+	const { conditions, runway, wind } = parsed;
 	const matchingSheet = followed ?? matchOf(sheet, sheetWeight, parsed.weightKg);
 	const notices = runway
 		? noticesFor(reports.notams, runway.ident, reports.period).map((notice) =>
-				checkNotice(notice, { screen, form, runway, shortening, conditions }),
+				checkNotice(notice, { screen, form, runway, conditions }),
 			)
 		: [];
 

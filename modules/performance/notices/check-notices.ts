@@ -6,7 +6,7 @@ import { closes, isConditionReport, type RunwayNotice, shortens } from "@/format
 import { text } from "@/i18n";
 
 import type { Change, ConditionsForm } from "../form/conditions-form";
-import type { Screen } from "../form/shortening";
+import { readShortening, type Screen } from "../form/shortening";
 
 import {
 	isBetterThanReport,
@@ -22,7 +22,6 @@ type InUse = {
 	screen: Screen;
 	form: ConditionsForm;
 	runway: Runway;
-	shortening: Conditions["shortening"];
 	conditions: Conditions | null;
 };
 
@@ -33,10 +32,7 @@ export type CheckedNotice = RunwayNotice & {
 	apply?: Change;
 };
 
-export function checkNotice(
-	notice: RunwayNotice,
-	{ screen, form, runway, shortening, conditions }: InUse,
-): CheckedNotice {
+export function checkNotice(notice: RunwayNotice, { screen, form, runway, conditions }: InUse): CheckedNotice {
 	const { effect, expired } = notice;
 	const { id, start, end, endKind } = notice.notam;
 	const about = { runway: runway.ident, notam: { id, start, end, endKind } };
@@ -45,7 +41,8 @@ export function checkNotice(
 
 	if (shortens(notice)) {
 		const noticed = noticedShortening(effect, screen);
-		const shortfall = noticed ? compareShortening(runway, shortening, noticed, screen) : {};
+		const { legible } = readShortening(form.closures[runway.ident], runway, screen);
+		const shortfall = noticed ? compareShortening(runway, legible, noticed, screen) : {};
 		if (shortfall) cautions.push({ kind: "shortened", ...about, ...shortfall });
 		if (noticed && shortfall) changes.push(applyShortening(runway, noticed, screen));
 	}

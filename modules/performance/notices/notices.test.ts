@@ -4,7 +4,7 @@ import { describeShared, readSharedJson } from "@/testing/shared-data";
 import { runwayOf } from "@/testing/small-database";
 
 import { blankConditions } from "../form/conditions-form";
-import { blankDeclared, readShortening } from "../form/shortening";
+import { blankDeclared } from "../form/shortening";
 
 import { checkNotice } from "./check-notices";
 import { checkWeather, varyingTailwind } from "./check-weather";
@@ -58,9 +58,8 @@ describe("a shortening", () => {
 	const runway = { ...runwayOf(3000, { todaM: 3200, intersections: [{ name: "B", offsetM: 800 }] }), ident: "09" };
 
 	function check(effect, form, screen = "takeoff") {
-		const { shortening } = readShortening(form.closures["09"], runway, screen);
 		const [notice] = listed([notam({ shortened: true, ...effect }, -1, 1)]);
-		return checkNotice(notice, { screen, form, runway, shortening, conditions: null });
+		return checkNotice(notice, { screen, form, runway, conditions: null });
 	}
 	const closed = (start, end) => ({
 		...blankConditions("ZZZZ"),

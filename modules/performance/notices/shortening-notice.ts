@@ -25,7 +25,7 @@ export function noticedShortening({ closedEnds, declared }: RunwayEffect, screen
 }
 
 /** From the start of the runway, since an intersection does not reopen its far end. */
-function distancesLeft(runway: Runway, shortening: Shortening | null | undefined): Record<Distance, number> {
+function distancesLeft(runway: Runway, shortening: Shortening): Record<Distance, number> {
 	const [takeoff, landing] = [takeoffRun(runway, shortening), landingRun(runway, shortening)];
 	return {
 		...(isRefusal(takeoff) ? { toraM: 0, todaM: 0, asdaM: 0 } : takeoff),
@@ -34,16 +34,11 @@ function distancesLeft(runway: Runway, shortening: Shortening | null | undefined
 }
 
 /** How the entered shortening falls short of a notice's, if it does. `excess` is the first distance that is too long. */
-export function compareShortening(
-	runway: Runway,
-	entered: Shortening | null | undefined,
-	noticed: Shortening,
-	screen: Screen,
-) {
+export function compareShortening(runway: Runway, entered: Shortening, noticed: Shortening, screen: Screen) {
 	const [used, left] = [distancesLeft(runway, entered), distancesLeft(runway, noticed)];
 	const distance = DISTANCES_OF[screen].find((each) => used[each] > left[each] + CONVERSION_M);
 	if (distance) return { excess: { distance, usedM: used[distance], leftM: left[distance] } };
-	if (screen === "landing" || !entered) return undefined;
+	if (screen === "landing") return undefined;
 	// The right length off the wrong end misplaces the intersections, or the obstacles.
 	const isMisplaced =
 		entered.startM + entered.endM > 0 &&
