@@ -1,6 +1,7 @@
 import type { DatabaseFile } from "@/contract/database";
 
-import { remember, type TableSet } from "../tables/table-set";
+import { remember } from "../remember";
+import { type TableSet } from "../tables/table-set";
 
 /** A database that has passed validation. `tables` is for use inside the engine alone. */
 export type Database = {

@@ -1,4 +1,4 @@
-import { remember } from "../tables/table-set";
+import { remember } from "../remember";
 
 import { type PlacedTable, type Finding } from "./tables";
 

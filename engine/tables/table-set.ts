@@ -1,17 +1,13 @@
 import { LOOSE_CONTAMINANTS } from "@/contract/conditions";
 import type { Axis as AxisFile, Formula, Term } from "@/contract/database";
 
+import { remember } from "../remember";
+
 import { Axis, Variable } from "./axis";
 import { Grid } from "./grid";
 import { Lookup, type Prerequisite } from "./lookup";
 import { Table } from "./table";
 import { applies, type Choices, type Derived, FOLLOWS_DEPTH, reads, termsOf } from "./terms";
-
-export function remember<Key, Value>(known: Map<Key, Value>, key: Key, make: () => Value): Value {
-	let value = known.get(key);
-	if (value === undefined) known.set(key, (value = make()));
-	return value;
-}
 
 /**
  * The tables of one database and the variables that they read.

@@ -1,13 +1,13 @@
 import type { Flight } from "@/contract/flight";
 import type { RecordSummary } from "@/contract/records/summary";
-import { type Leg, legOf } from "@/engine/flight/leg";
+import type { Leg } from "@/engine/flight/leg";
 import { useFlights } from "@/store/flights/files";
-import { recordsOf, useRecords } from "@/store/flights/records";
+import { legIn, useRecords } from "@/store/flights/records";
 import { useCockpit } from "@/store/useCockpit";
 
 export function useLegOf(flightId: string, aircraftId: string | null): Leg {
-	const file = useFlights(({ flights }) => flights).get(flightId);
-	return legOf(file, recordsOf(file, useRecords()), aircraftId);
+	const flights = useFlights((state) => state.flights);
+	return legIn(flights, useRecords(), flightId, aircraftId);
 }
 
 /** The current flight on the current aircraft. `key` changes when either does. */

@@ -4,13 +4,15 @@ import type { FlightFile } from "@/contract/flight-file";
 import type { RecordSummary } from "@/contract/records/summary";
 import { readSavedRecord } from "@/contract/records/upgrade";
 import type { AnyRecord } from "@/contract/sharing";
+import type { FlightIndex } from "@/engine/flight/flight-index";
 import { latestFirst, type Leg, legOf } from "@/engine/flight/leg";
 import { summarise } from "@/engine/flight/summarise";
+import { remember } from "@/engine/remember";
 import { deleteRecord, listRecords, type RecordListing, summaryFiles, writeRecord } from "@/services/record-files";
 
 import { createQueue } from "../queue";
 
-import { fileFlightsOf, flightFile } from "./files";
+import { fileFlightsOf, useFlights } from "./files";
 
 type Records = RecordListing & { byFlightId: Map<string, RecordSummary[]> };
 
@@ -32,10 +34,17 @@ export const useRecords = create<Records>()(() => NONE);
 export const recordsOf = ({ ids }: FlightFile, { byFlightId } = useRecords.getState()): RecordSummary[] =>
 	ids.flatMap((id) => byFlightId.get(id) ?? []);
 
-export function legNow(flightId: string, aircraftId: string | null): Leg {
-	const file = flightFile(flightId);
-	return legOf(file, recordsOf(file), aircraftId);
+let worked: { flights: FlightIndex; records: Records; legs: Map<string, Leg> } | undefined;
+
+/** Memoised until a flight or a record changes, since every row of History asks for its leg. */
+export function legIn(flights: FlightIndex, records: Records, flightId: string, aircraftId: string | null): Leg {
+	if (worked?.flights !== flights || worked.records !== records) worked = { flights, records, legs: new Map() };
+	const file = flights.get(flightId);
+	return remember(worked.legs, `${flightId}/${aircraftId}`, () => legOf(file, recordsOf(file, records), aircraftId));
 }
+
+export const legNow = (flightId: string, aircraftId: string | null) =>
+	legIn(useFlights.getState().flights, useRecords.getState(), flightId, aircraftId);
 
 const inTurn = createQueue();
 
