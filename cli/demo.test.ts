@@ -27,7 +27,7 @@ test("with no command it serves the sample on loopback, whatever HOST and DATABA
 	const noDatabase = `postgres:///none?host=${storage.dataDir}`;
 	runWithNoCommand({ HOST: "127.0.0.2", DATABASE_URL: noDatabase });
 	const printed = String(await once(child.stdout, "data"));
-	expect(printed).toMatch(/http:\/\/127\.0\.0\.1:\d+[^]*DEMO[^]*pilot, dispatcher or admin[^]*demo-flight/);
+	expect(printed).toMatch(/http:\/\/127\.0\.0\.1:\d+[^]*DEMO[^]*pilot, copilot, dispatcher or admin[^]*demo-flight/);
 
 	const account = { operatorCode: "DEMO", username: "pilot", password: "demo-flight" };
 	const reply = await clientOf(/http\S+/.exec(printed)[0]).post("/auth/sign-in", account);
