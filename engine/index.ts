@@ -11,7 +11,7 @@ export { type Fix, smallestFix } from "./loadsheet/smallest-fix";
 export { spreadPassengers } from "./loadsheet/spread";
 export { fillOptions } from "./options";
 export { pressureAltitudeFt, windComponents } from "./runway/air";
-export { matrixCode } from "./runway/codes";
+export { matrixCode, runwayCodeOf } from "./runway/codes";
 export { landingRun, takeoffRun } from "./runway/declared";
 export { calculateTakeoff } from "./takeoff/calculate";
 export { ratingOption, readsCg } from "./takeoff/declarations";

@@ -1,10 +1,10 @@
 import type { RunwayEffect } from "@/contract/weather";
 
-import { identDeg, reciprocal } from "../../airports/ident";
+import { identDeg } from "../../airports/ident";
 import { angleBetween } from "../../angles";
 import { fromUnit } from "../../units";
 
-import { type Mention, OTHER_SUBJECT } from "./wording";
+import { bothDirections, type Mention, OTHER_SUBJECT } from "./wording";
 
 const CLOSED = /\bCLSD\b|\bCLOSURE\b/;
 /** These also describe lights and aids, so they count only straight after the runway. */
@@ -48,8 +48,7 @@ const isListed = (lead: string) => lead.includes(",") && !OTHER_SUBJECT.test(lea
 export function closuresAt(mention: Mention): RunwayEffect[] {
 	const { idents, isThreshold, before, after } = mention;
 	if (DENIED.test(after) || CONDITIONAL.test(before)) return [];
-	// Both directions share the pavement.
-	const pavement = [...new Set([...idents, ...idents.map(reciprocal)])];
+	const pavement = bothDirections(idents);
 	const shorten = (directions: string[]) => directions.map((ident): RunwayEffect => ({ ident, shortened: true }));
 
 	const effects = isThreshold ? [] : (readClosure(mention, pavement) ?? []);

@@ -2,7 +2,7 @@ import type { ReportedSurface, RunwayEffect } from "@/contract/weather";
 
 import { reciprocal } from "../../airports/ident";
 
-import { IDENT, IDENTS, identsIn, type Mention } from "./wording";
+import { bothDirections, IDENT, IDENTS, identsIn, type Mention } from "./wording";
 
 const SURFACES: Record<string, ReportedSurface["surface"]> = {
 	DRY: "dry",
@@ -41,7 +41,7 @@ export function readConditions(text: string): RunwayEffect[] {
 /** Worn or rubbered pavement is so in both directions, whatever lies on it today. */
 export const slipperyAt = ({ idents, before, after }: Mention): RunwayEffect[] =>
 	/\bSLIPPERY (?:WHEN |IF )?WET\b/.test(`${before} ${after}`)
-		? [...idents, ...idents.map(reciprocal)].map((ident) => ({ ident, slipperyWhenWet: true }))
+		? bothDirections(idents).map((ident) => ({ ident, slipperyWhenWet: true }))
 		: [];
 
 const reversed = ({ ident, rwycc, contaminants }: RunwayEffect): RunwayEffect => ({

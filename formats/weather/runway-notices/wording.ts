@@ -1,4 +1,4 @@
-import { readIdent } from "../../airports/ident";
+import { readIdent, reciprocal } from "../../airports/ident";
 
 const SPELLINGS: [RegExp, string][] = [
 	[/\b(?:RUNWAYS?|RWYS|RWY|RW|RY)(?:-| GRASS )?(?=\d)/g, "RWY "],
@@ -35,6 +35,9 @@ export const IDENTS = `${IDENT}(?:(?: ?[/-] ?|(?:,|,? AND) ?(?:RWY )?)${IDENT}){
 
 export const identsIn = (list: string) =>
 	(list.match(new RegExp(IDENT, "g")) ?? []).flatMap((ident) => readIdent(ident) ?? []);
+
+/** Both directions share the pavement. */
+export const bothDirections = (idents: string[]) => [...new Set([...idents, ...idents.map(reciprocal)])];
 
 /** A place where a notice names runways, with the words of its sentence on either side. */
 export type Mention = { idents: string[]; isThreshold: boolean; before: string; after: string };

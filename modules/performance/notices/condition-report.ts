@@ -1,6 +1,6 @@
 import { type Conditions, type Contaminant, DRY_CODE, isLoose, type Surface, WET_CODE } from "@/contract/conditions";
 import type { ReportedSurface, RunwayEffect } from "@/contract/weather";
-import { matrixCode } from "@/engine";
+import { matrixCode, runwayCodeOf } from "@/engine";
 import { writeRunwayCodes } from "@/formats/fields";
 
 import type { ConditionsForm } from "../form/conditions-form";
@@ -91,14 +91,12 @@ export function isReportEntered(form: ConditionsForm, effect: RunwayEffect) {
 	);
 }
 
-const codeOf = (entered: Conditions) => (entered.rwycc ? Math.min(...entered.rwycc) : matrixCode(entered));
-
 export const isBetterThanSlippery = (entered: Conditions) =>
-	matrixCode(entered) === WET_CODE && codeOf(entered) > Math.min(...SLIPPERY_WET_CODES);
+	matrixCode(entered) === WET_CODE && runwayCodeOf(entered) > Math.min(...SLIPPERY_WET_CODES);
 
 /** Whether what was entered may be better than the report. Against a surface that no table names, anything may. */
 export function isBetterThanReport(entered: Conditions, effect: RunwayEffect) {
-	if (effect.rwycc && codeOf(entered) > Math.min(...effect.rwycc)) return true;
+	if (effect.rwycc && runwayCodeOf(entered) > Math.min(...effect.rwycc)) return true;
 	const reported = reportedSurface(effect);
 	if (!reported) return !effect.rwycc || !!effect.contaminants?.length;
 	const atLeast = (surface: RunwaySurface) => (surface.depthMm ? surface : { ...surface, depthMm: entered.depthMm });
