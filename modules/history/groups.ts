@@ -1,6 +1,7 @@
 import type { RecordSummary } from "@/contract/records/summary";
 import type { FlightIndex } from "@/engine/flight/flight-index";
 import { latestFirst } from "@/engine/flight/leg";
+import { remember } from "@/engine/remember";
 import { formatUtcDate } from "@/formats/utc";
 import { describeFlight, recordTitle } from "@/hooks/flight/describe";
 import { text } from "@/i18n";
@@ -20,9 +21,7 @@ export function groupByFlight(records: RecordSummary[], flights: FlightIndex): E
 	const groups = new Map<string, Entry[]>();
 	for (const record of [...records].sort(latestFirst)) {
 		const entry = entryOf(record, flights);
-		const group = groups.get(entry.heading) ?? [];
-		group.push(entry);
-		groups.set(entry.heading, group);
+		remember(groups, entry.heading, () => []).push(entry);
 	}
 	return [...groups.values()].flat().sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
 }

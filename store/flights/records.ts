@@ -14,16 +14,15 @@ import { createQueue } from "../queue";
 
 import { fileFlightsOf, useFlights } from "./files";
 
-type Records = RecordListing & { byFlightId: Map<string, RecordSummary[]> };
+type Records = RecordListing & {
+	byFlightId: Map<string, RecordSummary[]>;
+	legs: WeakMap<FlightIndex, Map<string, Leg>>;
+};
 
 function indexed({ summaries, unreadable }: RecordListing): Records {
 	const byFlightId = new Map<string, RecordSummary[]>();
-	for (const summary of summaries) {
-		const records = byFlightId.get(summary.flightId) ?? [];
-		records.push(summary);
-		byFlightId.set(summary.flightId, records);
-	}
-	return { summaries, unreadable, byFlightId };
+	for (const summary of summaries) remember(byFlightId, summary.flightId, () => []).push(summary);
+	return { summaries, unreadable, byFlightId, legs: new WeakMap() };
 }
 
 const NONE = indexed({ summaries: [], unreadable: [] });
@@ -34,13 +33,11 @@ export const useRecords = create<Records>()(() => NONE);
 export const recordsOf = ({ ids }: FlightFile, { byFlightId } = useRecords.getState()): RecordSummary[] =>
 	ids.flatMap((id) => byFlightId.get(id) ?? []);
 
-let worked: { flights: FlightIndex; records: Records; legs: Map<string, Leg> } | undefined;
-
 /** Memoised until a flight or a record changes, since every row of History asks for its leg. */
 export function legIn(flights: FlightIndex, records: Records, flightId: string, aircraftId: string | null): Leg {
-	if (worked?.flights !== flights || worked.records !== records) worked = { flights, records, legs: new Map() };
+	const legs = remember(records.legs, flights, () => new Map<string, Leg>());
 	const file = flights.get(flightId);
-	return remember(worked.legs, `${flightId}/${aircraftId}`, () => legOf(file, recordsOf(file, records), aircraftId));
+	return remember(legs, `${flightId}/${aircraftId}`, () => legOf(file, recordsOf(file, records), aircraftId));
 }
 
 export const legNow = (flightId: string, aircraftId: string | null) =>
