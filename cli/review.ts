@@ -3,13 +3,12 @@ import { Command, Option } from "commander";
 type Options = { against?: string; json?: boolean; plot?: string; out?: string };
 
 async function run(databaseFile: string, { against, json, plot, out }: Options) {
-	const { reviewDatabase } = await import("@/engine/review");
-	const { withCells } = await import("@/server/workbook");
+	const { listSuspects, reviewDatabase } = await import("@/engine/review");
 	const { openDatabase, openSource } = await import("./database-files");
 	const { describeReview, drawPlots } = await import("./review-report");
-	const opened = await openSource(databaseFile);
-	const { tables, ...review } = reviewDatabase(opened.database, against ? await openDatabase(against) : undefined);
-	review.suspects = withCells(review.suspects, opened);
+	const { database, cellOf } = await openSource(databaseFile);
+	const earlier = against ? await openDatabase(against) : undefined;
+	const { tables, ...review } = reviewDatabase(database, earlier, listSuspects(database, cellOf));
 	if (!plot) return console.log(json ? JSON.stringify(review) : describeReview(review));
 
 	// A suspect's place will do, and so will a formula's.

@@ -55,6 +55,7 @@ export const reviewSchema = z.object({
 });
 
 export type Suspect = z.infer<typeof suspectSchema>;
+export type Suspects = { count: number; first: Suspect[] };
 export type CellChange = z.infer<typeof cellChangeSchema>;
 export type AnswerChange = z.infer<typeof answerChangeSchema>;
 export type ReviewedTable = z.infer<typeof tableSchema>;

@@ -1,4 +1,4 @@
-import type { Review } from "@/contract/review";
+import type { Review, Suspects } from "@/contract/review";
 
 import type { Database } from "../database/database";
 import { orNull } from "../numbers";
@@ -9,11 +9,15 @@ import { termsChecked } from "./coverage";
 import { findSuspects } from "./suspects";
 import { describeWhen, listTables } from "./tables";
 
-export { findSuspects };
-
 const LONGEST_LIST = 200;
 
 const cut = <Item>(items: Item[]) => ({ count: items.length, first: items.slice(0, LONGEST_LIST) });
+
+/** `cellOf` finds a place in the workbook that the database came from. */
+export function listSuspects(database: Database, cellOf?: (place: string) => string | undefined): Suspects {
+	const { count, first } = cut(findSuspects(database));
+	return { count, first: first.map((suspect) => ({ ...suspect, cell: cellOf?.(suspect.place) })) };
+}
 
 function changesSince(earlier: Database, database: Database): Review["changes"] {
 	const { compared, changes } = compareAnswers(earlier, database);
@@ -25,8 +29,7 @@ function changesSince(earlier: Database, database: Database): Review["changes"] 
 }
 
 /** What an engineer should look at before this database takes the place of `earlier`. */
-export function reviewDatabase(database: Database, earlier?: Database): Review {
-	const suspects = cut(findSuspects(database));
+export function reviewDatabase(database: Database, earlier?: Database, suspects = listSuspects(database)): Review {
 	const checked = termsChecked(database);
 	const tables = listTables(database.file).filter(({ axes }) => axes.length > 0);
 	return {

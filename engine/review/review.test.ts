@@ -4,8 +4,9 @@ import { describeShared, readSharedJson } from "@/testing/shared-data";
 
 import { loadDatabase } from "..";
 
-import { findSuspects, reviewDatabase } from ".";
+import { reviewDatabase } from ".";
 import { findSpikes } from "./spikes";
+import { findSuspects } from "./suspects";
 import { listTables } from "./tables";
 
 function load(file) {

@@ -2,7 +2,8 @@ import { readFile } from "node:fs/promises";
 
 import type { PublishRequest } from "@/contract/admin";
 import type { MelFile } from "@/contract/mel";
-import { findSuspects } from "@/engine/review";
+import type { Suspects } from "@/contract/review";
+import { listSuspects } from "@/engine/review";
 import { readAirportFile } from "@/formats/airports/airport-file";
 import { readChecklistFile } from "@/formats/checklist-file";
 import { readMelFile } from "@/formats/mel-file";
@@ -11,13 +12,10 @@ import type { Source } from "@/formats/sheet/cell";
 
 import { type WeightData, weightDataOf } from "../aircraft/plausibility";
 import type { PenaltyIndex } from "../packages/penalty-index";
-import { loadDatabaseSource, withCells } from "../workbook";
+import { loadDatabaseSource } from "../workbook";
 import { readSource } from "../xlsx/source";
 
 import type { Edition } from "./queries";
-import type { Suspects } from "./suspects";
-
-const MOST_SUSPECTS_KEPT = 200;
 
 type DataRequest = Exclude<PublishRequest, { kind: "document" }>;
 
@@ -27,6 +25,7 @@ export interface CheckedFile {
 	/** The format of the JSON that tablets will get. */
 	format?: number;
 	weightData?: WeightData;
+	/** Of a database for flight, and of a workbook, whose cells are not known once it is JSON. */
 	suspects?: Suspects;
 }
 
@@ -42,8 +41,7 @@ function readDatabase(source: Source, request: Extract<DataRequest, { kind: "dat
 			details: { ...request, title, typeCode, version, forFlight },
 			penaltyIndex: { codes: Object.keys(file.penalties ?? {}) },
 		};
-		const found = findSuspects(loaded.database);
-		const suspects = { count: found.length, first: withCells(found.slice(0, MOST_SUSPECTS_KEPT), loaded) };
+		const suspects = forFlight || loaded.cellOf ? listSuspects(loaded.database, loaded.cellOf) : undefined;
 		// In the format that it came in, so that tablets with an earlier release can read it wherever possible.
 		return accept({ data: loaded.source, edition, suspects, weightData: weightDataOf(file) });
 	});

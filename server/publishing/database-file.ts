@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 
+import type { Suspects } from "@/contract/review";
 import { loadDatabase } from "@/engine";
 import { reviewDatabase } from "@/engine/review";
 
@@ -15,9 +16,9 @@ async function openPublishedDatabase(path: string) {
 
 export const readWeightData = async (path: string) => weightDataOf((await openPublishedDatabase(path)).file);
 
-export async function reviewDatabaseFiles(nextPath: string, inUsePath?: string) {
+export async function reviewDatabaseFiles(nextPath: string, inUsePath?: string, suspects?: Suspects) {
 	const inUse = inUsePath === undefined ? undefined : await openPublishedDatabase(inUsePath);
-	return reviewDatabase(await openPublishedDatabase(nextPath), inUse);
+	return reviewDatabase(await openPublishedDatabase(nextPath), inUse, suspects);
 }
 
 export const writePublishedWorkbook = async (path: string) => writeWorkbook((await openPublishedDatabase(path)).file);

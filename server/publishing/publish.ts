@@ -91,9 +91,7 @@ async function compare(
 	replaced: PackageFile | null,
 ) {
 	const inUsePath = replaced ? files.pathOf(replaced.checksum) : undefined;
-	// The staged file is JSON, so only the upload's own suspects know their cells.
-	if (suspects)
-		return { review: { ...(await workers.run("reviewDatabaseFiles", path, inUsePath)), suspects: suspects.first } };
+	if (kind === "database") return { review: await workers.run("reviewDatabaseFiles", path, inUsePath, suspects) };
 	if (kind === "airports" && inUsePath)
 		return { runwayChanges: await workers.run("compareAirportFiles", inUsePath, path) };
 	return {};

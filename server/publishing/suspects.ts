@@ -1,14 +1,11 @@
 import type { PackageFile } from "@/contract/package";
 import type { PublishedFile } from "@/contract/publishing";
-import type { Suspect } from "@/contract/review";
+import type { Suspect, Suspects } from "@/contract/review";
 import { MOST_PROBLEMS } from "@/formats/read";
 
 import { HttpError } from "../http-error";
 import { listFiles } from "../packages/queries";
 import type { Db } from "../storage/tables";
-
-/** A long list is cut, and `count` is of them all. */
-export type Suspects = { count: number; first: Suspect[] };
 
 export function unconfirmed({ count, first }: Suspects) {
 	const message =

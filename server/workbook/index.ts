@@ -1,2 +1,2 @@
-export { loadDatabaseSource, withCells } from "./read";
+export { loadDatabaseSource } from "./read";
 export { writeWorkbook } from "./write";

@@ -1,5 +1,4 @@
 import { DATABASE_FORMAT } from "@/contract/database";
-import type { Suspect } from "@/contract/review";
 import { type Database, loadDatabase } from "@/engine";
 import { accept, andThen, MOST_PROBLEMS, type ParseResult, readJson, refuse } from "@/formats/read";
 import type { Source, Worksheet } from "@/formats/sheet/cell";
@@ -14,9 +13,6 @@ import { FORMULAS, LISTS, SETTINGS } from "./vocabulary";
 
 /** `source` is the JSON that tablets get. `cellOf` finds a place of it in the workbook. */
 type Loaded = { database: Database; source: { format: number }; cellOf?: (place: string) => string | undefined };
-
-export const withCells = (suspects: Suspect[], { cellOf }: Loaded): Suspect[] =>
-	suspects.map((suspect) => ({ ...suspect, cell: cellOf?.(suspect.place) }));
 
 const READERS: Record<Block["kind"], (block: Block, draft: Draft) => void> = {
 	settings: readSettings,
