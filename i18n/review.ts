@@ -11,6 +11,7 @@ export const review = {
 	notListed: (count: number) => `${count} more are not listed`,
 	table: "Plot a table",
 	plot: (place: string) => `Plot of ${place}`,
+	noPlot: (place: string) => `${place} is one figure with no axis, so it has no plot.`,
 	earlierPlot: "Previous plot",
 	laterPlot: "Next plot",
 };

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { Column } from "@/components/Layout";
 import { Select } from "@/components/Select";
+import { Text } from "@/components/Text";
 import type { Review } from "@/contract/review";
 import { answerChangeLine, cellChangeLine, suspectLine } from "@/formats/review-lines";
 import { text } from "@/i18n";
@@ -41,6 +42,7 @@ export function DatabaseReview({ review }: { review: Review }) {
 			{table && plotted && (
 				<TablePlot key={plotted} table={table} focus={plotted} suspects={suspects.map(({ place }) => place)} />
 			)}
+			{!table && plotted && <Text tone="muted">{words.noPlot(plotted)}</Text>}
 			{changes && (
 				<>
 					<Findings
