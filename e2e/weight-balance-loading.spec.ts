@@ -18,6 +18,7 @@ import {
 	signIn,
 } from "./support/crew";
 import { addAircraft, fillLoadsheet, finalise, FUEL, pageCount, printedPage } from "./support/loadsheet";
+import { fillTakeoff } from "./support/performance";
 import { publish } from "./support/server";
 import { expect, test } from "./support/test";
 
@@ -169,4 +170,22 @@ test("by category, every field, the verdict and the points show without scrollin
 			await expect(part).toBeInViewport({ ratio: 0.99 });
 		}
 	}
+});
+
+test("accepting a runway's limit at the foot of the results brings their verdict back into view", async ({ page }) => {
+	await signIn(page);
+	await chooseAircraft(page, "F-DEMA");
+	await setFlight(page, "FC214", "LFPG", "XMID");
+	await fillLoadsheet(page);
+	await fillTakeoff(page, { Weight: "64200" });
+	await button(page, "Save").click();
+	await expect(button(page, "Saved")).toBeVisible();
+	await openTab(page, "Weight");
+	await page.setViewportSize({ width: 1180, height: 640 });
+
+	const verdict = shown(page, "Within all limits");
+	await button(page, "Use as TOW maximum").scrollIntoViewIfNeeded();
+	await expect(verdict).not.toBeInViewport({ ratio: 0.99 });
+	await button(page, "Use as TOW maximum").click();
+	await expect(verdict).toBeInViewport({ ratio: 0.99 });
 });

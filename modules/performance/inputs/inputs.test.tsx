@@ -86,6 +86,16 @@ describe("on Takeoff", () => {
 		expect(result()).toHaveTextContent(/TORA 3,048 m/);
 	});
 
+	test("a closed end stands alone again when no declared distance is typed after all", async () => {
+		await enter(DEPARTURE);
+		await press("Shorten");
+		await enter({ "Closed at the far end": "600" });
+		await press("Type declared distances");
+		expect(result()).toHaveTextContent(/Still needed: TORA/);
+		await press("Use the closed ends alone");
+		expect(result()).toHaveTextContent(/TORA 3,600 m/);
+	});
+
 	test("a code above ice's is an upgrade to acknowledge, and Dry drops the codes", async () => {
 		await enter({ ...DEPARTURE, "Runway condition": "Contaminated", Contaminant: "Ice", RWYCC: "333" });
 		expect(screen.getByText("Code 3 is an upgrade: this surface is code 1")).toBeOnTheScreen();
