@@ -149,10 +149,14 @@ test("it opens with no aircraft, finds items by number or words, and shows each 
 test("a new search starts at the top of the list", async ({ page }) => {
 	await board(page);
 	await openTab(page, "MEL");
-	await page.getByRole("button", { name: "26-16-01" }).scrollIntoViewIfNeeded();
-	await page.getByRole("button", { name: "30-21-01" }).scrollIntoViewIfNeeded();
+	const first = page.getByRole("button", { name: "21-31-01" });
+	await first.hover();
+	await expect(async () => {
+		await page.mouse.wheel(0, 400);
+		await expect(first).not.toBeInViewport({ timeout: 200 });
+	}).toPass();
 	await melSearch(page).fill("01");
-	await expect(page.getByRole("button", { name: "21-31-01" })).toBeInViewport();
+	await expect(first).toBeInViewport();
 });
 
 test("after a narrow search, a wide one lists each item once and in order", async ({ page }) => {
