@@ -1,7 +1,7 @@
 import type { RecordSummary } from "@/contract/records/summary";
 import type { FlightIndex } from "@/engine/flight/flight-index";
 import { latestFirst } from "@/engine/flight/leg";
-import { remember } from "@/engine/remember";
+import { groupBy } from "@/formats/entries";
 import { formatUtcDate } from "@/formats/utc";
 import { describeFlight, recordTitle } from "@/hooks/flight/describe";
 import { text } from "@/i18n";
@@ -18,11 +18,8 @@ function entryOf(record: RecordSummary, flights: FlightIndex): Entry {
 
 /** Each flight's records together, the latest first; and the flights by their day, then by their latest record. */
 export function groupByFlight(records: RecordSummary[], flights: FlightIndex): Entry[] {
-	const groups = new Map<string, Entry[]>();
-	for (const record of [...records].sort(latestFirst)) {
-		const entry = entryOf(record, flights);
-		remember(groups, entry.heading, () => []).push(entry);
-	}
+	const entries = [...records].sort(latestFirst).map((record) => entryOf(record, flights));
+	const groups = groupBy(entries, ({ heading }) => heading);
 	return [...groups.values()].flat().sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
 }
 

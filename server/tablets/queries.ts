@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from "date-fns/constants";
 
 import type { SyncFacts, TabletReport } from "@/contract/tablet";
+import { remember } from "@/engine/remember";
 
 import { listAircraft } from "../aircraft/queries";
 import { listFiles } from "../packages/queries";
@@ -35,12 +36,8 @@ export async function listSyncFacts(db: Db, operatorId: string): Promise<Map<str
 	const published = { aircraft: await listAircraft(db, operatorId), files: await listFiles(db, operatorId) };
 	const fleetsOf = new Map((await listUsers(db, operatorId)).map(({ id, fleetIds }) => [id, fleetIds]));
 	const stamps = new Map<string, string>();
-
-	function currentStamp(fleetIds: string[] = []) {
-		const key = fleetIds.join();
-		if (!stamps.has(key)) stamps.set(key, dataStampOf(shareOfFleets(published, fleetIds)));
-		return stamps.get(key);
-	}
+	const currentStamp = (fleetIds: string[] = []) =>
+		remember(stamps, fleetIds.join(), () => dataStampOf(shareOfFleets(published, fleetIds)));
 
 	const rows = await db
 		.selectFrom("lastSyncs")

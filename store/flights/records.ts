@@ -8,6 +8,7 @@ import type { FlightIndex } from "@/engine/flight/flight-index";
 import { latestFirst, type Leg, legOf } from "@/engine/flight/leg";
 import { summarise } from "@/engine/flight/summarise";
 import { remember } from "@/engine/remember";
+import { groupBy } from "@/formats/entries";
 import { deleteRecord, listRecords, type RecordListing, summaryFiles, writeRecord } from "@/services/record-files";
 
 import { createQueue } from "../queue";
@@ -20,8 +21,7 @@ type Records = RecordListing & {
 };
 
 function indexed({ summaries, unreadable }: RecordListing): Records {
-	const byFlightId = new Map<string, RecordSummary[]>();
-	for (const summary of summaries) remember(byFlightId, summary.flightId, () => []).push(summary);
+	const byFlightId = groupBy(summaries, ({ flightId }) => flightId);
 	return { summaries, unreadable, byFlightId, legs: new WeakMap() };
 }
 

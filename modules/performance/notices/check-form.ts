@@ -2,7 +2,7 @@ import type { Airport } from "@/contract/airport";
 import type { Conditions } from "@/contract/conditions";
 import type { Flight, LandingRole } from "@/contract/flight";
 import type { Caution, Remarks } from "@/contract/records/remarks";
-import { matrixCode } from "@/engine";
+import { matrixCode, runwayCodeOf } from "@/engine";
 import { noticesFor } from "@/formats/weather/in-force";
 import type { LegSheet } from "@/hooks/flight/useLegSheet";
 import type { AircraftData } from "@/hooks/useDatabase";
@@ -51,7 +51,7 @@ function checkAirport({ icao }: Conditions, role: Role, flight: Flight | null): 
 function checkCodes(conditions: Conditions): Caution[] {
 	const { rwycc, contaminant } = conditions;
 	if (!rwycc || (contaminant !== "ice" && contaminant !== "compactSnow")) return [];
-	const [entered, expected] = [Math.min(...rwycc), matrixCode(conditions)];
+	const [entered, expected] = [runwayCodeOf(conditions), matrixCode(conditions)];
 	return entered > expected && entered <= UPGRADE_MAX_CODE ? [{ kind: "codeUpgrade", entered, expected }] : [];
 }
 
